@@ -1,0 +1,26 @@
+// Calendar dates are `YYYY-MM-DD` strings with no zone; months are their first day.
+
+const parts = (date) => date.split('-').map(Number);
+const dateAt = (year, month, day) => new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+
+export const isDate = (text) => /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && dateAt(...parts(text)) === text;
+export const monthOf = (date) => `${date.slice(0, 7)}-01`;
+
+export function addDays(date, days) {
+  const [year, month, day] = parts(date);
+  return dateAt(year, month, day + days);
+}
+
+/** The first day of the month that lies `months` after the date's own. */
+export function addMonths(date, months) {
+  const [year, month] = parts(date);
+  return dateAt(year, month + months, 1);
+}
+
+/** That day of the date's month, or its last day when the month is shorter. */
+export function dayOfMonth(date, day) {
+  const [year, month] = parts(date);
+  const wanted = dateAt(year, month, day);
+  const last = dateAt(year, month + 1, 0);
+  return wanted < last ? wanted : last;
+}

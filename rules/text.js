@@ -1,0 +1,3 @@
+/** The form in which text is searched and compared: case, ё and runs of spaces make no difference. */
+export const foldText = (text) =>
+  text.normalize('NFC').toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();

@@ -1,0 +1,64 @@
+const notInHermes = (ban) => ({ ...ban, message: 'Hermes, the engine on phones, lacks this.' });
+
+const HERMES_PROPERTIES = [
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'crypto', property: 'randomUUID' },
+  { property: 'toSorted' },
+].map(notInHermes);
+
+const NAMED_ZONE = {
+  selector:
+    ":matches(NewExpression, CallExpression)[callee.property.name=/^(DateTimeFormat|toLocale\\w*String)$/] Property[key.name='timeZone'][value.value!='UTC']",
+  message: 'Named time zones can give NaN in Hermes. Use the offset that the server sends.',
+};
+
+const COLOUR = '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\b(rgb|hsl)a?\\(/i';
+const COLOUR_LITERALS = [
+  `Literal[value=${COLOUR}]`,
+  `TemplateElement[value.raw=${COLOUR}]`,
+  ':matches(Property[key.name=/[cC]olor$/], JSXAttribute[name.name=/([cC]olor|fill|stroke)$/]) > Literal.value[value=/^(white|black|red|green|blue|gr[ae]y|yellow|orange)$/]',
+].map((selector) => ({ selector, message: 'Take colours from styles/theme.js.' }));
+
+const WHOLE_LIBRARIES = [
+  { name: 'date-fns', message: 'Import by path, as in date-fns/format: the root adds 1.1 MB.' },
+  { name: 'date-fns/locale', message: 'Import one locale, as in date-fns/locale/ru.' },
+  { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons: the root ships every font.' },
+  { name: 'react-native', importNames: ['Alert'], message: 'Alert does nothing on the web. Use confirm().' },
+];
+
+// Modules that only draw (images, gradients, fonts, the status bar, routes) may be used anywhere.
+const NATIVE_MODULES = {
+  regex:
+    '^(expo-(?!(image|linear-gradient|font|status-bar|router)($|/))|@react-native-async-storage/|@react-native-community/netinfo|@sentry/)',
+  message: 'Only services/device/ touches native modules.',
+};
+
+/** What the app's code may not use, less what the options allow. */
+export const appBans = ({ nativeModules = false, colours = false } = {}) => ({
+  'no-restricted-imports': [
+    'error',
+    { paths: WHOLE_LIBRARIES, patterns: nativeModules ? [] : [NATIVE_MODULES] },
+  ],
+  'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
+  'no-restricted-syntax': ['error', NAMED_ZONE, ...(colours ? [] : COLOUR_LITERALS)],
+});
+
+const IMPURE = 'Rules are pure: no I/O, Intl, clock or chance. Take the value as an argument.';
+
+export const rulesBans = {
+  'import/no-nodejs-modules': 'error',
+  'no-restricted-globals': ['error', { name: 'Intl', message: IMPURE }],
+  'no-restricted-imports': ['error', { paths: WHOLE_LIBRARIES }],
+  'no-restricted-properties': [
+    'error',
+    ...HERMES_PROPERTIES,
+    { object: 'Date', property: 'now', message: IMPURE },
+    { object: 'Math', property: 'random', message: IMPURE },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: IMPURE },
+    { selector: 'MemberExpression[property.name=/^(toLocale|localeCompare)/]', message: IMPURE },
+  ],
+};

@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { restoreSession } from '@/services/session';
+
+export function useAppRuntime() {
+  useEffect(() => {
+    restoreSession();
+  }, []);
+}

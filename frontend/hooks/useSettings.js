@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { settingsQuery } from '@/services/me';
+import { useSession } from '@/stores/session';
+import { useMe } from './useMe';
+
+/** The building's settings, or undefined until they have loaded. */
+export function useSettings() {
+  const signedOut = useSession((session) => session.status === 'signedOut');
+  const { data: me } = useMe();
+  const { data: publicSettings } = useQuery({ ...settingsQuery, enabled: signedOut });
+  return me?.settings ?? publicSettings;
+}

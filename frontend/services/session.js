@@ -1,0 +1,42 @@
+import { SIGNED_OUT, useSession } from '@/stores/session';
+import { putCached } from './cache';
+import { openCache, saveCache, setCursor, wipeCache } from './cache/persistence';
+import { restoreClock } from './clock';
+import { clearCredentials, loadCredentials, saveCredentials } from './device/credentials';
+import { onRefusedToken } from './http';
+import { meQuery } from './me';
+import { restorePreferences } from './preferences';
+import { createSerialQueue } from './serial';
+
+const inTurn = createSerialQueue();
+
+const loadUserData = (userId) => Promise.all([openCache(userId), restorePreferences(userId)]);
+
+export function restoreSession() {
+  return inTurn(async () => {
+    if (useSession.getState().status !== 'loading') return;
+    const [credentials] = await Promise.all([loadCredentials(), restoreClock()]);
+    if (!credentials) return useSession.setState(SIGNED_OUT);
+    await loadUserData(credentials.userId);
+    useSession.setState({ status: 'signedIn', ...credentials });
+  });
+}
+
+export function beginSession({ token, user, me, seq = null }) {
+  return inTurn(async () => {
+    await wipeCache();
+    await saveCredentials({ token, userId: user.id });
+    await loadUserData(user.id);
+    putCached(meQuery, me);
+    setCursor(seq);
+    await saveCache();
+    useSession.setState({ status: 'signedIn', token, userId: user.id });
+  });
+}
+
+export function endSession() {
+  useSession.setState(SIGNED_OUT);
+  return inTurn(() => Promise.all([clearCredentials(), wipeCache()]));
+}
+
+onRefusedToken(endSession);

@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+
+export const DEFAULT_PREFERENCES = { apartmentId: null, mutedCategories: [] };
+
+export const usePreferences = create(() => DEFAULT_PREFERENCES);

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { ROOT } from '../setup/paths.js';
+
+const [{ files }] = JSON.parse(
+  execSync('npm pack --dry-run --json --ignore-scripts', { cwd: ROOT, stdio: 'pipe', maxBuffer: Infinity }),
+);
+const packed = files.map(({ path }) => path);
+
+test('the package holds the server, the rules, the web app and the deployment files', () => {
+  const needed = [
+    'backend/cli.js',
+    'node_modules/@ras/rules/limits.js',
+    'frontend/dist/index.html',
+    'frontend/dist/index.html.br',
+    'deploy/nginx.conf',
+    'deploy/ras.service',
+  ];
+  assert.deepEqual(
+    needed.filter((path) => !packed.includes(path)),
+    [],
+  );
+});
+
+test('the package holds no tests, sample data, app sources or other libraries', () => {
+  const unwanted =
+    /\.test\.js$|\/(testing|fixtures|demo)\/|^frontend\/(?!dist\/|package\.json)|^node_modules\/(?!@ras\/rules\/)/;
+  assert.deepEqual(
+    packed.filter((path) => unwanted.test(path)),
+    [],
+  );
+});
+
+test('the server depends on nothing of the app', () => {
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  assert.deepEqual(
+    Object.keys(dependencies).filter((name) => /expo|react/.test(name)),
+    [],
+  );
+});

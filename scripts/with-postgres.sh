@@ -1,0 +1,10 @@
+#!/usr/bin/env bash
+# Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL. Needs Debian's or Ubuntu's postgresql.
+set -euo pipefail
+
+PGPORT=$(node -e 'const s = net.createServer().listen(0, "127.0.0.1", () => { console.log(String(s.address().port)); s.close(); })')
+export PGPORT
+exec pg_virtualenv -t -i '--encoding=UTF8' -o max_connections=300 bash -c '
+  export TEST_DATABASE_URL="postgres://$PGUSER:$PGPASSWORD@127.0.0.1:$PGPORT/$PGDATABASE"
+  unset PGHOST PGPORT PGUSER PGPASSWORD PGDATABASE
+  exec "$@"' bash "$@"

@@ -1,3 +1,5 @@
+import { DAY_MS } from './durations.js';
+
 // Calendar dates are `YYYY-MM-DD` strings with no zone; months are their first day.
 
 const parts = (date) => date.split('-').map(Number);
@@ -24,3 +26,5 @@ export function dayOfMonth(date, day) {
   const last = dateAt(year, month + 1, 0);
   return wanted < last ? wanted : last;
 }
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -16,3 +16,18 @@ export const shownType = (meter, neighbours) =>
   meter.type === 'electricity_day' && !neighbours.some(({ type }) => type === 'electricity_night')
     ? 'electricity'
     : meter.type;
+
+/** A listed meter as it stands in a later period than the one it was fetched for, as after weeks offline. */
+export function meterInPeriod(meter, period) {
+  if (period <= meter.period) return meter;
+  const { current } = meter;
+  return {
+    ...meter,
+    period,
+    previous: meter.last,
+    current: null,
+    usage: current
+      ? [...meter.usage, { period: meter.period, use: current.use, days: current.days }]
+      : meter.usage,
+  };
+}

@@ -12,6 +12,7 @@ export const LIMITS = {
   requestPhotos: 3,
   comment: 1000,
   name: 200,
+  link: 500,
   contactText: 1000,
   apartmentNumber: 20,
   accountNo: 40,

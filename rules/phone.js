@@ -1,6 +1,6 @@
 // Spaces, brackets, dashes, dots, and the direction marks that contact books paste around a number.
 const DECORATION = /[\s().\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e]/g;
-const RUSSIAN_NUMBER = /^(?:\+?7|8)([3489]\d{9})$|^(9\d{9})$/;
+const RUSSIAN_NUMBER = /^(?:\+?7|8)(\d{10})$|^(9\d{9})$/;
 
 /** Gives `+7XXXXXXXXXX` for any usual spelling of a Russian number, else null. */
 export function parsePhone(text) {

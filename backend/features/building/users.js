@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { parsePhone } from '@ras/rules/phone';
+import { isStaff } from '@ras/rules/roles';
+import { accessChanged } from '../../platform/access/viewers.js';
+import { to } from '../../platform/events/audiences.js';
+import { publish } from '../../platform/events/log.js';
+import { Refusal } from '../../platform/refusal.js';
+import { instant } from '../../platform/time.js';
+
+export const buildingChanged = (tx) => publish(tx, to.staff, 'building.changed');
+
+export const presentUser = ({ id, phone, role, createdAt }) => ({ id, phone, role, createdAt });
+
+export function phoneOrRefuse(text) {
+  const phone = parsePhone(text);
+  if (!phone)
+    throw new Refusal(400, 'invalid_phone', 'A phone number has 11 digits, as in +7 912 345-67-89.');
+  return phone;
+}
+
+const findByPhone = (db, phone) =>
+  db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
+
+/** Whether the association has ever linked this phone or made it staff. */
+export const isKnownPhone = async (db, phone) => Boolean((await findByPhone(db, phone))?.firstLinkedAt);
+
+export const newUser = (phone) => ({
+  id: randomUUID(),
+  phone,
+  role: 'resident',
+  createdAt: instant(),
+  firstLinkedAt: null,
+});
+
+export async function userWithPhone(tx, phone) {
+  return (
+    (await findByPhone(tx, phone)) ??
+    tx.insertInto('users').values(newUser(phone)).returningAll().executeTakeFirst()
+  );
+}
+
+export const noteFirstLink = (tx, userIds) =>
+  tx
+    .updateTable('users')
+    .set({ firstLinkedAt: instant() })
+    .where('id', 'in', userIds)
+    .where('firstLinkedAt', 'is', null)
+    .execute();
+
+export async function keepOneManager(tx, leavingId) {
+  const managers = await tx.selectFrom('users').select('id').where('role', '=', 'manager').limit(2).execute();
+  if (managers.length === 1 && managers[0].id === leavingId) {
+    throw new Refusal(409, 'last_manager', 'The last manager cannot be removed. Add another manager first.');
+  }
+}
+
+export async function setRole(tx, phone, role) {
+  const user = await userWithPhone(tx, phone);
+  if (role !== 'manager') await keepOneManager(tx, user.id);
+  await tx.updateTable('users').set({ role }).where('id', '=', user.id).execute();
+  if (isStaff(role)) await noteFirstLink(tx, [user.id]);
+  await accessChanged(tx, user.id);
+  await buildingChanged(tx);
+  return presentUser({ ...user, role });
+}

@@ -1,0 +1,50 @@
+import { createViewers } from './access/viewers.js';
+import { openDatabase } from './database/index.js';
+import { migrate } from './database/migrate.js';
+import { createWriteQueue } from './database/write-queue.js';
+import { createDelivery } from './events/delivery.js';
+import { followFeed } from './events/feed.js';
+import { openPhotoStore } from './media/store.js';
+import { cachedSettings } from './settings.js';
+
+/** Opens and migrates the data, and gives what every feature and command works with. */
+export async function openContext(config, log) {
+  const database = await openDatabase(config, log);
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  const db = database.reader;
+  const feed = await followFeed(database, log);
+  const queue = createWriteQueue(database, feed.settleQuietly);
+  const context = {
+    config,
+    log,
+    db,
+    write: queue.write,
+    feed,
+    settings: cachedSettings(db, feed),
+    presenters: new Map(),
+    photoRules: new Map(),
+    hooks: [],
+
+    /** Lets a feature take part in another's step without being imported by it. Gives each one's result. */
+    async runHooks(name, ...args) {
+      const results = [];
+      for (const hooks of context.hooks) if (hooks[name]) results.push(await hooks[name](...args));
+      return results;
+    },
+
+    async close() {
+      feed.stop();
+      await queue.finish();
+      await database.close();
+    },
+  };
+  context.viewers = createViewers(context);
+  context.delivery = createDelivery(context);
+  context.photos = await openPhotoStore(context);
+  return context;
+}

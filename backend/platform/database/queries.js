@@ -1,0 +1,38 @@
+// SQLite binds at most 32,766 values in a statement, and PostgreSQL 65,535.
+const MOST_VALUES = 20_000;
+
+export async function insertMany(tx, table, rows) {
+  if (rows.length === 0) return;
+  const size = Math.floor(MOST_VALUES / Object.keys(rows[0]).length);
+  for (let start = 0; start < rows.length; start += size) {
+    await tx
+      .insertInto(table)
+      .values(rows.slice(start, start + size))
+      .execute();
+  }
+}
+
+export const findRow = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+const slots = new Proxy({}, { get: (_target, name) => new Slot(name) });
+
+/**
+ * For hot paths: builds a query's SQL once. `build(db, values)` gets stand-ins for the values, and
+ * the result is called as `(db, values)` and gives the rows.
+ */
+export function prepared(build) {
+  const byConnectionKind = new WeakMap();
+  return async (db, values) => {
+    const { adapter } = db.getExecutor();
+    if (!byConnectionKind.has(adapter)) byConnectionKind.set(adapter, build(db, slots).compile());
+    const query = byConnectionKind.get(adapter);
+    const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,34 @@
+import { LIMITS } from '@ras/rules/limits';
+import { Refusal, malformed, notFound } from '../refusal.js';
+
+// A full disk, a busy file, or PostgreSQL out of reach, out of room or shutting down.
+const STORAGE_CODES = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ENOSPC|EDQUOT|ECONN|EPIPE|08|53|57P)/;
+const STORAGE_MESSAGES =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/;
+
+function fromFastify(error) {
+  if (error.statusCode === 413) {
+    const limit = LIMITS.jsonBytes / 1024;
+    return new Refusal(413, 'body_too_large', `A request body may be at most ${limit} KB.`, { limit });
+  }
+  if (error.statusCode === 415)
+    return new Refusal(415, 'wrong_content_type', 'This route takes another content type.');
+  return error.statusCode === 404 ? notFound() : malformed(error.message);
+}
+
+/** Turns any failure into the one error shape. What the caller didn't cause is logged and not shown. */
+export function toRefusal(error, log, route) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode >= 400 && error.statusCode < 500) return fromFastify(error);
+  log.error({ err: error, route }, 'a request failed');
+  return STORAGE_CODES.test(error.code) || STORAGE_MESSAGES.test(error.message)
+    ? new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again shortly.')
+    : new Refusal(500, 'internal', 'The server failed. Try again shortly.');
+}
+
+export function sendError(error, request, reply) {
+  const refusal = toRefusal(error, request.log, request.routeOptions?.url);
+  if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
+  reply.code(refusal.status).type('application/json; charset=utf-8').header('cache-control', 'no-store');
+  return reply.send({ error: refusal.toJSON() });
+}

@@ -1,0 +1,42 @@
+import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
+import serveFiles from '@fastify/static';
+import { notFound } from '../refusal.js';
+import { sendError } from './errors.js';
+
+const ROOT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+const LOOKS_LIKE_A_FILE = /\.\w{2,5}(\?|$)/;
+
+const directives = {
+  imgSrc: ["'self'", 'blob:', 'data:'],
+  // Crash reports and payment pages are on hosts that the operator chooses.
+  connectSrc: ["'self'", 'blob:', 'data:', 'https:'],
+  frameSrc: ["'self'", 'https:'],
+  fontSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  // The demo is plain HTTP; a real server is behind a proxy that redirects.
+  upgradeInsecureRequests: null,
+};
+
+/** Serves the web build. A path that is no file is one of the app's own screens. */
+export async function webApp(app) {
+  await app.register(helmet, { contentSecurityPolicy: { directives }, hsts: { includeSubDomains: false } });
+  await app.register(serveFiles, {
+    root: ROOT,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (response, file) =>
+      response.setHeader(
+        'cache-control',
+        NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = request.method === 'GET' && !LOOKS_LIKE_A_FILE.test(request.url.split('?')[0]);
+    // With no build, sending the page comes back here.
+    if (!isScreen || request.triedPage) return sendError(notFound(), request, reply);
+    request.triedPage = true;
+    return reply.code(200).sendFile('index.html');
+  });
+}

@@ -1,0 +1,36 @@
+import { Cron } from 'croner';
+
+/**
+ * Every job runs once at start, which covers the time that the server was down, and then by its cron
+ * pattern. Every instance runs every job, so a job finds its due work inside its own write.
+ */
+export function createJobs(jobs, { feed, log }) {
+  const running = new Map();
+  let timers = [];
+
+  function run(job) {
+    if (!running.has(job)) {
+      const finished = feed
+        .settle()
+        .then(() => job.run())
+        .catch((err) => log.error({ err, job: job.name }, 'a job failed'))
+        .finally(() => running.delete(job));
+      running.set(job, finished);
+    }
+    return running.get(job);
+  }
+
+  return {
+    async runAll() {
+      await Promise.all(running.values());
+      for (const job of jobs) await run(job);
+    },
+    schedule() {
+      timers = jobs.map((job) => new Cron(job.every, () => run(job)));
+    },
+    async stop() {
+      timers.forEach((timer) => timer.stop());
+      await Promise.all(running.values());
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { prepared } from './database/queries.js';
+import { Refusal } from './refusal.js';
+
+const findReceipt = prepared((db, { userId, clientId }) =>
+  db
+    .selectFrom('receipts')
+    .select(['purpose', 'status', 'answer'])
+    .where('userId', '=', userId)
+    .where('clientId', '=', clientId),
+);
+const keepReceipt = prepared((db, { userId, clientId, purpose, status, answer }) =>
+  db.insertInto('receipts').values({ userId, clientId, purpose, status, answer }),
+);
+
+function firstAnswer(receipt, purpose) {
+  if (receipt.purpose !== purpose) {
+    throw new Refusal(409, 'client_id_reused', `That clientId was already used for a ${receipt.purpose}.`);
+  }
+  const answer = JSON.parse(receipt.answer);
+  if (receipt.status === 200) return answer;
+  const { code, message, ...details } = answer;
+  return new Refusal(receipt.status, code, message, details);
+}
+
+/**
+ * Does `work` unless this user has sent this `clientId` before, and gives the first answer either way.
+ * A returned Refusal is remembered too; a thrown one stores nothing, so the caller may try again.
+ */
+export async function once(tx, { viewer, clientId, purpose }, work) {
+  const key = { userId: viewer.id, clientId: clientId.toLowerCase() };
+  const [receipt] = await findReceipt(tx, key);
+  if (receipt) return firstAnswer(receipt, purpose);
+  const answer = await work();
+  const status = answer instanceof Refusal ? answer.status : 200;
+  await keepReceipt(tx, { ...key, purpose, status, answer: JSON.stringify(answer) });
+  return answer;
+}
+
+export const forgetAnswers = (tx, userId) => tx.deleteFrom('receipts').where('userId', '=', userId).execute();

@@ -1,0 +1,27 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { MINUTE_MS } from '@ras/rules/durations';
+
+/** The stored and published form of an instant, which also sorts as text. */
+export const instant = (epochMs = Date.now()) => new Date(epochMs).toISOString();
+
+export const offsetMinutes = (timeZone, epochMs = Date.now()) => tzOffset(timeZone, new Date(epochMs));
+
+/** The calendar date that an instant has in a zone. */
+export const dateIn = (timeZone, epochMs = Date.now()) =>
+  instant(epochMs + offsetMinutes(timeZone, epochMs) * MINUTE_MS).slice(0, 10);
+
+/** The epoch milliseconds at which a calendar date begins in a zone. */
+export function startOfDay(timeZone, date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new TZDateMini(year, month - 1, day, timeZone).getTime();
+}
+
+/** The zone's IANA name as the runtime spells it, or null when it knows no such zone. */
+export function knownTimeZone(name) {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,44 @@
+import { openContext } from './platform/context.js';
+import { buildApp } from './platform/http/app.js';
+import { createJobs } from './platform/jobs.js';
+import { importFolder } from './platform/modules.js';
+import { openSms } from './platform/sms/index.js';
+
+async function startFeatures(context) {
+  const features = [];
+  for (const { name, module } of await importFolder(new URL('./features/', import.meta.url), 'index.js')) {
+    const feature = { name, ...(await module.default(context)) };
+    for (const [type, presenter] of Object.entries(feature.events ?? {}))
+      context.presenters.set(type, presenter);
+    for (const [kind, rule] of Object.entries(feature.photos ?? {})) context.photoRules.set(kind, rule);
+    context.hooks.push(feature.hooks ?? {});
+    features.push(feature);
+  }
+  return features;
+}
+
+/** Migrates the database, runs overdue jobs, then listens. */
+export async function startServer(config, log) {
+  const sms = await openSms(config);
+  const context = Object.assign(await openContext(config, log), { sms });
+  try {
+    const features = await startFeatures(context);
+    const app = await buildApp(context, features);
+    const jobs = createJobs(
+      features.flatMap((feature) => feature.jobs ?? []),
+      context,
+    );
+    await jobs.runAll();
+    const url = await app.listen({ host: config.host, port: config.port });
+    jobs.schedule();
+
+    async function stop() {
+      await Promise.all([app.close(), jobs.stop()]);
+      await context.close();
+    }
+    return { url, context, runJobs: jobs.runAll, stop };
+  } catch (error) {
+    await context.close();
+    throw error;
+  }
+}

@@ -1,4 +1,5 @@
 // Renders every icon from mark.svg: node frontend/assets/render-icons.mjs
+import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  noBills: 'No bills yet',
+  noBillsText: 'Your first bill will appear here when the association issues it.',
+};

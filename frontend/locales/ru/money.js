@@ -1,1 +1,4 @@
-export default {};
+export default {
+  noBills: 'Счетов пока нет',
+  noBillsText: 'Первый счёт появится здесь, когда ТСЖ его выставит.',
+};

@@ -1,0 +1,17 @@
+import { isManager } from '@ras/rules/roles';
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { isManagersPath } from '@/components/home/StaffMenu/sections';
+import { memberScreenLayout } from '@/components/navigation/MemberScreen';
+import { useMe } from '@/hooks/useMe';
+
+const STAFF_NAMESPACES = ['building', 'imports', 'metersStaff', 'moneyStaff', 'newsStaff', 'requestsStaff'];
+
+export default function StaffLayout() {
+  // Waits for the staff's strings, which a browser fetches only now.
+  useTranslation(STAFF_NAMESPACES);
+  const role = useMe().data?.user.role;
+  const path = usePathname();
+  if (role && !isManager(role) && isManagersPath(path)) return <Redirect href="/staff" />;
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={memberScreenLayout} />;
+}

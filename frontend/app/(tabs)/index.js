@@ -1,0 +1,25 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { Redirect } from 'expo-router';
+import ApartmentHeader from '@/components/home/ApartmentHeader';
+import ServiceTiles from '@/components/home/ServiceTiles';
+import HomeMeters from '@/components/meters/HomeMeters';
+import HomeMoney from '@/components/money/HomeMoney';
+import HomeNews from '@/components/news/HomeNews';
+import HomeRequests from '@/components/requests/HomeRequests';
+import Screen from '@/components/ui/Screen';
+import { useApartment } from '@/hooks/useApartment';
+
+export default function Home() {
+  const { apartment } = useApartment();
+  const queryClient = useQueryClient();
+  if (!apartment) return <Redirect href="/staff" />;
+  return (
+    <Screen header={<ApartmentHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <HomeMoney apartment={apartment} />
+      <HomeMeters apartment={apartment} />
+      <HomeNews apartment={apartment} />
+      <HomeRequests apartment={apartment} />
+      <ServiceTiles />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '@/components/ui/Screen';
+
+export default function Meters() {
+  const { t } = useTranslation('home');
+  return <Screen title={t('tabs.meters')} />;
+}

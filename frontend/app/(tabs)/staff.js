@@ -1,0 +1,25 @@
+import { isManager } from '@ras/rules/roles';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import SetUpHint from '@/components/home/SetUpHint';
+import StaffMenu from '@/components/home/StaffMenu';
+import Screen from '@/components/ui/Screen';
+import { useMe } from '@/hooks/useMe';
+
+export default function Staff() {
+  const { t } = useTranslation('home');
+  const { data: me, refetch } = useMe();
+  const role = me?.user.role;
+  return (
+    <Screen
+      wide
+      title={t('tabs.staff')}
+      subtitle={[t(`roles.${role}`), me?.settings.associationName].filter(Boolean).join(' · ')}
+      action={{ icon: 'person-outline', label: t('profile'), onPress: () => router.push('/profile') }}
+      onRefresh={refetch}
+    >
+      {isManager(role) && <SetUpHint />}
+      <StaffMenu role={role} counts={{ inbox: me?.unreadInbox }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FeedbackHost from '@/components/modals/FeedbackHost';
+import IconButton from '@/components/ui/IconButton';
+import Text from '@/components/ui/Text';
+import { sizes, space } from '@/styles/theme';
+import styles from './styles';
+
+/** Rises from the bottom of a phone, and stands in the middle of a desk's screen. */
+export default function Sheet({ visible, onClose, title, footer, children }) {
+  const { t } = useTranslation();
+  const safeArea = useSafeAreaInsets();
+  const atDesk = useWindowDimensions().width > sizes.page;
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.stageAtDesk]}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={styles.scrim}
+        />
+        <View
+          style={[
+            styles.sheet,
+            atDesk && styles.sheetAtDesk,
+            { marginTop: safeArea.top + space.lg, paddingBottom: safeArea.bottom + space.md },
+          ]}
+        >
+          {!atDesk && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <Text variant="heading">{title}</Text>
+            <IconButton variant="ghost" icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <FeedbackHost />
+    </Modal>
+  );
+}

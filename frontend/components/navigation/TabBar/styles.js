@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { colors, corners, shadows, sizes, surface, tones } from '@/styles/theme';
+
+export default StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: sizes.tabBarInset,
+    right: sizes.tabBarInset,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    ...surface,
+    ...shadows.floating,
+    backgroundColor: colors.inset,
+    width: '100%',
+    maxWidth: 480,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: 6,
+    borderRadius: corners.round,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  icon: {
+    width: 46,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.round,
+  },
+  selected: { backgroundColor: tones.brand.tint },
+  badge: { position: 'absolute', top: -4, right: -4 },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import Card from '@/components/ui/Card';
+import Contacts from '@/components/ui/Contacts';
+import Screen from '@/components/ui/Screen';
+import Text from '@/components/ui/Text';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useSettings } from '@/hooks/useSettings';
+import styles from './styles';
+
+export default function SignInFrame({ title, text, below, children }) {
+  const { t } = useTranslation('signIn');
+  const settings = useSettings();
+  const keyboardOpen = useKeyboardOpen();
+  return (
+    <Screen centered>
+      <View style={styles.column}>
+        {!keyboardOpen && (
+          <View style={styles.brand}>
+            <Image aria-hidden source={require('@/assets/images/logo.png')} style={styles.logo} />
+            <Text variant="title" center>
+              {t('appName')}
+            </Text>
+            <Text tone="secondary" center>
+              {settings?.associationName || t('tagline')}
+            </Text>
+          </View>
+        )}
+        <Card style={styles.card}>
+          <View style={styles.words}>
+            <Text variant="heading">{title}</Text>
+            <Text tone="secondary">{text}</Text>
+          </View>
+          {children}
+        </Card>
+        <Contacts center title={t('help')} />
+        <View style={styles.brand}>{below}</View>
+      </View>
+    </Screen>
+  );
+}

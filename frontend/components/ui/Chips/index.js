@@ -1,0 +1,68 @@
+import { ScrollView, View } from 'react-native';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { hapticTick } from '@/services/device/haptics';
+import styles from './styles';
+
+/** One choice, or several with `multiple` (then `value` is an array). `scroll` keeps filters on one line. */
+export default function Chips({ label, showLabel, options, value, onChange, multiple, scroll, error }) {
+  const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
+  const choose = (option) => {
+    hapticTick();
+    if (!multiple) onChange(option.value);
+    else
+      onChange(isChosen(option) ? value.filter((other) => other !== option.value) : [...value, option.value]);
+  };
+
+  const chips = (
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.row, !scroll && styles.wrap]}
+    >
+      {options.map((option) => {
+        const chosen = isChosen(option);
+        const icon = chosen ? 'checkmark' : option.icon;
+        const tone = chosen ? 'brand' : 'neutral';
+        return (
+          <Tappable
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={chosen}
+            disabled={option.disabled}
+            onPress={() => choose(option)}
+            style={[styles.chip, chosen && styles.chosen]}
+          >
+            {icon && <Icon name={icon} size={16} tone={tone} />}
+            <Text variant="smallLabel" tone={tone}>
+              {option.count === undefined ? option.label : `${option.label} · ${option.count}`}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+
+  return (
+    <View style={styles.group}>
+      {showLabel && (
+        <Text variant="smallLabel" tone="secondary">
+          {label}
+        </Text>
+      )}
+      {scroll ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+      {error ? (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

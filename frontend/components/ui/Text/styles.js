@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,5 @@
+import DateField from '@/components/ui/DateField';
+
+export default function TimeField(props) {
+  return <DateField mode="time" {...props} />;
+}

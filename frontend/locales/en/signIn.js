@@ -1,0 +1,34 @@
+export default {
+  tagline: 'Your homeowners’ association',
+  help: 'Need help signing in?',
+  privacy: 'Privacy notice',
+  phone: {
+    title: 'Sign in',
+    text: 'We will send you a code by text message.',
+    label: 'Phone number',
+    submit: 'Get the code',
+  },
+  code: {
+    title: 'Enter the code',
+    text: 'We sent 6 digits to {{phone}}.',
+    label: 'Code from the text message',
+    submit: 'Sign in',
+    resendIn: 'You can ask for a new code in {{wait}}',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    otherNumber: 'Change the number',
+  },
+  locked: 'Too many wrong codes',
+  lockedFor: 'Try again in {{wait}}.',
+  awaiting: {
+    title: 'Awaiting link',
+    text: '{{phone}} is not linked to an apartment yet. Tell the dispatcher your name and apartment number. Everything opens here as soon as they link it.',
+  },
+  leave: { title: 'Sign out?', text: 'To come back you will need a new code by text message.' },
+  errors: {
+    wrong_code: 'Wrong code. Attempts left: {{attemptsLeft}}.',
+    code_expired: 'This code no longer works. Ask for a new one.',
+    too_many_codes: 'Too many codes have been requested. Try again later, or contact the association.',
+    sms_failed: 'The text message could not be sent. Try again, or contact the association.',
+  },
+};

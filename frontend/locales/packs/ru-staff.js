@@ -1,0 +1,8 @@
+import building from '../ru/building';
+import imports from '../ru/imports';
+import metersStaff from '../ru/metersStaff';
+import moneyStaff from '../ru/moneyStaff';
+import newsStaff from '../ru/newsStaff';
+import requestsStaff from '../ru/requestsStaff';
+
+export default { building, imports, metersStaff, moneyStaff, newsStaff, requestsStaff };

@@ -1,0 +1,3 @@
+const silent = () => {};
+
+export { silent as hapticTick, silent as hapticSuccess, silent as hapticError };

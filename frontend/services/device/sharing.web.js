@@ -1,0 +1,18 @@
+import { MINUTE_MS } from '@ras/rules/durations';
+
+export async function saveFile({ name, mimeType, content }) {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+}
+
+export async function printHtml(html) {
+  document.getElementById('print')?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { id: 'print', srcdoc: html, hidden: true });
+  frame.sandbox = 'allow-same-origin allow-modals';
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow.print();
+}

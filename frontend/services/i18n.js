@@ -1,0 +1,46 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { loadNamespace, resources } from '@/locales';
+import { announceLanguage, systemLanguages } from './device/language';
+import { readJson, writeJson } from './storage';
+
+const KEY = 'language';
+
+export const LANGUAGES = [
+  { value: 'ru', label: 'Русский' },
+  { value: 'en', label: 'English' },
+];
+
+const isSpoken = (language) => LANGUAGES.some(({ value }) => value === language);
+
+const i18n = createInstance();
+i18n.on('languageChanged', announceLanguage);
+i18n
+  .use(initReactI18next)
+  .use({ type: 'backend', init() {}, read: (language, namespace) => loadNamespace(language, namespace) });
+
+const started = i18n.init({
+  lng: systemLanguages().find(isSpoken) ?? 'ru',
+  fallbackLng: 'ru',
+  resources,
+  partialBundledLanguages: true,
+  ns: Object.keys(resources.ru),
+  defaultNS: 'common',
+  fallbackNS: 'common',
+  // React escapes what it draws.
+  interpolation: { escapeValue: false },
+  showSupportNotice: false,
+});
+
+/** Settles once the strings of the chosen language are at hand. */
+export const i18nReady = Promise.all([readJson(KEY).catch(() => null), started]).then(([chosen]) =>
+  isSpoken(chosen) ? i18n.changeLanguage(chosen) : undefined,
+);
+
+export async function chooseLanguage(language) {
+  // Without storage the choice lasts until the app closes, which is no reason to refuse it.
+  await writeJson(KEY, language).catch(() => {});
+  await i18n.changeLanguage(language);
+}
+
+export default i18n;

@@ -1,4 +1,6 @@
 function installRecorder(startingPermission) {
+  // A new tab's blank page has neither storage nor service workers.
+  if (!window.isSecureContext) return;
   const KEY = 'recorded-notification-permission';
   const shown = [];
   const record = (title, { body, tag, data } = {}) => window.recordNotification({ title, body, tag, data });

@@ -24,6 +24,7 @@ const project = (platform) => ({
   },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
+  testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.js$'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
 });
 

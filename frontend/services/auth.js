@@ -1,5 +1,9 @@
+import { useSession } from '@/stores/session';
+import { removeDrafts } from './drafts';
 import { http } from './http';
+import { outboxPrefix } from './portable/outbox/records';
 import { beginSession, endSession } from './session';
+import { removeUnder } from './storage';
 
 export async function requestCode(phone) {
   return (await http.post('/auth/code', { phone })).data;
@@ -12,7 +16,17 @@ export async function verifyCode(phone, code) {
 }
 
 /** Works offline too: the phone forgets the token whether or not the server hears of it. */
-export function signOut() {
+export async function signOut() {
+  const { userId } = useSession.getState();
   http.post('/auth/sign-out').catch(() => {});
-  return endSession();
+  await Promise.all([removeDrafts(userId), endSession()]);
+}
+
+export async function deleteAccount() {
+  const { userId } = useSession.getState();
+  await http.delete('/me').catch((error) => {
+    // The server closes the socket first, which can end the session before its answer is read.
+    if (error.code !== 'session_ended' || !error.details.succeeded) throw error;
+  });
+  await Promise.all([removeDrafts(userId), removeUnder(outboxPrefix(userId)), endSession()]);
 }

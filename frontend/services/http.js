@@ -4,7 +4,7 @@ import { setOnline } from '@/stores/connection';
 import { isCurrentToken, useSession } from '@/stores/session';
 import { noteServerTime } from './clock';
 import { SERVER_URL } from './device/server';
-import { noAnswer, refusal, RequestError } from './request-error';
+import { noAnswer, refusal, RequestError } from './portable/request-error';
 
 export { RequestError };
 
@@ -23,7 +23,7 @@ export function reportRefusedToken(token) {
 
 export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
-const sessionEnded = () => refusal(401, { code: 'session_ended' });
+const sessionEnded = (status) => refusal(401, { code: 'session_ended', succeeded: status < 400 });
 const isDownload = (config) => ['blob', 'arraybuffer'].includes(config.responseType);
 
 /** A request belongs to the session that made it, or to the one whose `token` its config names. */
@@ -44,12 +44,13 @@ function acceptResponse(response) {
   const { config, headers, status, data } = response;
   const serverTime = Number(headers['x-server-time']);
   // A Wi-Fi sign-in page or a proxy answers in place of the server, and that settles nothing.
-  const isFromServer = serverTime > 0 || typeof data === 'object' || status === 413;
+  const isJson = !isDownload(config) && typeof data === 'object';
+  const isFromServer = serverTime > 0 || isJson || status === 413;
   setOnline(isFromServer);
   if (!isFromServer) throw noAnswer();
   // A download may come from the browser's cache, with the time at which it was first sent.
   if (serverTime > 0 && !isDownload(config)) noteServerTime(serverTime, config.askedAt);
-  if (config.token && !isCurrentToken(config.token)) throw sessionEnded();
+  if (config.token && !isCurrentToken(config.token)) throw sessionEnded(status);
   if (status === 401) reportRefusedToken(config.token);
   if (status >= 400) throw errorOf(response);
   return response;

@@ -3,20 +3,26 @@ import { putCached } from './cache';
 import { openCache, saveCache, setCursor, wipeCache } from './cache/persistence';
 import { restoreClock } from './clock';
 import { clearCredentials, loadCredentials, saveCredentials } from './device/credentials';
+import { restoreDrafts } from './drafts';
 import { onRefusedToken } from './http';
 import { meQuery } from './me';
 import { restorePreferences } from './preferences';
-import { createSerialQueue } from './serial';
+import { createSerialQueue } from './portable/serial';
 
 const inTurn = createSerialQueue();
 
-const loadUserData = (userId) => Promise.all([openCache(userId), restorePreferences(userId)]);
+const loadUserData = (userId) =>
+  Promise.all([openCache(userId), restorePreferences(userId), restoreDrafts(userId)]);
 
+/** Fails, and leaves the session loading, while the phone's keychain is locked. */
 export function restoreSession() {
   return inTurn(async () => {
     if (useSession.getState().status !== 'loading') return;
     const [credentials] = await Promise.all([loadCredentials(), restoreClock()]);
-    if (!credentials) return useSession.setState(SIGNED_OUT);
+    if (!credentials) {
+      await wipeCache();
+      return useSession.setState(SIGNED_OUT);
+    }
     await loadUserData(credentials.userId);
     useSession.setState({ status: 'signedIn', ...credentials });
   });
@@ -36,7 +42,7 @@ export function beginSession({ token, user, me, seq = null }) {
 
 export function endSession() {
   useSession.setState(SIGNED_OUT);
-  return inTurn(() => Promise.all([clearCredentials(), wipeCache()]));
+  return Promise.all([wipeCache(), inTurn(clearCredentials)]);
 }
 
 onRefusedToken(endSession);

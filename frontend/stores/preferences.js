@@ -1,5 +1,5 @@
 import { create } from 'zustand';
 
-export const DEFAULT_PREFERENCES = { apartmentId: null, mutedCategories: [] };
+export const DEFAULT_PREFERENCES = { apartmentId: null, mutedCategories: [], askedToNotify: false };
 
 export const usePreferences = create(() => DEFAULT_PREFERENCES);

@@ -1,1 +1,23 @@
-export default {};
+export default {
+  photo: 'Photo',
+  numbered: 'Photo {{number}}',
+  open: '{{name}}: open full screen',
+  take: 'Take a photo',
+  choose: 'Choose a photo',
+  remove: 'Remove the photo',
+  removeNumbered: 'Remove photo {{number}}',
+  preparing: 'Preparing the photo…',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fullScreen: 'Full screen',
+  missing: 'This photo is no longer on the phone',
+  notLoaded: 'The photo will appear when there is a connection',
+  cameraDenied:
+    'The app may not use the camera. To take photos, open the phone’s settings and allow the camera.',
+  openSettings: 'Open settings',
+  errors: {
+    photo_missing: 'The photo is no longer on this phone. Add it again, or go on without it.',
+    photo_unreadable: 'This file can’t be opened as a photo. Choose a JPEG, PNG or WebP picture.',
+    storage_full: 'Not saved: the phone has no free space. Free some and try again.',
+  },
+};

@@ -1,3 +1,4 @@
+import { isTemporary } from '../portable/request-error';
 import { queryClient } from './client';
 
 const COALESCE_MS = 150;
@@ -12,9 +13,13 @@ let timer = null;
 
 export const isOutdated = (query) => outdated.has(query);
 
+const isWorthRetrying = (query) => query.state.status === 'error' && isTemporary(query.state.error);
+
+export const hasFailedQueries = () => queryCache.getAll().some(isWorthRetrying);
+
 /** Refetches what is on screen and is outdated or has failed. */
 export function refetchOutdated() {
-  const predicate = (query) => isOutdated(query) || query.state.status === 'error';
+  const predicate = (query) => isOutdated(query) || isWorthRetrying(query);
   return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
 }
 
@@ -39,8 +44,8 @@ export function markOutdated(query) {
 }
 
 /** Says that the server's copy of every query below `queryKey` has changed. A burst costs one refetch. */
-export function refresh(queryKey) {
-  queryCache.findAll({ queryKey }).forEach(markOutdated);
+export function refresh(queryKey, predicate) {
+  queryCache.findAll({ queryKey, predicate }).forEach(markOutdated);
   refetchSoon();
 }
 

@@ -1,7 +1,7 @@
 import { useConnection } from '@/stores/connection';
 import { newId } from '../device/ids';
 import { storage } from '../device/storage';
-import { createSerialQueue } from '../serial';
+import { createSerialQueue } from '../portable/serial';
 import { entriesUnder, keysUnder, removeKeys, removeUnder, writeJson } from '../storage';
 import { byteLength, chooseRows, serializeRow } from './budget';
 import { keptOffline, queryClient } from './client';

@@ -1,0 +1,63 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import * as camera from '@/services/device/camera';
+import { onForegroundChange } from '@/services/device/foreground';
+import { takeInterruption, whileAwaitingPicture } from '@/services/photos/interruption';
+import { keepPicture } from '@/services/photos/keeping';
+
+export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
+  const pathname = usePathname();
+  const [cameraDenied, setCameraDenied] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState(null);
+  const room = max - value.length;
+
+  async function keepEach(pick) {
+    setError(null);
+    const names = [];
+    for (const asset of (await pick()).slice(0, room)) {
+      setBusy(true);
+      await keepPicture(asset).then((name) => names.push(name), setError);
+    }
+    return names;
+  }
+
+  // Picking takes a while, and the form goes on changing meanwhile.
+  const latest = useRef(null);
+  async function add(pick) {
+    const names = await keepEach(pick).catch((failure) => setError(failure) ?? []);
+    setBusy(false);
+    if (names.length > 0) latest.current.onChange([...latest.current.value, ...names].slice(0, max));
+  }
+  useEffect(() => {
+    latest.current = { value, onChange, add };
+  });
+
+  useEffect(() => {
+    if (takeInterruption(id)) latest.current.add(camera.takePendingPictures);
+  }, [id]);
+
+  useEffect(() => {
+    const readPermission = () => camera.isCameraDenied().then(setCameraDenied);
+    readPermission();
+    return onForegroundChange(readPermission);
+  }, []);
+
+  const awaited = (pick) =>
+    add(() => whileAwaitingPicture({ pickerId: id, url: returnTo ?? pathname }, pick));
+
+  async function takePhoto() {
+    const { granted } = await camera.requestCamera();
+    setCameraDenied(!granted);
+    if (granted) await awaited(camera.takePicture);
+  }
+
+  return {
+    hasCamera: camera.HAS_CAMERA,
+    cameraDenied,
+    busy,
+    error,
+    takePhoto,
+    choosePhotos: () => awaited(() => camera.choosePictures(room)),
+  };
+}

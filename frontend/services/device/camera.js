@@ -1,0 +1,26 @@
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const IMAGES = { mediaTypes: ['images'] };
+
+/** At a desk, a browser's camera button would only open the same file dialog. */
+export const HAS_CAMERA = Platform.OS !== 'web' || window.matchMedia('(pointer: coarse)').matches;
+
+const assetsOf = (result) => result?.assets ?? [];
+
+export async function isCameraDenied() {
+  return (await ImagePicker.getCameraPermissionsAsync()).status === 'denied';
+}
+
+export const requestCamera = () => ImagePicker.requestCameraPermissionsAsync();
+
+export const takePicture = async () => assetsOf(await ImagePicker.launchCameraAsync(IMAGES));
+
+/** The system's picker needs no permission. */
+export async function choosePictures(limit) {
+  const options = { ...IMAGES, allowsMultipleSelection: limit > 1, selectionLimit: limit };
+  return assetsOf(await ImagePicker.launchImageLibraryAsync(options));
+}
+
+/** What the camera returned after Android had closed the app to make room for it. */
+export const takePendingPictures = async () => assetsOf(await ImagePicker.getPendingResultAsync());

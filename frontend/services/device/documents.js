@@ -1,0 +1,11 @@
+import * as DocumentPicker from 'expo-document-picker';
+
+/** Gives `{ name, size, file }`, where `file` is ready for `postFile`, or null if the user gave up. */
+export async function pickDocument() {
+  // Phones give CSV files many different types, so none is filtered out.
+  const { assets } = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
+  if (!assets) return null;
+  const [{ uri, name, size, mimeType }] = assets;
+  // On Android a part with no type fails as a network error.
+  return { name, size, file: { uri, name, type: mimeType || 'application/octet-stream' } };
+}

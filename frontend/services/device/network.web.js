@@ -1,0 +1,6 @@
+const EVENTS = ['online', 'offline'];
+
+export function onNetworkChange(listener) {
+  EVENTS.forEach((event) => window.addEventListener(event, listener));
+  return () => EVENTS.forEach((event) => window.removeEventListener(event, listener));
+}

@@ -1,0 +1,23 @@
+import { useConnection } from '@/stores/connection';
+import { http } from '../http';
+import { postPhoto } from '../photos/upload';
+
+/** Bound to one token, so that a user's items can't leave under the next user's. */
+export function createTransport({ token }, sendFrame) {
+  let probe = null;
+
+  function reach() {
+    if (useConnection.getState().online) return undefined;
+    probe ??= http.get('/health', { token }).finally(() => {
+      probe = null;
+    });
+    return probe;
+  }
+
+  return {
+    reach,
+    request: async (method, url, data) => (await http.request({ method, url, data, token })).data,
+    upload: (name) => postPhoto(name, token),
+    sendFrame,
+  };
+}

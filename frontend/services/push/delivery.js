@@ -1,0 +1,92 @@
+import { useSession } from '@/stores/session';
+import { storageWithRoom } from '../cache/persistence';
+import { serverNow } from '../clock';
+import { reportCrash } from '../device/crash-reports';
+import { isForeground } from '../device/foreground';
+import * as device from '../device/notifications';
+import { exclusive } from '../device/tabs';
+import { readJson, removeUnder } from '../storage';
+import { channelAt, covers, isMuted } from './policy';
+import { summarise, SUMMARY_ID } from './summary';
+
+const LEDGER_ROOT = 'notified:';
+const REMEMBERED_IDS = 1000;
+
+const listeners = new Set();
+const inTurn = (task) => exclusive('notifications', task);
+
+export function onMessage(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+async function changeLedger(userId, change) {
+  const ledger = (await readJson(LEDGER_ROOT + userId)) ?? { raised: [], summarised: [] };
+  const changed = { ...ledger, ...(await change(ledger)) };
+  await storageWithRoom.setItem(LEDGER_ROOT + userId, JSON.stringify(changed));
+}
+
+async function withdraw(id, userId) {
+  for (const shown of await device.listPresented()) {
+    if (covers(id, shown.id)) await device.dismiss(shown.id);
+    if (shown.id !== SUMMARY_ID) continue;
+    await changeLedger(userId, async ({ summarised }) => {
+      const left = summarised.filter((member) => !covers(id, member));
+      if (left.length === 0 || covers(id, shown.data.quoted ?? '')) await device.dismiss(SUMMARY_ID);
+      return { summarised: left };
+    });
+  }
+}
+
+async function show(notification, userId) {
+  const { url, urgent, quoted } = notification;
+  if (!isForeground()) {
+    const channel = channelAt(serverNow(), urgent);
+    await device.present({ ...notification, channel, data: { url, userId, quoted } });
+  }
+  listeners.forEach((listener) => listener(notification));
+}
+
+function raise(notifications, userId) {
+  return changeLedger(userId, async ({ raised, summarised }) => {
+    const unseen = notifications.filter(({ id }) => !raised.includes(id));
+    if (unseen.length === 0 || useSession.getState().userId !== userId) return {};
+    const notification = unseen.length > 1 ? summarise(unseen) : unseen[0];
+    await show(notification, userId);
+    return {
+      raised: [...raised, ...unseen.map(({ id }) => id)].slice(-REMEMBERED_IDS),
+      summarised: notification.members ?? summarised,
+    };
+  });
+}
+
+/** What is left of a batch once each withdrawal has cancelled what came before it. */
+function standing(batch) {
+  const byId = new Map();
+  for (const entry of batch) {
+    if (!entry.withdraw) byId.set(entry.id, entry);
+    else [...byId.keys()].filter((id) => covers(entry.withdraw, id)).forEach((id) => byId.delete(id));
+  }
+  return [...byId.values()].filter(({ category }) => !isMuted(category));
+}
+
+/** Takes the notifications and `{ withdraw: id }` entries that a batch of events gave, oldest first. */
+export async function deliver(batch, userId) {
+  if (batch.length === 0) return;
+  await inTurn(async () => {
+    for (const entry of batch) if (entry.withdraw) await withdraw(entry.withdraw, userId);
+    const notifications = standing(batch);
+    // A hidden tab that can't notify leaves the notification to a visible one.
+    const canShow = isForeground() || (await device.getPermission()) === 'granted';
+    if (notifications.length > 0 && canShow) await raise(notifications, userId);
+  });
+}
+
+export const dismiss = (id) => deliver([{ withdraw: id }], useSession.getState().userId).catch(reportCrash);
+
+export const dismissAll = () =>
+  inTurn(async () => {
+    for (const { id } of await device.listPresented()) await device.dismiss(id);
+  });
+
+export const forgetRaised = () => inTurn(() => removeUnder(LEDGER_ROOT));

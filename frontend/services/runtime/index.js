@@ -1,0 +1,53 @@
+import { SECOND_MS } from '@ras/rules/durations';
+import { SIGNED_OUT, useSession } from '@/stores/session';
+import { cancelBackgroundWork } from '../device/background';
+import { reportCrash } from '../device/crash-reports';
+import { isForeground } from '../device/foreground';
+import { clearImageCache } from '../device/image-cache';
+import { draftsWritten } from '../drafts';
+import { removeUnusedPhotos } from '../photos/cleanup';
+import { clearPush } from '../push/upkeep';
+import { restoreSession } from '../session';
+import { startSessionSync } from './session-sync';
+
+const KEYCHAIN_TRIES = 3;
+const CLEANUP_DELAY_MS = 10 * SECOND_MS;
+
+let sync = null;
+let cleanup = null;
+
+function clearPhone() {
+  const photos = draftsWritten().then(() => removeUnusedPhotos({ spareRecent: false }));
+  return Promise.allSettled([clearPush(), clearImageCache(), cancelBackgroundWork(), photos]);
+}
+
+useSession.subscribe((session, previous) => {
+  if (session.status === previous.status && session.token === previous.token) return;
+  clearTimeout(cleanup);
+  sync?.stop();
+  sync = session.status === 'signedIn' ? startSessionSync(session) : null;
+  if (sync) cleanup = setTimeout(() => removeUnusedPhotos().catch(reportCrash), CLEANUP_DELAY_MS);
+  if (session.status === 'signedOut') clearPhone();
+});
+
+/**
+ * A keychain that can't be read is usually a locked phone, so the session stays loading until the app is
+ * opened. If it fails even then, the user is offered sign-in, and the token and the outbox are left alone.
+ */
+export async function startApp(triesLeft = KEYCHAIN_TRIES) {
+  try {
+    await restoreSession();
+  } catch (error) {
+    if (!isForeground()) return;
+    if (triesLeft > 1) setTimeout(() => startApp(triesLeft - 1), SECOND_MS);
+    else {
+      reportCrash(error);
+      useSession.setState(SIGNED_OUT);
+    }
+  }
+}
+
+export async function syncInBackground() {
+  await restoreSession();
+  await sync?.syncOnce();
+}

@@ -1,0 +1,2 @@
+export { lineRows } from './lines.js';
+export { findBills, markBillPaid, storeBills } from './store.js';

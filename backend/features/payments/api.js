@@ -1,0 +1,2 @@
+export { billsBeingPaid, cancelPending } from './pending.js';
+export { addRefund } from './refunds.js';

@@ -1,0 +1,17 @@
+import { to } from '../../platform/events/audiences.js';
+import { publish } from '../../platform/events/log.js';
+import { PHOTO_KIND } from './messages.js';
+
+/** Removes the personal thread. What the user wrote in an apartment's thread stays, with no phone behind it. */
+export async function forgetUser(tx, userId) {
+  const personal = tx.selectFrom('chatMessages').select('id').where('threadId', '=', userId);
+  await tx
+    .deleteFrom('attachments')
+    .where('kind', '=', PHOTO_KIND)
+    .where('subjectId', 'in', personal)
+    .execute();
+  await tx.deleteFrom('chatMessages').where('threadId', '=', userId).execute();
+  await tx.deleteFrom('chatThreads').where('id', '=', userId).execute();
+  await tx.deleteFrom('chatReadMarks').where('userId', '=', userId).execute();
+  await publish(tx, to.staff, 'chat.forgotten', { threadUserId: userId });
+}

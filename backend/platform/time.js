@@ -11,11 +11,14 @@ export const offsetMinutes = (timeZone, epochMs = Date.now()) => tzOffset(timeZo
 export const dateIn = (timeZone, epochMs = Date.now()) =>
   instant(epochMs + offsetMinutes(timeZone, epochMs) * MINUTE_MS).slice(0, 10);
 
-/** The epoch milliseconds at which a calendar date begins in a zone. */
-export function startOfDay(timeZone, date) {
+/** The epoch milliseconds at which a zone's clocks show `time` (HH:MM) on a calendar date. */
+export function timeOnDate(timeZone, date, time) {
   const [year, month, day] = date.split('-').map(Number);
-  return new TZDateMini(year, month - 1, day, timeZone).getTime();
+  const [hours, minutes] = time.split(':').map(Number);
+  return new TZDateMini(year, month - 1, day, hours, minutes, timeZone).getTime();
 }
+
+export const startOfDay = (timeZone, date) => timeOnDate(timeZone, date, '00:00');
 
 /** The zone's IANA name as the runtime spells it, or null when it knows no such zone. */
 export function knownTimeZone(name) {

@@ -6,7 +6,7 @@ import { sendError } from './errors.js';
 
 const ROOT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
-const LOOKS_LIKE_A_FILE = /\.\w{2,5}(\?|$)/;
+const LOOKS_LIKE_A_FILE = /\.\w{2,5}$/;
 
 const directives = {
   imgSrc: ["'self'", 'blob:', 'data:'],
@@ -34,9 +34,7 @@ export async function webApp(app) {
   });
   app.setNotFoundHandler((request, reply) => {
     const isScreen = request.method === 'GET' && !LOOKS_LIKE_A_FILE.test(request.url.split('?')[0]);
-    // With no build, sending the page comes back here.
-    if (!isScreen || request.triedPage) return sendError(notFound(), request, reply);
-    request.triedPage = true;
+    if (!isScreen) return sendError(notFound(), request, reply);
     return reply.code(200).sendFile('index.html');
   });
 }

@@ -1,0 +1,2 @@
+export { cancelOrderRequest, openOrderRequest, orderChanged } from './lifecycle.js';
+export { requestChanged } from './steps.js';

@@ -54,14 +54,14 @@ export function tapNotification(identifier) {
   emit('tap', phone.lastTap);
 }
 
-export const permissionResponse = ({ status }) => ({
+export const permissionResponse = ({ status, canAskAgain = status !== 'denied' }) => ({
   status,
   granted: status === 'granted',
-  canAskAgain: status !== 'denied',
+  canAskAgain,
 });
 
 export function prompt(permission) {
-  if (permission.status === 'undetermined') permission.status = permission.answer;
+  if (permission.status === 'undetermined' || permission.canAskAgain) permission.status = permission.answer;
   return permissionResponse(permission);
 }
 

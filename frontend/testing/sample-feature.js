@@ -35,6 +35,12 @@ export const features = (app) => [
           },
         ],
       },
+      value: {
+        supersedes: () => true,
+        steps: [
+          { name: 'send', run: ({ payload }, { transport }) => transport.request('POST', '/notes', payload) },
+        ],
+      },
       frame: {
         usesSocket: true,
         steps: [

@@ -7,7 +7,7 @@ import { keepPicture } from '@/services/photos/keeping';
 
 export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
   const pathname = usePathname();
-  const [cameraDenied, setCameraDenied] = useState(false);
+  const [access, setAccess] = useState('undetermined');
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState(null);
   const room = max - value.length;
@@ -38,7 +38,7 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
   }, [id]);
 
   useEffect(() => {
-    const readPermission = () => camera.isCameraDenied().then(setCameraDenied);
+    const readPermission = () => camera.getCameraAccess().then(setAccess);
     readPermission();
     return onForegroundChange(readPermission);
   }, []);
@@ -47,14 +47,15 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
     add(() => whileAwaitingPicture({ pickerId: id, url: returnTo ?? pathname }, pick));
 
   async function takePhoto() {
-    const { granted } = await camera.requestCamera();
-    setCameraDenied(!granted);
-    if (granted) await awaited(camera.takePicture);
+    const answer = await camera.requestCamera();
+    setAccess(answer);
+    if (answer === 'granted') await awaited(camera.takePicture);
   }
 
   return {
     hasCamera: camera.HAS_CAMERA,
-    cameraDenied,
+    cameraDenied: access === 'denied' || access === 'blocked',
+    canAskForCamera: access !== 'blocked',
     busy,
     error,
     takePhoto,

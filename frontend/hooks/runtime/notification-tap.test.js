@@ -63,7 +63,7 @@ test('permission is asked for after sign-in, and only once', async () => {
   screen.unmount();
 
   // Android lets an app ask again after the first refusal.
-  phone.notificationPermission.status = 'undetermined';
+  Object.assign(phone.notificationPermission, { canAskAgain: true, answer: 'granted' });
   await coldStart();
-  expect(phone.notificationPermission.status).toBe('undetermined');
+  expect(phone.notificationPermission.status).toBe('denied');
 });

@@ -12,7 +12,9 @@ export default {
   fullScreen: 'Full screen',
   missing: 'This photo is no longer on the phone',
   notLoaded: 'The photo will appear when there is a connection',
-  cameraDenied:
+  cameraDenied: 'To take photos, allow the app to use the camera.',
+  allowCamera: 'Allow the camera',
+  cameraBlocked:
     'The app may not use the camera. To take photos, open the phone’s settings and allow the camera.',
   openSettings: 'Open settings',
   errors: {

@@ -106,6 +106,13 @@ test('a failed refetch is repeated at the next heartbeat', async () => {
   expect(cachedPosts(app)).toEqual(['first', 'second']);
 });
 
+test('what the server no longer gives to this user leaves storage', async () => {
+  server.routes['GET /posts'] = () => Promise.reject({ status: 404 });
+  sample.publish('second');
+  await pass();
+  expect(cachedPosts(await launch({ features }))).toBeUndefined();
+});
+
 test('a reset refetches everything', async () => {
   setAppState('background');
   sample.publish('second');

@@ -52,9 +52,12 @@ async function removeRows(cache, keys) {
   keys.forEach((key) => cache.stored.delete(key));
 }
 
+const isWithheld = (query) => [403, 404].includes(query.state.error?.status);
+const isKept = (query) => query.meta?.priority && query.state.data != null && !isWithheld(query);
+
 async function save(cache) {
   const { cursor } = cache;
-  const queries = queryCache.getAll().filter((query) => query.meta?.priority && query.state.data != null);
+  const queries = queryCache.getAll().filter(isKept);
   const rows = chooseRows(queries.map((query) => rowOf(cache, query)));
   const freshRows = rows.filter((row) => !isOutdated(row.query));
   const wanted = new Set(rows.map((row) => row.key));

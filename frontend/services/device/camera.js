@@ -8,11 +8,11 @@ export const HAS_CAMERA = Platform.OS !== 'web' || window.matchMedia('(pointer: 
 
 const assetsOf = (result) => result?.assets ?? [];
 
-export async function isCameraDenied() {
-  return (await ImagePicker.getCameraPermissionsAsync()).status === 'denied';
-}
+/** A 'denied' camera can be asked for again; a 'blocked' one only in the system's settings. */
+const accessOf = ({ status, canAskAgain }) => (status === 'denied' && !canAskAgain ? 'blocked' : status);
 
-export const requestCamera = () => ImagePicker.requestCameraPermissionsAsync();
+export const getCameraAccess = async () => accessOf(await ImagePicker.getCameraPermissionsAsync());
+export const requestCamera = async () => accessOf(await ImagePicker.requestCameraPermissionsAsync());
 
 export const takePicture = async () => assetsOf(await ImagePicker.launchCameraAsync(IMAGES));
 

@@ -92,3 +92,14 @@ test('the background task fetches events, sends requests and frames, and leaves 
     0,
   ]);
 });
+
+test('a value corrected before the app has noticed that the signal is gone is sent only as corrected', async () => {
+  server.online = false;
+  for (const value of [1250, 125]) {
+    await app.enqueue({ kind: 'value', lane: 'meter', payload: { value } });
+    await pass(10);
+  }
+  server.online = true;
+  await pass(5000);
+  expect(sample.notes).toMatchObject([{ value: 125 }]);
+});

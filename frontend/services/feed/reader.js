@@ -28,6 +28,7 @@ export function createEventReader({ token, userId }, features) {
       return feature.notifications?.[type]?.(data, context) ?? [];
     } catch (error) {
       // One event that can't be applied must not stop the feed, nor leave the cache wrong.
+      console.error(`The ${type} event could not be applied`, error);
       reportCrash(error);
       refresh(EVERYTHING);
       return [];

@@ -6,8 +6,9 @@ import { postPhoto } from '../photos/upload';
 export function createTransport({ token }, sendFrame) {
   let probe = null;
 
-  function reach() {
-    if (useConnection.getState().online) return undefined;
+  // The signal may have gone since the last answer, so `verify` asks even when the app seems online.
+  function reach({ verify }) {
+    if (!verify && useConnection.getState().online) return undefined;
     probe ??= http.get('/health', { token }).finally(() => {
       probe = null;
     });

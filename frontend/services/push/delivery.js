@@ -31,7 +31,7 @@ async function withdraw(id, userId) {
     if (covers(id, shown.id)) await device.dismiss(shown.id);
     if (shown.id !== SUMMARY_ID) continue;
     await changeLedger(userId, async ({ summarised }) => {
-      const left = summarised.filter((member) => !covers(id, member));
+      const left = summarised.filter((member) => !covers(id, member.id));
       if (left.length === 0 || covers(id, shown.data.quoted ?? '')) await device.dismiss(SUMMARY_ID);
       return { summarised: left };
     });
@@ -51,7 +51,9 @@ function raise(notifications, userId) {
   return changeLedger(userId, async ({ raised, summarised }) => {
     const unseen = notifications.filter(({ id }) => !raised.includes(id));
     if (unseen.length === 0 || useSession.getState().userId !== userId) return {};
-    const notification = unseen.length > 1 ? summarise(unseen) : unseen[0];
+    // A new summary takes the place of the one in the tray, so it must count what that one did.
+    const inTray = (await device.listPresented()).some(({ id }) => id === SUMMARY_ID) ? summarised : [];
+    const notification = unseen.length > 1 ? summarise([...inTray, ...unseen]) : unseen[0];
     await show(notification, userId);
     return {
       raised: [...raised, ...unseen.map(({ id }) => id)].slice(-REMEMBERED_IDS),
@@ -84,9 +86,8 @@ export async function deliver(batch, userId) {
 
 export const dismiss = (id) => deliver([{ withdraw: id }], useSession.getState().userId).catch(reportCrash);
 
-export const dismissAll = () =>
+export const forgetNotifications = () =>
   inTurn(async () => {
     for (const { id } of await device.listPresented()) await device.dismiss(id);
+    await removeUnder(LEDGER_ROOT);
   });
-
-export const forgetRaised = () => inTurn(() => removeUnder(LEDGER_ROOT));

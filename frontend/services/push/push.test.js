@@ -82,6 +82,14 @@ test('a backlog is one summary that quotes the urgent post, and goes when all is
   expect(phone.tray.size).toBe(0);
 });
 
+test('a second backlog adds to the summary in the tray', async () => {
+  await publishWhileClosed(['No water', { urgent: true }], 'lift');
+  await publishWhileClosed('meeting', 'parking');
+  expect([...phone.tray.values()]).toMatchObject([
+    { content: { title: expect.stringMatching(/^4 /), body: expect.stringMatching(/^No water/) } },
+  ]);
+});
+
 test('a withdrawn post leaves the tray, or never reaches it', async () => {
   await publishWhileClosed('shown');
   sample.publish('unseen');

@@ -16,6 +16,13 @@ function countsByCategory(notifications) {
     .join(' · ');
 }
 
+const memberOf = ({ id, category, url, urgent, title }) => ({
+  id,
+  category,
+  url,
+  ...(urgent && { urgent, title }),
+});
+
 /** One notification for a backlog. It quotes the newest urgent one, which must not drown in a count. */
 export function summarise(notifications) {
   const urgent = notifications.filter((notification) => notification.urgent).at(-1);
@@ -27,7 +34,7 @@ export function summarise(notifications) {
     body: [urgent?.title, countsByCategory(notifications)].filter(Boolean).join('\n'),
     url: sharedValue(notifications, 'url') ?? CATEGORY_URLS[category] ?? '/',
     urgent: Boolean(urgent),
-    members: notifications.map(({ id }) => id),
+    members: notifications.map(memberOf),
     quoted: urgent?.id,
   };
 }

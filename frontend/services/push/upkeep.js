@@ -1,10 +1,11 @@
+import { dismiss } from '@/stores/feedback';
 import { usePreferences } from '@/stores/preferences';
 import { usePush } from '@/stores/push';
 import { useClock } from '../clock';
 import { onForegroundChange } from '../device/foreground';
 import { setBadge } from '../device/notifications';
 import { getMe, onMeChange } from '../me';
-import { dismissAll, forgetRaised } from './delivery';
+import { forgetNotifications } from './delivery';
 import { readPermission } from './index';
 import { applyReminders, cancelReminders } from './reminders';
 
@@ -27,4 +28,4 @@ export function keepPushCurrent() {
 }
 
 export const clearPush = () =>
-  Promise.all([dismissAll(), forgetRaised(), cancelReminders(), showBadge(null)]);
+  Promise.all([forgetNotifications(), dismiss('banner'), cancelReminders(), showBadge(null)]);

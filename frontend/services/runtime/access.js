@@ -4,7 +4,7 @@ import { saveCache } from '../cache/persistence';
 import { reportCrash } from '../device/crash-reports';
 import { clearImageCache } from '../device/image-cache';
 import { onMeChange } from '../me';
-import { dismissAll } from '../push/delivery';
+import { forgetNotifications } from '../push/delivery';
 
 const linksOf = (me) => me.apartments.map(({ id, entrance, linkedAt }) => `${id} ${entrance} ${linkedAt}`);
 
@@ -21,7 +21,7 @@ function forgetWhatWasSeen() {
     clearImageCache(),
     queryClient.resetQueries({ predicate: isNotMe }),
     saveCache(),
-    dismissAll(),
+    forgetNotifications(),
   ]).catch(reportCrash);
 }
 

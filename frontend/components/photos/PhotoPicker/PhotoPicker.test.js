@@ -82,6 +82,15 @@ test('a denied camera hides its button and says how to allow it, and the library
   expect(screen.getByText('Take a photo')).toBeTruthy();
 });
 
+test('a camera that Android may still ask for is allowed from the form', async () => {
+  Object.assign(phone.cameraPermission, { status: 'denied', canAskAgain: true });
+  await open('/form');
+  expect(screen.queryByText('Take a photo')).toBeNull();
+  phone.pictures.push(PICTURE);
+  await press('Allow the camera');
+  expect(photoCount()).toBe(1);
+});
+
 test('after the app was closed for the camera, the form opens again with the photo', async () => {
   await open('/form');
   let closeCamera;

@@ -23,6 +23,9 @@ export default function PhotoPicker({ id, value, onChange, max = 1, zoomable, re
     disabled: disabled || picker.busy,
     style: styles.source,
   };
+  const cameraAdvice = picker.canAskForCamera
+    ? { text: t('cameraDenied'), action: { label: t('allowCamera'), onPress: picker.takePhoto } }
+    : { text: t('cameraBlocked'), action: { label: t('openSettings'), onPress: openSystemSettings } };
 
   return (
     <View style={styles.picker}>
@@ -55,13 +58,7 @@ export default function PhotoPicker({ id, value, onChange, max = 1, zoomable, re
           {t('preparing')}
         </Text>
       )}
-      {hasRoom && picker.cameraDenied && (
-        <Notice
-          icon="camera-outline"
-          text={t('cameraDenied')}
-          action={{ label: t('openSettings'), onPress: openSystemSettings }}
-        />
-      )}
+      {hasRoom && picker.cameraDenied && <Notice icon="camera-outline" {...cameraAdvice} />}
       {picker.error && <Notice tone="danger" text={errorText(picker.error, 'photos')} />}
     </View>
   );

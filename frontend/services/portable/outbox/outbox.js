@@ -26,20 +26,20 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     if (stopped) return;
     const isRunning = (item) => running.has(item.id);
     const isWaiting = (item) => waits.has(SERVER) || waits.has(item.id);
-    for (const { id } of itemsToStart({ items: records.all(), kinds, isRunning, isWaiting })) {
+    for (const item of itemsToStart({ items: records.all(), kinds, isRunning, isWaiting })) {
       const finish = () => {
-        running.delete(id);
+        running.delete(item.id);
         advance();
       };
-      running.set(id, attempt(id).finally(finish));
+      running.set(item.id, attempt(item).finally(finish));
     }
     onChange?.(list());
   }
 
   // An item is marked as attempted only once the server answers, so edits made offline still collapse.
-  async function reachServer() {
+  async function reachServer(verify) {
     try {
-      await transport.reach();
+      await transport.reach({ verify });
       if (!reachable && !stopped) {
         reachable = true;
         onChange?.(list());
@@ -52,8 +52,8 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     return reachable;
   }
 
-  async function attempt(id) {
-    if (!(await reachServer())) return;
+  async function attempt({ id, kind, attempted }) {
+    if (!(await reachServer(!attempted && Boolean(kinds[kind].supersedes)))) return;
     try {
       const item = await records.edit((editor) => claim(editor, id));
       if (item && !stopped) await runStep(item);

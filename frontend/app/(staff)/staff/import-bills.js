@@ -1,0 +1,5 @@
+import ImportFlow from '@/components/imports/ImportFlow';
+
+export default function ImportBillsScreen() {
+  return <ImportFlow kind="bills" />;
+}

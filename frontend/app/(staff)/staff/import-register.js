@@ -1,0 +1,5 @@
+import ImportFlow from '@/components/imports/ImportFlow';
+
+export default function ImportRegisterScreen() {
+  return <ImportFlow kind="register" />;
+}

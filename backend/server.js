@@ -1,5 +1,7 @@
+import { nightlyBackup } from './platform/backup/automatic.js';
 import { openContext } from './platform/context.js';
 import { buildApp } from './platform/http/app.js';
+import { closeGently, listen } from './platform/http/listening.js';
 import { createJobs } from './platform/jobs.js';
 import { importFolder } from './platform/modules.js';
 import { openSms } from './platform/sms/index.js';
@@ -25,15 +27,18 @@ export async function startServer(config, log) {
     const features = await startFeatures(context);
     const app = await buildApp(context, features);
     const jobs = createJobs(
-      features.flatMap((feature) => feature.jobs ?? []),
+      [
+        ...features.flatMap((feature) => feature.jobs ?? []),
+        ...(config.backups ? [await nightlyBackup(context)] : []),
+      ],
       context,
     );
-    await jobs.runAll();
-    const url = await app.listen({ host: config.host, port: config.port });
+    await jobs.runOverdue();
+    const url = await listen(app, config);
     jobs.schedule();
 
     async function stop() {
-      await Promise.all([app.close(), jobs.stop()]);
+      await Promise.all([closeGently(app), jobs.stop()]);
       await context.close();
     }
     return { url, context, runJobs: jobs.runAll, stop };

@@ -36,8 +36,7 @@ if (existsSync(MADE_FROM) && readFileSync(MADE_FROM, 'utf8') === inputs) {
 }
 
 await serveHere();
-if (!process.exitCode) {
-  console.log(`
+console.log(`
 Open that address and sign in with one of these phones. The code is printed here.
 
   Resident                 ${DEMO_PHONES.resident}
@@ -47,4 +46,3 @@ Open that address and sign in with one of these phones. The code is printed here
 
 Ctrl+C stops the demo. Delete .demo to start it afresh.
 `);
-}

@@ -1,4 +1,5 @@
 import { createViewers } from './access/viewers.js';
+import { backUpBeforeUpgrade } from './backup/automatic.js';
 import { openDatabase } from './database/index.js';
 import { migrate } from './database/migrate.js';
 import { createWriteQueue } from './database/write-queue.js';
@@ -11,7 +12,7 @@ import { cachedSettings } from './settings.js';
 export async function openContext(config, log) {
   const database = await openDatabase(config, log);
   try {
-    await migrate(database);
+    await migrate(database, () => backUpBeforeUpgrade({ config, database, log }));
   } catch (error) {
     await database.close();
     throw error;
@@ -22,6 +23,7 @@ export async function openContext(config, log) {
   const context = {
     config,
     log,
+    database,
     db,
     write: queue.write,
     feed,

@@ -3,6 +3,7 @@ import { Cron } from 'croner';
 /**
  * Every job runs once at start, which covers the time that the server was down, and then by its cron
  * pattern. Every instance runs every job, so a job finds its due work inside its own write.
+ * A long job may be `background`, which is left to its pattern alone, and may have a `cancel()`.
  */
 export function createJobs(jobs, { feed, log }) {
   const running = new Map();
@@ -21,6 +22,9 @@ export function createJobs(jobs, { feed, log }) {
   }
 
   return {
+    async runOverdue() {
+      for (const job of jobs.filter(({ background }) => !background)) await run(job);
+    },
     async runAll() {
       await Promise.all(running.values());
       for (const job of jobs) await run(job);
@@ -30,6 +34,7 @@ export function createJobs(jobs, { feed, log }) {
     },
     async stop() {
       timers.forEach((timer) => timer.stop());
+      jobs.forEach((job) => job.cancel?.());
       await Promise.all(running.values());
     },
   };

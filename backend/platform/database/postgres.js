@@ -3,6 +3,7 @@ import pg from 'pg';
 
 const CHANNEL = 'ras_commits';
 const WRITER_LOCK = 7_270_001;
+const BACKUP_LOCK = 7_270_002;
 const RELISTEN_MS = 1000;
 
 const NUMERIC_TYPES = [pg.types.builtins.INT8, pg.types.builtins.NUMERIC];
@@ -11,7 +12,48 @@ const types = {
     NUMERIC_TYPES.includes(oid) ? Number : pg.types.getTypeParser(oid, format),
 };
 
-export function openPostgres(connectionString, log) {
+async function checkEncoding(db) {
+  const [{ server_encoding: encoding }] = (await sql`show server_encoding`.execute(db)).rows;
+  if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and it must be UTF8.`);
+}
+
+async function tableNames(db) {
+  const { rows } = await sql`
+    select relname from pg_class
+    where relkind = 'r' and relnamespace = current_schema()::regnamespace order by oid
+  `.execute(db);
+  return rows.map(({ relname }) => relname);
+}
+
+async function* rowsOf(tx, table) {
+  await sql`declare backup cursor for select * from ${sql.id(table)}`.execute(tx);
+  for (;;) {
+    const { rows } = await sql`fetch 500 from backup`.execute(tx);
+    if (rows.length === 0) break;
+    yield* rows;
+  }
+  await sql`close backup`.execute(tx);
+}
+
+// Only a superuser may switch the checks off, but the tables' owner may drop them and add them back.
+async function checkingReferencesAfter(tx, work) {
+  const { rows: references } = await sql`
+    select relname, conname, pg_get_constraintdef(pg_constraint.oid) as definition
+    from pg_constraint join pg_class on pg_class.oid = conrelid
+    where contype = 'f' and connamespace = current_schema()::regnamespace
+  `.execute(tx);
+  for (const { relname, conname } of references) {
+    await tx.schema.alterTable(relname).dropConstraint(conname).execute();
+  }
+  await work();
+  for (const { relname, conname, definition } of references) {
+    await sql`alter table ${sql.id(relname)} add constraint ${sql.id(conname)} ${sql.raw(definition)}`.execute(
+      tx,
+    );
+  }
+}
+
+export async function openPostgres(connectionString, log) {
   const connection = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
   const noteLoss = (err) => log.warn({ err }, 'lost a database connection');
 
@@ -25,6 +67,7 @@ export function openPostgres(connectionString, log) {
 
   const reader = kyselyOverPool(8);
   const writer = kyselyOverPool(1);
+  await checkEncoding(reader).catch((error) => reader.destroy().then(() => Promise.reject(error)));
   let asked = 0;
   let listener;
   let relisten;
@@ -54,6 +97,22 @@ export function openPostgres(connectionString, log) {
         // One writer at a time across instances, as in SQLite: no races, and events number in commit order.
         await sql`select pg_advisory_xact_lock(${WRITER_LOCK}), pg_notify(${CHANNEL}, '')`.execute(tx);
         await work(tx);
+      }),
+
+    tableNames,
+    checkingReferencesAfter,
+
+    snapshot: (work) =>
+      reader
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((tx) => work(tx, (table) => rowsOf(tx, table))),
+
+    // The lock ends with its connection, so an instance that dies leaves nothing to clear.
+    unlessBusyElsewhere: (work) =>
+      reader.transaction().execute(async (tx) => {
+        const { rows } = await sql`select pg_try_advisory_xact_lock(${BACKUP_LOCK}) as taken`.execute(tx);
+        if (rows[0].taken) await work();
       }),
 
     async close() {

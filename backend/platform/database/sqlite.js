@@ -1,9 +1,6 @@
-import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-
-export const sqliteFile = (dataDir) => path.join(dataDir, 'ras.sqlite');
 
 function kyselyOver(connection) {
   const statements = new LRUCache({ max: 400, memoMethod: (text) => connection.prepare(text) });
@@ -11,14 +8,21 @@ function kyselyOver(connection) {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
-export function openSqlite(dataDir) {
-  const writing = new Sqlite(sqliteFile(dataDir));
+async function tableNames(db) {
+  const { rows } = await sql`
+    select name from sqlite_schema where type = 'table' and name not glob 'sqlite_*' order by rowid
+  `.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export function openSqlite(file) {
+  const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
   // A second connection, so that readers never see a transaction that has not committed.
-  const reading = new Sqlite(sqliteFile(dataDir), { readonly: true });
+  const reading = new Sqlite(file, { readonly: true });
   const writer = kyselyOver(writing);
   const reader = kyselyOver(reading);
   const dataVersion = reading.prepare('pragma data_version').pluck();
@@ -37,6 +41,25 @@ export function openSqlite(dataDir) {
       } finally {
         if (writing.inTransaction) writing.exec('rollback');
       }
+    },
+
+    tableNames,
+    unlessBusyElsewhere: (work) => work(),
+
+    /** Gives `work` the data as of one moment, and `rowsOf(table)`, which streams. Writers are not held up. */
+    async snapshot(work) {
+      const db = kyselyOver(new Sqlite(file, { readonly: true }));
+      try {
+        await sql`begin`.execute(db);
+        await work(db, (table) => db.selectFrom(table).selectAll().stream());
+      } finally {
+        await db.destroy();
+      }
+    },
+
+    async checkingReferencesAfter(tx, work) {
+      await sql`pragma defer_foreign_keys = on`.execute(tx);
+      await work();
     },
 
     async close() {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS } from '@ras/rules/durations';
+import { flushFolder } from '../folders.js';
 import { instant } from '../time.js';
 import { cleanPhoto } from './images.js';
 
@@ -9,13 +10,6 @@ const UNATTACHED_KEPT_MS = 30 * DAY_MS;
 
 export const photoFolder = (dataDir) => path.join(dataDir, 'photos');
 export const photoFileName = (key, size) => (size === 'thumb' ? `${key}.thumb.jpg` : `${key}.jpg`);
-
-async function flushFolder(folder) {
-  // Windows can't open a folder, and needs no such flush.
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
-}
 
 export async function openPhotoStore({ config, write }) {
   const folder = photoFolder(config.dataDir);

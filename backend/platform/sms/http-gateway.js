@@ -1,0 +1,68 @@
+import { SECOND_MS } from '@ras/rules/durations';
+import { SettingError, url, wholeNumber } from '../config.js';
+
+const PLACEHOLDER = /\{(phone|digits|text)\}/g;
+const FORM = { type: 'application/x-www-form-urlencoded', escape: encodeURIComponent };
+const JSON_BODY = { type: 'application/json', escape: (value) => JSON.stringify(value).slice(1, -1) };
+
+const fill = (template, { escape }, { phone, text }) =>
+  template.replace(PLACEHOLDER, (_, name) =>
+    escape({ phone, digits: phone.slice(1), text }[name].toWellFormed()),
+  );
+
+// Only the code is logged, since a gateway's own words may quote the phone or the text.
+const failure = (code) =>
+  Object.assign(new Error(`The SMS gateway did not take the text: ${code}`), { code });
+
+function readSettings(env) {
+  const address = url(env, 'RAS_SMS_URL', ['https:', 'http:']);
+  if (!address) throw new SettingError('RAS_SMS_URL', "must be the gateway's address when RAS_SMS is http.");
+  if (new URL(address).username) {
+    throw new SettingError('RAS_SMS_URL', 'must not hold a user name. Use RAS_SMS_AUTHORIZATION.');
+  }
+  const body =
+    env.RAS_SMS_BODY || (address.includes('{text}') ? null : '{"phone":"{phone}","text":"{text}"}');
+  const templates = `${address} ${body}`;
+  if (!templates.includes('{text}') || !/\{(phone|digits)\}/.test(templates)) {
+    throw new SettingError('RAS_SMS_URL', 'or RAS_SMS_BODY must hold {text}, and {phone} or {digits}.');
+  }
+  const format = /^\s*[[{]/.test(body) ? JSON_BODY : FORM;
+  try {
+    if (format === JSON_BODY) JSON.parse(fill(body, format, { phone: '+70000000000', text: 'text' }));
+  } catch {
+    throw new SettingError('RAS_SMS_BODY', 'starts like JSON, but is not valid JSON.');
+  }
+  const seconds = wholeNumber(env, 'RAS_SMS_TIMEOUT_SECONDS', { fallback: 10, least: 1, most: 60 });
+  return { address, body, format, timeoutMs: seconds * SECOND_MS };
+}
+
+/** Sends each text with one HTTP request, shaped by the RAS_SMS_* settings. */
+export default function httpGateway({ env }) {
+  const { address, body, format, timeoutMs } = readSettings(env);
+  const headers = {
+    ...(body && { 'content-type': format.type }),
+    ...(env.RAS_SMS_AUTHORIZATION && { authorization: env.RAS_SMS_AUTHORIZATION }),
+  };
+
+  async function call(message) {
+    const response = await fetch(fill(address, FORM, message), {
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: body && fill(body, format, message),
+      redirect: 'manual',
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    return { response, answer: await response.text() };
+  }
+
+  return {
+    async send(message) {
+      const { response, answer } = await call(message).catch((error) => {
+        throw failure(error.name === 'TimeoutError' ? 'timeout' : (error.cause?.code ?? 'unreachable'));
+      });
+      if (!response.ok) throw failure(`http_${response.status}`);
+      // Many gateways answer 200 to a text that they refuse.
+      if (!answer.includes(env.RAS_SMS_SUCCESS ?? '')) throw failure('refused');
+    },
+  };
+}

@@ -2,9 +2,8 @@ import { MINUTE_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
 import { saveFile } from './device/sharing';
 import { formatMoney, today } from './format';
-import { postFile } from './http';
+import { postFile, RequestError } from './http';
 import i18n from './i18n';
-import { refusal } from './request-error';
 
 const TIMEOUT_MS = 10 * MINUTE_MS;
 // Without it Excel opens Russian text in the wrong encoding.
@@ -15,7 +14,11 @@ const t = (key, options) => i18n.t(key, { ns: 'imports', ...options });
 /** Sends a picked file of `bills` or a `register`. `params` are `dryRun` and `replace`. */
 export async function sendImport(kind, { size, file }, params) {
   if (size > LIMITS.importBytes)
-    throw refusal(413, { code: 'file_too_large', limit: LIMITS.importBytes / 2 ** 20 });
+    throw new RequestError({
+      status: 413,
+      code: 'file_too_large',
+      details: { limit: LIMITS.importBytes / 2 ** 20 },
+    });
   return postFile(`/imports/${kind}`, file, { params, timeout: TIMEOUT_MS });
 }
 

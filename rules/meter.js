@@ -1,7 +1,7 @@
 import { isWater } from './reading.js';
 import { foldText } from './text.js';
 
-export const METER_LIMITS = { serial: 40, location: 60, reason: 500, perApartment: 20, minWholeDigits: 3 };
+export const METER_LIMITS = { serial: 40, location: 60, reason: 500, minWholeDigits: 3 };
 export const VERIFICATION_NOTICE_DAYS = 60;
 
 /** The digits of the commonest dial of each kind, for a meter whose own are not given. */

@@ -1,0 +1,3 @@
+export { calendarNow } from './calendar.js';
+export { entryRow } from './entries.js';
+export { addMeters, meterRow, newMetersAmong } from './meters.js';

@@ -1,0 +1,57 @@
+import { addMonths } from '@ras/rules/calendar';
+import { selectPage } from '../../platform/paging.js';
+import { HISTORY_MONTHS, groupBy, loadMeter } from './entries.js';
+import { formatOrNull, phonesOf, presenterFor } from './present.js';
+
+// Bounds the answer, whatever a household has sent.
+const MOST_ENTRIES = 500;
+
+const entriesOf = (db, meter) => db.selectFrom('meterEntries').selectAll().where('meterId', '=', meter.id);
+
+/** An entry with its meter's `apartmentId`, or nothing. */
+export const findEntry = (db, id, kind) =>
+  db
+    .selectFrom('meterEntries')
+    .innerJoin('meters', 'meters.id', 'meterEntries.meterId')
+    .selectAll('meterEntries')
+    .select('meters.apartmentId')
+    .where('meterEntries.id', '=', id)
+    .where('kind', '=', kind)
+    .executeTakeFirst();
+
+export async function listReadings(db, viewer, meter, paging) {
+  const readings = entriesOf(db, meter).where('kind', '=', 'reading');
+  const order = { createdAt: 'string', position: 'integer', id: 'string' };
+  const page = await selectPage(readings, paging, order, 'desc');
+  const present = presenterFor(viewer, meter.apartmentId, await phonesOf(db, page.items));
+  return { ...page, items: page.items.map(present.entry) };
+}
+
+/** A year of months, newest first, each with its use and all that was sent or changed in it. */
+export async function meterHistory(db, viewer, meter, { latest, coming }) {
+  const { ledger } = await loadMeter(db, meter.id, latest);
+  const year = Array.from({ length: HISTORY_MONTHS }, (_, back) => addMonths(latest, -back));
+  const entries = await entriesOf(db, meter)
+    .where('period', '>=', year.at(-1))
+    .where('period', '<=', coming)
+    .orderBy('period', 'desc')
+    .orderBy('position', 'desc')
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_ENTRIES)
+    .execute();
+  const byPeriod = groupBy(entries, 'period');
+  const present = presenterFor(viewer, meter.apartmentId, await phonesOf(db, entries));
+  const periods = coming > latest && byPeriod.has(coming) ? [coming, ...year] : year;
+  return {
+    months: periods.map((period) => {
+      const { use, days, closing } = ledger.month(period);
+      return {
+        period,
+        use: formatOrNull(use),
+        days,
+        value: formatOrNull(use === null ? null : closing.value),
+        entries: (byPeriod.get(period) ?? []).map(present.entry),
+      };
+    }),
+  };
+}

@@ -18,6 +18,8 @@ const project = (platform) => ({
       'babel-jest',
       {
         configFile: require.resolve('./babel.config.js'),
+        // Metro handles import() by itself; jest needs it turned into require().
+        plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'metro', platform },
       },
     ],

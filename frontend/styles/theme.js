@@ -30,6 +30,7 @@ export const tones = {
 
 export const gradients = {
   button: ['#10B981', '#059669'],
+  underTabBar: ['rgba(11, 15, 25, 0)', '#0B0F19', '#0B0F19'],
   mainCard: ['#0C3330', '#141C2B'],
 };
 

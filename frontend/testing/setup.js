@@ -29,3 +29,11 @@ beforeEach(() => {
   require('./phone').resetPhone();
   require('./server').resetServer();
 });
+
+jest.mock('@expo/vector-icons/Ionicons', () => require('./doubles/views').ionicons());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  require('./doubles/views').pickerDialog(),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  require('./doubles/views').pickerDialog(),
+);

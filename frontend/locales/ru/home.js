@@ -8,7 +8,7 @@ export default {
   yourApartments: 'Ваши квартиры',
   services: 'Разделы',
   tiles: {
-    bills: { title: 'Счета', text: 'Начисления и оплата' },
+    bills: { title: 'Счета', text: 'Суммы и оплата' },
     expenses: { title: 'Расходы', text: 'За 12 месяцев' },
     requests: { title: 'Заявки', text: 'Вызвать мастера' },
     extras: { title: 'Платные услуги', text: 'Цены и заказ' },
@@ -23,7 +23,7 @@ export default {
   staff: {
     sections: { daily: 'Каждый день', residents: 'Жители', money: 'Деньги', building: 'Дом' },
     inbox: { title: 'Обращения', text: 'Чаты с жителями' },
-    requests: { title: 'Доска заявок', text: 'Подтвердить, перенести, закрыть' },
+    requests: { title: 'Доска заявок', text: 'Визиты и статусы' },
     slots: { title: 'График визитов', text: 'Когда могут прийти мастера' },
     readings: { title: 'Показания', text: 'Проверка и выгрузка' },
     news: { title: 'Редактор новостей', text: 'Опубликовать и закрепить' },

@@ -37,28 +37,27 @@ function safeEvent({
   };
 }
 
+function start(Sentry) {
+  Sentry.init({
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    sendDefaultPii: false,
+    beforeBreadcrumb: safeBreadcrumb,
+    beforeSend: safeEvent,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    // The native side skips the two filters above, so it is told to collect no breadcrumbs of its own.
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
+  });
+  return Sentry;
+}
+
 let starting;
 
 export function startCrashReports() {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  if (!dsn) return undefined;
-  starting ??= import('@sentry/react-native').then(
-    (Sentry) => {
-      Sentry.init({
-        dsn,
-        sendDefaultPii: false,
-        beforeBreadcrumb: safeBreadcrumb,
-        beforeSend: safeEvent,
-        enableAutoSessionTracking: false,
-        enableAutoPerformanceTracing: false,
-        // The native side skips the two filters above, so it may collect no breadcrumbs of its own.
-        enableAutoBreadcrumbTracking: false,
-        enableNetworkBreadcrumbs: false,
-      });
-      return Sentry;
-    },
-    () => undefined,
-  );
+  // Written so that the bundler folds the condition and leaves Sentry out of a build with no DSN.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN)
+    starting ??= import('@sentry/react-native').then(start, () => undefined);
   return starting;
 }
 

@@ -4,6 +4,7 @@ import IconButton from '@/components/ui/IconButton';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
+import { useCramped } from '@/hooks/useCramped';
 import { dismiss } from '@/stores/feedback';
 import styles from './styles';
 
@@ -15,6 +16,7 @@ export default function Banner({
   onPress,
 }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const open = () => {
     dismiss('banner');
     onPress?.();
@@ -22,7 +24,7 @@ export default function Banner({
   return (
     <View role="alert" style={styles.banner}>
       <Tappable onPress={open} style={styles.message}>
-        <TintedIcon name={icon} tone={urgent ? 'danger' : 'brand'} />
+        {!cramped && <TintedIcon name={icon} tone={urgent ? 'danger' : 'brand'} />}
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2}>
             {title}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/modals/FeedbackHost';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
+import { useFeedback } from '@/stores/feedback';
 import { sizes, space } from '@/styles/theme';
 import styles from './styles';
 
@@ -12,6 +13,7 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
   const atDesk = useWindowDimensions().width > sizes.page;
+  const underDialog = useFeedback((feedback) => feedback.dialog !== null);
   if (!visible) return null;
   return (
     <Modal
@@ -20,6 +22,7 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      aria-hidden={underDialog}
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.stageAtDesk]}>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import CountBadge from '@/components/ui/CountBadge';
@@ -5,8 +6,10 @@ import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { tabBarBottom } from '@/components/ui/Screen/insets';
+import { useCramped } from '@/hooks/useCramped';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useMe } from '@/hooks/useMe';
+import { gradients } from '@/styles/theme';
 import styles from './styles';
 
 const ICONS = {
@@ -21,6 +24,7 @@ export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation('home');
   const { data: me } = useMe();
   const keyboardOpen = useKeyboardOpen();
+  const cramped = useCramped();
   if (keyboardOpen || !me) return null;
 
   const unread = { news: me.unreadNews, chat: me.unreadMessages, staff: me.unreadInbox };
@@ -32,7 +36,11 @@ export default function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="navigation" style={[styles.dock, { bottom: tabBarBottom(insets) }]}>
+    <View
+      role="navigation"
+      style={[styles.dock, cramped && styles.edgeToEdge, { paddingBottom: tabBarBottom(insets) }]}
+    >
+      <LinearGradient colors={gradients.underTabBar} style={styles.fade} />
       <View role="tablist" style={styles.pill}>
         {routes.map((route) => {
           const selected = route.key === state.routes[state.index].key;

@@ -4,11 +4,15 @@ import { colors, corners, shadows, sizes, surface, tones } from '@/styles/theme'
 export default StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: sizes.tabBarInset,
-    right: sizes.tabBarInset,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: sizes.tabBarInset,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  edgeToEdge: { paddingHorizontal: 0 },
+  fade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   pill: {
     ...surface,
     ...shadows.floating,

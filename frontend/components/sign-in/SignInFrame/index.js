@@ -4,6 +4,7 @@ import Card from '@/components/ui/Card';
 import Contacts from '@/components/ui/Contacts';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useSettings } from '@/hooks/useSettings';
 import styles from './styles';
@@ -12,10 +13,11 @@ export default function SignInFrame({ title, text, below, children }) {
   const { t } = useTranslation('signIn');
   const settings = useSettings();
   const keyboardOpen = useKeyboardOpen();
+  const cramped = useCramped();
   return (
     <Screen centered>
       <View style={styles.column}>
-        {!keyboardOpen && (
+        {!keyboardOpen && !cramped && (
           <View style={styles.brand}>
             <Image aria-hidden source={require('@/assets/images/logo.png')} style={styles.logo} />
             <Text variant="title" center>

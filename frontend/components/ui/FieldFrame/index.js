@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import styles from './styles';
 
 /** The label, box and message that every kind of input shares. */
@@ -15,6 +16,7 @@ export default function FieldFrame({
   style,
   children,
 }) {
+  const cramped = useCramped();
   const message = error || hint;
   return (
     <View style={[styles.field, style]}>
@@ -26,7 +28,7 @@ export default function FieldFrame({
       <View
         style={[styles.box, focused && styles.focused, error && styles.invalid, disabled && styles.disabled]}
       >
-        {icon && (
+        {icon && !cramped && (
           <View style={styles.icon}>
             <Icon name={icon} size={20} tone={focused ? 'brand' : undefined} />
           </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { tones } from '@/styles/theme';
 import styles from './styles';
 
@@ -22,13 +23,14 @@ export default function Notice({
   style,
   children,
 }) {
+  const cramped = useCramped();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.box, { backgroundColor: tones[tone].tint }, style]}
+      style={[styles.box, !cramped && styles.row, { backgroundColor: tones[tone].tint }, style]}
     >
       <Icon name={icon} tone={tone} />
-      <View style={styles.words}>
+      <View style={[styles.words, !cramped && styles.fill]}>
         {title ? <Text variant="label">{title}</Text> : null}
         {text ? <Text>{text}</Text> : null}
         {children}

@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { corners, space } from '@/styles/theme';
 
 export default StyleSheet.create({
-  box: { flexDirection: 'row', gap: space.ms, padding: space.md, borderRadius: corners.row },
-  words: { flex: 1, gap: space.xs },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  box: { gap: space.ms, padding: space.md, borderRadius: corners.row },
+  words: { gap: space.xs },
   action: { marginTop: space.sm },
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { parentPort, workerData } from 'node:worker_threads';
 import { TableRefusal } from '../../platform/tables/refusal.js';
 import { readBills } from './bills/read.js';
@@ -13,21 +14,21 @@ const KINDS = {
   register: { read: readRegister, rowsIn: ({ residents, meters }) => residents.length + meters.length },
 };
 
-// Batches cross to the server's thread as text, so that it unpacks only one at a time.
+// Batches cross to the server's thread as bytes, which aren't copied, and it unpacks only one at a time.
 function inBatches(records, rowsIn) {
   const batches = [];
   for (let start = 0, end = 0; start < records.length; start = end) {
     const limit = Math.min(records.length, start + RECORDS_A_BATCH);
     for (let rows = 0; end < limit && rows < ROWS_A_BATCH; end += 1) rows += rowsIn(records[end]);
-    batches.push(JSON.stringify(records.slice(start, end)));
+    batches.push(new TextEncoder().encode(JSON.stringify(records.slice(start, end))).buffer);
   }
   return batches;
 }
 
-function answer({ kind, bytes, building }) {
+function answerFor({ kind, path, building }) {
   const { read, rowsIn } = KINDS[kind];
   try {
-    const { records, ignoredHeadings, warnings, problems, facts } = read(bytes, building);
+    const { records, ignoredHeadings, warnings, problems, facts } = read(readFileSync(path), building);
     return {
       batches: inBatches(records, rowsIn),
       problems,
@@ -43,4 +44,5 @@ function answer({ kind, bytes, building }) {
   }
 }
 
-parentPort.postMessage(answer(workerData));
+const answer = answerFor(workerData);
+parentPort.postMessage(answer, answer.batches);

@@ -3,76 +3,72 @@ import { RowProblem } from '../problems.js';
 const MOST_LINES = 1000;
 const MOST_LINE_NUMBERS = 20;
 
-/** Gathers rows into one bill for each apartment and month, and gives out only the whole ones. */
+/**
+ * Gathers rows into one bill for each apartment and month, and gives out only the whole ones: `{ apartmentId,
+ * apartment, month, totalKop, lines, due?, hasOwnLabels? }`, each line with its `line` in the file.
+ */
 export function billDrafts(problems) {
-  const drafts = new Map();
+  const byApartment = new Map();
   const rejectedApartments = new Set();
+  const statedTotals = new Map();
 
-  function wrongTotal(draft) {
-    const [statedKop, line] =
-      [...(draft.statedTotals ?? [])].find(([total]) => total !== draft.totalKop) ?? [];
-    if (!line) return false;
-    const { apartment, month, totalKop: sumKop, lineNumbers: lines } = draft;
-    problems.add(line, { code: 'wrong_total', apartment, month, statedKop, sumKop, lines });
+  function hasWrongTotal(draft) {
+    const { apartment, month, totalKop: sumKop } = draft;
+    const wrong = statedTotals.get(draft)?.find(({ statedKop }) => statedKop !== sumKop);
+    if (!wrong) return false;
+    const lines = draft.lines.slice(0, MOST_LINE_NUMBERS).map(({ line }) => line);
+    problems.add(wrong.line, {
+      code: 'wrong_total',
+      apartment,
+      month,
+      statedKop: wrong.statedKop,
+      sumKop,
+      lines,
+    });
     return true;
   }
 
   function isWhole(draft) {
-    if (draft.isRejected || rejectedApartments.has(draft.apartmentId) || wrongTotal(draft)) return false;
+    if (draft.isRejected || rejectedApartments.has(draft.apartmentId) || hasWrongTotal(draft)) return false;
     if (draft.lines.length === 0) return false;
     if (!draft.doubtedBy) return true;
     const { apartment, month, doubtedBy: otherLine } = draft;
-    problems.add(draft.lineNumbers[0], { code: 'bill_held_back', apartment, month, otherLine });
+    problems.add(draft.lines[0].line, { code: 'bill_held_back', apartment, month, otherLine });
     return false;
   }
 
   return {
     draftFor({ id, number }, month) {
-      const key = `${id} ${month}`;
-      if (!drafts.has(key)) {
-        drafts.set(key, {
-          apartmentId: id,
-          apartment: number,
-          month,
-          totalKop: 0,
-          lines: [],
-          lineNumbers: [],
-        });
-      }
-      return drafts.get(key);
+      if (!byApartment.has(id)) byApartment.set(id, new Map());
+      const byMonth = byApartment.get(id);
+      if (!byMonth.has(month))
+        byMonth.set(month, { apartmentId: id, apartment: number, month, totalKop: 0, lines: [] });
+      return byMonth.get(month);
     },
 
     rejectApartment: ({ id }) => rejectedApartments.add(id),
 
-    addLine(draft, line, billLine) {
+    addLine(draft, line) {
       if (draft.lines.length === MOST_LINES) throw new RowProblem('too_many_lines', { limit: MOST_LINES });
-      draft.lines.push(billLine);
-      draft.totalKop += billLine.amountKop;
-      if (draft.lineNumbers.length < MOST_LINE_NUMBERS) draft.lineNumbers.push(line);
+      // `push` would reserve room for 16 more lines in each of a great many bills.
+      draft.lines = draft.lines.concat(line);
+      draft.totalKop += line.amountKop;
     },
 
-    stateTotal(draft, line, totalKop) {
-      draft.statedTotals ??= new Map();
-      if (!draft.statedTotals.has(totalKop)) draft.statedTotals.set(totalKop, line);
+    // Of two different totals one is sure to be wrong, so no more are kept.
+    stateTotal(draft, line, statedKop) {
+      const [first, second] = statedTotals.get(draft) ?? [];
+      if (!first) statedTotals.set(draft, [{ line, statedKop }]);
+      else if (!second && first.statedKop !== statedKop)
+        statedTotals.set(draft, [first, { line, statedKop }]);
     },
 
-    stateDueDate(draft, line, dueDate, value) {
-      draft.due ??= { dueDate, line };
-      if (draft.due.dueDate === dueDate) return;
+    stateDueDate(draft, line, date, value) {
+      draft.due ??= { date, line };
+      if (draft.due.date === date) return;
       throw new RowProblem('conflicting_values', { column: 'dueDate', value, otherLine: draft.due.line });
     },
 
-    finish() {
-      return [...drafts.values()].filter(isWhole).map((draft) => ({
-        line: draft.lineNumbers[0],
-        apartmentId: draft.apartmentId,
-        apartment: draft.apartment,
-        month: draft.month,
-        dueDate: draft.due?.dueDate ?? null,
-        totalKop: draft.totalKop,
-        lines: draft.lines,
-        hasOwnLabels: Boolean(draft.hasOwnLabels),
-      }));
-    },
+    finish: () => [...byApartment.values()].flatMap((byMonth) => [...byMonth.values()].filter(isWhole)),
   };
 }

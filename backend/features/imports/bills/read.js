@@ -111,7 +111,7 @@ class BillRows {
     if (fields.category || fields.amount || total === null) {
       const { category, label } = readCell(fields, 'category', this.categoryOf);
       const ownLabel = readText(fields, 'label', LIMITS.name);
-      this.drafts.addLine(draft, line, { category, label: ownLabel || label, amountKop: orThrow(amount) });
+      this.drafts.addLine(draft, { line, category, label: ownLabel || label, amountKop: orThrow(amount) });
       if (ownLabel) draft.hasOwnLabels = true;
     }
     if (total !== null) this.drafts.stateTotal(draft, line, orThrow(total));

@@ -30,7 +30,7 @@ export const KIND_NAMES = {
 
 export const REGISTER_LAYOUT = {
   required: ['apartment'],
-  expected: ['apartment', 'area', 'account'],
+  expected: ['apartment', 'area', 'account', 'phone'],
   columns: {
     apartment: { heading: APARTMENT_HEADING, fallback: anyOf('number') },
     entrance: { heading: anyOf('(?:номер )?подъезда?|под|парадная', 'entrance') },

@@ -8,8 +8,8 @@ import { REGISTER_LAYOUT } from './layout.js';
 import { decimalMarksIn, readRegisterRow } from './rows.js';
 
 const DETAILS = ['entrance', 'area', 'account'];
-const NEEDED_WHEN_NEW = ['area', 'account'];
 const MOST_PHONES = 50;
+const WORD_AFTER_NUMBER = /\d(?:-?й)? \p{L}{3}/u;
 
 const meterKey = ({ type, serial }) => `${type} ${serialKey(serial)}`;
 const differ = (one, other) => one !== null && other !== null && one !== other;
@@ -17,7 +17,10 @@ const differ = (one, other) => one !== null && other !== null && one !== other;
 // Totals, section titles such as "Подъезд 2", and signatures.
 function isRemark({ cells, fields, fault }) {
   if (fault?.code === 'other_separator') return false;
-  if (startsWithNumber(fields.apartment)) return isTotalsWord(fields.apartment);
+  if (startsWithNumber(fields.apartment)) {
+    const isAlone = cells.filter(Boolean).length === 1;
+    return isTotalsWord(fields.apartment) || (isAlone && WORD_AFTER_NUMBER.test(fields.apartment));
+  }
   if (isTotalsWord(fields.apartment || cells.find(Boolean))) return true;
   return !['area', 'account', 'phone', 'serial', 'value'].some((column) => leadsWithDigits(fields[column]));
 }
@@ -55,7 +58,6 @@ function addRow(entries, { line, fields }, row) {
   const key = apartmentKey(row.number);
   const entry = entries.get(key) ?? {
     key,
-    line,
     number: row.number,
     details: {},
     residents: new Map(),
@@ -75,13 +77,12 @@ function addRow(entries, { line, fields }, row) {
   }
 }
 
-const toRecord = ({ key, line, number, details, residents, meters }, today) => ({
+const toRecord = ({ key, number, details, residents, meters }, today) => ({
   key,
-  line,
   number,
   entrance: details.entrance?.value ?? null,
   areaM2: details.area?.value ?? null,
-  accountNo: details.account?.value ?? null,
+  accountNo: details.account?.value ?? '',
   residents: [...residents].map(([phone, { kind }]) => ({ phone, kind: kind ?? 'owner' })),
   meters: [...meters.values()]
     .filter(({ isDisputed }) => !isDisputed)
@@ -92,7 +93,7 @@ function keptDetailsWarnings(records, known) {
   const differing = records.filter((record) => {
     const stored = known.get(record.key);
     return ['entrance', 'areaM2', 'accountNo'].some(
-      (name) => stored && record[name] !== null && record[name] !== stored[name],
+      (name) => stored && record[name] && record[name] !== stored[name],
     );
   });
   return differing.length > 0
@@ -115,12 +116,7 @@ export function readRegister(bytes, { apartments, today }) {
   });
   if (entries.size === 0 && problems.summary().count === 0) throw new TableRefusal('no_rows');
 
-  const records = [];
-  for (const entry of entries.values()) {
-    const column = !known.has(entry.key) && NEEDED_WHEN_NEW.find((name) => !entry.details[name]);
-    if (column) problems.add(entry.line, { code: 'new_apartment_lacks', column, apartment: entry.number });
-    else records.push(toRecord(entry, today));
-  }
+  const records = [...entries.values()].map((entry) => toRecord(entry, today));
   return {
     records,
     problems: problems.summary(),

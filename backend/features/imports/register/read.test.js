@@ -15,6 +15,7 @@ test('a register is read under the headings and words that offices use', () => {
   const { records, problems, ignoredHeadings } = read(
     '№ п/п;№ кв.;ФИО;Подъезд;Общая площадь, кв. м;Л/С;Тел.;Тип счётчика;Заводской №;Последние показания;Место установки;Поверка до',
     'Подъезд 1',
+    ';2 этаж',
     '1;12.0;Ким;1-й;54,3 м²;="0012";8 900 000-00-12, 9000000112;Эл. энергия (Т2);007;1 250;Щиток;01.03.2030',
     '2;12;;;;;нет;-;-;-',
     'Итого;;;;54,3',
@@ -29,7 +30,7 @@ test('a register is read under the headings and words that offices use', () => {
     verifyBy: '2030-03-01',
   };
   const residents = ['+79000000012', '+79000000112'].map((phone) => ({ phone, kind: 'owner' }));
-  const apartment = { key: '12', line: 3, number: '12', entrance: 1, areaM2: 54.3, accountNo: '0012' };
+  const apartment = { key: '12', number: '12', entrance: 1, areaM2: 54.3, accountNo: '0012' };
   assert.deepEqual(records, [{ ...apartment, residents, meters: [meter] }]);
 });
 
@@ -42,7 +43,6 @@ test('a bad row is reported with its line and column, and gives nothing', () => 
     '12.янв;54;1': 'invalid_value apartment',
     ';54;1': 'missing_value apartment',
     '12;54,321;1': 'invalid_value area',
-    '12;;1': 'new_apartment_lacks area',
     '12;54;1;;;вода;7;1': 'invalid_value meter',
     '12;54;1;;;ХВС;;1': 'missing_value serial',
     '12;54;1;;;ХВС;7;': 'missing_value value',
@@ -82,7 +82,7 @@ test('rows that disagree are reported, and a disputed meter stays out', () => {
   assert.deepEqual(valuesOf(result), [7000]);
 });
 
-test('a stored apartment needs no details, and a warning tells where they differ', () => {
+test('details are optional, and a warning tells where they differ from the stored ones', () => {
   assert.equal(read('Квартира;Телефон', '005;89000000005').records[0].residents.length, 1);
   assert.deepEqual(read('Квартира;Площадь', '5;41').warnings, [
     { code: 'details_kept', count: 1, apartment: '5' },

@@ -68,7 +68,7 @@ async function createPayments({ schema }) {
     .addColumn('url', 'text')
     .addColumn('createdAt', 'text', required)
     .addColumn('confirmedAt', 'text')
-    // When to ask the provider next; null once it has had its last word.
+    // When to ask the provider next; null once the asking is over.
     .addColumn('askAt', 'text')
     .execute();
   await schema.createIndex('paymentsByStatus').on('payments').columns(['status', 'createdAt']).execute();

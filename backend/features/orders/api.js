@@ -1,0 +1,2 @@
+export { addCatalogItem } from './catalog.js';
+export { isPastHold, markOrderPaid } from './orders.js';

@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE_MS } from '@ras/rules/durations';
+import { readConfig } from '../../platform/config.js';
+import { createLog } from '../../platform/log.js';
+import { startServer } from '../../server.js';
+import { startBuilding } from '../../testing/building.js';
+import { clientFor } from '../../testing/client.js';
+import { advanceClock } from '../../testing/clock.js';
+import { STAND_IN, issueBill, oneLine, payFor, refundsDue } from '../../testing/money.js';
+
+async function start(t, env) {
+  const building = await startBuilding(t, { env: { ...STAND_IN, ...env } });
+  const resident = await building.addResident();
+  const bill = await issueBill(building, resident.apartment);
+  return {
+    ...building,
+    building,
+    resident,
+    bill,
+    begin: (payer = resident) => payer.post('/payments', { billId: bill.id }),
+    decide: (payment, outcome) => building.anonymous.post(payment.url, { outcome }),
+    statusOf: async (payment) => (await resident.get(`/payments/${payment.id}`)).status,
+    billStatus: async () => (await resident.get(`/bills/${bill.id}`)).status,
+  };
+}
+
+test('only the confirmation pays a bill, once, however often and in whatever order it comes', async (t) => {
+  const { manager, resident, anonymous, bill, begin, decide, statusOf, billStatus } = await start(t);
+  const payment = await begin();
+  assert.deepEqual([payment.status, payment.amountKop], ['pending', 460_971]);
+  await anonymous.get(payment.url);
+  await anonymous.get('/payments/return');
+  assert.equal(await billStatus(), 'issued');
+
+  await Promise.all(Array.from({ length: 5 }, () => decide(payment, 'succeeded')));
+  await decide(payment, 'failed');
+  assert.deepEqual([await statusOf(payment), await billStatus()], ['succeeded', 'paid']);
+  assert.deepEqual(await refundsDue(manager), []);
+  await resident.refused('409 already_paid', 'POST', '/payments', { billId: bill.id });
+});
+
+test('when two residents press Pay at once there is one payment, and only its payer can go on with it', async (t) => {
+  const { addResident, resident, bill } = await start(t);
+  const payers = [resident, await addResident(resident.apartment)];
+  const answers = await Promise.all(
+    payers.map((payer) => payer.request('POST', '/payments', { billId: bill.id })),
+  );
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
+
+  const won = answers.findIndex(({ status }) => status === 200);
+  const { id, url } = answers[won].body;
+  const { error } = answers[1 - won].body;
+  assert.deepEqual([error.code, error.paymentId], ['payment_pending', undefined]);
+  assert.equal((await payers[1 - won].get(`/payments/${id}`)).url, null);
+  const again = await payers[won].refused('409 payment_pending', 'POST', '/payments', { billId: bill.id });
+  assert.equal((await payers[won].get(`/payments/${again.paymentId}`)).url, url);
+  await (await addResident()).refused('404 not_found', 'GET', `/payments/${id}`);
+});
+
+test('a decline leaves the bill issued and lifts the block at once', async (t) => {
+  const { begin, decide, statusOf, billStatus } = await start(t);
+  const declined = await begin();
+  await decide(declined, 'failed');
+  assert.deepEqual([await statusOf(declined), await billStatus()], ['failed', 'issued']);
+  await decide(await begin(), 'succeeded');
+  assert.equal(await billStatus(), 'paid');
+});
+
+test('a pending payment blocks for 15 minutes and is then cancelled, job or no job', async (t) => {
+  const { resident, bill, begin, decide, runJobs, statusOf } = await start(t);
+  const first = await begin();
+  advanceClock(14 * MINUTE_MS);
+  await runJobs();
+  const { retryAfterSeconds } = await resident.refused('409 payment_pending', 'POST', '/payments', {
+    billId: bill.id,
+  });
+  assert.ok(retryAfterSeconds > 0 && retryAfterSeconds <= 60);
+  advanceClock(MINUTE_MS);
+  assert.equal(await statusOf(first), 'cancelled');
+  const second = await begin();
+  await runJobs();
+  await decide(first, 'failed');
+  assert.deepEqual([await statusOf(first), await statusOf(second)], ['cancelled', 'pending']);
+});
+
+test('a late success pays the bill, and a second one is a refund due until the manager returns it', async (t) => {
+  const { manager, addStaff, resident, begin, decide, runJobs, statusOf, billStatus } = await start(t);
+  const late = await begin();
+  advanceClock(20 * MINUTE_MS);
+  await runJobs();
+  const second = await begin();
+  await decide(late, 'succeeded');
+  assert.deepEqual(
+    [await statusOf(late), await statusOf(second), await billStatus()],
+    ['succeeded', 'cancelled', 'paid'],
+  );
+
+  await decide(second, 'succeeded');
+  await decide(second, 'succeeded');
+  assert.deepEqual(await refundsDue(manager), [
+    { paymentId: second.id, amountKop: 460_971, reason: 'already_paid' },
+  ]);
+  assert.equal((await resident.get(`/payments/${second.id}`)).refund.reason, 'already_paid');
+
+  const [refund] = (await manager.get('/refunds')).items;
+  assert.deepEqual([refund.phone, refund.billMonth], [resident.phone, '2026-12-01']);
+  for (const person of [resident, await addStaff()]) {
+    await person.refused('403 forbidden', 'GET', '/refunds');
+    await person.refused('403 forbidden', 'POST', `/refunds/${refund.id}/returned`);
+  }
+  const returned = await manager.post(`/refunds/${refund.id}/returned`);
+  assert.deepEqual(await manager.post(`/refunds/${refund.id}/returned`), returned);
+  assert.deepEqual(await refundsDue(manager), []);
+  assert.deepEqual((await manager.get('/refunds?returned=true')).items, [returned]);
+});
+
+test('a success after a decline, on a bill that has since changed, is a refund due', async (t) => {
+  const { building, manager, resident, bill, decide, statusOf, billStatus } = await start(t);
+  const payment = await payFor(resident, { billId: bill.id }, 'failed');
+  await issueBill(building, resident.apartment, { replacesId: bill.id, lines: oneLine(500_000) });
+  await decide(payment, 'succeeded');
+  assert.deepEqual([await statusOf(payment), await billStatus()], ['succeeded', 'issued']);
+  assert.deepEqual(await refundsDue(manager), [
+    { paymentId: payment.id, amountKop: 460_971, reason: 'bill_changed' },
+  ]);
+});
+
+test("a deleted account's payment stays, without the phone", async (t) => {
+  const { manager, resident, bill, decide } = await start(t);
+  const declined = await payFor(resident, { billId: bill.id }, 'failed');
+  await payFor(resident, { billId: bill.id });
+  await resident.delete('/me');
+  await decide(declined, 'succeeded');
+  assert.equal((await manager.get(`/bills/${bill.id}`)).status, 'paid');
+  assert.deepEqual(
+    (await manager.get('/refunds')).items.map((refund) => refund.phone),
+    [null],
+  );
+});
+
+test('a payment names exactly one bill or order', async (t) => {
+  const { resident, bill } = await start(t);
+  await resident.refused('400 malformed', 'POST', '/payments', {});
+  await resident.refused('400 malformed', 'POST', '/payments', { billId: bill.id, orderId: bill.id });
+  await resident.refused('404 not_found', 'POST', '/payments', { orderId: bill.id });
+});
+
+test("the stand-in's page says that no money moves, keeps text as text, and takes its own form", async (t) => {
+  const { url, manager, anonymous, resident, bill, billStatus } = await start(t);
+  await manager.patch(`/apartments/${resident.apartment.id}`, { accountNo: '<b>7</b>' });
+  const payment = await resident.post('/payments', { billId: bill.id, language: 'en' });
+  assert.match(payment.url, new RegExp(`^${url}/stand-in/[\\w-]{43}\\?language=en$`));
+
+  const page = await anonymous.request('GET', payment.url);
+  assert.match(page.headers.get('content-security-policy'), /frame-ancestors 'self'/);
+  assert.match(
+    String(page.body),
+    /No money moves.*Bill for 12\.2026.*4,609\.71.*Confirm payment.*Decline payment/s,
+  );
+  assert.doesNotMatch(String(page.body), /<b>/);
+  assert.match(String(await anonymous.get(payment.url.split('?')[0])), /Деньги не списываются/);
+
+  for (const guess of [payment.id, payment.providerRef])
+    await anonymous.refused('404 not_found', 'GET', `/stand-in/${guess}`);
+  await anonymous.refused('400 malformed', 'POST', payment.url, { outcome: 'paid' });
+  await anonymous.refused('403 forbidden', 'POST', '/payments/confirmations', {
+    paymentId: payment.id,
+    status: 'succeeded',
+  });
+  assert.equal(await billStatus(), 'issued');
+
+  const sent = await fetch(payment.url, {
+    method: 'POST',
+    body: new URLSearchParams({ outcome: 'succeeded' }),
+  });
+  assert.match(await sent.text(), /The payment is confirmed/);
+  assert.equal(await billStatus(), 'paid');
+});
+
+test("the stand-in's address is on RAS_PUBLIC_URL, and works after a restart and on another instance", async (t) => {
+  const { env, restart, anonymous, begin, billStatus } = await start(t, {
+    RAS_PUBLIC_URL: 'https://dom.example/',
+  });
+  const { origin, pathname } = new URL((await begin()).url);
+  assert.equal(origin, 'https://dom.example');
+  await restart();
+  assert.match(String(await anonymous.get(pathname)), /Подтвердить оплату/);
+
+  const other = await startServer(readConfig({ ...env, PORT: '0' }), createLog('error'));
+  await clientFor(other.url).post(pathname, { outcome: 'succeeded' }).finally(other.stop);
+  assert.equal(await billStatus(), 'paid');
+});

@@ -1,0 +1,9 @@
+import { DAY_MS } from './durations.js';
+
+/** An order that is still unpaid after this long is cancelled. */
+export const ORDER_HOLD_MS = DAY_MS;
+
+/** One ruble, the least that card payments take, to a million. */
+export const PRICE_KOP = { least: 100, most: 100_000_000 };
+
+export const isOrderDate = (date, today) => date >= today;

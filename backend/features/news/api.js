@@ -1,0 +1,1 @@
+export { addPastPosts } from './past-posts.js';

@@ -1,0 +1,67 @@
+import { newestFirst, reachesEntrance } from '@ras/rules/news';
+import { isManager, isStaff } from '@ras/rules/roles';
+import { prepared } from '../../platform/database/queries.js';
+import { postFromRow } from './store.js';
+
+export const POST_EVENTS = {
+  planned: 'news.planned',
+  published: 'news.published',
+  changed: 'news.changed',
+  renewed: 'news.renewed',
+  withdrawn: 'news.withdrawn',
+};
+
+const selectChanged = prepared((db, { after }) =>
+  db.selectFrom('posts').selectAll().where('stamp', '>', after).orderBy('stamp'),
+);
+
+function arrange(byId, stamp) {
+  const all = [...byId.values()];
+  const published = all.filter((post) => post.state === 'published').sort(newestFirst);
+  return {
+    stamp,
+    byId,
+    published,
+    everPinned: published.filter((post) => post.pinHistory.length > 0),
+    scheduled: all.filter((post) => post.state === 'scheduled'),
+  };
+}
+
+/**
+ * Gives a getter for every post that is not withdrawn, held in memory. After a change only the changed rows
+ * are read, so the other posts stay the same objects and keep whatever was worked out for them.
+ */
+export function createBoard({ db, feed }) {
+  let latest = arrange(new Map(), 0);
+  return feed.cached(Object.values(POST_EVENTS), async () => {
+    const base = latest;
+    const rows = await selectChanged(db, { after: base.stamp });
+    const byId = new Map(base.byId);
+    for (const row of rows) {
+      if (row.state === 'withdrawn') byId.delete(row.id);
+      else byId.set(row.id, postFromRow(row));
+    }
+    latest = arrange(byId, rows.at(-1)?.stamp ?? base.stamp);
+    return latest;
+  });
+}
+
+export function isAddressed(viewer, post) {
+  if (isStaff(viewer.role)) return true;
+  for (const { entrance } of viewer.links.values()) if (reachesEntrance(post, entrance)) return true;
+  return false;
+}
+
+export const isInFeedOf = (viewer, post) => post?.state === 'published' && isAddressed(viewer, post);
+
+export const mayOpen = (viewer, post) =>
+  isInFeedOf(viewer, post) || (post?.state === 'scheduled' && isManager(viewer.role));
+
+/** The instant from which posts are new to a viewer. Staff who have no apartment count from their first day. */
+export const joinedAt = (viewer) => viewer.firstLinkedAt ?? viewer.createdAt;
+
+/** Keeps what `derive` gives for each post object. */
+export function perPost(derive) {
+  const known = new WeakMap();
+  return (post) => known.get(post) ?? known.set(post, derive(post)).get(post);
+}

@@ -1,0 +1,63 @@
+import { activeLinks } from '../building/api.js';
+import { hasMarked } from './reads.js';
+
+const within = (query, entrances) =>
+  entrances?.length ? query.where('apartments.entrance', 'in', entrances) : query;
+
+const apartmentsIn = (db, entrances) => within(db.selectFrom('apartments'), entrances);
+export const linksIn = (db, entrances) => within(activeLinks(db), entrances);
+
+async function countDistinct(query, column) {
+  const { count } = await query.select((eb) => eb.fn.count(column).distinct().as('count')).executeTakeFirst();
+  return Number(count);
+}
+
+const readLinks = (db, post) => linksIn(db, post.entrances).where(hasMarked(post.edition));
+
+/** Whom a post for these entrances would reach. */
+export async function describeAudience(db, entrances) {
+  return {
+    apartments: await countDistinct(apartmentsIn(db, entrances), 'id'),
+    linkedApartments: await countDistinct(linksIn(db, entrances), 'apartmentId'),
+    people: await countDistinct(linksIn(db, entrances), 'userId'),
+  };
+}
+
+/** An apartment has read a post once any of its residents has. */
+export async function countReach(db, post) {
+  return {
+    apartments: await countDistinct(apartmentsIn(db, post.entrances), 'id'),
+    readIn: post.edition ? await countDistinct(readLinks(db, post), 'apartmentId') : 0,
+  };
+}
+
+async function unreadApartments(db, post) {
+  const apartments = await apartmentsIn(db, post.entrances)
+    .select(['id', 'number', 'entrance'])
+    .where('id', 'not in', readLinks(db, post).select('apartmentId'))
+    .orderBy('sortKey')
+    .execute();
+  const byId = new Map(apartments.map((apartment) => [apartment.id, { ...apartment, phones: [] }]));
+  const links = await linksIn(db, post.entrances).select(['apartmentId', 'phone']).orderBy('phone').execute();
+  for (const { apartmentId, phone } of links) byId.get(apartmentId)?.phones.push(phone);
+  return [...byId.values()];
+}
+
+export async function describeReach(db, post) {
+  const texts = (failed) =>
+    db.selectFrom('urgentTexts').where('postId', '=', post.id).where('failed', '=', failed);
+  const { textsDueAt } = await db
+    .selectFrom('posts')
+    .select('textsDueAt')
+    .where('id', '=', post.id)
+    .executeTakeFirst();
+  return {
+    ...(await countReach(db, post)),
+    unread: post.edition ? await unreadApartments(db, post) : [],
+    texts: {
+      dueAt: textsDueAt,
+      sent: await countDistinct(texts(0), 'userId'),
+      failed: await countDistinct(texts(1), 'userId'),
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { LIMITS } from './limits.js';
+
+export const UPDATE_LIMITS = { text: 500, perPost: 50 };
+
+// Two parts of a Cyrillic text message.
+const TEXT_MESSAGE_LENGTH = 134;
+const SENDER_LENGTH = 30;
+const BLANK = /\[([^[\]\n]+)\]/g;
+
+function textProblem(text, limit) {
+  if (text.trim() === '') return 'required';
+  return [...text].length > limit ? 'too_long' : null;
+}
+
+function outageProblems({ service, startsAt, endsAt }) {
+  const endsTooSoon = startsAt && Date.parse(endsAt) <= Date.parse(startsAt);
+  return {
+    service: !service && 'required',
+    startsAt: !startsAt && 'required',
+    endsAt: endsAt ? endsTooSoon && 'before_start' : 'required',
+  };
+}
+
+/** `{ field: problem }`, empty for a post that may be saved. */
+export function postProblems(post) {
+  const problems = {
+    title: textProblem(post.title, LIMITS.postTitle),
+    body: textProblem(post.body, LIMITS.postBody),
+    ...(post.kind === 'outage' && outageProblems(post)),
+    textUnread: post.textUnread && !post.urgent && 'not_urgent',
+  };
+  return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
+}
+
+/** The names of a template's blanks, written as `[name]`, each once. */
+export const blanksIn = (text) => [...new Set(Array.from(text.matchAll(BLANK), (match) => match[1]))];
+
+/** Other brackets, and blanks with no answer yet, stay as they are. */
+export const fillBlanks = (text, answers) =>
+  text.replace(BLANK, (blank, name) => (Object.hasOwn(answers, name) && answers[name].trim()) || blank);
+
+function oneLine(text, length) {
+  // eslint-disable-next-line no-control-regex
+  const letters = [...text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, ' ').trim()];
+  return letters.length > length ? `${letters.slice(0, length - 1).join('')}…` : letters.join('');
+}
+
+/** The text message about an urgent post. */
+export const urgentText = (title, associationName) =>
+  oneLine(`${oneLine(associationName, SENDER_LENGTH) || 'ТСЖ'}, срочно: ${title}`, TEXT_MESSAGE_LENGTH);

@@ -88,8 +88,8 @@ export function groupBy(rows, column) {
   return groups;
 }
 
-const orderKey = ({ type, location, createdAt, id }) =>
-  [METER_TYPES.indexOf(type), location, createdAt, id].join('\n');
+const orderKey = ({ type, location, serial, id }) =>
+  [METER_TYPES.indexOf(type), location, serial, id].join('\n');
 
 /** Pairs meters, in the order in which they are shown, with their ledgers. */
 export function withLedgers(meters, standing, from) {

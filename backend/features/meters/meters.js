@@ -35,6 +35,7 @@ export async function newMetersAmong(db, meters) {
   const stored = await db
     .selectFrom('meters')
     .select(['apartmentId', 'type', 'serial', 'formerSerials'])
+    .where('apartmentId', 'in', [...new Set(meters.map((meter) => meter.apartmentId))])
     .execute();
   const known = new Set(
     stored.flatMap((row) => [row.serial, ...JSON.parse(row.formerSerials)].map((one) => identity(row, one))),

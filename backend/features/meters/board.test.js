@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS } from '@ras/rules/durations';
+import { advanceClock } from '../../testing/clock.js';
+import { uploadPhoto } from '../../testing/photos.js';
+import { JANUARY, goTo, startWithMeter } from './testing.js';
+
+const numbers = ({ items }) => items.map(({ number }) => number);
+
+test('the board counts and lists the missing, the suspicious and the late', async (t) => {
+  const { meter, manager, addResident, addMeter, addApartment } = await startWithMeter(t);
+  const [hasty, tardy] = [await addResident(), await addResident(await addApartment({ number: '10' }))];
+  const [slipped, late] = [await addMeter({}, hasty), await addMeter({}, tardy)];
+  await meter.send('125');
+  const photoKey = await uploadPhoto(hasty);
+  const suspicious = await slipped.send('1253', { photoKey });
+  goTo('2027-01-27');
+  await late.refused('422 window_closed', '124');
+  const { reading } = await late.refused('422 window_closed', '125');
+
+  goTo('2027-02-03');
+  const board = (query) => manager.get(`/readings/board?${query}`);
+  const all = await board('limit=2');
+  assert.deepEqual([all.window.period, all.window.open], [JANUARY, false]);
+  assert.deepEqual(all.counts, {
+    all: 3,
+    missing: 1,
+    suspicious: 1,
+    late: 1,
+    apartments: 3,
+    apartmentsMissing: 1,
+  });
+  assert.deepEqual([numbers(all), numbers(await board(`cursor=${all.next}`))], [['1', '2'], ['10']]);
+  assert.deepEqual(numbers(await board(`q=${encodeURIComponent('кв. 01')}`)), ['1', '10']);
+  assert.deepEqual((await board('show=missing')).items[0].phones, [tardy.phone]);
+  assert.equal((await board('show=suspicious')).items[0].meters[0].current.photoKey, photoKey);
+  assert.equal((await board('show=late')).items[0].meters[0].late.id, reading.id);
+
+  assert.equal((await manager.post(`/readings/${suspicious.id}/review`)).review, 'confirmed');
+  assert.equal((await manager.post(`/readings/${reading.id}/review`)).review, 'dismissed');
+  assert.deepEqual((await board('')).counts, { ...all.counts, suspicious: 0, late: 0 });
+  assert.equal((await late.listed()).lastValue, '120.500');
+});
+
+test('a reading sent too soon stops being late once it is sent in time, and a typo once it is mended', async (t) => {
+  const { meter, manager } = await startWithMeter(t, {}, { now: '2027-01-10T09:00:00Z' });
+  const counts = async () => {
+    const { missing, suspicious, late } = (await manager.get(`/readings/board?period=${JANUARY}`)).counts;
+    return [missing, suspicious, late];
+  };
+  await meter.refused('422 window_closed', '124');
+  assert.deepEqual(await counts(), [1, 0, 1]);
+  goTo('2027-01-20');
+  await meter.send('1253');
+  assert.deepEqual(await counts(), [0, 1, 0]);
+  await meter.send('125.3');
+  assert.deepEqual(await counts(), [0, 0, 0]);
+  assert.equal((await manager.get('/readings/board?period=2026-12-01')).counts.all, 0);
+});
+
+test('a reminder reaches only the apartments that still owe a reading when it is delivered', async (t) => {
+  const { meter, resident, manager, addResident, addMeter, addApartment } = await startWithMeter(t);
+  const [slow, done] = [await addResident(), await addResident()];
+  await addMeter({}, slow);
+  await (await addMeter({}, done)).send('125');
+  await addMeter({}, { apartment: await addApartment() });
+  const { seq } = await resident.get('/events');
+  const reminders = async (person) =>
+    (await person.get(`/events?after=${seq}`)).items.filter(({ type }) => type === 'meters.reminder');
+
+  assert.deepEqual(await manager.post('/readings/reminders'), { reminded: 2, unreachable: 1 });
+  await manager.refused('429 too_often', 'POST', '/readings/reminders');
+  await meter.send('125');
+  assert.deepEqual(
+    (await reminders(slow)).map(({ data }) => data),
+    [{ apartmentId: slow.apartment.id, period: JANUARY, closesOn: '2027-01-25' }],
+  );
+  assert.deepEqual([await reminders(done), await reminders(resident)], [[], []]);
+
+  advanceClock(HOUR_MS);
+  assert.equal((await manager.post('/readings/reminders')).reminded, 1);
+  goTo('2027-01-26');
+  assert.deepEqual(await reminders(slow), []);
+  await manager.refused('422 window_closed', 'POST', '/readings/reminders');
+});

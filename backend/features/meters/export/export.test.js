@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import Papa from 'papaparse';
+import { readSheet } from 'read-excel-file/node';
+import { JANUARY, goTo, startWithMeter } from '../testing.js';
+
+async function csvRows(person, query = '') {
+  const file = await person.get(`/readings/export?format=csv&period=${JANUARY}${query}`);
+  assert.deepEqual([...file.subarray(0, 3)], [0xef, 0xbb, 0xbf]);
+  return Papa.parse(file.toString(), { delimiter: ';', newline: '\r\n', skipEmptyLines: true }).data;
+}
+
+test('the CSV has a row for every meter, in the form that Russian Excel reads', async (t) => {
+  const { meter, manager, addMeter, addStaff } = await startWithMeter(t);
+  await meter.send('125');
+  const replaced = await addMeter({ type: 'hot_water', lastValue: '550' });
+  await replaced.replace('553.1', '0');
+  await replaced.send('2', {}, await addStaff());
+  await addMeter({ type: 'electricity_day', lastValue: '23456' });
+
+  assert.deepEqual(
+    (await csvRows(manager)).map((row) => row.join('|')),
+    [
+      'Квартира|Лицевой счёт|Счётчик|Заводской номер|Предыдущее|Текущее|Расход|Дата|Источник|Отметки',
+      '1|000001|Холодная вода|00451201|120,500|125,000|4,500|20.01.2027|Приложение|',
+      '1|000001|Горячая вода|NEW-1|550,000|2,000|5,100|20.01.2027|По телефону|Замена: № 00451202 снят на 553,1, новый начат с 0',
+      '1|000001|Электричество|00451203|23456,000|||||Не передано',
+    ],
+  );
+});
+
+test('flags say what the accountant should look at', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t);
+  await meter.send('1253');
+  await (await addMeter()).correct('100', { reason: 'Seen; "on site"' });
+  const late = await addMeter({ verifyBy: '2027-01-01' });
+  const [read, unread] = [await addMeter(), await addMeter()];
+  await read.send('121');
+  for (const { path } of [read, unread]) await manager.delete(path);
+  goTo('2027-01-27');
+  await late.refused('422 window_closed', '125');
+
+  assert.deepEqual(
+    (await csvRows(manager, '&language=en')).map((row) => [row[6], row[9]]),
+    [
+      ['Use', 'Flags'],
+      ['1132,500', 'Needs checking'],
+      ['-20,500', 'Negative use. Corrected: Seen; "on site"'],
+      ['', 'Missing. Outside the window: 125. Verification overdue'],
+      ['0,500', 'Out of use'],
+    ],
+  );
+});
+
+test('a past month exports as it was, whatever came later', async (t) => {
+  const { meter, manager } = await startWithMeter(t);
+  await meter.send('125');
+  const before = await csvRows(manager);
+  goTo('2027-02-20');
+  await meter.replace('127', '0');
+  await meter.send('3');
+  assert.deepEqual(await csvRows(manager), before);
+});
+
+test('in the XLSX serials keep their zeros, amounts are numbers, and no cell is a formula', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t);
+  await meter.send('125,35');
+  const serials = ['+7', '-2+3', '=1+1', '=A1\n2', '@SUM(A1)'];
+  for (const serial of serials) await addMeter({ type: 'hot_water', serial });
+
+  const { headers, body } = await manager.request('GET', `/readings/export?format=xlsx&period=${JANUARY}`);
+  assert.equal(headers.get('content-disposition'), 'attachment; filename="readings-2027-01.xlsx"');
+  const [, first, ...others] = await readSheet(body);
+  assert.deepEqual(first.slice(1, 8), [
+    '000001',
+    'Холодная вода',
+    '00451201',
+    120.5,
+    125.35,
+    4.85,
+    new Date('2027-01-20'),
+  ]);
+  assert.deepEqual(
+    others.map((row) => row[3]),
+    serials,
+  );
+  assert.deepEqual(
+    (await csvRows(manager)).slice(2).map((row) => row[3]),
+    serials.map((serial) => `'${serial}`),
+  );
+});

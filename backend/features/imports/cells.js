@@ -5,6 +5,7 @@ import { RowProblem } from './problems.js';
 
 const EXPONENT = /^-?\d(?:[.,]\d+)?[eе][+-]\d+$/i;
 const STARTS_WITH_A_NUMBER = /^(?:квартира|кв\.?)? ?№? ?\d/i;
+const WORD_AFTER_NUMBER = /\d(?:-?й)?[ (]+(?!бис|лит|ком|корп)\p{L}{3}/iu;
 const DAY_AND_MONTH = /^\d\d?[-. ](\p{L}+)\.?$/u;
 const TOTALS =
   /^(?:итого?|всего|общий итог|(?:sub ?|grand )?totals?|к оплате)(?: |$)|^(?:сумма|sum)$| итог$| total$/;
@@ -16,6 +17,7 @@ export const APARTMENT_HEADING = anyOf(
 
 export const isTotalsWord = (text) => /\p{L}{3}/u.test(text) && TOTALS.test(wordsOf(text));
 export const leadsWithDigits = (text) => /^\P{L}*\d/u.test(text);
+export const hasWordAfterNumber = (text) => WORD_AFTER_NUMBER.test(text);
 export const startsWithNumber = (text) => STARTS_WITH_A_NUMBER.test(text);
 
 /** Exports from databases write the whole number 12 as 12.0. */
@@ -56,7 +58,7 @@ export function apartmentNumberIn(text) {
   if (!number || /^\d{1,4}$/.test(number)) return number;
   const isDate =
     monthByName(DAY_AND_MONTH.exec(number.toLowerCase())?.[1] ?? '') > 0 || parseDate(number).date;
-  return isDate || /[^\p{L}\d ./()№-]/u.test(number) ? null : number;
+  return isDate || hasWordAfterNumber(number) || /[^\p{L}\d ./()№-]/u.test(number) ? null : number;
 }
 
 /** Gives one result for each distinct text. A file repeats the same few months and categories. */

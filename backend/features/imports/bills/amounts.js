@@ -15,11 +15,6 @@ export function amountReader({ headings, titles }) {
   if (rublesTitle)
     throw new TableRefusal('unit_unclear', { line: rublesTitle.line, value: rublesTitle.text });
 
-  // One fraction among kopecks means that the round amounts may be rubles too, so none can be trusted.
-  function refuseFile(line, value) {
-    throw new TableRefusal('unit_unclear', { line, value });
-  }
-
   function problemFor(problem, column, value) {
     if (problem === 'invalid' || problem === 'exponent') return unreadable(column, value);
     if (problem === 'too_large') return new RowProblem(problem, { column, value, limitKop: MAX_KOPECKS });
@@ -35,8 +30,10 @@ export function amountReader({ headings, titles }) {
       const isSplit = fault?.code === 'split_number' && fault.column === column;
       const value = isSplit ? fault.value : fields[column];
       const { kopecks, problem } = parseAmount(value, units[column]);
-      if (problem === 'looks_like_rubles' || (problem === 'ambiguous' && !units[column]))
-        refuseFile(line, value);
+      // One fraction among kopecks means that the round amounts may be rubles too, so none can be trusted.
+      if (problem === 'looks_like_rubles') throw new TableRefusal('unit_unclear', { line, value });
+      if (problem === 'ambiguous' && !units[column])
+        throw new TableRefusal('ambiguous_amount', { line, column, value });
       return problem ? problemFor(problem, column, value) : kopecks;
     },
 

@@ -87,7 +87,8 @@ export const BILL_LAYOUT = {
   },
   withoutHeader: {
     order: [...REQUIRED, 'total', 'label', 'dueDate'],
-    isRecord: ({ apartment, month, category }) =>
-      startsWithNumber(apartment) && Boolean(category && (parseMonth(month).date || parseCategory(category))),
+    isRecord: ({ apartment, month, category, amount }) =>
+      startsWithNumber(apartment) &&
+      Boolean(parseCategory(category) ?? (parseMonth(month).date && (category || amount))),
   },
 };

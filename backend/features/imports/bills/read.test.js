@@ -149,7 +149,6 @@ test('any sign of rubles refuses a file whose header does not say rubles', () =>
     [HEADER, '12;1226;water;3500', '40;1226;water;840,50'],
     [HEADER, '12;1226;water;3500', '999;1226;gas;840,50'],
     [HEADER, '12;1226;water;3500', '40;1226;water;3500,00'],
-    [HEADER, '12;1226;water;3500', '40;1226;water;1.234'],
     [HEADER, '12;1226;water;3500', '40;1226;water;840 руб.'],
     [`${HEADER}, коп.`, '12;1226;water;3500', '40;1226;water;840,50'],
     ['12,1226,water,3500', '', '40,1226,water,50,50'],
@@ -162,6 +161,14 @@ test('any sign of rubles refuses a file whose header does not say rubles', () =>
       lines.join('|'),
     );
   }
+});
+
+test('an amount that may be a fraction refuses a file whose header names no unit', () => {
+  const details = { line: 3, column: 'amount', value: '1.234' };
+  assert.throws(() => read(HEADER, '12;1226;water;3500', '40;1226;water;1.234'), {
+    code: 'ambiguous_amount',
+    details,
+  });
 });
 
 test('the unit comes from the heading, a row of units, or the total column', () => {

@@ -2,14 +2,13 @@ import { apartmentKey } from '@ras/rules/apartment';
 import { METER_LIMITS, serialKey } from '@ras/rules/meter';
 import { readTable } from '../../../platform/tables/index.js';
 import { TableRefusal } from '../../../platform/tables/refusal.js';
-import { isTotalsWord, leadsWithDigits, startsWithNumber } from '../cells.js';
+import { hasWordAfterNumber, isTotalsWord, leadsWithDigits, startsWithNumber } from '../cells.js';
 import { problemList, RowProblem } from '../problems.js';
 import { REGISTER_LAYOUT } from './layout.js';
 import { decimalMarksIn, readRegisterRow } from './rows.js';
 
 const DETAILS = ['entrance', 'area', 'account'];
 const MOST_PHONES = 50;
-const WORD_AFTER_NUMBER = /\d(?:-?й)? \p{L}{3}/u;
 
 const meterKey = ({ type, serial }) => `${type} ${serialKey(serial)}`;
 const differ = (one, other) => one !== null && other !== null && one !== other;
@@ -19,7 +18,7 @@ function isRemark({ cells, fields, fault }) {
   if (fault?.code === 'other_separator') return false;
   if (startsWithNumber(fields.apartment)) {
     const isAlone = cells.filter(Boolean).length === 1;
-    return isTotalsWord(fields.apartment) || (isAlone && WORD_AFTER_NUMBER.test(fields.apartment));
+    return isTotalsWord(fields.apartment) || (isAlone && hasWordAfterNumber(fields.apartment));
   }
   if (isTotalsWord(fields.apartment || cells.find(Boolean))) return true;
   return !['area', 'account', 'phone', 'serial', 'value'].some((column) => leadsWithDigits(fields[column]));

@@ -41,6 +41,7 @@ test('a bad row is reported with its line and column, and gives nothing', () => 
     '12;54;1;123-45-67': 'invalid_value phone',
     '12;54;1;89000000012;гость': 'invalid_value kind',
     '12.янв;54;1': 'invalid_value apartment',
+    '12 Орлова;54;1': 'invalid_value apartment',
     ';54;1': 'missing_value apartment',
     '12;54,321;1': 'invalid_value area',
     '12;54;1;;;вода;7;1': 'invalid_value meter',

@@ -56,7 +56,14 @@ const family = (name) => (isWeb ? `${name}, system-ui, sans-serif` : name);
 export const fonts = { regular: family('GolosText-Regular'), strong: family('GolosText-SemiBold') };
 
 /** How far each text style may grow with the system's text size. Headings start large, so they grow less. */
-export const textGrowth = { display: 1.25, title: 1.3, heading: 1.5, tab: 1.2 };
+export const textGrowth = {
+  display: 1.25,
+  title: 1.3,
+  heading: 1.5,
+  barTitle: 1.2,
+  barSubtitle: 1.4,
+  tab: 1.2,
+};
 
 // A phone scales text by itself. In a browser, rem follows the reader's font size in the same way.
 const scalable = (size, growth) => {
@@ -80,5 +87,7 @@ export const typography = {
   small: textStyle(fonts.regular, 14, 20),
   smallLabel: textStyle(fonts.strong, 14, 20),
   caption: textStyle(fonts.regular, 12, 16),
+  barTitle: textStyle(fonts.strong, 20, 26, textGrowth.barTitle),
+  barSubtitle: textStyle(fonts.regular, 14, 20, textGrowth.barSubtitle),
   tab: textStyle(fonts.strong, 12, 16, textGrowth.tab),
 };

@@ -53,7 +53,11 @@ function verify({ body }) {
   return { token, user: me.user, role: me.user.role, me, seq: server.events.length };
 }
 
-const OPEN_ROUTES = { 'POST /auth/verify': verify, 'GET /health': () => ({}) };
+const OPEN_ROUTES = {
+  'POST /auth/code': () => ({ resendInSeconds: 60 }),
+  'POST /auth/verify': verify,
+  'GET /health': () => ({}),
+};
 const CORE_ROUTES = {
   'GET /me': ({ me }) => me,
   'GET /events': ({ params }) => eventsAfter(params.after),

@@ -31,9 +31,8 @@ beforeEach(() => {
 });
 
 jest.mock('@expo/vector-icons/Ionicons', () => require('./doubles/views').ionicons());
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
-  require('./doubles/views').pickerDialog(),
-);
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
-  require('./doubles/views').pickerDialog(),
-);
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () =>
+    require('./doubles/views').pickerDialog(),
+  );
+}

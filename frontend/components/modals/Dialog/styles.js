@@ -17,7 +17,7 @@ export default StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     gap: space.ms,
-    padding: space.lg,
+    padding: space.md + space.xs,
     borderRadius: corners.card,
   },
   buttons: { gap: space.sm, marginTop: space.sm },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/modals/FeedbackHost';
 import IconButton from '@/components/ui/IconButton';
@@ -22,7 +22,8 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      aria-hidden={underDialog}
+      // On a phone the dialog is drawn inside this sheet; on the web it stands beside it.
+      aria-hidden={underDialog && Platform.OS === 'web'}
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.stageAtDesk]}>

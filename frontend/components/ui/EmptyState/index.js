@@ -16,7 +16,7 @@ export default function EmptyState({ icon = 'file-tray-outline', tone = 'neutral
           {text}
         </Text>
       ) : null}
-      {action && <Button style={styles.spaced} {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </View>
   );
 }

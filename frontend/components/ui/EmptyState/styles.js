@@ -10,5 +10,6 @@ export default StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.xl,
   },
+  action: { marginTop: space.sm, paddingHorizontal: space.lg },
   spaced: { marginTop: space.sm },
 });

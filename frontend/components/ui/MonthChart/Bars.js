@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { colors, tones } from '@/styles/theme';
 
@@ -11,26 +12,28 @@ export default function Bars({ values, chosen, tone, width, height }) {
     frontColor: index === chosen ? tones[tone].text : colors.outline,
   }));
   return (
-    <BarChart
-      data={data}
-      maxValue={Math.max(...data.map((bar) => bar.value)) || 1}
-      width={width}
-      height={height}
-      barWidth={slot - spacing}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={5}
-      barBorderTopRightRadius={5}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisColor={colors.raised}
-      xAxisLabelsHeight={0}
-      hideYAxisText
-      hideRules
-      disableScroll
-      disablePress
-    />
+    <View style={{ paddingLeft: spacing / 2 }}>
+      <BarChart
+        data={data}
+        maxValue={Math.max(...data.map((bar) => bar.value)) || 1}
+        width={width}
+        height={height}
+        barWidth={slot - spacing}
+        spacing={spacing}
+        initialSpacing={0}
+        endSpacing={0}
+        barBorderTopLeftRadius={5}
+        barBorderTopRightRadius={5}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        hideYAxisText
+        hideRules
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }

@@ -45,7 +45,7 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
         aria-label={label}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        <View style={[styles.bars, { height: HEIGHT + 4 }]}>
+        <View style={[styles.bars, { height: HEIGHT + 1 }]}>
           <Suspense>
             {width > 0 && (
               <Bars {...{ values, tone, width }} chosen={months.indexOf(chosen)} height={HEIGHT} />
@@ -58,7 +58,7 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
               key={month}
               tabIndex={-1}
               onPress={() => choose(month)}
-              style={[styles.column, { paddingTop: HEIGHT }]}
+              style={[styles.column, { paddingTop: HEIGHT + 4 }]}
             >
               <Text variant="tab" center tone={month === chosen.month ? tone : 'secondary'}>
                 {formatMonth(month, { year: false }).slice(0, letters)}

@@ -11,11 +11,11 @@ export default function Header({ title, subtitle, back, onBack = goBack, action 
     <View style={styles.header}>
       {back && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} />}
       <View style={styles.titles}>
-        <Text variant={back ? 'heading' : 'title'} aria-level={1} numberOfLines={3}>
+        <Text variant={back ? 'barTitle' : 'title'} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text variant="barSubtitle" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -21,19 +21,19 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }) {
       onPress={toggle}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="secondary">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb}>
-          {value ? <Icon name="checkmark" size={16} color={colors.onBrand} /> : null}
+      <View style={styles.line}>
+        <Text style={styles.label}>{label}</Text>
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb}>
+            {value ? <Icon name="checkmark" size={16} color={colors.onBrand} /> : null}
+          </View>
         </View>
       </View>
+      {hint ? (
+        <Text variant="small" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }

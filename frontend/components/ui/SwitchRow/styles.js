@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import { colors, corners, space } from '@/styles/theme';
 
 export default StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-  words: { flex: 1, gap: 2 },
+  row: { justifyContent: 'center', paddingVertical: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+  label: { flex: 1 },
   track: {
     width: 52,
     padding: 3,

@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native';
 import { colors, textGrowth, tones, typography } from '@/styles/theme';
 import styles from './styles';
 
-const HEADING_LEVELS = { title: 1, heading: 2 };
+const HEADING_LEVELS = { title: 1, barTitle: 1, heading: 2 };
 
 const colorOf = (tone) => (tone === 'secondary' ? colors.textSecondary : (tones[tone]?.text ?? colors.text));
 

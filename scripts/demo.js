@@ -19,7 +19,9 @@ Object.assign(process.env, { RAS_DATA_DIR: DEMO_DATA, RAS_PAYMENTS: 'stand-in', 
 
 await ensureInstalled();
 await ensureWebBuild();
-const { makeSampleBuilding, openMeterWindow, withContext } = await import('./setup/sample-building.js');
+// These need the libraries, which may only just have been installed.
+const { withContext } = await import('../backend/testing/data.js');
+const { makeSampleBuilding, openMeterWindow } = await import('./setup/sample-building.js');
 
 // The sample's history ends on the day it is made, so a new month gets a new sample.
 const sources = ['backend/demo', 'backend/platform/database/migrations'].flatMap((folder) =>

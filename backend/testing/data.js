@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readConfig } from '../platform/config.js';
+import { openContext } from '../platform/context.js';
 import { openDatabase } from '../platform/database/index.js';
 import { createLog } from '../platform/log.js';
 import { photoFolder } from '../platform/media/store.js';
@@ -17,6 +18,11 @@ export async function scratchData(t, options) {
 }
 
 export const scratchFolder = async (t) => (await scratchData(t, { postgres: false })).RAS_DATA_DIR;
+
+export async function withContext(env, work) {
+  const context = await openContext(readConfig(env), createLog('error'));
+  return work(context).finally(context.close);
+}
 
 /** Opens the database as it is, with no migration. */
 export async function withDatabase(env, work) {

@@ -9,6 +9,9 @@ const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 const SHIFTED_CLOCK = new URL('./shifted-clock.js', import.meta.url).href;
 const PATIENCE_MS = 30_000;
 
+const running = new Set();
+process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+
 /** The setting that makes a process's clock start at that instant. */
 export const clockAt = (instant) => ({ CLOCK_SHIFT_MS: String(new Date(instant) - Date.now()) });
 
@@ -19,6 +22,7 @@ function spawnRas(args, env, cli = CLI) {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  running.add(child.on('close', () => running.delete(child)));
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) {
     child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
@@ -28,7 +32,11 @@ function spawnRas(args, env, cli = CLI) {
 }
 
 /** Runs a `ras` command to its end, and gives `{ code, stdout, stderr }`. */
-export const ras = (args, env, cli) => spawnRas(args, env, cli).ended;
+export function ras(args, env, cli) {
+  const { child, ended } = spawnRas(args, env, cli);
+  const giveUp = setTimeout(() => child.kill('SIGKILL'), 2 * PATIENCE_MS);
+  return ended.finally(() => clearTimeout(giveUp));
+}
 
 /** Starts `ras serve` as a process of its own and waits until it listens. */
 export async function serve(env, cli) {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
 import { test } from 'node:test';
-import { ROOT } from '../setup/paths.js';
+import { ROOT, WEB_BUILD } from '../setup/paths.js';
 
 const [{ files }] = JSON.parse(
   execSync('npm pack --dry-run --json --ignore-scripts', { cwd: ROOT, stdio: 'pipe', maxBuffer: Infinity }),
@@ -14,7 +14,9 @@ test('the package holds the server, the rules, the web app and the deployment fi
   const needed = [
     'backend/cli.js',
     'node_modules/@ras/rules/limits.js',
-    'frontend/dist/index.html',
+    ...readdirSync(WEB_BUILD, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((file) => relative(ROOT, join(file.parentPath, file.name))),
     'frontend/dist/index.html.br',
     'deploy/nginx.conf',
     'deploy/ras.service',

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { DAY_MS } from '@ras/rules/durations';
+import { startBuilding } from '../../testing/building.js';
+import { clientFor } from '../../testing/client.js';
+import { advanceClock } from '../../testing/clock.js';
+import httpGateway from './http-gateway.js';
+
+const MESSAGE = { phone: '+79123456789', text: 'Воды нет: "5 & 6" = 100% #1 {phone} $& \\\n+2' };
+
+async function startGateway(t) {
+  const gateway = { calls: [], answer: (response) => response.end('{"status":"OK"}') };
+  const server = createServer(async (request, response) => {
+    const { method, headers } = request;
+    gateway.calls.push({
+      method,
+      headers,
+      url: new URL(request.url, gateway.url),
+      body: await readText(request),
+    });
+    gateway.answer(response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => server.close().closeAllConnections());
+  return Object.assign(gateway, { url: `http://127.0.0.1:${server.address().port}/send` });
+}
+
+async function callMadeWith(t, envFor) {
+  const gateway = await startGateway(t);
+  await httpGateway({ env: envFor(gateway.url) }).send(MESSAGE);
+  assert.equal(gateway.calls.length, 1);
+  return gateway.calls[0];
+}
+
+async function startWithGateway(t, env) {
+  const gateway = await startGateway(t);
+  const building = await startBuilding(t);
+  await building.restart(() =>
+    Object.assign(building.env, { RAS_SMS: 'http', RAS_SMS_URL: gateway.url, ...env }),
+  );
+  return { ...building, gateway, anonymous: clientFor(building.url) };
+}
+
+test('with only an address, it posts the phone and the text as JSON', async (t) => {
+  const call = await callMadeWith(t, (url) => ({ RAS_SMS_URL: url, RAS_SMS_AUTHORIZATION: 'Bearer key' }));
+  assert.deepEqual([call.method, call.headers['content-type']], ['POST', 'application/json']);
+  assert.equal(call.headers.authorization, 'Bearer key');
+  assert.deepEqual(JSON.parse(call.body), MESSAGE);
+});
+
+test('the text stays text in an address, a form and a JSON template', async (t) => {
+  const fields = 'key=1&to={digits}&msg={text}';
+  const expected = { key: '1', to: '79123456789', msg: MESSAGE.text };
+
+  const query = await callMadeWith(t, (url) => ({ RAS_SMS_URL: `${url}?${fields}` }));
+  assert.equal(query.method, 'GET');
+  assert.deepEqual(Object.fromEntries(query.url.searchParams), expected);
+
+  const form = await callMadeWith(t, (url) => ({ RAS_SMS_URL: url, RAS_SMS_BODY: fields }));
+  assert.equal(form.headers['content-type'], 'application/x-www-form-urlencoded');
+  assert.deepEqual(Object.fromEntries(new URLSearchParams(form.body)), expected);
+
+  const RAS_SMS_BODY = '{"key":"1","to":"{digits}","msg":"{text}"}';
+  const json = await callMadeWith(t, (url) => ({ RAS_SMS_URL: url, RAS_SMS_BODY }));
+  assert.deepEqual(JSON.parse(json.body), expected);
+});
+
+test('each kind of failure rejects with its code, after one call', async (t) => {
+  const gateway = await startGateway(t);
+  const env = { RAS_SMS_URL: gateway.url, RAS_SMS_SUCCESS: '"status":"OK"' };
+  const failures = {
+    http_500: (response) => response.writeHead(500).end(),
+    http_302: (response) => response.writeHead(302, { location: gateway.url }).end(),
+    refused: (response) => response.end(`{"status":"ERROR","phone":"${MESSAGE.phone}"}`),
+    UND_ERR_SOCKET: (response) => response.destroy(),
+  };
+  for (const [code, answer] of Object.entries(failures)) {
+    Object.assign(gateway, { answer, calls: [] });
+    await assert.rejects(httpGateway({ env }).send(MESSAGE), { code, message: /^[^+]+$/ });
+    assert.equal(gateway.calls.length, 1);
+  }
+});
+
+test('a gateway that never answers, or never finishes its answer, times out', async (t) => {
+  const gateway = await startGateway(t);
+  const sender = httpGateway({ env: { RAS_SMS_URL: gateway.url, RAS_SMS_TIMEOUT_SECONDS: '1' } });
+  for (const answer of [() => {}, (response) => response.write('{')]) {
+    gateway.answer = answer;
+    await assert.rejects(sender.send(MESSAGE), { code: 'timeout' });
+  }
+});
+
+test('settings that could never send a text are refused by name', () => {
+  const RAS_SMS_URL = 'http://127.0.0.1/send';
+  const wrong = [
+    ['RAS_SMS_URL', { RAS_SMS_URL: 'gateway' }],
+    ['RAS_SMS_URL', { RAS_SMS_URL: 'http://name:secret@127.0.0.1/send' }],
+    ['RAS_SMS_URL', { RAS_SMS_URL: `${RAS_SMS_URL}?msg={text}` }],
+    ['RAS_SMS_URL', { RAS_SMS_URL, RAS_SMS_BODY: 'to={phone}' }],
+    ['RAS_SMS_BODY', { RAS_SMS_URL, RAS_SMS_BODY: '{to:{phone},msg:{text}}' }],
+    ['RAS_SMS_TIMEOUT_SECONDS', { RAS_SMS_URL, RAS_SMS_TIMEOUT_SECONDS: '0' }],
+  ];
+  for (const [name, env] of wrong)
+    assert.throws(() => httpGateway({ env }), { message: new RegExp(`^${name} `) });
+});
+
+test('a failed send tells the user and starts no resend timer', async (t) => {
+  const { gateway, anonymous, newPhone } = await startWithGateway(t);
+  const phone = newPhone();
+  const working = gateway.answer;
+
+  gateway.answer = (response) => response.writeHead(502).end();
+  await anonymous.refused('503 sms_failed', 'POST', '/auth/code', { phone });
+
+  gateway.answer = working;
+  await anonymous.post('/auth/code', { phone });
+  const [code] = /\d{6}/.exec(JSON.parse(gateway.calls[1].body).text);
+  assert.equal((await anonymous.post('/auth/verify', { phone, code })).user.phone, phone);
+});
+
+test('past the daily cap the gateway is not called, until the next day', async (t) => {
+  const building = await startWithGateway(t, { RAS_RATE_LIMITS: 'on', RAS_SMS_DAILY_CODES: '3' });
+  const { gateway, anonymous } = building;
+  const apartment = await building.addApartment();
+  const phones = Array.from({ length: 4 }, building.newPhone);
+  for (const phone of phones) await building.link(apartment, phone);
+  advanceClock(DAY_MS);
+
+  for (const phone of phones.slice(0, 3)) await anonymous.post('/auth/code', { phone });
+  const refusal = await anonymous.refused('429 too_many_codes', 'POST', '/auth/code', { phone: phones[3] });
+  assert.equal(refusal.limit, 3);
+  assert.equal(gateway.calls.length, 3);
+
+  advanceClock(DAY_MS);
+  await anonymous.post('/auth/code', { phone: phones[3] });
+  assert.equal(gateway.calls.length, 4);
+});

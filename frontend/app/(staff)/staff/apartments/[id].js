@@ -1,0 +1,44 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ApartmentFacts from '@/components/building/ApartmentFacts';
+import ApartmentSheet from '@/components/building/ApartmentSheet';
+import LinkedPhones from '@/components/building/LinkedPhones';
+import Button from '@/components/ui/Button';
+import QueryState from '@/components/ui/QueryState';
+import Screen from '@/components/ui/Screen';
+import { useApartmentDetails } from '@/hooks/building/useApartments';
+import { useIsManager } from '@/hooks/building/useIsManager';
+
+export default function Apartment() {
+  const { t } = useTranslation('building');
+  const { id } = useLocalSearchParams();
+  const isManager = useIsManager();
+  const query = useApartmentDetails(id);
+  const [editing, setEditing] = useState(false);
+  const edit = { icon: 'create-outline', label: t('apartments.edit'), onPress: () => setEditing(true) };
+
+  return (
+    <Screen
+      title={t('apartment', { number: query.data?.number ?? '' })}
+      action={isManager && query.data && edit}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(apartment) => (
+          <>
+            <ApartmentFacts apartment={apartment} />
+            <Button
+              variant="secondary"
+              icon="chatbubbles-outline"
+              label={t('apartments.chat')}
+              onPress={() => router.navigate(`/staff/inbox/apartment/${id}`)}
+            />
+            <LinkedPhones apartment={apartment} canChange={isManager} />
+            {editing && <ApartmentSheet apartment={apartment} onClose={() => setEditing(false)} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { formatPhone } from '@ras/rules/phone';
+import { isManager } from '@ras/rules/roles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import RoleSheet from '@/components/building/RoleSheet';
+import ListRow from '@/components/ui/ListRow';
+import PagedList from '@/components/ui/PagedList';
+import Screen from '@/components/ui/Screen';
+import { useStaffList } from '@/hooks/building/useRoles';
+import { useSession } from '@/stores/session';
+
+export default function Roles() {
+  const { t } = useTranslation('building');
+  const userId = useSession((session) => session.userId);
+  const query = useStaffList();
+  const [editing, setEditing] = useState(null);
+  return (
+    <Screen
+      scroll={false}
+      title={t('staff.title')}
+      action={{ icon: 'add', variant: 'primary', label: t('staff.add'), onPress: () => setEditing({}) }}
+    >
+      <PagedList
+        query={query}
+        renderItem={({ item: person }) => (
+          <ListRow
+            icon={isManager(person.role) ? 'shield-checkmark' : 'headset'}
+            tone={isManager(person.role) ? 'brand' : 'info'}
+            title={formatPhone(person.phone)}
+            subtitle={t(`roles.${person.role}`)}
+            meta={person.id === userId && t('staff.you')}
+            onPress={() => setEditing({ person })}
+          />
+        )}
+      />
+      {editing && <RoleSheet person={editing.person} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

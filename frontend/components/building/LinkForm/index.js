@@ -1,0 +1,24 @@
+import { RESIDENCY_KINDS } from '@ras/rules/roles';
+import { useTranslation } from 'react-i18next';
+import FormActions from '@/components/building/FormActions';
+import FormChips from '@/components/building/FormChips';
+import PhoneField from '@/components/building/PhoneField';
+import { useLinkForm } from '@/hooks/building/useLinks';
+
+export default function LinkForm({ apartment, phone, onSaved }) {
+  const { t } = useTranslation('building');
+  const form = useLinkForm({ apartment, phone, onSaved });
+  return (
+    <>
+      {!phone && <PhoneField form={form} />}
+      <FormChips
+        form={form}
+        name="kind"
+        label={t('link.kind')}
+        values={RESIDENCY_KINDS}
+        labelOf={(kind) => t(`kinds.${kind}`)}
+      />
+      <FormActions form={form} label={t('link.submit')} />
+    </>
+  );
+}

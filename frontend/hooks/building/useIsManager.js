@@ -1,0 +1,4 @@
+import { isManager } from '@ras/rules/roles';
+import { useMe } from '@/hooks/useMe';
+
+export const useIsManager = () => isManager(useMe().data?.user.role);

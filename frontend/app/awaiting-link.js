@@ -1,23 +1,38 @@
 import { formatPhone } from '@ras/rules/phone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ChatScreen from '@/components/chat/ChatScreen';
+import Sheet from '@/components/modals/Sheet';
+import ProfileSections from '@/components/profile/ProfileSections';
 import Contacts from '@/components/ui/Contacts';
 import Notice from '@/components/ui/Notice';
-import Screen from '@/components/ui/Screen';
 import { useMe } from '@/hooks/useMe';
-import { useSignOut } from '@/hooks/useSignOut';
 
 export default function AwaitingLink() {
-  const { t } = useTranslation('signIn');
-  const phone = useMe().data?.user.phone ?? '';
-  const signOut = useSignOut();
-  return (
-    <Screen
-      title={t('awaiting.title')}
-      back={false}
-      action={{ icon: 'log-out-outline', label: t('signOut'), onPress: signOut }}
-    >
-      <Notice icon="hourglass-outline" text={t('awaiting.text', { phone: formatPhone(phone) })} />
+  const { t, i18n } = useTranslation('signIn');
+  const user = useMe().data?.user;
+  const [showsProfile, setShowsProfile] = useState(false);
+  if (!user) return null;
+
+  const intro = (
+    <>
+      <Notice icon="hourglass-outline" text={t('awaiting.text', { phone: formatPhone(user.phone) })} />
       <Contacts />
-    </Screen>
+    </>
+  );
+  return (
+    <>
+      <ChatScreen
+        key={i18n.language}
+        thread={{ threadUserId: user.id }}
+        title={t('awaiting.title')}
+        back={false}
+        action={{ icon: 'person-outline', label: t('profile:title'), onPress: () => setShowsProfile(true) }}
+        intro={intro}
+      />
+      <Sheet visible={showsProfile} onClose={() => setShowsProfile(false)} title={t('profile:title')}>
+        <ProfileSections />
+      </Sheet>
+    </>
   );
 }

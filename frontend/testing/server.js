@@ -30,6 +30,7 @@ export function addAccount(phoneNumber, fields) {
     settings: { utcOffsetMinutes: 180 },
     unreadNews: 0,
     unreadMessages: 0,
+    chats: [],
     ...fields,
   };
   return server.accounts[phoneNumber];

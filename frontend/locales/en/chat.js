@@ -1,1 +1,31 @@
-export default {};
+export default {
+  title: 'Dispatcher',
+  personal: 'Personal chat',
+  threads: 'Chats',
+  messages: 'Messages',
+  message: 'Message',
+  attach: 'Attach a photo',
+  discard: 'Delete this unsent message?',
+  link: 'Link to an apartment',
+  about: {
+    shared: 'Everyone in your apartment sees this chat',
+    personal: 'Only you and the staff see this chat',
+    apartment: 'About the apartment',
+    nobody: 'No phone is linked, so nobody will read this',
+    unlinked: 'Not linked to an apartment',
+    askManager: 'Not linked. A manager can link this phone',
+  },
+  states: { queued: 'Queued', sending: 'Sending', refused: 'Not sent', sent: 'Sent', read: 'Read' },
+  empty: {
+    title: 'No messages yet',
+    resident: 'Ask a question or report a problem. You can attach a photo.',
+    staff: 'Write below to start the conversation.',
+  },
+  inbox: {
+    title: 'Inbox',
+    unanswered: 'Unanswered',
+    answer: 'Answer: {{preview}}',
+    find: 'Find an apartment',
+    empty: 'Residents’ messages will appear here, unanswered ones first.',
+  },
+};

@@ -1,0 +1,73 @@
+import { use, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import Bubble from '@/components/chat/Bubble';
+import ErrorState from '@/components/ui/ErrorState';
+import LoadingState from '@/components/ui/LoadingState';
+import QueryState from '@/components/ui/QueryState';
+import { PageInsets } from '@/components/ui/Screen/insets';
+import Text from '@/components/ui/Text';
+import { useThread } from '@/hooks/chat/useThread';
+import { formatDay, toDate } from '@/services/format';
+import styles from './styles';
+
+const byKey = (bubble) => bubble.key;
+
+/** The list is upside down: it opens at the newest message, and its end is the thread's beginning. */
+export default function MessageList({ thread, asStaff, intro, empty }) {
+  const { t } = useTranslation('chat');
+  const { gutter } = use(PageInsets);
+  const { query, bubbles: all, userId, retry, discard } = useThread(thread, asStaff);
+  const bubbles = [403, 404].includes(query.error?.status) ? [] : all;
+  const list = useRef(null);
+
+  const ownNewest = bubbles[0]?.senderId === userId && bubbles[0].key;
+  useEffect(() => {
+    if (ownNewest) list.current.scrollToOffset({ offset: 0 });
+  }, [ownNewest]);
+
+  const loadEarlier = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+
+  function renderBubble({ item, index }) {
+    const earlier = bubbles[index + 1];
+    const startsDay = !earlier || toDate(earlier.sentAt) !== toDate(item.sentAt);
+    return (
+      <View style={styles.row}>
+        {startsDay && (
+          <Text variant="smallLabel" tone="secondary" center style={styles.day}>
+            {formatDay(item.sentAt)}
+          </Text>
+        )}
+        <Bubble bubble={item} userId={userId} asStaff={asStaff} onRetry={retry} onDiscard={discard} />
+      </View>
+    );
+  }
+
+  let beginning = intro;
+  if (query.isFetchingNextPage) beginning = <LoadingState />;
+  else if (query.isFetchNextPageError) beginning = <ErrorState error={query.error} onRetry={loadEarlier} />;
+
+  return (
+    <FlatList
+      ref={list}
+      inverted
+      tabIndex={0}
+      role="log"
+      aria-label={t('messages')}
+      data={bubbles}
+      keyExtractor={byKey}
+      renderItem={renderBubble}
+      ListFooterComponent={
+        <View style={styles.beginning}>
+          {beginning}
+          {(bubbles.length === 0 || !query.data) && <QueryState query={query}>{() => empty}</QueryState>}
+        </View>
+      }
+      ListFooterComponentStyle={bubbles.length === 0 && styles.fill}
+      onEndReached={loadEarlier}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={[styles.fill, { paddingHorizontal: gutter }]}
+    />
+  );
+}

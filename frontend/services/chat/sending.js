@@ -1,0 +1,57 @@
+import { refresh, updateCached } from '../cache';
+import { discardItem, enqueue, outboxItems, uploadStep } from '../outbox';
+import { isTemporary } from '../portable/request-error';
+import { showMessage, threadIdOf } from './threads';
+
+export const messageKind = {
+  usesSocket: true,
+  steps: [
+    uploadStep(),
+    {
+      name: 'send',
+      run: async ({ id, payload, progress: { photoKey } }, { transport }) => ({
+        message: await transport.sendFrame({ type: 'message', clientId: id, ...payload, photoKey }),
+      }),
+    },
+  ],
+  afterStep: ({ progress: { message } }) => message && showMessage(message),
+};
+
+export const readMarkKind = {
+  silent: true,
+  supersedes: () => true,
+  steps: [
+    {
+      name: 'mark',
+      async run({ payload: { messageId, asStaff } }, { transport }) {
+        await transport.request('POST', `/messages/${messageId}/read`, { asStaff }).catch((error) => {
+          // The thread is gone or no longer theirs, so there is nothing to mark.
+          if (isTemporary(error)) throw error;
+        });
+      },
+    },
+  ],
+  afterStep: () => refresh(['me']),
+};
+
+export const sendMessage = (thread, { text, photo, asStaff }) =>
+  enqueue({ kind: 'message', lane: threadIdOf(thread), payload: { ...thread, text, asStaff }, photo });
+
+function withThreadRead(me, threadId) {
+  const chats = me.chats.map((chat) => (threadIdOf(chat) === threadId ? { ...chat, unread: 0 } : chat));
+  return { ...me, chats, unreadMessages: chats.reduce((sum, { unread }) => sum + unread, 0) };
+}
+
+export async function markRead({ threadId, messageId, asStaff }) {
+  const lane = `${asStaff ? 'staff-read' : 'read'}:${threadId}`;
+  await enqueue({ kind: 'chatRead', lane, payload: { messageId, asStaff } });
+  if (!asStaff) updateCached(['me'], (me) => withThreadRead(me, threadId));
+}
+
+/** Drops unsent messages whose thread `isGone`: no screen would show them, and sign-out would warn of them for ever. */
+export const discardMessages = (isGone) =>
+  Promise.all(
+    outboxItems()
+      .filter(({ kind, payload }) => kind === 'message' && isGone(payload))
+      .map(({ id }) => discardItem(id)),
+  );

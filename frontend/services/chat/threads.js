@@ -1,0 +1,68 @@
+import { keptOffline, listItems, pagedList, PRIORITY, queryClient, updateCached } from '../cache';
+import { getJson } from '../http';
+import { getMe } from '../me';
+
+// A thread is anything with `apartmentId` or `threadUserId`: a message, an event or a row of the inbox.
+export const threadIdOf = ({ apartmentId, threadUserId }) => apartmentId ?? threadUserId;
+
+export const messagesKey = (thread) =>
+  thread.apartmentId
+    ? ['apartment', thread.apartmentId, 'messages']
+    : ['chat', 'personal', thread.threadUserId];
+
+export const staffPathOf = (thread) =>
+  `/staff/inbox/${thread.apartmentId ? 'apartment' : 'person'}/${threadIdOf(thread)}`;
+
+export const isOwnThread = (me, { apartmentId, threadUserId }) =>
+  threadUserId === me?.user.id || Boolean(me?.apartments.some(({ id }) => id === apartmentId));
+
+function messagesUrl(thread, isOwn) {
+  const id = encodeURIComponent(threadIdOf(thread));
+  if (thread.apartmentId) return `/apartments/${id}/messages`;
+  return isOwn ? '/me/messages' : `/users/${id}/messages`;
+}
+
+/** Adds those of `messages` that are newer than all of the page's. Any other is there, or on a later page. */
+function withNewer(page, messages) {
+  const newest = page.items[0]?.ordinal ?? 0;
+  return { ...page, items: [...messages.filter(({ ordinal }) => ordinal > newest), ...page.items] };
+}
+
+export function messagesQuery(thread) {
+  const isOwn = isOwnThread(getMe(), thread);
+  const list = pagedList(messagesKey(thread), messagesUrl(thread, isOwn));
+  const cached = () => listItems(queryClient.getQueryData(list.queryKey));
+  return {
+    ...list,
+    ...keptOffline(isOwn ? PRIORITY.normal : PRIORITY.low),
+    // An answer that was on its way when a message came must not take that message off the screen.
+    async queryFn(context) {
+      const known = new Set(cached().map(({ id }) => id));
+      const page = await list.queryFn(context);
+      return context.pageParam
+        ? page
+        : withNewer(
+            page,
+            cached().filter(({ id }) => !known.has(id)),
+          );
+    },
+  };
+}
+
+/** Takes a stored message from its acknowledgement or its event, whichever is first. */
+export function showMessage(message) {
+  updateCached(messagesKey(message), (data) => {
+    const [first, ...later] = data.pages;
+    const belongsLater = first.next && message.ordinal < first.items.at(-1).ordinal;
+    if (belongsLater || first.items.some(({ id }) => id === message.id)) return data;
+    const items = [message, ...first.items].sort((one, other) => other.ordinal - one.ordinal);
+    return { ...data, pages: [{ ...first, items }, ...later] };
+  });
+}
+
+export const inboxQuery = { ...pagedList(['chat', 'inbox'], '/inbox'), ...keptOffline(PRIORITY.low) };
+
+export const personQuery = (id) => ({
+  queryKey: ['building', 'person', id],
+  queryFn: () => getJson(`/users/${encodeURIComponent(id)}`),
+});

@@ -28,6 +28,15 @@ export const tones = {
   neutral: { solid: '#9CA3AF', text: '#D1D5DB', tint: 'rgba(156, 163, 175, 0.15)' },
 };
 
+/** A meter's face: black whole digits and red decimals on white drums. */
+export const dial = {
+  face: '#F9FAFB',
+  whole: '#0B0F19',
+  decimals: '#B91C1C',
+  decimalsFace: '#FEE2E2',
+  empty: '#9CA3AF',
+};
+
 export const gradients = {
   button: ['#10B981', '#059669'],
   underTabBar: ['rgba(11, 15, 25, 0)', '#0B0F19', '#0B0F19'],

@@ -1,7 +1,52 @@
+import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import MeterCard from '@/components/meters/MeterCard';
+import WindowCard from '@/components/meters/WindowCard';
+import Chips from '@/components/ui/Chips';
+import EmptyState from '@/components/ui/EmptyState';
+import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
+import { useLinkedApartment } from '@/hooks/meters/useLinkedApartment';
+import { useMeters } from '@/hooks/meters/useMeters';
+
+function MeterList({ home }) {
+  const { t } = useTranslation('meters');
+  if (home.standings.length === 0) {
+    const action = { label: t('empty.action'), onPress: () => router.navigate('/chat') };
+    return (
+      <EmptyState
+        icon="speedometer-outline"
+        title={t('empty.title')}
+        text={t('empty.text')}
+        action={action}
+      />
+    );
+  }
+  return (
+    <>
+      <WindowCard home={home} />
+      {home.standings.map((standing) => (
+        <MeterCard key={standing.meter.id} standing={standing} home={home} />
+      ))}
+    </>
+  );
+}
+
+function ApartmentMeters({ apartment, apartments, select }) {
+  const { t } = useTranslation('meters');
+  const query = useMeters(apartment.id);
+  const options = apartments.map(({ id, number }) => ({ value: id, label: t('apartment', { number }) }));
+  return (
+    <Screen title={t('title')} onRefresh={query.refetch}>
+      {options.length > 1 && (
+        <Chips label={t('whichApartment')} options={options} value={apartment.id} onChange={select} />
+      )}
+      <QueryState query={query}>{(home) => <MeterList home={home} />}</QueryState>
+    </Screen>
+  );
+}
 
 export default function Meters() {
-  const { t } = useTranslation('home');
-  return <Screen title={t('tabs.meters')} />;
+  const choice = useLinkedApartment();
+  return choice.apartment ? <ApartmentMeters {...choice} /> : <Redirect href="/staff" />;
 }

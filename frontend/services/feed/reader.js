@@ -21,9 +21,9 @@ export function markLevelWithServer() {
 export function createEventReader({ token, userId }, features) {
   const inTurn = createSerialQueue();
 
-  function handle(feature, { type, data }) {
+  function handle(feature, { seq, type, data }) {
     try {
-      const context = { me: getMe(), userId };
+      const context = { me: getMe(), userId, seq };
       feature.events?.[type]?.(data, context);
       return feature.notifications?.[type]?.(data, context) ?? [];
     } catch (error) {

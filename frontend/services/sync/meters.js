@@ -1,16 +1,76 @@
-import { refresh } from '../cache';
+import { useOutboxStore } from '@/stores/outbox';
+import { queryClient, refresh, updateCached } from '../cache';
+import { serverNow } from '../clock';
+import i18n from '../i18n';
+import { getMe, onMeChange } from '../me';
+import { meterNotice, metersUrl, planReminders } from '../meter-reminders';
+import { holdsValue } from '../meter-standing';
+import { dayText, monthText } from '../meter-words';
+import { meterHistoryQuery, metersQuery, withReading } from '../meters';
+import { outboxItems } from '../outbox';
+import { isLate, READING_KIND, readingKind } from '../portable/reading-kind';
+import { PushService } from '../push';
 
-const refreshBoard = () => refresh(['readings-board']);
+function refreshMeters({ apartmentId, meterId }) {
+  refresh(metersQuery(apartmentId).queryKey);
+  refresh(meterId ? meterHistoryQuery(meterId).queryKey : ['meter-history']);
+  refresh(['readings-board']);
+}
+
+// The item is about to leave the outbox, and the meter must not look unsent until the next refetch.
+function showAnswer(item) {
+  if (holdsValue(item) && !isLate(item)) {
+    updateCached(metersQuery(item.payload.apartmentId).queryKey, (list) =>
+      withReading(list, item.progress.reading),
+    );
+  }
+  refreshMeters(item.payload);
+}
+
+async function prefetchApartment({ id }) {
+  await queryClient.prefetchQuery(metersQuery(id));
+  const meters = queryClient.getQueryData(metersQuery(id).queryKey)?.items ?? [];
+  await Promise.all(meters.map((meter) => queryClient.prefetchQuery(meterHistoryQuery(meter.id))));
+}
+
+function scheduleReminders() {
+  const apartments = getMe()?.apartments ?? [];
+  const homes = apartments
+    .map((apartment) => ({ apartment, list: queryClient.getQueryData(metersQuery(apartment.id).queryKey) }))
+    .filter(({ list }) => list);
+  PushService.replaceReminders('meters', planReminders(homes, outboxItems(), serverNow()));
+}
+
+function watch() {
+  const onCacheChange = ({ action, query: { queryKey } }) => {
+    if (action?.type === 'success' && queryKey[2] === 'meters') scheduleReminders();
+  };
+  scheduleReminders();
+  i18n.on('languageChanged', scheduleReminders);
+  return [
+    queryClient.getQueryCache().subscribe(onCacheChange),
+    onMeChange(scheduleReminders),
+    useOutboxStore.subscribe(scheduleReminders),
+    () => i18n.off('languageChanged', scheduleReminders),
+  ];
+}
+
+const notification = (id, apartmentId, words) => ({
+  id,
+  category: 'meters',
+  url: metersUrl(apartmentId),
+  ...words,
+});
 
 export default {
-  events: {
-    'meters.changed': ({ apartmentId, meterId }) => {
-      refresh(['apartment', apartmentId, 'meters']);
-      if (meterId) refresh(['meters', 'history', meterId]);
-      refreshBoard();
-    },
-    'meters.reminded': refreshBoard,
-    'building.changed': refreshBoard,
-    'settings.changed': refreshBoard,
+  events: { 'meters.changed': refreshMeters, 'meters.reviewed': refreshMeters },
+  notifications: {
+    'meters.reminder': ({ apartmentId, closesOn }, { seq }) =>
+      notification(`meters:${seq}`, apartmentId, meterNotice('asked', { day: dayText(closesOn) })),
+    'meters.reviewed': ({ apartmentId, period, outcome }, { seq }) =>
+      notification(`meters:${seq}`, apartmentId, meterNotice(outcome, { month: monthText(period) })),
   },
+  outbox: { [READING_KIND]: { ...readingKind, afterStep: showAnswer } },
+  prefetch: ({ me }) => Promise.all(me.apartments.map(prefetchApartment)),
+  watch,
 };

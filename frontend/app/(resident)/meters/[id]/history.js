@@ -1,0 +1,16 @@
+import MeterHistory from '@/components/meters/MeterHistory';
+import WithMeter from '@/components/meters/WithMeter';
+import Screen from '@/components/ui/Screen';
+import { meterName, meterPlace } from '@/services/meter-words';
+
+export default function History() {
+  return (
+    <WithMeter>
+      {({ meter }, { meters }) => (
+        <Screen title={meterName(meter, meters)} subtitle={meterPlace(meter)}>
+          <MeterHistory meter={meter} />
+        </Screen>
+      )}
+    </WithMeter>
+  );
+}

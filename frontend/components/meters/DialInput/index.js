@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import Text from '@/components/ui/Text';
+import { decimalMark } from '@/services/meter-words';
+import { colors, dial, textGrowth } from '@/styles/theme';
+import styles from './styles';
+
+const MARK = /[.,]/;
+
+function split(text) {
+  const at = text.search(MARK);
+  return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at + 1)];
+}
+
+const join = (whole, decimals) => (decimals ? whole + decimalMark() + decimals : whole);
+
+/** One value in two boxes, as on the meter. A comma or a dot moves on to the red digits. */
+export default function DialInput({ meter, value, onChange, onSubmit, invalid, disabled }) {
+  const { t } = useTranslation('meters');
+  const wholeBox = useRef(null);
+  const decimalsBox = useRef(null);
+  const [focused, setFocused] = useState(null);
+  const [whole, decimals] = split(value);
+
+  function changeWhole(typed) {
+    const [before, after] = split(typed);
+    onChange(join(before, after || decimals));
+    // With its leading zeros typed, a full row of black digits can only be followed by red ones.
+    const isFull = typed.startsWith('0') && typed.length === meter.wholeDigits && typed.length > whole.length;
+    if (MARK.test(typed) || (isFull && meter.decimalDigits > 0)) decimalsBox.current.focus();
+  }
+
+  const box = (name) => ({
+    'aria-label': t(`dial.${name}`),
+    'aria-invalid': invalid,
+    'aria-disabled': disabled,
+    editable: !disabled,
+    inputMode: 'decimal',
+    enterKeyHint: 'next',
+    autoComplete: 'off',
+    keyboardAppearance: 'dark',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    maxFontSizeMultiplier: textGrowth.display,
+    placeholderTextColor: dial.empty,
+    selectionColor: colors.brand,
+    onSubmitEditing: () => onSubmit(),
+    onFocus: () => setFocused(name),
+    onBlur: () => setFocused((current) => (current === name ? null : current)),
+    style: [styles.box, styles[name], invalid && styles.invalid, focused === name && styles.focused],
+  });
+
+  return (
+    <View style={[styles.row, disabled && styles.disabled]}>
+      <View style={styles.wholeColumn}>
+        <TextInput
+          {...box('whole')}
+          ref={wholeBox}
+          autoFocus={!disabled}
+          value={whole}
+          placeholder={'0'.repeat(meter.wholeDigits)}
+          onChangeText={changeWhole}
+        />
+      </View>
+      <Text aria-hidden variant="title" style={styles.mark}>
+        {decimalMark()}
+      </Text>
+      <View style={styles.decimalsColumn}>
+        <TextInput
+          {...box('decimals')}
+          ref={decimalsBox}
+          value={decimals}
+          placeholder={'0'.repeat(meter.decimalDigits)}
+          onChangeText={(typed) => onChange(join(whole, typed.replace(/^[.,]/, '')))}
+          onKeyPress={(event) => {
+            if (event.nativeEvent.key !== 'Backspace' || decimals) return;
+            event.preventDefault();
+            wholeBox.current.focus();
+          }}
+        />
+      </View>
+    </View>
+  );
+}

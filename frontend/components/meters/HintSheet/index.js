@@ -1,0 +1,36 @@
+import { formatShort } from '@ras/rules/reading';
+import { useTranslation } from 'react-i18next';
+import Sheet from '@/components/modals/Sheet';
+import Button from '@/components/ui/Button';
+import Stack from '@/components/ui/Stack';
+import Text from '@/components/ui/Text';
+import { amountText, decimalMark, dialText, meterName, refusalText } from '@/services/meter-words';
+
+/** Asks about a value that looks like a slip. The resident can keep theirs whenever the rules allow it. */
+export default function HintSheet({ question, check, meter, meters, onClose }) {
+  const { t } = useTranslation('meters');
+  const { hint, other, takeSuggestion, keepTyped } = question;
+  const typed = formatShort(check.value, decimalMark());
+  const words = {
+    typed,
+    suggested: hint.suggestion && dialText(hint.suggestion, meter),
+    other: other && [meterName(other, meters), other.location].filter(Boolean).join(', '),
+  };
+  const offer = other ? (hint.suggestion ? 'swap' : 'move') : hint.suggestion && 'suggest';
+
+  return (
+    <Sheet visible title={t(`question.${offer ?? 'check'}.title`, words)} onClose={onClose}>
+      <Text variant="reading">{t(`hints.${hint.code}`)}</Text>
+      <Text tone="secondary">
+        {check.refusal
+          ? refusalText({ code: check.refusal }, meter)
+          : t('question.wouldUse', { typed, use: amountText(check.use, meter) })}
+      </Text>
+      <Stack gap="ms">
+        {offer && <Button label={t(`question.${offer}.yes`, words)} onPress={takeSuggestion} />}
+        <Button variant={offer ? 'secondary' : 'primary'} label={t('question.edit')} onPress={onClose} />
+        {!check.refusal && <Button variant="ghost" label={t('question.keep', words)} onPress={keepTyped} />}
+      </Stack>
+    </Sheet>
+  );
+}

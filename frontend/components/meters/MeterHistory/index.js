@@ -1,0 +1,55 @@
+import { parseReading } from '@ras/rules/reading';
+import { useTranslation } from 'react-i18next';
+import Card from '@/components/ui/Card';
+import EmptyState from '@/components/ui/EmptyState';
+import MonthChart from '@/components/ui/MonthChart';
+import QueryState from '@/components/ui/QueryState';
+import Stack from '@/components/ui/Stack';
+import Text from '@/components/ui/Text';
+import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
+import { formatMonth } from '@/services/format';
+import { amountText, METER_LOOKS } from '@/services/meter-words';
+import Entry from './Entry';
+
+const CHART_MONTHS = 12;
+
+// A correction can take use back, so it may be below zero.
+const thousandths = (use) => use && (use.startsWith('-') ? -parseReading(use.slice(1)) : parseReading(use));
+
+function Months({ months, meter }) {
+  const { t } = useTranslation('meters');
+  const withEntries = months.filter(({ entries }) => entries.length > 0);
+  if (withEntries.length === 0) return <EmptyState icon="bar-chart-outline" title={t('noHistory')} />;
+  const bars = months
+    .slice(0, CHART_MONTHS)
+    .map(({ period, use }) => ({ month: period, value: thousandths(use) }));
+
+  return (
+    <Stack>
+      <Card>
+        <MonthChart
+          label={t('chart')}
+          months={bars.reverse()}
+          tone={METER_LOOKS[meter.type].tone}
+          formatValue={(use) => amountText(use, meter)}
+        />
+      </Card>
+      {withEntries.map(({ period, use, entries }) => (
+        <Card key={period}>
+          <Stack row spread gap="sm">
+            <Text variant="subheading">{formatMonth(period)}</Text>
+            {use && <Text tone="secondary">{t('used', { use: amountText(thousandths(use), meter) })}</Text>}
+          </Stack>
+          {entries.map((entry) => (
+            <Entry key={entry.id} entry={entry} meter={meter} />
+          ))}
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
+export default function MeterHistory({ meter }) {
+  const query = useMeterHistory(meter.id);
+  return <QueryState query={query}>{({ months }) => <Months months={months} meter={meter} />}</QueryState>;
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/styles/theme';
+
+export default StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

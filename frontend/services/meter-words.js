@@ -48,9 +48,8 @@ export const refusalText = ({ code, details, ...error }, meter) =>
 /** Who gave a value. Empty for one from before the viewer's link. */
 export function authorText({ source, userId, author }, viewerId) {
   if (source === 'start') return t('authors.start');
-  if (author?.role === 'staff' && source !== 'app') return t('authors.staff');
-  if (userId === viewerId) return t('authors.you');
   if (author?.role === 'staff') return t('authors.staff');
+  if (userId === viewerId) return t('authors.you');
   return author?.phone ? formatPhone(author.phone) : '';
 }
 

@@ -11,10 +11,12 @@ import { outboxItems } from '../outbox';
 import { isLate, READING_KIND, readingKind } from '../portable/reading-kind';
 import { PushService } from '../push';
 
+const refreshBoard = () => refresh(['readings-board']);
+
 function refreshMeters({ apartmentId, meterId }) {
   refresh(metersQuery(apartmentId).queryKey);
   refresh(meterId ? meterHistoryQuery(meterId).queryKey : ['meter-history']);
-  refresh(['readings-board']);
+  refreshBoard();
 }
 
 // The item is about to leave the outbox, and the meter must not look unsent until the next refetch.
@@ -63,7 +65,12 @@ const notification = (id, apartmentId, words) => ({
 });
 
 export default {
-  events: { 'meters.changed': refreshMeters, 'meters.reviewed': refreshMeters },
+  events: {
+    'meters.changed': refreshMeters,
+    'meters.reviewed': refreshMeters,
+    'meters.reminded': refreshBoard,
+    'building.changed': refreshBoard,
+  },
   notifications: {
     'meters.reminder': ({ apartmentId, closesOn }, { seq }) =>
       notification(`meters:${seq}`, apartmentId, meterNotice('asked', { day: dayText(closesOn) })),

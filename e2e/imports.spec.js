@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { PROBLEM_CODES } from '../backend/features/imports/messages.js';
+import english from '../frontend/locales/en/imports.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
 async function chooseFile(page, content, button = /^Choose (a|another) file$/) {
@@ -95,3 +97,7 @@ for (const [locale, label] of [
     }
   });
 }
+
+test('the app has words for every problem that the server reports', () => {
+  expect(Object.keys(english.problems)).toEqual(expect.arrayContaining(PROBLEM_CODES));
+});

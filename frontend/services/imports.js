@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
 import { saveFile } from './device/sharing';
-import { formatMoney, today } from './format';
+import { formatMoney, formatMonth, today } from './format';
 import { postFile, RequestError } from './http';
 import i18n from './i18n';
 
@@ -42,7 +42,7 @@ function shownDetails({ column, columns, month, lines, ...details }) {
     column: column && t(`columns.${column}`),
     hint: column && t(`hints.${column}`, { defaultValue: '' }),
     columns: columns?.map((name) => t(`columns.${name}`)).join(', '),
-    month: month && month.slice(0, 7).split('-').reverse().join('.'),
+    month: month && formatMonth(month),
     lines: lines?.join(', '),
   };
 }

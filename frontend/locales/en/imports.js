@@ -1,7 +1,7 @@
 const SAVE_AS_CSV = 'In Excel choose File → Save As, and the type CSV.';
 const DATE_HINT = 'Write it like 20.12.2026.';
 const AMOUNT_HINT = 'Write one number, in digits.';
-const BILL = 'Apartment {{apartment}}, {{month}}';
+const BILL = 'Apartment {{apartment}} · {{month}}';
 const CHANGE = `${BILL}: issued for {{stored}}, and differs in the file, with {{total}}.`;
 
 export default {
@@ -69,6 +69,7 @@ export default {
   offline: 'Importing needs a connection. Try again once you are online.',
   previewTitle: 'Check before importing',
   previewText: 'Nothing is stored yet.',
+  doneWithProblems: 'Some rows were left out, for the reasons below.',
   nothingNew: 'There is nothing new to import in this file.',
   refusedTitle: 'The file was not imported',
   interruptedTitle: 'The import did not finish',
@@ -168,7 +169,7 @@ export default {
 
     unknown_apartment: 'There is no apartment “{{value}}”. Check the number, or import the register first.',
     too_many_lines: 'A bill may have at most {{limit}} lines.',
-    wrong_total: `${BILL}: the total is given as {{stated}}, but the rows ({{lines}}) add up to {{sum}}.`,
+    wrong_total: `${BILL}: the total is given as {{stated}}, but the charges add up to {{sum}}. Its lines: {{lines}}.`,
     bill_held_back: `${BILL}: the bill is held back, since line {{otherLine}} may belong to it. Mend that line.`,
     bill_changed: `${BILL}: was {{stored}}, in the file {{total}}.`,
     bill_paid: `${CHANGE} It is paid, so it stays. Put any difference on the next bill.`,

@@ -1,7 +1,7 @@
 const SAVE_AS_CSV = 'В Excel выберите «Файл» → «Сохранить как» и тип CSV.';
 const DATE_HINT = 'Напишите так: 20.12.2026.';
 const AMOUNT_HINT = 'Нужно одно число, цифрами.';
-const BILL = 'Кв. {{apartment}}, {{month}}';
+const BILL = 'Кв. {{apartment}} · {{month}}';
 const CHANGE = `${BILL}: счёт выставлен на {{stored}}, а в файле он другой, на {{total}}.`;
 const CELL = '{{column}} «{{value}}»:';
 
@@ -75,6 +75,7 @@ export default {
   offline: 'Для загрузки нужен интернет. Попробуйте, когда появится связь.',
   previewTitle: 'Проверьте перед загрузкой',
   previewText: 'Пока ничего не сохранено.',
+  doneWithProblems: 'Часть строк пропущена: причины указаны ниже.',
   nothingNew: 'В этом файле нет ничего нового для загрузки.',
   refusedTitle: 'Файл не загружен',
   interruptedTitle: 'Загрузка не завершилась',
@@ -168,7 +169,7 @@ export default {
 
     unknown_apartment: 'Квартиры «{{value}}» нет в базе. Проверьте номер или сначала загрузите реестр.',
     too_many_lines: 'В счёте может быть не больше {{limit}} строк.',
-    wrong_total: `${BILL}: в итоге указано {{stated}}, а строки ({{lines}}) дают {{sum}}.`,
+    wrong_total: `${BILL}: в итоге указано {{stated}}, а начислено {{sum}}. Строки счёта: {{lines}}.`,
     bill_held_back: `${BILL}: счёт пропущен, потому что к нему может относиться строка {{otherLine}}. Исправьте её.`,
     bill_changed: `${BILL}: было {{stored}}, в файле {{total}}.`,
     bill_paid: `${CHANGE} Оплаченный счёт заменить нельзя. Разницу включите в следующий.`,

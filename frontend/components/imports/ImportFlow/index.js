@@ -8,6 +8,7 @@ import Screen from '@/components/ui/Screen';
 import { useImport } from '@/hooks/imports/useImport';
 import { errorText } from '@/services/format';
 import { refusalText } from '@/services/imports';
+import { goBack } from '@/services/navigation';
 import { useConnection } from '@/stores/connection';
 
 function Failure({ failure: { step, error }, onRetry }) {
@@ -37,7 +38,6 @@ export default function ImportFlow({ kind }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [report, failure]);
 
-  const canConfirm = !isDone && toStore > 0;
   const chooseProps = {
     label: t(picked ? 'chooseAnother' : 'choose'),
     icon: 'document-attach',
@@ -45,27 +45,26 @@ export default function ImportFlow({ kind }) {
     disabled: !online || running === 'confirm',
     onPress: flow.choose,
   };
-  const mainAction = canConfirm
-    ? {
-        label: t(`${kind}.confirm`, { count: toStore }),
-        icon: 'checkmark',
-        busy: running === 'confirm',
-        disabled: !online,
-        onPress: flow.confirm,
-      }
-    : chooseProps;
+  const confirmProps = toStore > 0 && {
+    label: t(`${kind}.confirm`, { count: toStore }),
+    icon: 'checkmark',
+    busy: running === 'confirm',
+    disabled: !online,
+    onPress: flow.confirm,
+  };
+  const nextStep = isDone ? { label: t('done'), onPress: goBack } : confirmProps;
 
   return (
     <Screen
       title={t(`${kind}.title`)}
       subtitle={picked?.name}
       scrollRef={scrollRef}
-      footer={<Button {...mainAction} />}
+      footer={<Button {...(nextStep || chooseProps)} />}
     >
       {failure && <Failure failure={failure} onRetry={flow.previewAgain} />}
       {!online && <Notice tone="warning" text={t('offline')} />}
       {report ? <ImportReport kind={kind} flow={flow} /> : <FileGuide kind={kind} />}
-      {canConfirm && <Button variant="secondary" {...chooseProps} />}
+      {nextStep && <Button variant="secondary" {...chooseProps} />}
     </Screen>
   );
 }

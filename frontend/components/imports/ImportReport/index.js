@@ -12,6 +12,9 @@ const isChangedBill = ({ code }) => code === 'bill_changed';
 
 function Verdict({ kind, report, isDone }) {
   const { t } = useTranslation('imports');
+  if (isDone && report.errorCount > 0) {
+    return <Notice tone="warning" title={t(`${kind}.done`)} text={t('doneWithProblems')} />;
+  }
   if (isDone) return <Notice tone="brand" title={t(`${kind}.done`)} text={t(`${kind}.doneText`)} />;
   if (report.imported > 0 || report.changed > 0)
     return <Notice title={t('previewTitle')} text={t('previewText')} />;

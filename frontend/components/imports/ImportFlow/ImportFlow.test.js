@@ -1,0 +1,71 @@
+import { LIMITS } from '@ras/rules/limits';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { renderRouter } from 'expo-router/testing-library';
+import { signOut, verifyCode } from '@/services/auth';
+import { chooseLanguage, i18nReady } from '@/services/i18n';
+import { pass } from '@/testing/app';
+import { folderUri, phone } from '@/testing/phone';
+import { addAccount, server } from '@/testing/server';
+import ImportFlow from './index';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const REPORT = {
+  imported: 2,
+  newApartments: 2,
+  errors: [],
+  errorCount: 0,
+  warnings: [],
+  ignoredHeadings: [],
+};
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => pass(100));
+}
+
+// Android gives no `mimeType` for a file whose provider names none.
+async function choose(size) {
+  const uri = `${folderUri('cache')}/register.csv`;
+  phone.files.set(uri, size);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'register.csv', size }] });
+  await press('Choose a file');
+}
+
+let sent;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
+  addAccount('+79120000001');
+  await verifyCode('+79120000001', '000000');
+  sent = [];
+  server.routes['POST /imports/register'] = ({ params, body }) => {
+    sent.push({ name: body.name, ...params });
+    return REPORT;
+  };
+  renderRouter({ index: () => <ImportFlow kind="register" /> });
+  await act(() => pass(100));
+});
+
+afterEach(() => act(signOut));
+
+test('a picked file is previewed, survives a cancelled second pick, and is sent again to confirm', async () => {
+  await choose(300);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('Choose another file');
+  await press('Import 2 apartments');
+
+  expect(screen.getByText('The register is imported')).toBeOnTheScreen();
+  expect(sent).toEqual([
+    { name: 'register.csv', dryRun: true },
+    { name: 'register.csv', replace: false },
+  ]);
+});
+
+test('a file over the limit is refused without being sent', async () => {
+  await choose(LIMITS.importBytes + 1);
+  expect(screen.getByText(/The file is over 10 MB/)).toBeOnTheScreen();
+  expect(sent).toEqual([]);
+});

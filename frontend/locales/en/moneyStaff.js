@@ -1,1 +1,34 @@
-export default {};
+export default {
+  catalog: {
+    title: 'Catalogue',
+    add: 'Add a service',
+    new: 'New service',
+    edit: 'Edit the service',
+    name: 'Name',
+    price: 'Price',
+    priceHint: 'Orders already placed keep their price.',
+    priceInvalid: 'Enter the price in rubles, such as 1500 or 1500.50.',
+    priceRange: 'The price must be from {{least}} to {{most}}.',
+    active: 'Residents can order it',
+    hidden: 'Hidden',
+    empty: 'No services yet',
+    emptyText: 'Add the first one, and residents will see it under Extra services.',
+    discardTitle: 'Close without saving?',
+    discard: 'Don’t save',
+  },
+  refunds: {
+    title: 'Refunds',
+    due: { label: 'To return', empty: 'No refunds due' },
+    returned: { label: 'Returned', empty: 'Nothing returned yet' },
+    emptyText: 'A refund is due when a bill is paid twice or a paid order is cancelled.',
+    bill: 'Bill: {{month}}',
+    deletedPayer: 'Deleted account',
+    reference: 'Payment number: {{reference}}',
+    mark: 'Mark as returned',
+    returnedOn: 'Returned on {{date}}',
+    confirmTitle: 'Have you returned {{amount}}?',
+    confirmText:
+      'The app sends no money. Make the refund with the payment provider first, then mark it here.',
+    confirm: 'Yes, returned',
+  },
+};

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CatalogItemSheet from '@/components/money/CatalogItemSheet';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import ListRow from '@/components/ui/ListRow';
+import PagedList from '@/components/ui/PagedList';
+import Screen from '@/components/ui/Screen';
+import StatusPill from '@/components/ui/StatusPill';
+import { useWholeCatalog } from '@/hooks/money/useCatalog';
+import { formatMoney } from '@/services/format';
+
+export default function Catalog() {
+  const { t } = useTranslation('moneyStaff');
+  const [edited, setEdited] = useState(null);
+  return (
+    <Screen
+      title={t('catalog.title')}
+      scroll={false}
+      footer={<Button icon="add" label={t('catalog.add')} onPress={() => setEdited({})} />}
+    >
+      <PagedList
+        query={useWholeCatalog()}
+        empty={<EmptyState icon="pricetags" title={t('catalog.empty')} text={t('catalog.emptyText')} />}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.title}
+            subtitle={formatMoney(item.priceKop)}
+            trailing={item.active ? null : <StatusPill label={t('catalog.hidden')} />}
+            onPress={() => setEdited(item)}
+          />
+        )}
+      />
+      {edited && <CatalogItemSheet item={edited} onDone={() => setEdited(null)} />}
+    </Screen>
+  );
+}

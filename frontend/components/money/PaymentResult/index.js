@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import Contacts from '@/components/ui/Contacts';
+import EmptyState from '@/components/ui/EmptyState';
+import Stack from '@/components/ui/Stack';
+import { errorText, formatMoney } from '@/services/format';
+
+const LOOKS = {
+  succeeded: { icon: 'checkmark-circle', tone: 'brand' },
+  refund: { icon: 'arrow-undo', tone: 'warning', showsContacts: true },
+  failed: { icon: 'close-circle', tone: 'danger', canRetry: true },
+  cancelled: { icon: 'time', tone: 'warning', canRetry: true },
+  payment_pending: { icon: 'time', tone: 'warning', canRetry: true },
+  already_paid: { icon: 'checkmark-circle', tone: 'brand' },
+  order_cancelled: { icon: 'close-circle', tone: 'warning' },
+  nothing_to_pay: { icon: 'checkmark-circle', tone: 'brand' },
+  payments_off: { icon: 'information-circle', tone: 'info', showsContacts: true },
+  notStarted: { icon: 'alert-circle', tone: 'danger', canRetry: true },
+};
+
+function ofPayment({ status, amountKop, refund }, t) {
+  if (!refund) return { kind: status, text: t(`result.${status}.text`, { amount: formatMoney(amountKop) }) };
+  const amount = formatMoney(refund.amountKop);
+  return {
+    kind: 'refund',
+    text: `${t(`refundReasons.${refund.reason}`)} ${t('result.refund.text', { amount })}`,
+  };
+}
+
+function ofRefusal(refusal, t) {
+  if (!LOOKS[refusal.code]) return { kind: 'notStarted', text: errorText(refusal, 'money') };
+  const { retryAfterSeconds = 0 } = refusal.details;
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  return { kind: refusal.code, text: t(`result.${refusal.code}.text`, { minutes }) };
+}
+
+/** How a payment ended, or the refusal that kept it from starting. */
+export default function PaymentResult({ payment, refusal, leaveLabel, onLeave, onRetry }) {
+  const { t } = useTranslation('money');
+  const { kind, text } = refusal ? ofRefusal(refusal, t) : ofPayment(payment, t);
+  const { icon, tone, canRetry, showsContacts } = LOOKS[kind];
+  return (
+    <Stack gap="ms">
+      <Stack role="alert">
+        <EmptyState {...{ icon, tone, text }} title={t(`result.${kind}.title`)} />
+      </Stack>
+      {showsContacts && <Contacts center />}
+      {canRetry && <Button label={t('retry')} onPress={onRetry} />}
+      <Button variant={canRetry ? 'secondary' : 'primary'} label={leaveLabel} onPress={onLeave} />
+    </Stack>
+  );
+}

@@ -27,7 +27,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
     await run(['npm', 'install', '--prefix', prefix, '--no-audit', '--no-fund', source], { cwd: prefix });
     const libraries = await readdir(join(prefix, 'node_modules'), { recursive: true });
     assert.deepEqual(
-      libraries.filter((path) => /(^|node_modules\/)(@?expo|react-native)$/.test(path)),
+      libraries.filter((path) => /(^|\/node_modules\/)(@?expo|react-native)$/.test(path)),
       [],
     );
 

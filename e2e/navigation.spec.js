@@ -39,12 +39,17 @@ test('the manager of an empty building starts on the Staff tab, with a hint', as
   await expect(page.getByRole('tab')).toHaveText([/News/, /Staff/]);
   await expect(button(page, 'Staff roles')).toBeVisible();
   await expectAccessible(page);
+
+  await building.addApartment();
+  await expect(heading(page, 'Set up your building')).toBeHidden();
 });
 
 test('each role reaches only its own screens', async ({ building, openApp }) => {
   const dispatcher = await openApp(await building.addStaff('dispatcher'));
   await expect(button(dispatcher, 'Request board')).toBeVisible();
   await expect(button(dispatcher, 'News editor')).toBeHidden();
+  await dispatcher.visit('/staff/import-register');
+  await expect(dispatcher).toHaveURL(/\/app\/staff$/);
 
   const resident = await openApp(await building.addResident(), { path: '/staff' });
   await expect(heading(resident, 'Apartment 1')).toBeVisible();

@@ -1,6 +1,6 @@
 import { getJson } from './http';
 
 export const hasApartmentsQuery = {
-  queryKey: ['has-apartments'],
+  queryKey: ['building', 'has-apartments'],
   queryFn: async () => (await getJson('/apartments', { limit: 1 })).items.length > 0,
 };

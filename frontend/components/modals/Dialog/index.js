@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import Overlay from '@/components/modals/Overlay';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import styles from './styles';
@@ -7,14 +8,7 @@ import styles from './styles';
 export default function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
         <View style={styles.dialog}>
           <Text variant="heading">{title}</Text>
@@ -29,6 +23,6 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, dest
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

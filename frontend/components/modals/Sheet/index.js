@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/modals/FeedbackHost';
+import Overlay from '@/components/modals/Overlay';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useFeedback } from '@/stores/feedback';
@@ -16,15 +17,11 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
   const underDialog = useFeedback((feedback) => feedback.dialog !== null);
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
+    <Overlay
+      label={title}
       // On a phone the dialog is drawn inside this sheet; on the web it stands beside it.
       aria-hidden={underDialog && Platform.OS === 'web'}
-      onRequestClose={() => onClose()}
+      onClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.stageAtDesk]}>
         <View
@@ -52,6 +49,6 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
         </View>
       </KeyboardAvoidingView>
       <FeedbackHost />
-    </Modal>
+    </Overlay>
   );
 }

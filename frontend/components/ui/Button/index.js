@@ -31,7 +31,7 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      style={[styles.button, compact && styles.compact, styles[variant], style]}
       {...rest}
     >
       {variant === 'primary' && <LinearGradient colors={gradients.button} style={styles.fill} />}

@@ -1,5 +1,5 @@
 export default {
-  categories: { news: 'Новости', meters: 'Счётчики', bills: 'Квитанции', requests: 'Заявки', chat: 'Чат' },
+  categories: { news: 'Новости', meters: 'Счётчики', bills: 'Счета', requests: 'Заявки', chat: 'Чат' },
   channels: { urgent: 'Срочные', usual: 'Днём', quiet: 'Ночью, без звука' },
   summary_one: '{{count}} новое уведомление',
   summary_few: '{{count}} новых уведомления',

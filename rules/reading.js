@@ -37,3 +37,6 @@ export function rangeRefusal(value, previous) {
   if (value < previous) return 'below_last';
   return value > previous + MAX_RISE ? 'above_limit' : null;
 }
+
+/** Thousandths for a `use` from the API, which is negative after a downward correction. */
+export const parseUse = (text) => (text.startsWith('-') ? -parseReading(text.slice(1)) : parseReading(text));

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { HOUR_MS } from '@ras/rules/durations';
 import { advanceClock } from '../../testing/clock.js';
 import { uploadPhoto } from '../../testing/photos.js';
-import { JANUARY, goTo, startWithMeter } from './testing.js';
+import { JANUARY, goTo, startWithMeter } from '../../testing/meter-building.js';
 
 const numbers = ({ items }) => items.map(({ number }) => number);
 

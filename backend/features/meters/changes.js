@@ -7,10 +7,12 @@ import { findEntry } from './history.js';
 import { startPeriod } from './ledger.js';
 import { changeMeter } from './meters.js';
 import { presentOwnEntry } from './present.js';
-import { checkBelowNext, checkInUse, checkRange, valueOrRefuse } from './refusals.js';
+import { checkBelowNext, checkRange, valueOrRefuse } from './refusals.js';
 
 const later = (a, b) => (a > b ? a : b);
 const earlier = (a, b) => (a < b ? a : b);
+
+const alreadyDone = () => new Refusal(409, 'already_done', 'Someone has dealt with this already.');
 
 const tellResidents = (tx, { apartmentId, id: meterId }, period, outcome) =>
   publish(tx, to.residentsOf(apartmentId), 'meters.reviewed', { apartmentId, meterId, period, outcome });
@@ -20,7 +22,7 @@ const setReview = (tx, review) => tx.updateTable('meterEntries').set({ review })
 async function lateReading(tx, meterId, readingId) {
   const reading = await findEntry(tx, readingId, 'reading');
   if (reading?.meterId !== meterId || reading.state !== 'rejected') throw notFound();
-  if (reading.review) throw new Refusal(409, 'already_reviewed', 'This reading has been dealt with already.');
+  if (reading.review) throw alreadyDone();
   return reading;
 }
 
@@ -73,7 +75,7 @@ function dialValues({ finalValue, firstValue }, previous) {
 /** The old device's last use falls in the open period, else the next, so a closed one never changes. */
 export async function replaceMeter(tx, { viewer, calendar, id: meterId }, body) {
   const { meter, ledger } = await loadMeter(tx, meterId, calendar.coming);
-  checkInUse(meter, body.generation);
+  if ((body.generation ?? meter.generation) !== meter.generation) throw alreadyDone();
   const period = later(later(calendar.coming, ledger.last.period), meter.firstPeriod);
   const values = dialValues(body, ledger.month(period).base.value);
   const {
@@ -100,8 +102,7 @@ export async function replaceMeter(tx, { viewer, calendar, id: meterId }, body) 
 /** Mends a replacement's two values. The new record takes the old one's place, and both are kept. */
 export async function correctReplacement(tx, { viewer, id }, body) {
   const old = await findEntry(tx, id, 'replacement');
-  if (old.state !== 'standing')
-    throw new Refusal(409, 'already_reviewed', 'This has been corrected already.');
+  if (old.state !== 'standing') throw alreadyDone();
   const { meter, ledger } = await loadMeter(tx, old.meterId, old.period);
   const { opening, entries } = ledger.month(old.period);
   const at = entries.findIndex((entry) => entry.id === id);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { FEBRUARY, JANUARY, goTo, startWithMeter } from './testing.js';
+import { FEBRUARY, JANUARY, goTo, startWithMeter } from '../../testing/meter-building.js';
 
 const DECEMBER = '2026-12-01';
 const post = (fields) => ({ clientId: randomUUID(), ...fields });
@@ -56,7 +56,7 @@ test('a replacement is recorded once, and its final value obeys the range', asyn
     await meter.replace('123', '0', { clientId }),
     await meter.replace('123', '0', { clientId }),
   );
-  await refused('422 meter_replaced', { finalValue: '123', firstValue: '0', generation: 0 });
+  await refused('409 already_done', { finalValue: '123', firstValue: '0', generation: 0 });
   assert.equal((await meter.month(JANUARY)).use, '2.500');
 });
 
@@ -66,7 +66,7 @@ test('a mistyped replacement can be mended after later readings, and both record
   await meter.send('2');
   await manager.refused('422 above_next', 'POST', path, post({ finalValue: '553.1', firstValue: '3' }));
   await manager.post(path, post({ finalValue: '553.1', firstValue: '0' }));
-  await manager.refused('409 already_reviewed', 'POST', path, post({ finalValue: '554', firstValue: '0' }));
+  await manager.refused('409 already_done', 'POST', path, post({ finalValue: '554', firstValue: '0' }));
   const { use, entries } = await meter.month(JANUARY);
   assert.equal(use, '5.100');
   assert.deepEqual(
@@ -168,7 +168,7 @@ test('a late reading is taken as a correction of its own period, once', async (t
   assert.deepEqual([status, review], ['rejected', 'taken']);
   const { previous, current } = await meter.listed();
   assert.deepEqual([previous.value, current], ['125.000', null]);
-  await manager.refused('409 already_reviewed', 'POST', `${meter.path}/corrections`, {
+  await manager.refused('409 already_done', 'POST', `${meter.path}/corrections`, {
     ...take,
     clientId: randomUUID(),
   });

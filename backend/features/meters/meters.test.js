@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { advanceClock } from '../../testing/clock.js';
 import { uploadPhoto } from '../../testing/photos.js';
 import { addMeters } from './api.js';
-import { JANUARY, goTo, startWithMeter } from './testing.js';
+import { JANUARY, goTo, startWithMeter } from '../../testing/meter-building.js';
 
 test('a meter needs a starting value, and a serial of its own within its type', async (t) => {
   const { meter, manager, addMeter } = await startWithMeter(t);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setClock } from '../../testing/clock.js';
 import { uploadPhoto } from '../../testing/photos.js';
-import { FEBRUARY, JANUARY, goTo, startWithMeter } from './testing.js';
+import { FEBRUARY, JANUARY, goTo, startWithMeter } from '../../testing/meter-building.js';
 
 const fates = (readings) => readings.map(({ value, status, replaced }) => [value, status, replaced]);
 

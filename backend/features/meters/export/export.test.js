@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
-import { JANUARY, goTo, startWithMeter } from '../testing.js';
+import { JANUARY, goTo, startWithMeter } from '../../../testing/meter-building.js';
 
 async function csvRows(person, query = '') {
   const file = await person.get(`/readings/export?format=csv&period=${JANUARY}${query}`);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ApartmentFacts from '@/components/building/ApartmentFacts';
 import ApartmentSheet from '@/components/building/ApartmentSheet';
 import LinkedPhones from '@/components/building/LinkedPhones';
+import ApartmentMeters from '@/components/meters-staff/ApartmentMeters';
 import Button from '@/components/ui/Button';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
@@ -35,6 +36,7 @@ export default function Apartment() {
               onPress={() => router.navigate(`/staff/inbox/apartment/${id}`)}
             />
             <LinkedPhones apartment={apartment} canChange={isManager} />
+            <ApartmentMeters apartmentId={id} />
             {editing && <ApartmentSheet apartment={apartment} onClose={() => setEditing(false)} />}
           </>
         )}

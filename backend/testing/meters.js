@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { startBuilding } from '../../testing/building.js';
-import { setClock } from '../../testing/clock.js';
 
-export const JANUARY = '2027-01-01';
-export const FEBRUARY = '2027-02-01';
-
-export const goTo = (date) => setClock(`${date}T09:00:00Z`);
-
-/** Calls about one meter. Each takes the person first, or acts as the `manager` or `resident` given here. */
-export function callsFor(meter, { manager, resident }) {
+function callsFor(meter, { manager, resident }) {
   const path = `/meters/${meter.id}`;
   const withId = (fields) => ({ clientId: randomUUID(), ...fields });
   const listed = async (person = resident) =>
@@ -30,23 +22,17 @@ export function callsFor(meter, { manager, resident }) {
   };
 }
 
-/** A building on 20 January with one resident and their cold water meter at 120.500. */
-export async function startWithMeter(t, fields, options) {
-  const building = await startBuilding(t, options);
-  const { manager } = building;
-  const resident = await building.addResident();
+/** Gives `addMeter(fields, owner)`, which adds a cold water meter at 120.500 and gives it with calls about it. */
+export function meterMaker(manager, resident) {
   let serials = 0;
-
-  async function addMeter(own, owner = resident) {
+  return async (fields, owner = resident) => {
     const meter = await manager.post(`/apartments/${owner.apartment.id}/meters`, {
       type: 'cold_water',
       serial: `0045120${++serials}`,
       lastValue: '120.500',
       lastAt: '2026-12-20',
-      ...own,
+      ...fields,
     });
     return callsFor(meter, { manager, resident: owner });
-  }
-
-  return { ...building, resident, addMeter, meter: await addMeter(fields) };
+  };
 }

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CorrectionSheet from '@/components/meters-staff/CorrectionSheet';
+import HistorySheet from '@/components/meters-staff/HistorySheet';
+import MeterCard from '@/components/meters-staff/MeterCard';
+import MeterSheet from '@/components/meters-staff/MeterSheet';
+import ReplacementSheet from '@/components/meters-staff/ReplacementSheet';
+import QueryState from '@/components/ui/QueryState';
+import SectionHeading from '@/components/ui/SectionHeading';
+import Stack from '@/components/ui/Stack';
+import Text from '@/components/ui/Text';
+import { useIsManager } from '@/hooks/building/useIsManager';
+import { useApartmentMeters } from '@/hooks/meters-staff/useApartmentMeters';
+import { meterName } from '@/services/meter-words';
+
+const SHEETS = {
+  history: HistorySheet,
+  correct: CorrectionSheet,
+  replace: ReplacementSheet,
+  edit: MeterSheet,
+};
+
+/** An apartment's meters for staff. A manager can also add, edit, correct and replace them. */
+export default function ApartmentMeters({ apartmentId }) {
+  const { t } = useTranslation('metersStaff');
+  const isManager = useIsManager();
+  const query = useApartmentMeters(apartmentId);
+  const [{ action, ...subject }, setOpen] = useState({});
+  const OpenSheet = SHEETS[action];
+  const add = { label: t('meter.add'), icon: 'add', onPress: () => setOpen({ action: 'edit' }) };
+
+  const card = (meter, _at, meters) => {
+    const name = meterName(meter, meters);
+    return (
+      <MeterCard
+        key={meter.id}
+        {...{ meter, name }}
+        actions={isManager ? Object.keys(SHEETS) : ['history']}
+        onAction={(chosen) => setOpen({ action: chosen, meter, name })}
+      />
+    );
+  };
+
+  return (
+    <Stack>
+      <SectionHeading title={t('meter.heading')} action={isManager ? add : undefined} />
+      <QueryState query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            items.map(card)
+          ) : (
+            <Text tone="secondary">{t(isManager ? 'meter.noneYet' : 'meter.noneAskManager')}</Text>
+          )
+        }
+      </QueryState>
+      {OpenSheet && (
+        <OpenSheet
+          apartmentId={apartmentId}
+          {...subject}
+          onMendReplacement={(replacement) => setOpen({ ...subject, action: 'replace', replacement })}
+          onClose={() => setOpen({})}
+        />
+      )}
+    </Stack>
+  );
+}

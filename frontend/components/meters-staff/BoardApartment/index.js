@@ -1,0 +1,58 @@
+import { formatPhone } from '@ras/rules/phone';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import BoardLine from '@/components/meters-staff/BoardLine';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import ListRow from '@/components/ui/ListRow';
+import Stack from '@/components/ui/Stack';
+import Text from '@/components/ui/Text';
+import { openLink } from '@/services/device/links';
+
+export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
+  const { t } = useTranslation('metersStaff');
+  const { id, number, entrance, phones, meters } = apartment;
+  const title = t('apartment', { number });
+  const enter = () => router.push({ pathname: '/staff/readings/phoned', params: { number } });
+
+  return (
+    <Card role="group" aria-label={title}>
+      <ListRow
+        plain
+        title={title}
+        meta={entrance && t('entrance', { number: entrance })}
+        onPress={() => router.push(`/staff/apartments/${id}`)}
+      />
+      {meters.map((meter) => (
+        <BoardLine key={meter.id} meter={meter} onCorrect={onCorrect} />
+      ))}
+      {windowOpen && meters.some(({ current }) => !current) && (
+        <Stack row gap="sm">
+          <Button
+            compact
+            variant="secondary"
+            icon="create-outline"
+            label={t('phoned.enter')}
+            onPress={enter}
+          />
+          {phones.map((phone) => (
+            <Button
+              key={phone}
+              compact
+              variant="ghost"
+              icon="call-outline"
+              label={formatPhone(phone)}
+              aria-label={t('call', { phone: formatPhone(phone) })}
+              onPress={() => openLink(`tel:${phone}`)}
+            />
+          ))}
+          {phones.length === 0 && (
+            <Text variant="small" tone="secondary">
+              {t('board.noPhone')}
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Card>
+  );
+}

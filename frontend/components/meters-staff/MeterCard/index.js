@@ -1,0 +1,64 @@
+import { parseUse } from '@ras/rules/reading';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import ListRow from '@/components/ui/ListRow';
+import Stack from '@/components/ui/Stack';
+import StatusPill from '@/components/ui/StatusPill';
+import Text from '@/components/ui/Text';
+import { formatDate, formatMonth, today } from '@/services/format';
+import { METER_LOOKS, amountText, dialText, meterPlace, unitOf } from '@/services/meter-words';
+
+const ICONS = {
+  history: 'time-outline',
+  correct: 'create-outline',
+  replace: 'swap-horizontal',
+  edit: 'options-outline',
+};
+
+export default function MeterCard({ meter, name, actions, onAction }) {
+  const { t } = useTranslation('metersStaff');
+  const { last, current, verifyBy, period } = meter;
+  const month = formatMonth(period, { year: false });
+  const isOverdue = verifyBy !== null && verifyBy < today();
+
+  return (
+    <Card role="group" aria-label={name}>
+      <ListRow plain title={name} subtitle={meterPlace(meter)} {...METER_LOOKS[meter.type]} />
+      <Stack gap="xs">
+        <Text variant="subheading">{`${dialText(meter.lastValue, meter)} ${unitOf(meter)}`}</Text>
+        <Text variant="small" tone="secondary">
+          {`${t(`sources.${last.source}`)} · ${formatDate(last.date)}`}
+        </Text>
+      </Stack>
+      <Stack row gap="sm">
+        {current && (
+          <StatusPill tone="brand" label={`${month}: ${amountText(parseUse(current.use), meter)}`} />
+        )}
+        {!current && meter.opening.period < period && (
+          <StatusPill tone="warning" label={t('meter.missingIn', { month })} />
+        )}
+        {verifyBy && (
+          <StatusPill
+            tone={isOverdue ? 'danger' : 'neutral'}
+            label={t(isOverdue ? 'meter.overdue' : 'meter.verifyBy', {
+              date: formatDate(verifyBy, { year: true }),
+            })}
+          />
+        )}
+      </Stack>
+      <Stack row gap="sm">
+        {actions.map((action) => (
+          <Button
+            key={action}
+            compact
+            variant="secondary"
+            icon={ICONS[action]}
+            label={t(`actions.${action}`)}
+            onPress={() => onAction(action)}
+          />
+        ))}
+      </Stack>
+    </Card>
+  );
+}

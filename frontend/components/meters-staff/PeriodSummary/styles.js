@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/styles/theme';
+
+export default StyleSheet.create({
+  switch: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  month: { flex: 1 },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  action: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});

@@ -1,0 +1,71 @@
+import { parseReading } from '@ras/rules/reading';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PhotoThumb from '@/components/photos/PhotoThumb';
+import Button from '@/components/ui/Button';
+import Stack from '@/components/ui/Stack';
+import StatusPill from '@/components/ui/StatusPill';
+import Text from '@/components/ui/Text';
+import { useIsManager } from '@/hooks/building/useIsManager';
+import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
+import { formatDateTime } from '@/services/format';
+import { amountText, dialText } from '@/services/meter-words';
+import { reviewReading } from '@/services/meters-staff';
+import { confirm } from '@/stores/feedback';
+import styles from './styles';
+
+const TONES = { suspicious: 'warning', late: 'info' };
+
+/** A `suspicious` or `late` reading with its photo, and what staff can do about it. */
+export default function ReadingToReview({ kind, meter, name, onCorrect }) {
+  const { t } = useTranslation('metersStaff');
+  const isManager = useIsManager();
+  const isLate = kind === 'late';
+  const reading = isLate ? meter.late : meter.current;
+  const [hint] = reading.warnings;
+  const use = parseReading(reading.value) - parseReading(meter.previous.value);
+
+  const review = useStaffAction(async () => {
+    const question = { title: t('late.dismissTitle'), message: t('late.dismissText') };
+    if (isLate && !(await confirm({ ...question, confirmLabel: t('late.dismiss') }))) return null;
+    await reviewReading(meter, isLate ? reading.id : reading.readingId);
+    return t(`${kind}.dismissed`);
+  });
+
+  return (
+    <View style={styles.box}>
+      <Stack row gap="ms" style={styles.top}>
+        <Stack gap="xs" style={styles.words}>
+          <StatusPill tone={TONES[kind]} label={t(`${kind}.label`)} />
+          {isLate && (
+            <Text variant="label">
+              {`${dialText(meter.previous.value, meter)} → ${dialText(reading.value, meter)} · ${amountText(use, meter)}`}
+            </Text>
+          )}
+          {hint && <Text>{t(`meters:hints.${hint.code}`)}</Text>}
+          {hint?.suggestion && <Text>{t('likely', { value: dialText(hint.suggestion, meter) })}</Text>}
+          <Text variant="small" tone="secondary">
+            {`${t(`sources.${reading.source}`)} · ${formatDateTime(reading.createdAt)}`}
+          </Text>
+        </Stack>
+        {reading.photoKey && <PhotoThumb photoKey={reading.photoKey} label={name} style={styles.photo} />}
+      </Stack>
+      <Stack row gap="sm">
+        {isManager && (
+          <Button
+            compact
+            label={t(isLate ? 'late.take' : 'actions.correct')}
+            onPress={() => onCorrect({ meter, name, late: isLate ? reading : undefined })}
+          />
+        )}
+        <Button
+          compact
+          variant="secondary"
+          label={t(`${kind}.dismiss`)}
+          busy={review.busy}
+          onPress={review.run}
+        />
+      </Stack>
+    </View>
+  );
+}

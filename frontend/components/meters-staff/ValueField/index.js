@@ -1,0 +1,8 @@
+import FormField from '@/components/ui/FormField';
+import { unitOf } from '@/services/meter-words';
+
+export const VALUE_INPUT = { inputMode: 'decimal', autoComplete: 'off', autoCorrect: false };
+
+export default function ValueField({ meter, ...field }) {
+  return <FormField {...VALUE_INPUT} suffix={unitOf(meter)} {...field} />;
+}

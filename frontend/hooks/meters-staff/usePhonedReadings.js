@@ -1,0 +1,77 @@
+import { checkReading } from '@ras/rules/reading-hints';
+import { formatReading, parseReading } from '@ras/rules/reading';
+import { useRef, useState } from 'react';
+import { useDraft } from '@/hooks/useDraft';
+import { newId } from '@/services/device/ids';
+import { today } from '@/services/format';
+import { sendPhonedReading } from '@/services/meters-staff';
+
+/**
+ * One apartment's readings as they are dictated. Each line is checked and saved by itself, so the next can
+ * be typed meanwhile. A line's `state.stage` is `typing`, `checked` (stopped by a rule or a hint), `saving` or `saved`.
+ */
+export function usePhonedReadings(meters) {
+  const [{ apartmentId, period }] = meters;
+  // The id belongs to the typed text, so that trying it again after a lost answer doubles nothing.
+  const [typed, setTyped, clearTyped] = useDraft(`phoned:${apartmentId}:${period}`, {});
+  const [states, setStates] = useState({});
+  const sending = useRef(new Map());
+  const savedIds = useRef(new Set());
+  const setState = (id, state) => setStates((old) => ({ ...old, [id]: state }));
+
+  const withTyped = (meter) => {
+    const value = parseReading(typed[meter.id]?.text);
+    return value === null ? meter : { ...meter, current: { value: formatReading(value) } };
+  };
+  const check = (meter, text) =>
+    checkReading({ text, date: today(), meter, neighbours: meters.map(withTyped) });
+
+  function type(meter, text) {
+    const entry = { text, clientId: newId() };
+    setTyped((old) => ({ ...old, [meter.id]: entry }));
+    setState(meter.id, { stage: 'typing' });
+    return entry;
+  }
+
+  async function send(meter, { text, clientId }) {
+    setState(meter.id, { stage: 'saving' });
+    try {
+      const { value } = await sendPhonedReading(meter, { clientId, value: text });
+      setTyped(({ [meter.id]: _sent, ...rest }) => (Object.keys(rest).length > 0 ? rest : undefined));
+      setState(meter.id, { stage: 'saved', value });
+      savedIds.current.add(meter.id);
+      return true;
+    } catch (error) {
+      setState(meter.id, { stage: 'checked', error });
+      return false;
+    }
+  }
+
+  /** Starts saving the line, and gives false if it needs an answer first. `insist` passes over a hint. */
+  function submit(meter, { entry = typed[meter.id], insist = false } = {}) {
+    if (!entry?.text.trim() || states[meter.id]?.stage === 'saving') return true;
+    const { refusal, warnings } = check(meter, entry.text);
+    if (refusal || (warnings.length > 0 && !insist)) {
+      setState(meter.id, { stage: 'checked' });
+      return false;
+    }
+    sending.current.set(meter.id, send(meter, entry));
+    return true;
+  }
+
+  /** Saves every line that can be. Gives the count saved, and the first meter that still needs attention. */
+  async function finish(except) {
+    const stopped = meters.filter((meter) => meter !== except && !submit(meter));
+    const saved = await Promise.all(meters.map(({ id }) => sending.current.get(id) ?? true));
+    sending.current.clear();
+    const unfinished = meters.find((meter, at) => stopped.includes(meter) || !saved[at]);
+    if (!unfinished) clearTyped();
+    return { unfinished, savedCount: savedIds.current.size };
+  }
+
+  const lines = meters.map((meter) => {
+    const text = typed[meter.id]?.text ?? '';
+    return { meter, text, ...check(meter, text), state: states[meter.id] ?? { stage: 'typing' } };
+  });
+  return { lines, type, submit, finish };
+}

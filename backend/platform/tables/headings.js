@@ -29,7 +29,7 @@ export function isNumberingRow(cells) {
  * headings could both be one column.
  */
 export function matchHeadings(cells, columns) {
-  const names = cells.map((cell) => (cell ? wordsOf(cell).replace(TRAILING_UNITS, '') : null));
+  const names = cells.map(wordsOf).map((words) => (words ? words.replace(TRAILING_UNITS, '') : null));
   const indexesOf = (pattern) =>
     names.flatMap((name, at) => (name !== null && pattern?.test(name) ? at : []));
   const taken = new Set();
@@ -46,6 +46,12 @@ export function matchHeadings(cells, columns) {
     positions[column] = indexes[0];
     const other = indexes[1] ?? indexesOf(rival).find((at) => !taken.has(at));
     if (other !== undefined) clash ??= { column, first: cells[indexes[0]], second: cells[other] };
+  }
+  const isAllKnown = names.every((name, at) => name === null || taken.has(at));
+  for (const [column, { standIn }] of Object.entries(columns)) {
+    if (!isAllKnown || column in positions || !(standIn in positions)) continue;
+    positions[column] = positions[standIn];
+    delete positions[standIn];
   }
   return { positions, clash };
 }

@@ -10,9 +10,10 @@ const headingWords = (cells) => cells.map(wordsOf).join('|').replace(/\|+$/, '')
 /**
  * Opens a CSV file as people save it, or throws a TableRefusal. `layout` describes the table:
  *
- * - `columns`: by name, `{ heading, fallback, rival, isDecimal, isText }`. The first three are patterns
+ * - `columns`: by name, `{ heading, fallback, rival, standIn, isDecimal, isText }`. The first three are patterns
  *   over a heading's words: its names, names that count only when none of those is there, and names too
- *   like it to be ignored beside it.
+ *   like it to be ignored beside it. `standIn` is the column to read in its place, if it is missing and no
+ *   unknown heading could be it.
  * - `required`, `expected`: the columns that a header must have, and those to name when none is found.
  * - `withoutHeader`: `{ order, isRecord }`, where the header may be left out.
  *

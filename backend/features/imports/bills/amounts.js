@@ -5,6 +5,7 @@ import { unreadable } from '../cells.js';
 import { RowProblem } from '../problems.js';
 
 const MENTIONS_RUBLES = /₽|(?<!\p{L})(?:руб(?:лях|лей|ли)?|rub(?:les)?)(?!\p{L})/iu;
+const CURRENCY_CELL = /^(?:₽|руб(?:ль|ли)?\.?|ru[br])$/i;
 
 /** Reads the amount and total columns in the unit that their headings name. */
 export function amountReader({ headings, titles }) {
@@ -26,7 +27,10 @@ export function amountReader({ headings, titles }) {
     isUnitAssumed: !units.amount,
 
     /** Kopecks or a RowProblem for each cell. It sees bad rows too, since they also tell the unit. */
-    read({ line, fields, fault }, column) {
+    read({ line, cells, fields, fault }, column) {
+      const currency = !units[column] && cells.find((cell) => CURRENCY_CELL.test(cell));
+      if (currency) throw new TableRefusal('unit_unclear', { line, value: currency });
+
       const isSplit = fault?.code === 'split_number' && fault.column === column;
       const value = isSplit ? fault.value : fields[column];
       const { kopecks, problem } = parseAmount(value, units[column]);

@@ -5,7 +5,7 @@ import { APARTMENT_HEADING, startsWithNumber } from '../cells.js';
 const REQUIRED = ['apartment', 'month', 'category', 'amount'];
 
 const HOUSING = '(?:жилья|дома|(?:жилого )?помещения|(?:общего )?имущества)';
-const ELECTRICITY = 'electricity|электроэнергия|электричество|электроснабжение|эл ?энергия|э э|свет';
+const ELECTRICITY = 'electricity|электроэнергия|электричество|электроснабжение|эл ?энергия|эл во|э э|свет';
 const WATER = 'water(?: supply)?|вода|водоснабжение';
 const HEATING = 'heating|heat|отопление|теплоснабжение|тепло|тепловая энергия';
 const COMMON_AREAS = '(?: (?:на )?(?:одн|сои))';
@@ -60,6 +60,7 @@ export const BILL_LAYOUT = {
     },
     amount: {
       isDecimal: true,
+      standIn: 'total',
       heading: anyOf(
         '(?:сумма(?: начислени[яй]| строки)?|начислено|начисление|стоимость)(?: за .+)?',
         'amount|sum|charge',

@@ -151,6 +151,7 @@ test('any sign of rubles refuses a file whose header does not say rubles', () =>
     [HEADER, '12;1226;water;3500', '40;1226;water;3500,00'],
     [HEADER, '12;1226;water;3500', '40;1226;water;840 руб.'],
     [`${HEADER}, коп.`, '12;1226;water;3500', '40;1226;water;840,50'],
+    [`${HEADER};Валюта`, '', '12;1226;water;3500;RUB'],
     ['12,1226,water,3500', '', '40,1226,water,50,50'],
     ['', '', 'Начисления, в рублях', HEADER, '12;1226;water;3500'],
   ];
@@ -181,6 +182,14 @@ test('the unit comes from the heading, a row of units, or the total column', () 
     const { facts } = assertRead([header, '12;1226;water;840,5'], ['12: 84050']);
     assert.deepEqual([facts.unit, facts.unitAssumed], ['rubles', false]);
   }
+});
+
+test('a column of row numbers is ignored, and the only column of money is the amount whatever its name', () => {
+  assertRead(['№;Квартира;Месяц;Услуга;Сумма', '1;12;1226;water;10'], ['12: 10']);
+  assertRead(
+    ['№;Квартира;Месяц;Услуга;К оплате, руб.', '1;12;1226;water;10', '2;12;1226;heating;5'],
+    ['12: 1500'],
+  );
 });
 
 test('amount columns that compete or name another unit refuse the file', () => {

@@ -2,7 +2,7 @@ import { anyOf } from '../../../platform/tables/words.js';
 import { APARTMENT_HEADING } from '../cells.js';
 
 const METER = 'счетчика|прибора(?: учета)?|и?пу';
-const ELECTRICITY = '(?:electricity|электроэнергия|электричество|электросчетчик|эл ?энергия|э ?э|свет)';
+const ELECTRICITY = '(?:electricity|электроэнергия|электричество|электросчетчик|эл ?энергия|эл во|э ?э|свет)';
 
 // ХВС is often typed with the Latin letters that look the same.
 export const METER_NAMES = {
@@ -56,6 +56,7 @@ export const REGISTER_LAYOUT = {
         'статус(?: жителя)?|(?:тип|вид) (?:жителя|жильца)|роль|собственник наниматель',
         'kind|status|role',
       ),
+      fallback: anyOf('тип'),
     },
     meter: {
       heading: anyOf(`(?:тип|вид) (?:${METER})`, 'meter type'),

@@ -47,7 +47,8 @@ export function matchHeadings(cells, columns) {
     const other = indexes[1] ?? indexesOf(rival).find((at) => !taken.has(at));
     if (other !== undefined) clash ??= { column, first: cells[indexes[0]], second: cells[other] };
   }
-  const isAllKnown = names.every((name, at) => name === null || taken.has(at));
+  const last = cells.findLastIndex(Boolean);
+  const isAllKnown = names.every((name, at) => taken.has(at) || at > last || (name === null && cells[at]));
   for (const [column, { standIn }] of Object.entries(columns)) {
     if (!isAllKnown || column in positions || !(standIn in positions)) continue;
     positions[column] = positions[standIn];

@@ -198,6 +198,7 @@ test('amount columns that compete or name another unit refuse the file', () => {
     'Сумма, руб.;коп.': 'ambiguous_columns',
     'Сумма, тыс. руб.': 'missing_columns',
     'Тариф;Всего': 'missing_columns',
+    ';Всего': 'missing_columns',
   };
   for (const [headings, code] of Object.entries(refusals)) {
     assert.throws(() => read(`Квартира;Месяц;Услуга;${headings}`, '12;1226;water;1;1'), { code }, headings);

@@ -1,13 +1,12 @@
 import { issueBills, pressOnPaymentPage } from './support/bills.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { button, shown } from './support/locators.js';
 
 const DECEMBER = [
   ['2026-12', 'maintenance', 350_000],
   ['2026-12', 'water', 110_971],
 ];
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function withBill(building, rows = DECEMBER) {
   const resident = await building.addResident();

@@ -1,9 +1,8 @@
 import { orderBody, payFor } from '../backend/testing/money.js';
 import { pressOnPaymentPage } from './support/bills.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { button, shown } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 const addService = ({ manager }) => manager.post('/catalog', { title: 'Window cleaning', priceKop: 150_000 });
 

@@ -1,0 +1,4 @@
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Screens further down the stack stay in the page, hidden, with their text. */
+export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });

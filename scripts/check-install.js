@@ -1,7 +1,7 @@
 // Installs the server outside the checkout, as an operator would, and uses it.
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
@@ -11,27 +11,32 @@ import { startBuildingProcess } from '../backend/testing/server-process.js';
 import { ROOT } from './setup/paths.js';
 import { run } from './setup/programs.js';
 
-async function packTarball(folder) {
-  await run(['npm', 'pack', '--silent', '--pack-destination', folder]);
-  return join(folder, (await readdir(folder))[0]);
-}
+const install = (prefix, ...args) =>
+  run(['npm', 'install', '--prefix', prefix, '--no-audit', '--no-fund', ...args], { cwd: prefix });
 
-const SOURCES = { tarball: packTarball, 'git URL': () => `git+${pathToFileURL(ROOT)}` };
+// Each installs below `prefix`, and gives the path of the command.
+const WAYS = {
+  async 'globally from the tarball'(prefix) {
+    await run(['npm', 'pack', '--silent', '--pack-destination', prefix]);
+    await install(prefix, '--global', join(prefix, (await readdir(prefix))[0]));
+    return join(prefix, 'bin/ras');
+  },
+  async 'into a folder from a git URL'(prefix) {
+    await install(prefix, `git+${pathToFileURL(ROOT)}`);
+    return join(prefix, 'node_modules/.bin/ras');
+  },
+};
 
-for (const [name, sourceIn] of Object.entries(SOURCES)) {
-  test(`installed from a ${name}, ras serves the app and the API, and backs up, without Expo`, async (t) => {
+for (const [way, installInto] of Object.entries(WAYS)) {
+  test(`installed ${way}, ras serves the app and the API, and backs up, without Expo`, async (t) => {
     const folder = await scratchFolder(t);
-    const source = await sourceIn(folder);
-    const prefix = join(folder, 'installed');
-    await mkdir(prefix);
-    await run(['npm', 'install', '--prefix', prefix, '--no-audit', '--no-fund', source], { cwd: prefix });
-    const libraries = await readdir(join(prefix, 'node_modules'), { recursive: true });
+    const cli = await installInto(folder);
+    const libraries = await readdir(folder, { recursive: true });
     assert.deepEqual(
       libraries.filter((path) => /(^|\/node_modules\/)(@?expo|react-native)$/.test(path)),
       [],
     );
 
-    const cli = join(prefix, 'node_modules/.bin/ras');
     const building = await startBuildingProcess({ cli, postgres: false });
     t.after(building.close);
     const page = await (await fetch(building.url)).text();

@@ -1,13 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PROBLEM_CODES } from '../backend/features/imports/messages.js';
-import english from '../frontend/locales/en/imports.js';
+import { chooseFile } from './support/imports.js';
 import { expect, expectAccessible, test } from './support/index.js';
-
-async function chooseFile(page, content, button = /^Choose (a|another) file$/) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button }).click();
-  await (await chooser).setFiles({ name: 'table.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 
@@ -35,6 +29,8 @@ test('acceptance check 3: a valid bill reaches the resident, and a row with a wr
   await expect(page.getByText('Line 3', { exact: true })).toBeVisible();
   await expect(page.getByText(/Apartment 31.*550\.00.*520\.00/)).toBeVisible();
   await expect(home.getByText(/2,700\.00/).first()).toBeVisible();
+  await press(home, /^Bills/);
+  await expect(home.getByRole('button', { name: /January 2027.*2,700\.00/ })).toBeVisible();
   expect((await building.manager.get(`/apartments/${other.id}/bills`)).items).toEqual([]);
 });
 
@@ -98,6 +94,8 @@ for (const [locale, label] of [
   });
 }
 
-test('the app has words for every problem that the server reports', () => {
-  expect(Object.keys(english.problems)).toEqual(expect.arrayContaining(PROBLEM_CODES));
+test('the app has words for every problem that the server reports', async () => {
+  // Node can't import the app's modules, so the strings are searched as text.
+  const strings = await readFile(new URL('../frontend/locales/en/imports.js', import.meta.url), 'utf8');
+  expect(PROBLEM_CODES.filter((code) => !strings.includes(` ${code}:`))).toEqual([]);
 });

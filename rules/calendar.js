@@ -28,3 +28,9 @@ export function dayOfMonth(date, day) {
 }
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The seven dates of the date's week, from Monday. */
+export function weekOf(date) {
+  const sinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return Array.from({ length: 7 }, (_, day) => addDays(date, day - sinceMonday));
+}

@@ -7,6 +7,7 @@ export const REQUEST_STATUSES = [...OPEN_STATUSES, 'done', 'cancelled'];
 export const BOOKING_NOTICE_MS = 2 * HOUR_MS;
 export const SLOT_CAPACITY_LIMIT = 100;
 export const GENERAL_RATING_GAP_MS = 30 * DAY_MS;
+export const STARS = [1, 2, 3, 4, 5];
 
 const MOVES = {
   new: ['scheduled', 'cancelled'],
@@ -24,3 +25,17 @@ export const residentCanCancel = ({ status, slot }, nowMs) =>
   MOVES[status].includes('cancelled') && !hasVisitStarted(slot, nowMs);
 
 export const isSlotTooSoon = (slot, nowMs) => Date.parse(slot.start) - nowMs <= BOOKING_NOTICE_MS;
+
+const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const timeOf = (minutes) =>
+  [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
+
+/** The whole visits of `minutes` each that fit, back to back, between two `HH:MM` times. */
+export function visitTimes({ from, until, minutes }) {
+  const first = minutesOf(from);
+  const count = from && until ? Math.floor((minutesOf(until) - first) / minutes) : 0;
+  return Array.from({ length: count }, (_, index) => ({
+    from: timeOf(first + index * minutes),
+    until: timeOf(first + (index + 1) * minutes),
+  }));
+}

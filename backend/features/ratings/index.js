@@ -1,4 +1,5 @@
 import { LIMITS } from '@ras/rules/limits';
+import { STARS } from '@ras/rules/requests';
 import { scope } from '../../platform/access/rules.js';
 import { id, integer, orNull, paging, text } from '../../platform/http/schemas.js';
 import { addRating, listRatings, nextGeneralRatingAt, summarise } from './ratings.js';
@@ -9,7 +10,7 @@ export default ({ db, write }) => ({
       summary: "Rate one's own done request once, or the association once in 30 days",
       role: 'member',
       scope: scope.self,
-      body: { stars: integer(1, 5), 'comment?': text(LIMITS.comment), 'requestId?': orNull(id) },
+      body: { stars: integer(1, STARS.length), 'comment?': text(LIMITS.comment), 'requestId?': orNull(id) },
       handler: ({ viewer, body }) => write((tx) => addRating(tx, viewer, body)),
     },
     'GET /me/rating': {

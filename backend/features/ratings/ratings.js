@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ras/rules/durations';
-import { GENERAL_RATING_GAP_MS } from '@ras/rules/requests';
+import { GENERAL_RATING_GAP_MS, STARS } from '@ras/rules/requests';
 import { visibleRow } from '../../platform/access/rules.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
@@ -61,7 +61,7 @@ async function tally(ratings) {
     .select(({ fn }) => ['stars', fn.countAll().as('count')])
     .groupBy('stars')
     .execute();
-  const byStars = [1, 2, 3, 4, 5].map((stars) => rows.find((row) => row.stars === stars)?.count ?? 0);
+  const byStars = STARS.map((stars) => rows.find((row) => row.stars === stars)?.count ?? 0);
   const count = byStars.reduce((sum, each) => sum + each);
   const total = byStars.reduce((sum, each, index) => sum + each * (index + 1), 0);
   return { count, average: count > 0 ? Math.round((total / count) * 10) / 10 : null, byStars };

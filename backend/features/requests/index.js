@@ -6,7 +6,7 @@ import { filledText, flag, id, listOf, oneOf, orNull, paging, uuid } from '../..
 import { once } from '../../platform/once.js';
 import { moveRequest, openRequest, rescheduleRequest } from './lifecycle.js';
 import { slotRoutes } from './slot-routes.js';
-import { describeRequest, listBoard, listForApartment } from './views.js';
+import { describeRequest, listBoard, listForApartment, outlineRequest } from './views.js';
 
 const ownRequest = scope.row('requests', { since: 'createdAt' });
 const maySee = (viewer, request) => canSee(viewer, request.apartmentId, request.createdAt);
@@ -76,9 +76,8 @@ function requestRoutes(context) {
 
 export default function requests(context) {
   async function presentChange({ id: requestId, kind = null, position = null, userId }) {
-    const request = await findRow(context.db, 'requests', requestId);
-    const { apartmentId, category, status, orderId } = request;
-    const change = { id: requestId, apartmentId, category, status, orderId, kind, position };
+    const request = await outlineRequest(context.db, requestId);
+    const change = { ...request, kind, position };
     return (viewer) => maySee(viewer, request) && { ...change, byViewer: userId === viewer.id };
   }
 

@@ -66,6 +66,14 @@ export async function describeRequest(context, db, viewer, id) {
   return { ...request, history: await historyOf(db, viewer, id) };
 }
 
+/** What an event tells of a request: enough to word a notification. */
+export async function outlineRequest(db, id) {
+  const row = await selectRequests(db).where('requests.id', '=', id).executeTakeFirstOrThrow();
+  const { apartmentId, apartmentNumber, category, description, status, orderId, createdAt, start, end } = row;
+  const slot = row.slotId && { start, end };
+  return { id, apartmentId, apartmentNumber, category, description, status, orderId, createdAt, slot };
+}
+
 async function listPage(context, viewer, query, position, direction) {
   const page = await selectPage(query, position, BY_AGE, direction);
   return { ...page, items: await present(context, context.db, viewer, page.items) };

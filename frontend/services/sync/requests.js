@@ -1,1 +1,21 @@
-export default {};
+import { queryClient, refresh } from '../cache';
+import { currentRequestsQuery, refreshRequest, refreshSlots, requestQuery, requestsQuery } from '../requests';
+import { notifyOfStep } from '../requests/notifications';
+
+async function prefetchApartment({ id }) {
+  const { items } = await queryClient.fetchQuery(currentRequestsQuery(id));
+  await queryClient.prefetchInfiniteQuery(requestsQuery(id));
+  for (const request of items) await queryClient.prefetchQuery(requestQuery(request.id));
+}
+
+export default {
+  events: {
+    'request.changed': refreshRequest,
+    'slots.changed': refreshSlots,
+    'ratings.changed': () => refresh(['ratings']),
+    // Staff see each request with its apartment's number and its author's phone.
+    'building.changed': () => refresh(['requests']),
+  },
+  notifications: { 'request.changed': notifyOfStep },
+  prefetch: ({ me }) => Promise.all(me.apartments.map(prefetchApartment)),
+};

@@ -1,0 +1,45 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import RatingForm from '@/components/requests/RatingForm';
+import RequestRow from '@/components/requests/RequestRow';
+import Notice from '@/components/ui/Notice';
+import QueryState from '@/components/ui/QueryState';
+import Screen from '@/components/ui/Screen';
+import { useNextRatingAt } from '@/hooks/requests/useRatings';
+import { useRequest } from '@/hooks/requests/useRequests';
+import { formatDateTime } from '@/services/format';
+
+function RateAssociation() {
+  const { t } = useTranslation('requests');
+  const nextAt = useNextRatingAt();
+  if (!nextAt) return <RatingForm />;
+  return <Notice title={t('rate.nextAt', { time: formatDateTime(nextAt) })} text={t('rate.generalLimit')} />;
+}
+
+function RateRequest({ id }) {
+  const { t } = useTranslation('requests');
+  return (
+    <QueryState query={useRequest(id)}>
+      {(request) => (
+        <>
+          <RequestRow request={request} onPress={undefined} />
+          {request.canRate ? (
+            <RatingForm request={request} />
+          ) : (
+            <Notice text={t(request.stars === null ? 'rate.requestLimit' : 'errors.already_rated')} />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+export default function Rate() {
+  const { t } = useTranslation('requests');
+  const { requestId } = useLocalSearchParams();
+  return (
+    <Screen title={t('rate.title')}>
+      {requestId ? <RateRequest id={requestId} /> : <RateAssociation />}
+    </Screen>
+  );
+}

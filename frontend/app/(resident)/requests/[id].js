@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import PayButton from '@/components/money/PayButton';
+import RatingPrompt from '@/components/requests/RatingPrompt';
+import RequestHistory from '@/components/requests/RequestHistory';
+import RequestSummary from '@/components/requests/RequestSummary';
+import ResidentActions from '@/components/requests/ResidentActions';
+import Stars from '@/components/requests/Stars';
+import ListRow from '@/components/ui/ListRow';
+import Notice from '@/components/ui/Notice';
+import QueryState from '@/components/ui/QueryState';
+import Screen from '@/components/ui/Screen';
+import { useRequest } from '@/hooks/requests/useRequests';
+import { formatDateTime } from '@/services/format';
+import { isUnpaid } from '@/services/requests/words';
+
+export default function RequestDetail() {
+  const { t } = useTranslation('requests');
+  const query = useRequest(useLocalSearchParams().id);
+  return (
+    <Screen
+      title={t(query.data?.order ? 'order' : 'request')}
+      subtitle={query.data && t('apartment', { number: query.data.apartmentNumber })}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(request) => (
+          <>
+            <RequestSummary request={request} />
+            {isUnpaid(request) && (
+              <>
+                <Notice tone="warning" text={t('payBy', { time: formatDateTime(request.order.payBy) })} />
+                <PayButton subject={{ orderId: request.orderId }} />
+              </>
+            )}
+            {request.canRate && <RatingPrompt request={request} />}
+            {request.stars !== null && (
+              <ListRow title={t('rate.yourRating')} trailing={<Stars value={request.stars} />} />
+            )}
+            <RequestHistory history={request.history} />
+            <ResidentActions request={request} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

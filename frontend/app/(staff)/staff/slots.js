@@ -1,0 +1,87 @@
+import { addDays, weekOf } from '@ras/rules/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import SlotDay from '@/components/requests-staff/SlotDay';
+import SlotSeriesSheet from '@/components/requests-staff/SlotSeriesSheet';
+import Button from '@/components/ui/Button';
+import Chips from '@/components/ui/Chips';
+import EmptyState from '@/components/ui/EmptyState';
+import IconButton from '@/components/ui/IconButton';
+import QueryState from '@/components/ui/QueryState';
+import Screen from '@/components/ui/Screen';
+import Text from '@/components/ui/Text';
+import { useColumnCount } from '@/hooks/requests/useColumnCount';
+import { useWeekSlots } from '@/hooks/requests/useSlots';
+import { formatDate, toDate, today } from '@/services/format';
+import { categoryOptions } from '@/services/requests/words';
+import { useConnection } from '@/stores/connection';
+import styles from '@/styles/staff/slots.styles';
+
+const DAY_WIDTH = 250;
+
+export default function SlotCalendar() {
+  const { t } = useTranslation('requestsStaff');
+  const online = useConnection((connection) => connection.online);
+  const [week, setWeek] = useState(() => weekOf(today()));
+  const [category, setCategory] = useState('plumbing');
+  const [adding, setAdding] = useState(false);
+  const query = useWeekSlots(week[0]);
+  const width = `${100 / useColumnCount(DAY_WIDTH)}%`;
+
+  const slotsOf = (wanted) => (query.data ?? []).filter((slot) => slot.category === wanted);
+  const shift = (days) => setWeek(weekOf(addDays(week[0], days)));
+  function showAdded(categories) {
+    setAdding(false);
+    if (!categories.includes(category)) setCategory(categories[0]);
+  }
+
+  return (
+    <Screen
+      wide
+      title={t('slots.title')}
+      onRefresh={query.refetch}
+      footer={
+        week[6] >= today() && (
+          <Button icon="add" label={t('series.title')} disabled={!online} onPress={() => setAdding(true)} />
+        )
+      }
+    >
+      <View style={styles.week}>
+        <IconButton icon="chevron-back" label={t('slots.previousWeek')} onPress={() => shift(-7)} />
+        <Text variant="subheading" center role="status" style={styles.dates}>
+          {`${formatDate(week[0], { short: true })} – ${formatDate(week[6], { short: true })}`}
+        </Text>
+        <IconButton icon="chevron-forward" label={t('slots.nextWeek')} onPress={() => shift(7)} />
+      </View>
+      <Chips
+        label={t('series.categories')}
+        options={categoryOptions().map((option) => ({
+          ...option,
+          count: query.data && slotsOf(option.value).length,
+        }))}
+        value={category}
+        onChange={setCategory}
+      />
+      <QueryState query={query}>
+        {() =>
+          slotsOf(category).length === 0 ? (
+            <EmptyState icon="calendar" title={t('slots.emptyTitle')} text={t('slots.emptyText')} />
+          ) : (
+            <View style={styles.days}>
+              {week.map((date) => (
+                <View key={date} style={[styles.cell, { width }]}>
+                  <SlotDay
+                    date={date}
+                    slots={slotsOf(category).filter(({ start }) => toDate(start) === date)}
+                  />
+                </View>
+              ))}
+            </View>
+          )
+        }
+      </QueryState>
+      <SlotSeriesSheet week={week} visible={adding} onClose={() => setAdding(false)} onAdded={showAdded} />
+    </Screen>
+  );
+}

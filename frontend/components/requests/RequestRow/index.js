@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import ListRow from '@/components/ui/ListRow';
+import Stack from '@/components/ui/Stack';
+import StatusPill from '@/components/ui/StatusPill';
+import Text from '@/components/ui/Text';
+import { CATEGORY_ICONS, detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
+
+export default function RequestRow({ request, ...row }) {
+  const status = statusOf(request);
+  return (
+    <ListRow
+      icon={request.order ? 'sparkles' : CATEGORY_ICONS[request.category]}
+      tone={status.tone}
+      title={titleOf(request)}
+      subtitle={detailsOf(request)}
+      subtitleLines={2}
+      onPress={() => router.push(`/requests/${request.id}`)}
+      {...row}
+    >
+      <Text variant="small">{visitOf(request)}</Text>
+      <Stack row>
+        <StatusPill {...status} />
+      </Stack>
+    </ListRow>
+  );
+}

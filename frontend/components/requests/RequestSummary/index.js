@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import PhotoThumb from '@/components/photos/PhotoThumb';
+import Card from '@/components/ui/Card';
+import Stack from '@/components/ui/Stack';
+import StatusPill from '@/components/ui/StatusPill';
+import Text from '@/components/ui/Text';
+import { formatMoney } from '@/services/format';
+import { detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
+
+function Fact({ label, value }) {
+  return (
+    <Stack gap="xs">
+      <Text variant="small" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="label">{value}</Text>
+    </Stack>
+  );
+}
+
+export default function RequestSummary({ request }) {
+  const { t } = useTranslation('requests');
+  const { order, photoKeys } = request;
+  const details = detailsOf(request);
+  return (
+    <Card gradient>
+      <Stack>
+        <Stack row spread gap="sm">
+          <Text variant="heading" aria-level={2}>
+            {titleOf(request)}
+          </Text>
+          <StatusPill {...statusOf(request)} />
+        </Stack>
+        {details ? <Text selectable>{details}</Text> : null}
+        {photoKeys.length > 0 && (
+          <Stack row gap="sm">
+            {photoKeys.map((key, index) => (
+              <PhotoThumb key={key} photoKey={key} label={t('photos:numbered', { number: index + 1 })} />
+            ))}
+          </Stack>
+        )}
+        <Fact label={t('visit')} value={visitOf(request)} />
+        {order && (
+          <Fact
+            label={t(['paid', 'done'].includes(order.status) ? 'pricePaid' : 'price')}
+            value={formatMoney(order.priceKop)}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText, toDate } from '@/services/format';
+import { rescheduleRequest } from '@/services/requests';
+import { freeSlotsQuery, removeSlot, weekSlotsQuery } from '@/services/requests/slots';
+import { slotText } from '@/services/requests/words';
+import { confirm, showToast } from '@/stores/feedback';
+
+/**
+ * The free slots of a category by day. The chosen one stays listed when it fills, since the booking that
+ * filled it may be the user's own, unanswered.
+ */
+export function useFreeSlots(category, chosen) {
+  const query = useQuery(freeSlotsQuery(category));
+  const slots = [
+    ...(chosen?.id ? [chosen] : []),
+    ...(query.data ?? []).filter(({ id }) => id !== chosen?.id),
+  ];
+  const order = ({ start, end, id }) => `${start}${end}${id}`;
+  slots.sort((one, other) => (order(one) < order(other) ? -1 : 1));
+  const dates = [...new Set(slots.map(({ start }) => toDate(start)))];
+  return { query, dates, slotsOn: (date) => slots.filter(({ start }) => toDate(start) === date) };
+}
+
+export const useWeekSlots = (monday) => useQuery(weekSlotsQuery(monday));
+
+export function useReschedule(request, onDone) {
+  const { t } = useTranslation('requests');
+  const [slot, setSlot] = useState(null);
+  const saving = useMutation({
+    mutationFn: () => rescheduleRequest(request, slot.id),
+    onSuccess() {
+      showToast(t('steps.rescheduled'));
+      onDone();
+    },
+    onError: (error) => error.offline || setSlot(null),
+  });
+  return { slot, setSlot, save: saving.mutate, busy: saving.isPending, failure: saving.error };
+}
+
+export function useSlotRemoval() {
+  const { t } = useTranslation('requestsStaff');
+  return async function remove(slot) {
+    const question = { title: t('slots.removeTitle'), message: slotText(slot), confirmLabel: t('delete') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await removeSlot(slot.id).then(
+      () => showToast(t('slots.removed')),
+      (error) => showToast(errorText(error, 'requestsStaff'), { tone: 'danger' }),
+    );
+  };
+}

@@ -28,7 +28,7 @@ export default {
     staff: 'Чтобы начать разговор, напишите внизу.',
   },
   inbox: {
-    title: 'Входящие',
+    title: 'Обращения',
     unanswered: 'Ждёт ответа',
     answer: 'Ответ: {{preview}}',
     find: 'Найти квартиру',

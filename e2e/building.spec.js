@@ -1,0 +1,124 @@
+import { expect, expectAccessible, test } from './support/index.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test("settings are checked, outlive a restart unsaved, and keep a colleague's change", async ({
+  building,
+  openApp,
+}) => {
+  const page = await openApp(building.manager, { path: '/staff/settings' });
+  await field(page, 'Name').fill('ТСЖ «Берёзка»');
+  await field(page, 'First day of readings').fill('32');
+  await field(page, 'Link to the privacy notice').fill('berezka.example/privacy');
+  await page.getByRole('radio', { name: /Omsk/ }).click();
+  await page.reload();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter a whole number from 1 to 31.')).toBeVisible();
+  await expectAccessible(page);
+
+  await building.manager.patch('/settings', { contactText: 'Подъезд 1' });
+  await expect(field(page, 'Contacts')).toHaveValue('Подъезд 1');
+  await field(page, 'First day of readings').fill('20');
+  await button(page, 'Save').click();
+  await expect(page.getByText('starting with https://')).toBeVisible();
+
+  await field(page, 'Link to the privacy notice').fill('https://berezka.example/privacy');
+  await page.network.goOffline();
+  await button(page, 'Save').click();
+  await expect(page.getByText('The server can’t be reached')).toBeVisible();
+  await page.network.goOnline();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await building.anonymous.get('/settings')).toMatchObject({
+    associationName: 'ТСЖ «Берёзка»',
+    contactText: 'Подъезд 1',
+    privacyUrl: 'https://berezka.example/privacy',
+    timeZone: 'Asia/Omsk',
+    meterWindowStart: 20,
+    meterWindowEnd: 25,
+  });
+});
+
+test('a manager adds an apartment, edits it, links a phone and unlinks it', async ({ building, openApp }) => {
+  await building.addApartment({ number: '12а' });
+  const page = await openApp(building.manager, { path: '/staff/apartments' });
+  await button(page, 'Add an apartment').click();
+  await field(page, 'Apartment number').fill('кв. 012 А');
+  await field(page, 'Area, m²').fill('54,3');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Apartment 12а already exists.')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Apartment number').fill('14');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Apartment 14' })).toBeVisible();
+
+  await button(page, 'Edit the apartment').click();
+  await field(page, 'Entrance').fill('2');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Entrance 2 · 54.3 m²')).toBeVisible();
+
+  await button(page, 'Link a phone').click();
+  await field(page, 'Phone number').fill('8 912 345');
+  await button(page, 'Link').click();
+  await expect(page.getByText('Enter a number of 11 digits')).toBeVisible();
+  await field(page, 'Phone number').fill('8 912 345 67 89');
+  await button(page, 'Link').click();
+  await expect(page.getByText('Link +7 912 345-67-89 to apartment 14?')).toBeVisible();
+  await button(page, 'Yes, link').click();
+  await expect(page.getByText('Owner since 20 January')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await page.getByRole('searchbox').fill('+7 912 345-67-89');
+  await expect(page.getByRole('button', { name: /Apartment 12а/ })).toBeHidden();
+  await page.getByRole('button', { name: /Apartment 14/ }).click();
+  const resident = await building.signIn('+79123456789');
+  await button(page, 'Unlink +7 912 345-67-89').click();
+  await button(page, 'Cancel').click();
+  expect((await resident.get('/me')).apartments).toHaveLength(1);
+  await button(page, 'Unlink +7 912 345-67-89').click();
+  await button(page, 'Yes, unlink').click();
+  await expect(button(page, 'Unlink +7 912 345-67-89')).toBeHidden();
+  expect((await resident.get('/me')).apartments).toEqual([]);
+});
+
+test('a dispatcher reads an apartment and opens its chat, but changes nothing', async ({
+  building,
+  openApp,
+}) => {
+  const { apartment } = await building.addResident();
+  const page = await openApp(await building.addStaff(), { path: `/staff/apartments/${apartment.id}` });
+  await expect(page.getByText('Owner since')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Edit|Link a phone|Unlink/ })).toHaveCount(0);
+  await button(page, 'Open the chat').click();
+  await expect(page.getByText('Write below to start the conversation.')).toBeVisible();
+});
+
+test('a manager gives and takes roles, and the last manager stays', async ({ building, openApp }) => {
+  const colleague = await building.signIn('+79123456789');
+  const page = await openApp(building.manager, { path: '/staff/roles' });
+  const colleagueRow = page.getByRole('button', { name: /\+7 912 345-67-89/ });
+  async function save() {
+    await button(page, 'Save').click();
+    await button(page, 'Confirm').click();
+  }
+
+  await button(page, 'Add a staff member').click();
+  await field(page, 'Phone number').fill('89123456789');
+  await save();
+  await expect(colleagueRow).toContainText('Dispatcher');
+  expect((await colleague.get('/me')).user.role).toBe('dispatcher');
+  await expectAccessible(page);
+
+  await colleagueRow.click();
+  await page.getByRole('radio', { name: 'Not staff' }).click();
+  await save();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(colleagueRow).toBeHidden();
+
+  await page.getByRole('button', { name: /You/ }).click();
+  await page.getByRole('radio', { name: 'Dispatcher' }).click();
+  await save();
+  await expect(page.getByText('The building needs a manager.')).toBeVisible();
+});

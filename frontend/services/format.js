@@ -71,7 +71,7 @@ export function formatRelative(instant, now = serverNow()) {
 
 /** A day of the month: `15th`, or `15-го`. */
 export const formatOrdinal = (day) =>
-  i18n.language === 'ru' ? `${day}-го` : enUS.localize.ordinalNumber(day);
+  i18n.language === 'ru' ? `${day}\u2011го` : enUS.localize.ordinalNumber(day);
 
 export const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

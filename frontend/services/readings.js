@@ -30,7 +30,7 @@ export async function saveReading(standing, { value, photo }, userId) {
   const isSameValue = state !== 'refused' && parseReading(before.value) === value;
   if (isSameValue && (photo ?? null) === before.photo) return;
 
-  const own = meter.current?.userId === userId && meter.current.readingId ? meter.current : null;
+  const own = meter.current?.readingId && meter.current.userId === userId ? meter.current : null;
   const { apartmentId, id: meterId, period, generation } = meter;
   const payload = { apartmentId, meterId, period, generation, value: formatReading(value) };
   if (isSameValue && state === 'accepted' && photo && own) payload.readingId = own.readingId;

@@ -66,6 +66,8 @@ export const fonts = { regular: family('GolosText-Regular'), strong: family('Gol
 
 /** How far each text style may grow with the system's text size. Headings start large, so they grow less. */
 export const textGrowth = {
+  // Already as large as a narrow phone has room for.
+  dial: 1,
   display: 1.25,
   title: 1.3,
   heading: 1.5,
@@ -86,6 +88,7 @@ const textStyle = (fontFamily, size, lineHeight, growth) => ({
 });
 
 export const typography = {
+  dial: textStyle(fonts.strong, 36, 44, textGrowth.dial),
   display: textStyle(fonts.strong, 36, 44, textGrowth.display),
   title: textStyle(fonts.strong, 28, 34, textGrowth.title),
   heading: textStyle(fonts.strong, 22, 28, textGrowth.heading),

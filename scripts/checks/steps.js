@@ -45,6 +45,8 @@ export const steps = {
 
   server: (options) => nodeTests(testsIn('backend'), options, { TEST_DATABASE_URL: undefined }),
 
+  outbox: (options) => nodeTests(testsIn('e2e/outbox-model'), options),
+
   postgres: (options) => {
     if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL to a PostgreSQL database.');
     return nodeTests(testsIn('backend'), options);

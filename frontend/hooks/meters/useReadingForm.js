@@ -8,6 +8,7 @@ import { hapticError, hapticSuccess } from '@/services/device/haptics';
 import { today } from '@/services/format';
 import { dialText, refusalText } from '@/services/meter-words';
 import { lastEntry, metersAsEntered, saveReading } from '@/services/readings';
+import { usePreparingPhoto } from '@/stores/photos';
 import { useSession } from '@/stores/session';
 
 /** The typed text and photo, kept across restarts, and otherwise what was last given in this period. */
@@ -29,6 +30,8 @@ export function useReadingForm(standing, standings, onSaved) {
   const { meter } = standing;
   const userId = useSession((session) => session.userId);
   const entry = useEntry(standing);
+  const pickerId = `reading:${meter.id}`;
+  const isPreparing = usePreparingPhoto(pickerId);
   const [isAsking, setAsking] = useState(false);
   const [failure, setFailure] = useState(null);
 
@@ -69,6 +72,7 @@ export function useReadingForm(standing, standings, onSaved) {
   });
 
   async function submit() {
+    if (isPreparing || form.isSubmitting) return;
     await form.setValues({ text: entry.text }, false);
     await form.submitForm();
     if (!check.refusal) return;
@@ -97,7 +101,8 @@ export function useReadingForm(standing, standings, onSaved) {
     check,
     error: form.errors.text,
     failure,
-    busy: form.isSubmitting,
+    busy: isPreparing || form.isSubmitting,
+    pickerId,
     submit,
     question: isAsking && hint && { hint, other: other?.meter, takeSuggestion, keepTyped },
     closeQuestion: () => setAsking(false),

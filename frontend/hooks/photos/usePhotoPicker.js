@@ -4,11 +4,12 @@ import * as camera from '@/services/device/camera';
 import { onForegroundChange } from '@/services/device/foreground';
 import { takeInterruption, whileAwaitingPicture } from '@/services/photos/interruption';
 import { keepPicture } from '@/services/photos/keeping';
+import { setPreparing, usePreparingPhoto } from '@/stores/photos';
 
 export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
   const pathname = usePathname();
   const [access, setAccess] = useState('undetermined');
-  const [busy, setBusy] = useState(false);
+  const busy = usePreparingPhoto(id);
   const [error, setError] = useState(null);
   const room = max - value.length;
 
@@ -16,7 +17,7 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
     setError(null);
     const names = [];
     for (const asset of (await pick()).slice(0, room)) {
-      setBusy(true);
+      setPreparing(id, true);
       await keepPicture(asset).then((name) => names.push(name), setError);
     }
     return names;
@@ -26,7 +27,7 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
   const latest = useRef(null);
   async function add(pick) {
     const names = await keepEach(pick).catch((failure) => setError(failure) ?? []);
-    setBusy(false);
+    setPreparing(id, false);
     if (names.length > 0) latest.current.onChange([...latest.current.value, ...names].slice(0, max));
   }
   useEffect(() => {

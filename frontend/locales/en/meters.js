@@ -32,7 +32,6 @@ export default {
   understood: 'Understood',
   discard: 'Delete this value',
   discardQuestion: 'Delete {{value}} from this phone?',
-  lastGiven: 'Last reading: {{given}}',
   used: 'used {{use}}',
   authors: { you: 'You', staff: 'The association', start: 'Starting value' },
   verificationDue: 'Have this meter verified by {{date}}.',

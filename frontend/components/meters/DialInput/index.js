@@ -42,7 +42,7 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
     keyboardAppearance: 'dark',
     submitBehavior: 'submit',
     blurOnSubmit: false,
-    maxFontSizeMultiplier: textGrowth.display,
+    maxFontSizeMultiplier: textGrowth.dial,
     placeholderTextColor: dial.empty,
     selectionColor: colors.brand,
     onSubmitEditing: () => onSubmit(),

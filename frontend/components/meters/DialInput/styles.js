@@ -9,7 +9,7 @@ export default StyleSheet.create({
   box: {
     width: '100%',
     minHeight: 76,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + 2,
     paddingVertical: 0,
     borderRadius: corners.control,
     borderWidth: 3,
@@ -17,7 +17,7 @@ export default StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
     fontFamily: fonts.strong,
-    fontSize: typography.display.fontSize,
+    fontSize: typography.dial.fontSize,
     fontVariant: ['tabular-nums'],
   },
   whole: { backgroundColor: dial.face, color: dial.whole, textAlign: 'right' },

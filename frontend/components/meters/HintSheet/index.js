@@ -17,9 +17,16 @@ export default function HintSheet({ question, check, meter, meters, onClose }) {
     other: other && [meterName(other, meters), other.location].filter(Boolean).join(', '),
   };
   const offer = other ? (hint.suggestion ? 'swap' : 'move') : hint.suggestion && 'suggest';
+  const edit = { label: t('question.edit'), onPress: onClose };
+  const main = offer ? { label: t(`question.${offer}.yes`, words), onPress: takeSuggestion } : edit;
 
   return (
-    <Sheet visible title={t(`question.${offer ?? 'check'}.title`, words)} onClose={onClose}>
+    <Sheet
+      visible
+      title={t(`question.${offer ?? 'check'}.title`, words)}
+      onClose={onClose}
+      footer={<Button {...main} />}
+    >
       <Text variant="reading">{t(`hints.${hint.code}`)}</Text>
       <Text tone="secondary">
         {check.refusal
@@ -27,8 +34,7 @@ export default function HintSheet({ question, check, meter, meters, onClose }) {
           : t('question.wouldUse', { typed, use: amountText(check.use, meter) })}
       </Text>
       <Stack gap="ms">
-        {offer && <Button label={t(`question.${offer}.yes`, words)} onPress={takeSuggestion} />}
-        <Button variant={offer ? 'secondary' : 'primary'} label={t('question.edit')} onPress={onClose} />
+        {offer && <Button variant="secondary" {...edit} />}
         {!check.refusal && <Button variant="ghost" label={t('question.keep', words)} onPress={keepTyped} />}
       </Stack>
     </Sheet>

@@ -1,6 +1,6 @@
 import { addDays } from '@ras/rules/calendar';
 import { VERIFICATION_NOTICE_DAYS } from '@ras/rules/meter';
-import { parseReading } from '@ras/rules/reading';
+import { parseUse } from '@ras/rules/reading';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -80,8 +80,8 @@ export default function MeterCard({ standing, home }) {
       {!unsent && (
         <Text variant="small" tone="secondary">
           {state === 'accepted'
-            ? `${given} · ${t('used', { use: amountText(parseReading(meter.current.use), meter) })}`
-            : t('lastGiven', { given })}
+            ? `${given} · ${t('used', { use: amountText(parseUse(meter.current.use), meter) })}`
+            : given}
         </Text>
       )}
       {photoItem && (

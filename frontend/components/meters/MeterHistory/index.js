@@ -1,4 +1,4 @@
-import { parseReading } from '@ras/rules/reading';
+import { parseUse } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import Card from '@/components/ui/Card';
 import EmptyState from '@/components/ui/EmptyState';
@@ -13,16 +13,13 @@ import Entry from './Entry';
 
 const CHART_MONTHS = 12;
 
-// A correction can take use back, so it may be below zero.
-const thousandths = (use) => use && (use.startsWith('-') ? -parseReading(use.slice(1)) : parseReading(use));
-
 function Months({ months, meter }) {
   const { t } = useTranslation('meters');
   const withEntries = months.filter(({ entries }) => entries.length > 0);
   if (withEntries.length === 0) return <EmptyState icon="bar-chart-outline" title={t('noHistory')} />;
   const bars = months
     .slice(0, CHART_MONTHS)
-    .map(({ period, use }) => ({ month: period, value: thousandths(use) }));
+    .map(({ period, use }) => ({ month: period, value: use && parseUse(use) }));
 
   return (
     <Stack>
@@ -38,7 +35,7 @@ function Months({ months, meter }) {
         <Card key={period}>
           <Stack row spread gap="sm">
             <Text variant="subheading">{formatMonth(period)}</Text>
-            {use && <Text tone="secondary">{t('used', { use: amountText(thousandths(use), meter) })}</Text>}
+            {use && <Text tone="secondary">{t('used', { use: amountText(parseUse(use), meter) })}</Text>}
           </Stack>
           {entries.map((entry) => (
             <Entry key={entry.id} entry={entry} meter={meter} />

@@ -43,11 +43,6 @@ export default function ReadingForm({ standing, home }) {
     <Screen
       title={meterName(meter, home.meters)}
       subtitle={[count, meterPlace(meter)].filter(Boolean).join(' · ')}
-      action={{
-        icon: 'bar-chart-outline',
-        label: t('history'),
-        onPress: () => router.push(`/meters/${meter.id}/history`),
-      }}
       footer={
         <Button
           label={t(next && isOpen ? 'sendAndNext' : 'send')}
@@ -77,12 +72,16 @@ export default function ReadingForm({ standing, home }) {
         {isOpen && <UnderDial form={form} meter={meter} />}
       </Stack>
       {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}
-      {isOpen && (
-        <PhotoPicker id={`reading:${meter.id}`} zoomable value={form.photos} onChange={form.setPhotos} />
-      )}
+      {isOpen && <PhotoPicker id={form.pickerId} zoomable value={form.photos} onChange={form.setPhotos} />}
       {isOpen && form.photos.length === 0 && meter.current?.photoKey && (
         <PhotoThumb photoKey={meter.current.photoKey} label={t('sentPhoto')} />
       )}
+      <Button
+        variant="ghost"
+        icon="bar-chart-outline"
+        label={t('history')}
+        onPress={() => router.push(`/meters/${meter.id}/history`)}
+      />
       {isOpen && next && <Button variant="ghost" label={t('skip')} onPress={goOn} />}
       {form.question && (
         <HintSheet

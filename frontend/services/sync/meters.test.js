@@ -1,0 +1,119 @@
+import { DAY_MS } from '@ras/rules/durations';
+import { launch, pass, signIn } from '@/testing/app';
+import { moveAppFolder, phone, runBackgroundTasks } from '@/testing/phone';
+import { emitEvent, server } from '@/testing/server';
+
+const JANUARY = '2027-01-01';
+const windowOf = (month) => ({
+  period: `${month}-01`,
+  opensOn: `${month}-15`,
+  closesOn: `${month}-25`,
+  opensAt: `${month}-14T21:00:00.000Z`,
+  closesAt: `${month}-25T21:00:00.000Z`,
+});
+const start = { value: '120.500', date: '2026-12-20', createdAt: '2026-12-20T09:00:00.000Z' };
+
+let app;
+let meter;
+let readings;
+
+function serveOneMeter() {
+  readings = new Map();
+  meter = { id: 'cold', apartmentId: 'flat-1', type: 'cold_water', period: JANUARY, verifyBy: '2027-04-10' };
+  Object.assign(meter, { last: start, previous: start, current: null, usage: [] });
+  Object.assign(server.routes, {
+    'GET /apartments/flat-1/meters': () => ({
+      items: [meter],
+      windows: ['2027-01', '2027-02'].map(windowOf),
+    }),
+    'POST /meters/cold/readings': ({ body: { clientId, value, period } }) => {
+      const reading = { id: 'one', meterId: 'cold', value, period, createdAt: new Date().toISOString() };
+      meter.current = reading;
+      return readings.get(clientId) ?? readings.set(clientId, reading).get(clientId);
+    },
+    'POST /media': () => ({ key: 'photo-key' }),
+    'PUT /readings/one/photo': ({ body }) => Object.assign(meter.current, body),
+  });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-20T09:00:00Z') });
+  phone.notificationPermission.status = 'granted';
+  serveOneMeter();
+  app = await launch();
+  await signIn(app);
+});
+
+const reminders = () =>
+  Object.fromEntries(
+    [...phone.scheduled].map(([id, { trigger }]) => [
+      id.replace('reminder:meters:', ''),
+      new Date(trigger.date).toISOString(),
+    ]),
+  );
+const LATER = {
+  'verification:flat-1:2027-04-10': '2027-02-09T07:00:00.000Z',
+  'opening:2027-02-01': '2027-02-15T07:00:00.000Z',
+  'closing:2027-02-01': '2027-02-24T15:00:00.000Z',
+};
+const ON_THE_24TH = { 'closing:2027-01-01': '2027-01-24T15:00:00.000Z' };
+
+async function saveOffline({ withPhoto } = {}) {
+  server.online = false;
+  phone.pictures.push({ width: 3024, height: 4032 });
+  const [picture] = await require('../device/camera').choosePictures(1);
+  const photo = withPhoto ? await require('../photos/keeping').keepPicture(picture) : null;
+  await require('../readings').saveReading({ meter, state: 'due' }, { value: 125_000, photo });
+  await pass();
+}
+
+test('reminders stand for each opening, each day before closing, and 60 days before verification', () => {
+  expect(reminders()).toEqual({ ...ON_THE_24TH, ...LATER });
+});
+
+test('readings sent on the 20th by someone else, with the app closed: no reminder on the 24th', async () => {
+  await launch({ state: 'background' });
+  meter.current = { value: '125.000' };
+  emitEvent('meters.changed', { apartmentId: 'flat-1', meterId: 'cold' });
+  await Promise.all([runBackgroundTasks(), pass()]);
+  expect(reminders()).toEqual(LATER);
+});
+
+test('an unsent reading raises its own reminder, until the background task has sent it', async () => {
+  await saveOffline();
+  expect(Object.keys(reminders())).toEqual(expect.arrayContaining(['unsent:flat-1', 'closing:2027-01-01']));
+  await launch({ state: 'background' });
+  server.online = true;
+  await Promise.all([runBackgroundTasks(), pass()]);
+  expect([readings.size, reminders()]).toEqual([1, LATER]);
+});
+
+const changeCacheVersion = () => {
+  phone.storage = new Map(
+    [...phone.storage].map(([key, text]) => [key.replace(/^cache:\d+/, 'cache:0'), text]),
+  );
+};
+
+test.each([
+  ['the cache version changes', changeCacheVersion],
+  ['the documents folder moves', moveAppFolder],
+  ['two days pass', () => jest.setSystemTime(Date.now() + 2 * DAY_MS)],
+])('%s while a reading waits: exactly one arrives, with its photo', async (_name, change) => {
+  await saveOffline({ withPhoto: true });
+  change();
+  server.online = true;
+  app = await launch();
+  await pass();
+  expect([...readings.values()]).toMatchObject([{ value: '125.000', photoKey: 'photo-key' }]);
+  expect(app.outboxItems()).toEqual([]);
+});
+
+test('a photo file that is gone is said so, and the value still arrives', async () => {
+  await saveOffline({ withPhoto: true });
+  phone.files.clear();
+  server.online = true;
+  app = await launch();
+  await pass();
+  expect(readings.size).toBe(1);
+  expect(app.outboxItems()).toMatchObject([{ state: 'refused', error: { code: 'photo_missing' } }]);
+});

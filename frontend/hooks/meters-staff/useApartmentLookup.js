@@ -7,7 +7,6 @@ export function useApartmentLookup(initialText = '') {
   const [text, setText] = useState(initialText);
   const { mutate, reset, data, error, isPending } = useMutation({
     mutationFn: findApartment,
-    networkMode: 'always',
   });
   useEffect(() => {
     if (initialText) mutate(initialText);

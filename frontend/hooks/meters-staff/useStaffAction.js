@@ -6,7 +6,6 @@ import { showToast } from '@/stores/feedback';
 export function useStaffAction(action) {
   const { mutate, isPending, variables } = useMutation({
     mutationFn: action,
-    networkMode: 'always',
     onSuccess: (text) => text && showToast(text),
     onError: (error) => showToast(errorText(error, 'metersStaff'), { tone: 'danger' }),
   });

@@ -60,7 +60,7 @@ export default function ReadingsBoardScreen() {
         header={header}
         empty={<EmptyState {...emptyState(filter, summary?.counts, t)} />}
         renderItem={({ item }) => (
-          <BoardApartment apartment={item} windowOpen={summary.window.open} onCorrect={setCorrecting} />
+          <BoardApartment apartment={item} windowOpen={summary?.window.open} onCorrect={setCorrecting} />
         )}
       />
       {correcting && <CorrectionSheet {...correcting} onClose={() => setCorrecting(null)} />}

@@ -2,18 +2,20 @@ import { instant } from '../../platform/time.js';
 import { POST_EVENTS, isAddressed, isInFeedOf, joinedAt } from './board.js';
 import { presentPost } from './store.js';
 
-/** Every reader of a post is handed the same object, so a broadcast is serialised once. */
+/** Everyone but the writer is handed the same object, so a broadcast is serialised once. */
 export function postPresenters(board) {
   const presenter =
     ({ isNews }) =>
-    async ({ id }) => {
+    async ({ id, writerId }) => {
       const post = (await board()).byId.get(id);
       if (!post) return null;
       const data = presentPost(post);
       const announcedAt = instant(post.edition);
-      // A catch-up may go back to before a person's link, and what came then is not news to them.
-      return (viewer) =>
-        isInFeedOf(viewer, post) && (!isNews || announcedAt >= joinedAt(viewer)) ? data : null;
+      return (viewer) => {
+        // A catch-up may go back to before a person's link, and what came then is not news to them.
+        if (!isInFeedOf(viewer, post) || (isNews && announcedAt < joinedAt(viewer))) return null;
+        return viewer.id === writerId ? { ...data, read: true } : data;
+      };
     };
 
   return {

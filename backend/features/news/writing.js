@@ -72,7 +72,10 @@ async function announce(tx, before, post, writerId) {
     await publish(tx, to.members, POST_EVENTS.changed, { id });
     return;
   }
-  await publish(tx, to.members, before.edition ? POST_EVENTS.renewed : POST_EVENTS.published, { id });
+  await publish(tx, to.members, before.edition ? POST_EVENTS.renewed : POST_EVENTS.published, {
+    id,
+    writerId,
+  });
   await markRead(tx, writerId, post);
 }
 

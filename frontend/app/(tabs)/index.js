@@ -5,6 +5,7 @@ import ServiceTiles from '@/components/home/ServiceTiles';
 import HomeMeters from '@/components/meters/HomeMeters';
 import HomeMoney from '@/components/money/HomeMoney';
 import HomeNews from '@/components/news/HomeNews';
+import HomeOutages from '@/components/news/HomeOutages';
 import HomeRequests from '@/components/requests/HomeRequests';
 import Screen from '@/components/ui/Screen';
 import { useApartment } from '@/hooks/useApartment';
@@ -15,6 +16,7 @@ export default function Home() {
   if (!apartment) return <Redirect href="/staff" />;
   return (
     <Screen header={<ApartmentHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <HomeOutages apartment={apartment} />
       <HomeMoney apartment={apartment} />
       <HomeMeters apartment={apartment} />
       <HomeNews apartment={apartment} />

@@ -5,14 +5,14 @@ import { useMe } from '@/hooks/useMe';
 
 export default function HomeNews() {
   const { t } = useTranslation('news');
-  const count = useMe().data?.unreadNews;
+  const count = useMe().data?.unreadNews ?? 0;
   return (
     <ListRow
-      icon="newspaper"
+      icon="newspaper-outline"
       tone="info"
       title={t('title')}
-      subtitle={count ? t('unreadCount', { count }) : t('allRead')}
-      unread={count > 0}
+      subtitle={count > 0 ? t('unreadCount', { count }) : t('nothingNew')}
+      count={count}
       onPress={() => router.navigate('/news')}
     />
   );

@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({ action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' } });

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PostMarks from '@/components/news/PostMarks';
+import Photo from '@/components/photos/Photo';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import TintedIcon from '@/components/ui/TintedIcon';
+import { useCramped } from '@/hooks/useCramped';
+import { formatRelative } from '@/services/format';
+import { excerptOf, lookOf, postUrl } from '@/services/news-words';
+import styles from './styles';
+
+function PostRow({ post, unread, now }) {
+  const { t } = useTranslation('news');
+  const cramped = useCramped();
+  const { icon, tone } = lookOf(post);
+  return (
+    <Tappable
+      testID="post-row"
+      onPress={() => router.push(postUrl(post))}
+      style={[styles.row, unread && styles.unreadRow]}
+    >
+      <View style={styles.line}>
+        {!cramped && <TintedIcon name={icon} tone={tone} />}
+        <Text variant="label" numberOfLines={4} style={styles.words}>
+          {post.title}
+        </Text>
+        <View style={styles.dotPlace}>
+          {unread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Text variant="small" tone="secondary" numberOfLines={post.imageKey ? 3 : 2} style={styles.words}>
+          {excerptOf(post.body)}
+        </Text>
+        {post.imageKey && !cramped && <Photo photoKey={post.imageKey} size="thumb" style={styles.thumb} />}
+      </View>
+      <PostMarks post={post} now={now} note={formatRelative(post.publishedAt, now)} />
+    </Tappable>
+  );
+}
+
+export default memo(PostRow);

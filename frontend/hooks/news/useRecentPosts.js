@@ -1,0 +1,5 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { listItems } from '@/services/cache';
+import { recentPostsQuery } from '@/services/news';
+
+export const useRecentPosts = () => listItems(useInfiniteQuery(recentPostsQuery).data);

@@ -2,3 +2,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 /** Screens further down the stack stay in the page, hidden, with their text. */
 export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const press = (within, name) => button(within, name).click();
+
+export const choose = (within, name) => within.getByRole('radio', { name, exact: true }).click();

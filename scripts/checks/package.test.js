@@ -29,7 +29,7 @@ test('the package holds the server, the rules, the web app and the deployment fi
 
 test('the package holds no tests, sample data, app sources or other libraries', () => {
   const unwanted =
-    /\.test\.js$|\/(testing|fixtures|demo)\/|^frontend\/(?!dist\/|package\.json)|^node_modules\/(?!@ras\/rules\/)/;
+    /(\.test|\/testing)\.js$|\/(testing|fixtures|demo)\/|^frontend\/(?!dist\/|package\.json)|^node_modules\/(?!@ras\/rules\/)/;
   assert.deepEqual(
     packed.filter((path) => unwanted.test(path)),
     [],

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 const basePath = join(import.meta.dirname, '../..');
@@ -8,8 +8,7 @@ const SERVER_ORDER = 'Imports run one way: route → feature logic → platform 
 
 const inApp = (...folders) => folders.map((folder) => `frontend/${folder}`);
 
-const featuresFolder = join(basePath, 'backend/features');
-const featureZones = (existsSync(featuresFolder) ? readdirSync(featuresFolder) : []).flatMap((feature) => [
+const featureZones = readdirSync(join(basePath, 'backend/features')).flatMap((feature) => [
   {
     target: `backend/features/!(${feature})/**`,
     from: `backend/features/${feature}`,

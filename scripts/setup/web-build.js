@@ -15,7 +15,7 @@ const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|webmanifest)$/;
 function inputsFingerprint() {
   const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))];
   const tooling = [join(ROOT, 'package-lock.json'), SERVICE_WORKER_SCRIPT, import.meta.filename];
-  const inputs = [...sources.filter((file) => !file.endsWith('.test.js')), ...tooling.filter(existsSync)];
+  const inputs = [...sources.filter((file) => !file.endsWith('.test.js')), ...tooling];
   return fingerprint(inputs, appSettingsFingerprint());
 }
 
@@ -37,7 +37,7 @@ export async function ensureWebBuild({ onOutput = (chunk) => process.stderr.writ
   // The web app talks to the server that serves it, whatever address the phone builds are given.
   const env = { EXPO_PUBLIC_SERVER_URL: '' };
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD], { env, onOutput });
-  if (existsSync(SERVICE_WORKER_SCRIPT)) await run([process.execPath, SERVICE_WORKER_SCRIPT], { onOutput });
+  await run([process.execPath, SERVICE_WORKER_SCRIPT], { onOutput });
   const built = await readdir(WEB_BUILD, { recursive: true });
   await Promise.all(
     built.filter((name) => COMPRESSIBLE.test(name)).map((name) => precompress(join(WEB_BUILD, name))),

@@ -15,7 +15,7 @@ export async function emptyData({ postgres = Boolean(process.env.TEST_DATABASE_U
   const env = { RAS_DATA_DIR: await mkdtemp(path.join(tmpdir(), 'ras-')) };
   const name = `ras_${randomUUID().replaceAll('-', '')}`;
   if (postgres) {
-    await administer(`create database ${name}`);
+    await administer(`create database ${name} encoding 'UTF8' locale 'C' template template0`);
     env.DATABASE_URL = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
   }
   async function remove() {

@@ -21,7 +21,7 @@ async function startFeatures(context) {
 
 /** Migrates the database, runs overdue jobs, then listens. */
 export async function startServer(config, log) {
-  const sms = await openSms(config);
+  const sms = await openSms(config, log);
   const context = Object.assign(await openContext(config, log), { sms });
   try {
     const features = await startFeatures(context);

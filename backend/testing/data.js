@@ -46,3 +46,6 @@ export async function contentsOf(env) {
   }
   return { tables, photos };
 }
+
+export const rowCounts = ({ tables }) =>
+  Object.fromEntries(Object.entries(tables).map(([table, rows]) => [table, rows.length]));

@@ -40,16 +40,14 @@ async function issueCode(tx, config, row) {
   return previous?.id;
 }
 
-export async function sendCode({ config, write, sms, log }, phone, address) {
+export async function sendCode({ config, write, sms }, phone, address) {
   const id = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN.codeLength)).padStart(SIGN_IN.codeLength, '0');
   const row = { id, phone, addressHash: digest(address), codeHash: hashOf(id, code) };
   const previousId = await write((tx) => issueCode(tx, config, row));
   try {
     await sms.send({ phone, text: `Код для входа: ${code}. Никому его не сообщайте.` });
-  } catch (error) {
-    // A sender's message may quote the phone or the text.
-    log.error({ reason: error?.code ?? error?.name }, 'could not send a sign-in code');
+  } catch {
     await write(async (tx) => {
       if (previousId && (await liveCode(tx, phone))?.id === id) await setState(tx, previousId, 'live');
       await setState(tx, id, 'failed');

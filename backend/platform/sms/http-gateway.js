@@ -10,9 +10,12 @@ const fill = (template, { escape }, { phone, text }) =>
     escape({ phone, digits: phone.slice(1), text }[name].toWellFormed()),
   );
 
-// Only the code is logged, since a gateway's own words may quote the phone or the text.
+// After any other failure, such as a timeout or a 502, the text may still arrive.
+const SURELY_NOT_SENT =
+  /^(refused|http_([34]..|503)|ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|UND_ERR_CONNECT_TIMEOUT)$/;
+
 const failure = (code) =>
-  Object.assign(new Error(`The SMS gateway did not take the text: ${code}`), { code });
+  Object.assign(new Error(`The SMS gateway failed: ${code}`), { code, notSent: SURELY_NOT_SENT.test(code) });
 
 function readSettings(env) {
   const address = url(env, 'RAS_SMS_URL', ['https:', 'http:']);

@@ -4,6 +4,7 @@ import { clockAt, ras, serve } from '../backend/testing/server-process.js';
 import { chooseFile } from './support/imports.js';
 import { test as base, expect, expectAccessible, signInThroughScreens } from './support/index.js';
 import { button, shown } from './support/locators.js';
+import { enterReading, meterCard } from './support/meters.js';
 
 const MANAGER = '+79010000001';
 const RESIDENT = '+79010000005';
@@ -45,9 +46,8 @@ test('an empty server, `ras add-manager` and an Excel-saved register lead to an 
   const home = await openApp(null);
   await signInThroughScreens(home, building, RESIDENT);
   await home.getByRole('tab', { name: /Meters/ }).click();
-  await button(home, /Cold water/).click();
+  await meterCard(home, 'Cold water').click();
   await expect(home.getByText(/^Previous: 88\.25/)).toBeVisible();
-  await home.getByRole('textbox', { name: 'Reading, black digits' }).fill('92');
-  await button(home, 'Send').click();
+  await enterReading(home, '92');
   await expect(shown(home, 'Accepted').first()).toBeVisible();
 });

@@ -11,7 +11,7 @@ export function parseApartmentNumber(text) {
     .replace(PREFIX, '')
     .replace(ZEROS_BEFORE_A_DIGIT, '')
     .replace(/\s+/g, ' ')
-    .replace(/(\d) (?=\D$)/, '$1');
+    .replace(/(\d)[ -]+(?=\p{L}$)/u, '$1');
   return /\d/.test(number) && number.length <= LIMITS.apartmentNumber ? number : null;
 }
 

@@ -24,7 +24,7 @@ test('an apartment number is the same under any prefix, case, spacing and leadin
   holds(
     fc.integer({ min: 1, max: 9999 }),
     prefix,
-    fc.constantFrom('а', 'А', ' a', 'A '),
+    fc.constantFrom('а', 'А', ' a', 'A ', '-А', ' - а'),
     (number, before, letter) => {
       assert.equal(apartmentKey(`${before}${number}${letter}`), `${number}а`);
       assert.equal(apartmentKey(`${before}${number}`), String(number));

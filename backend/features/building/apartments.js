@@ -28,9 +28,11 @@ export async function addApartments(tx, apartments) {
   return rows;
 }
 
-/** Every apartment's row, by `apartmentKey` of its number. */
-export async function apartmentsByKey(db) {
-  const rows = await db.selectFrom('apartments').selectAll().orderBy('sortKey').execute();
+/** Apartments' rows by `apartmentKey` of the number: those with these keys, or all. */
+export async function apartmentsByKey(db, keys) {
+  if (keys?.length === 0) return new Map();
+  const all = db.selectFrom('apartments').selectAll().orderBy('sortKey');
+  const rows = await (keys ? all.where('numberKey', 'in', keys) : all).execute();
   return new Map(rows.map((row) => [row.numberKey, row]));
 }
 

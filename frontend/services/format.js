@@ -11,6 +11,7 @@ import i18n from './i18n';
 // Instants are read on the building's clock, whatever the phone's zone.
 
 const LOCALES = { ru, en: enUS };
+const WEEKDAYS = { ru: 'EEEEEE, ', en: 'EEE, ' };
 const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
 
 const offsetMs = () => buildingOffsetMinutes() * MINUTE_MS;
@@ -32,7 +33,10 @@ export function formatDate(
   value,
   { year = toDate(value).slice(0, 4) !== today().slice(0, 4), weekday, short } = {},
 ) {
-  return formatAs(value, `${weekday ? 'EEE, ' : ''}d ${short ? 'MMM' : 'MMMM'}${year ? ' y' : ''}`);
+  return formatAs(
+    value,
+    `${weekday ? WEEKDAYS[i18n.language] : ''}d ${short ? 'MMM' : 'MMMM'}${year ? ' y' : ''}`,
+  );
 }
 
 export const formatMonth = (value, { year = true } = {}) =>
@@ -41,19 +45,19 @@ export const formatTime = (instant) => wallClock(instant).slice(11, 16);
 export const formatDateTime = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
 export const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
 
-/** `Today`, `Yesterday`, `Tomorrow`, or the date. */
-export function formatDay(value, options) {
-  const now = today();
-  const name = { [addDays(now, -1)]: 'yesterday', [now]: 'today', [addDays(now, 1)]: 'tomorrow' }[
+/** `Today`, `Yesterday`, `Tomorrow`, or the date. Pass `now` from useNow to have it turn at midnight. */
+export function formatDay(value, { now = serverNow(), ...options } = {}) {
+  const day = toDate(now);
+  const name = { [addDays(day, -1)]: 'yesterday', [day]: 'today', [addDays(day, 1)]: 'tomorrow' }[
     toDate(value)
   ];
   return name ? i18n.t(`time.${name}`) : capitalised(formatDate(value, options));
 }
 
 /** `Tomorrow, 09:00–11:00`. */
-export function formatRange(start, end) {
+export function formatRange(start, end, now) {
   if (toDate(start) !== toDate(end)) return `${formatDateTime(start)} – ${formatDateTime(end)}`;
-  return `${formatDay(start, { weekday: true })}, ${formatTimeRange(start, end)}`;
+  return `${formatDay(start, { weekday: true, now })}, ${formatTimeRange(start, end)}`;
 }
 
 /** The time alone for today, else with its date. */

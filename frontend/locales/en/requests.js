@@ -15,6 +15,7 @@ export default {
   },
   awaitingPayment: 'Awaiting payment',
   visit: 'Visit time',
+  visitAt: 'Visit: {{visit}}',
   noSlot: 'Time to be agreed',
   orderedFor: 'Ordered for {{date}}',
   price: 'Price',

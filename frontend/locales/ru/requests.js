@@ -15,6 +15,7 @@ export default {
   },
   awaitingPayment: 'Ждёт оплаты',
   visit: 'Время визита',
+  visitAt: 'Визит: {{visit}}',
   noSlot: 'По договорённости',
   orderedFor: 'Заказ на {{date}}',
   price: 'Стоимость',

@@ -1,4 +1,5 @@
 import { getCursor } from '../cache/persistence';
+import { noteServerTime } from '../clock';
 import { SERVER_URL } from '../device/server';
 import { reportRefusedToken } from '../http';
 import { createSocket } from '../portable/socket';
@@ -20,6 +21,8 @@ export function createFeed(session, features, { onLevel, onAlive }) {
       markLevelWithServer();
       onAlive();
     },
+    // A start with everything cached makes no request that would set the clock.
+    onTime: noteServerTime,
     // Some networks let requests through and not sockets. If this fails too, the app is offline.
     onDown({ wasReady }) {
       if (!wasReady) reader.catchUp().then(onLevel, () => {});

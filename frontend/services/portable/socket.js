@@ -9,9 +9,9 @@ const TOKEN_REFUSED = 4401;
 
 /**
  * A connection that comes back by itself while it is wanted. `onEvents({ events, seq, reset })` gets the
- * backlog as one batch, and each later event alone.
+ * backlog as one batch, and each later event alone. `onTime(now, askedAt)` hears the server's clock.
  */
-export function createSocket({ connect, hello, onEvents, onReady, onPong, onDown, onTokenRefused }) {
+export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime, onDown, onTokenRefused }) {
   const unanswered = new Map();
   let link = null;
   let timer = null;
@@ -25,6 +25,7 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onDown
   // React Native's WebSocket has no ping and no read timeout, so a dead link looks open for ever.
   function ping() {
     if (!link?.ready) return;
+    link.askedAt = Date.now();
     link.socket.send(JSON.stringify({ type: 'ping' }));
     after(DEADLINE_MS, fail);
   }
@@ -48,6 +49,7 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onDown
     if (link.ready || frame.type === 'ready') after(IDLE_MS, ping);
     else after(DEADLINE_MS, fail);
 
+    if (frame.now) onTime?.(frame.now, link.askedAt);
     if (frame.type === 'ready') becomeReady(frame);
     else if (frame.type === 'pong') onPong();
     else if (frame.type === 'ack') answer(frame, ({ resolve }) => resolve(frame.data));
@@ -80,7 +82,7 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onDown
   function open() {
     if (link) return link.settled;
     const socket = connect();
-    link = { socket, ready: false, backlog: [] };
+    link = { socket, ready: false, backlog: [], askedAt: Date.now() };
     link.settled = new Promise((resolve) => {
       link.settle = resolve;
     });

@@ -22,10 +22,11 @@ export const titleOf = ({ order, category }) => order?.title ?? categoryName(cat
 
 export const detailsOf = ({ order, description }) => (order ? order.comment : description);
 
-export const slotText = (slot) => (slot ? formatRange(slot.start, slot.end) : i18n.t('requests:noSlot'));
+export const slotText = (slot, now) =>
+  slot ? formatRange(slot.start, slot.end, now) : i18n.t('requests:noSlot');
 
-export const visitOf = ({ slot, order }) =>
-  order && !slot ? i18n.t('requests:orderedFor', { date: formatDate(order.date) }) : slotText(slot);
+export const visitOf = ({ slot, order }, now) =>
+  order && !slot ? i18n.t('requests:orderedFor', { date: formatDate(order.date) }) : slotText(slot, now);
 
 export const statusOf = (request) =>
   isUnpaid(request)

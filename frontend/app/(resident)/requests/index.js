@@ -7,7 +7,7 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import { useRequests } from '@/hooks/requests/useRequests';
 import { useApartment } from '@/hooks/useApartment';
-import { formatDay } from '@/services/format';
+import { formatDate } from '@/services/format';
 
 function RequestList({ apartment }) {
   const { t } = useTranslation('requests');
@@ -22,7 +22,10 @@ function RequestList({ apartment }) {
       <PagedList
         query={query}
         renderItem={({ item }) => (
-          <RequestRow request={item} meta={formatDay(item.createdAt, { short: true })} />
+          <RequestRow
+            request={item}
+            meta={!item.slot && !item.order && formatDate(item.createdAt, { short: true })}
+          />
         )}
         empty={<EmptyState icon="construct" title={t('empty.title')} text={t('empty.text')} />}
       />

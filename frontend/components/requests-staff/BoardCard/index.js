@@ -27,7 +27,7 @@ export default function BoardCard({ request }) {
         subtitleLines={2}
         onPress={() => router.push(`/staff/requests/${request.id}`)}
       >
-        <Text variant="small">{visitOf(request)}</Text>
+        <Text variant="small">{visitOf(request, now)}</Text>
       </ListRow>
       <Stack row spread gap="sm">
         <Text variant="small" tone="secondary">

@@ -4,6 +4,7 @@ import Card from '@/components/ui/Card';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useSlotRemoval } from '@/hooks/requests/useSlots';
+import { useNow } from '@/hooks/useNow';
 import { formatDay, formatTimeRange } from '@/services/format';
 import { slotText } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
@@ -12,11 +13,12 @@ import styles from './styles';
 export default function SlotDay({ date, slots }) {
   const { t } = useTranslation('requestsStaff');
   const online = useConnection((connection) => connection.online);
+  const now = useNow();
   const remove = useSlotRemoval();
   return (
     <Card style={styles.day}>
       <Text variant="subheading" role="heading" aria-level={2}>
-        {formatDay(date, { weekday: true })}
+        {formatDay(date, { weekday: true, now })}
       </Text>
       {slots.length === 0 && <Text tone="secondary">{t('slots.none')}</Text>}
       {slots.map((slot) => (
@@ -35,7 +37,7 @@ export default function SlotDay({ date, slots }) {
               variant="ghost"
               tone="neutral"
               icon="trash-outline"
-              label={t('slots.remove', { slot: slotText(slot) })}
+              label={t('slots.remove', { slot: slotText(slot, now) })}
               disabled={!online}
               onPress={() => remove(slot)}
             />

@@ -16,7 +16,10 @@ import { errorText } from '@/services/format';
 import { categoryOptions } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
 import { showToast } from '@/stores/feedback';
+import { usePreparingPhoto } from '@/stores/photos';
 import EarlierRequest from './EarlierRequest';
+
+const PICKER_ID = 'request';
 
 export default function RequestForm({ apartment }) {
   const { t } = useTranslation('requests');
@@ -29,6 +32,8 @@ export default function RequestForm({ apartment }) {
   const { category, photos, slot } = form.values;
   const errors = form.submitCount > 0 ? form.errors : {};
   const busy = form.isSubmitting;
+  const preparingPhoto = usePreparingPhoto(PICKER_ID);
+  const cannotSend = !online || preparingPhoto;
 
   useEffect(() => {
     if (earlierId || failure) scroller.current?.scrollToEnd();
@@ -64,7 +69,7 @@ export default function RequestForm({ apartment }) {
         {t('form.photos', { limit: LIMITS.requestPhotos })}
       </Text>
       <PhotoPicker
-        id="request"
+        id={PICKER_ID}
         max={LIMITS.requestPhotos}
         value={photos}
         disabled={busy}
@@ -88,12 +93,12 @@ export default function RequestForm({ apartment }) {
       {earlierId ? (
         <EarlierRequest
           id={earlierId}
-          disabled={busy || !online}
+          disabled={busy || cannotSend}
           onSendAnew={sendAnew}
           onKeep={keepEarlier}
         />
       ) : (
-        <Button label={t('form.send')} busy={busy} disabled={!online} onPress={submit} />
+        <Button label={t('form.send')} busy={busy} disabled={cannotSend} onPress={submit} />
       )}
     </Screen>
   );

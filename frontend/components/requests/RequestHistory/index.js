@@ -3,22 +3,27 @@ import { useTranslation } from 'react-i18next';
 import Card from '@/components/ui/Card';
 import SectionHeading from '@/components/ui/SectionHeading';
 import Timeline from '@/components/ui/Timeline';
+import { useNow } from '@/hooks/useNow';
 import { formatDateTime } from '@/services/format';
 import { slotText, STATUS_TONES } from '@/services/requests/words';
 import { useSession } from '@/stores/session';
 
 export default function RequestHistory({ history }) {
   const { t } = useTranslation('requests');
+  const now = useNow();
   const viewerId = useSession((session) => session.userId);
 
   function authorOf({ userId, actor, phone }) {
     if (userId === viewerId) return t('actors.you');
-    return [t(`actors.${actor}`), phone && formatPhone(phone)].filter(Boolean).join(' ');
+    return [t(`actors.${actor}`), phone && formatPhone(phone)].filter(Boolean).join('\n');
   }
 
   const items = history.map((step) => ({
     title: t(`steps.${step.kind === 'rescheduled' ? step.kind : step.status}`),
-    subtitle: step.slot || step.kind === 'rescheduled' ? slotText(step.slot) : undefined,
+    subtitle:
+      step.slot || step.kind === 'rescheduled'
+        ? t('visitAt', { visit: slotText(step.slot, now) })
+        : undefined,
     meta: `${formatDateTime(step.at)} · ${authorOf(step)}`,
     tone: STATUS_TONES[step.status],
   }));

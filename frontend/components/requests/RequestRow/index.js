@@ -3,9 +3,12 @@ import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
 import { CATEGORY_ICONS, detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
+import styles from './styles';
 
 export default function RequestRow({ request, ...row }) {
+  const now = useNow();
   const status = statusOf(request);
   return (
     <ListRow
@@ -17,8 +20,8 @@ export default function RequestRow({ request, ...row }) {
       onPress={() => router.push(`/requests/${request.id}`)}
       {...row}
     >
-      <Text variant="small">{visitOf(request)}</Text>
-      <Stack row>
+      <Text variant="small">{visitOf(request, now)}</Text>
+      <Stack row style={styles.status}>
         <StatusPill {...status} />
       </Stack>
     </ListRow>

@@ -4,6 +4,7 @@ import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
 import { formatMoney } from '@/services/format';
 import { detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
 
@@ -20,6 +21,7 @@ function Fact({ label, value }) {
 
 export default function RequestSummary({ request }) {
   const { t } = useTranslation('requests');
+  const now = useNow();
   const { order, photoKeys } = request;
   const details = detailsOf(request);
   return (
@@ -39,7 +41,7 @@ export default function RequestSummary({ request }) {
             ))}
           </Stack>
         )}
-        <Fact label={t('visit')} value={visitOf(request)} />
+        <Fact label={t('visit')} value={visitOf(request, now)} />
         {order && (
           <Fact
             label={t(['paid', 'done'].includes(order.status) ? 'pricePaid' : 'price')}

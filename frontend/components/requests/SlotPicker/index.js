@@ -6,6 +6,7 @@ import QueryState from '@/components/ui/QueryState';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useFreeSlots } from '@/hooks/requests/useSlots';
+import { useNow } from '@/hooks/useNow';
 import { formatDay, formatTimeRange, toDate } from '@/services/format';
 import { NO_SLOT } from '@/services/requests/slots';
 
@@ -14,6 +15,7 @@ const DAYS_AT_A_TIME = 6;
 /** `value` is a slot, NO_SLOT, or null before a choice. */
 export default function SlotPicker({ category, value, onChange, error }) {
   const { t } = useTranslation('requests');
+  const now = useNow();
   const { query, dates, slotsOn } = useFreeSlots(category, value);
   const [openDate, setOpenDate] = useState(value?.id ? toDate(value.start) : null);
   const [dayCount, setDayCount] = useState(DAYS_AT_A_TIME);
@@ -37,7 +39,7 @@ export default function SlotPicker({ category, value, onChange, error }) {
           label={t('form.day')}
           options={shownDates.map((day) => ({
             value: day,
-            label: formatDay(day, { weekday: true, short: true }),
+            label: formatDay(day, { weekday: true, short: true, now }),
           }))}
           value={date}
           onChange={openDay}

@@ -1,0 +1,49 @@
+import i18n, { i18nReady } from '@/services/i18n';
+import { notifyOfStep } from './notifications';
+
+const resident = { me: { user: { role: 'resident' }, apartments: [{ id: 'home' }] } };
+const dispatcher = { me: { user: { role: 'dispatcher' }, apartments: [] } };
+const step = (fields) => ({
+  id: 'r1',
+  apartmentId: 'home',
+  apartmentNumber: '12',
+  description: 'The tap drips',
+  slot: { start: '2020-01-21T06:00:00Z', end: '2020-01-21T08:00:00Z' },
+  kind: 'moved',
+  status: 'scheduled',
+  position: 1,
+  byViewer: false,
+  ...fields,
+});
+const raised = (change, context) => [notifyOfStep(change, context)].flat().filter(({ id }) => id);
+
+beforeAll(async () => {
+  await i18nReady;
+  await i18n.changeLanguage('en');
+});
+
+test('a move by someone else replaces the request’s earlier notifications, and dates the visit', () => {
+  expect(notifyOfStep(step(), resident)).toEqual([
+    { withdraw: 'request:r1' },
+    {
+      id: 'request:r1:1',
+      category: 'requests',
+      title: 'Visit confirmed',
+      body: '21 January 2020, 09:00–11:00. The tap drips',
+      url: '/requests/r1',
+    },
+  ]);
+});
+
+test('one’s own step, a payment or rating, and a flatmate’s new request raise nothing', () => {
+  for (const fields of [{ byViewer: true }, { kind: null }, { kind: 'opened', status: 'new' }])
+    expect(raised(step(fields), resident)).toEqual([]);
+});
+
+test('staff hear of a request only while it is new, and not of each other’s moves', () => {
+  expect(raised(step({ kind: 'opened', status: 'new' }), dispatcher)).toMatchObject([
+    { title: 'New request from apartment 12', url: '/staff/requests/r1' },
+  ]);
+  expect(raised(step({ kind: 'opened' }), dispatcher)).toEqual([]);
+  expect(raised(step(), dispatcher)).toEqual([]);
+});

@@ -34,8 +34,8 @@ test('the board follows readings as they come, and reminds those missing', async
   await expect(page.getByText('1 of 2 readings are in')).toBeVisible();
   await expect(group(page, 'Apartment 1')).toBeHidden();
   const { seq } = await slow.get('/events');
-  await press(page, 'Remind the missing');
   await press(page, 'Remind');
+  await press(page, 'Send the reminder');
   await expect(page.getByText('Apartments reminded: 1')).toBeVisible();
   expect((await slow.get(`/events?after=${seq}`)).items.map(({ type }) => type)).toEqual(['meters.reminder']);
 
@@ -62,6 +62,7 @@ test('phoned-in readings go in from the keyboard alone, under the same rules and
   await expect(field(page, 'Hot water')).toBeFocused();
   await dictate(page, '7350');
   await expect(page.getByText('Saved: 125.500')).toBeVisible();
+  await expect(field(page, 'Cold water')).toHaveValue('');
   await expectAccessible(page);
   await page.keyboard.press('Tab');
   await expect(page.getByRole('button', { name: 'Save 7.350' })).toBeFocused();
@@ -147,7 +148,7 @@ test.describe('after the window has closed', () => {
     await press(dialog(page), 'Accept');
     await expect(group(page, 'Apartment 1')).toBeHidden();
     await press(group(page, 'Apartment 2'), 'Decline');
-    await press(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), 'Decline');
+    await press(dialog(page), 'Decline');
     await expect(page.getByText('No late readings are waiting')).toBeVisible();
 
     async function download(name) {

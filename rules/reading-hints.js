@@ -1,5 +1,5 @@
 import { possibleMeanings, runningTotal } from './reading-slips.js';
-import { formatReading, parseReading, rangeRefusal } from './reading.js';
+import { UNIT, formatReading, parseReading, rangeRefusal } from './reading.js';
 import { usualUse } from './usual-use.js';
 
 // A meter here is an item of `GET /apartments/:id/meters`. Only these fields are read: `id`, `type`,
@@ -13,6 +13,7 @@ const TWIN_TYPE = {
 };
 
 const SWAPPED_METERS_WEIGHT = 40;
+const BUSY_ROLLOVER_SCORE = 5;
 // Any use from nothing up to the limit stays possible: people do go away.
 const LEAST_FIT = 0.03;
 // A wrong suggestion is one tap from being sent, so it must well outweigh the other explanations together.
@@ -51,8 +52,10 @@ function swappedMeters({ value, date, meter, neighbours }, fit) {
 function mostConvincing(explanations) {
   const possible = explanations.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score);
   const total = (some) => some.reduce((sum, { score }) => sum + score, 0);
+  // Explanations that differ only in the decimals back each other up.
+  const agrees = (a, b) => a.value === b.value || Math.abs(a.value - b.value) < UNIT;
   return possible.find(
-    ({ value }) => total(possible.filter((one) => one.value === value)) > total(possible) * CONVINCING_SHARE,
+    (one) => total(possible.filter((other) => agrees(one, other))) > total(possible) * CONVINCING_SHARE,
   );
 }
 
@@ -62,7 +65,7 @@ function forcedRollover(value, previous, meter, date) {
   const turnedBefore = runningTotal(0, previous, meter.wholeDigits) - previous > total - previous;
   const withinType = total - previous <= usualUse({ ...meter, usage: [] }, date).most;
   const offered = total !== value && !rangeRefusal(total, previous) && (turnedBefore || withinType);
-  return offered ? { code: 'rollover', value: total } : undefined;
+  return offered ? [{ code: 'rollover', value: total, score: BUSY_ROLLOVER_SCORE }] : [];
 }
 
 /**
@@ -75,6 +78,7 @@ export function readingHints({ value, date, meter, neighbours = [] }) {
   if (fit(value) > 0) return [];
 
   const previous = parseReading(meter.previous.value);
+  const rollover = forcedRollover(value, previous, meter, date);
   const best =
     mostConvincing([
       ...possibleMeanings(value, previous, meter).map((one) => ({
@@ -82,7 +86,8 @@ export function readingHints({ value, date, meter, neighbours = [] }) {
         score: one.weight * fit(one.value),
       })),
       ...swappedMeters({ value, date, meter, neighbours }, fit),
-    ]) ?? forcedRollover(value, previous, meter, date);
+      ...rollover,
+    ]) ?? rollover[0];
   if (!best) return value < previous ? [] : [{ code: 'high_use' }];
 
   return [

@@ -4,7 +4,7 @@ import { publish } from '../../platform/events/log.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
 import { appendEntry, entryRow, loadMeter, metersChanged, supersede } from './entries.js';
 import { findEntry } from './history.js';
-import { startPeriod } from './ledger.js';
+import { isOvertaken, startPeriod } from './ledger.js';
 import { changeMeter } from './meters.js';
 import { presentOwnEntry } from './present.js';
 import { checkBelowNext, checkRange, valueOrRefuse } from './refusals.js';
@@ -42,6 +42,7 @@ export async function correctValue(tx, { viewer, calendar, id: meterId }, body) 
   const period = await periodToCorrect(tx, calendar, meterId, late ? late.period : body.period);
   const { meter, ledger } = await loadMeter(tx, meterId, period);
   const month = ledger.month(period);
+  if (late && isOvertaken(late, month)) throw alreadyDone();
   checkBelowNext(value, ledger.firstAfter(period));
 
   await supersede(tx, month.onPresentDial);

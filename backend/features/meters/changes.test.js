@@ -173,3 +173,12 @@ test('a late reading is taken as a correction of its own period, once', async (t
     clientId: randomUUID(),
   });
 });
+
+test('a reading sent too soon can’t be taken for the device that has since replaced its own', async (t) => {
+  const { meter, manager } = await startWithMeter(t, {}, { now: '2027-01-10T09:00:00Z' });
+  const { reading } = await meter.refused('422 window_closed', '122');
+  await meter.replace('123', '0');
+  assert.equal((await manager.get(`/readings/board?period=${JANUARY}`)).counts.late, 0);
+  const take = post({ value: '122', reason: 'Late', readingId: reading.id });
+  await manager.refused('409 already_done', 'POST', `${meter.path}/corrections`, take);
+});

@@ -73,7 +73,6 @@ export function standingSince(db, from) {
   return db
     .selectFrom('meters')
     .crossJoin('meterEntries')
-    .selectAll('meterEntries')
     .whereRef('meterEntries.meterId', '=', 'meters.id')
     .where('meterEntries.period', '>=', sql`coalesce(${periodBefore}, ${from})`)
     .where('meterEntries.state', '=', sql.lit('standing'));
@@ -103,20 +102,29 @@ export function withLedgers(meters, standing, from) {
     .sort((a, b) => (a.order < b.order ? -1 : 1));
 }
 
-function ledgersBy(column) {
+const VALUE_COLUMNS = ['id', 'meterId', 'period', 'position', 'kind', 'value', 'finalValue', 'date'];
+const wholeEntries = (query) => query.selectAll('meterEntries');
+const valuesOnly = (query) => query.select(VALUE_COLUMNS.map((column) => `meterEntries.${column}`));
+
+function ledgersBy(column, select) {
   const selectMeters = prepared((db, { id }) => db.selectFrom('meters').selectAll().where(column, '=', id));
-  const selectEntries = prepared((db, { id, from }) => standingSince(db, from).where(column, '=', id));
+  const selectEntries = prepared((db, { id, from }) =>
+    select(standingSince(db, from)).where(column, '=', id),
+  );
   return async (db, id, period) => {
     const from = addMonths(period, -HISTORY_MONTHS);
     return withLedgers(await selectMeters(db, { id }), await selectEntries(db, { id, from }), from);
   };
 }
-const ofMeter = ledgersBy('meters.id');
-const ofApartment = ledgersBy('meters.apartmentId');
+const ofMeter = ledgersBy('meters.id', valuesOnly);
+const ofApartment = ledgersBy('meters.apartmentId', wholeEntries);
 
-/** `{ meter, ledger }`, with a year's history before `period` and everything since. */
+/**
+ * `{ meter, ledger }`, with a year's history before `period` and everything since. Every reading runs this,
+ * so its entries hold only what arithmetic needs.
+ */
 export const loadMeter = async (db, meterId, period) => (await ofMeter(db, meterId, period))[0];
 
-/** The same for each meter that an apartment has in use. */
+/** The same with whole entries, for each meter that an apartment has in use. */
 export const loadApartmentMeters = async (db, apartmentId, period) =>
   (await ofApartment(db, apartmentId, period)).filter(({ meter }) => meter.retiredAt === null);

@@ -5,6 +5,10 @@ import { addMonths, daysBetween } from '@ras/rules/calendar';
 /** The period that holds a meter's starting value, and any correction of it. */
 export const startPeriod = (meter) => addMonths(meter.firstPeriod, -1);
 
+/** Whether the month has been given a value since this rejected reading came. */
+export const isOvertaken = (reading, month) =>
+  month.entries.some(({ position }) => position > reading.position);
+
 const startOf = (meter) => ({
   source: 'start',
   value: meter.startValue,

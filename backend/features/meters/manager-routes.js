@@ -4,7 +4,7 @@ import { scope } from '../../platform/access/rules.js';
 import { date, filledText, id, month, oneOf, text, uuid } from '../../platform/http/schemas.js';
 import { once } from '../../platform/once.js';
 import { correctReplacement, correctValue, replaceMeter } from './changes.js';
-import { loadMeter } from './entries.js';
+import { loadApartmentMeters } from './entries.js';
 import { deviceFields, entryScope, generation, serial, value } from './fields.js';
 import { changeMeter, createMeter, retireMeter } from './meters.js';
 import { presentMeters } from './present.js';
@@ -17,8 +17,9 @@ export function managerRoutes({ write }, calendarOf) {
     const calendar = await calendarOf();
     return write(async (tx) => {
       const meter = await change(tx, request, calendar);
-      const loaded = await loadMeter(tx, meter.id, calendar.latest);
-      return (await presentMeters(tx, request.viewer, [loaded], calendar.latest))[0];
+      const all = await loadApartmentMeters(tx, meter.apartmentId, calendar.latest);
+      const loaded = all.filter((one) => one.meter.id === meter.id);
+      return (await presentMeters(tx, request.viewer, loaded, calendar.latest))[0];
     });
   };
 

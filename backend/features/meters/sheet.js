@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { groupBy, standingSince, withLedgers } from './entries.js';
+import { isOvertaken } from './ledger.js';
 
 const entries = (db) => db.selectFrom('meterEntries').selectAll().orderBy('period').orderBy('position');
 
@@ -16,13 +17,12 @@ const replacementsAfter = (db, period) =>
 function lineOf({ meter, ledger }, period, { rejected, replacedSince }) {
   const month = ledger.month(period);
   const newest = rejected.get(meter.id)?.at(-1);
-  const overtakes = ({ kind, position }) => kind !== 'replacement' && position > newest.position;
   return {
     meter,
     month,
     serial: replacedSince.get(meter.id)?.[0].oldSerial ?? meter.serial,
     suspicious: month.sent && month.closing.warnings !== null && month.closing.review === null,
-    late: newest && !month.entries.some(overtakes) ? newest : null,
+    late: newest && !isOvertaken(newest, month) ? newest : null,
   };
 }
 
@@ -38,7 +38,10 @@ export async function periodSheet(db, period) {
     .select(['id', 'number', 'numberKey', 'sortKey', 'entrance', 'accountNo'])
     .execute();
   const meters = await db.selectFrom('meters').selectAll().execute();
-  const standing = await standingSince(db, period).where('meterEntries.period', '<=', period).execute();
+  const standing = await standingSince(db, period)
+    .selectAll('meterEntries')
+    .where('meterEntries.period', '<=', period)
+    .execute();
   const beside = {
     rejected: groupBy(await unreviewedRejections(db, period), 'meterId'),
     replacedSince: groupBy(await replacementsAfter(db, period), 'meterId'),

@@ -37,7 +37,7 @@ export function usePhonedReadings(meters) {
     setState(meter.id, { stage: 'saving' });
     try {
       const { value } = await sendPhonedReading(meter, { clientId, value: text });
-      setTyped(({ [meter.id]: _sent, ...rest }) => (Object.keys(rest).length > 0 ? rest : undefined));
+      setTyped((old) => ({ ...old, [meter.id]: undefined }));
       setState(meter.id, { stage: 'saved', value });
       savedIds.current.add(meter.id);
       return true;

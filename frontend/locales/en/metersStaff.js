@@ -48,11 +48,11 @@ export default {
     dismissed: 'The reading is declined',
   },
   remind: {
-    action: 'Remind the missing',
+    action: 'Remind',
     title: 'Send a reminder?',
     text_one: '{{count}} apartment still owes readings. Its residents will be notified in the app.',
     text_other: '{{count}} apartments still owe readings. Their residents will be notified in the app.',
-    confirm: 'Remind',
+    confirm: 'Send the reminder',
     done: 'Apartments reminded: {{reminded}}',
     donePartly: 'Apartments reminded: {{reminded}}. With no phone linked: {{unreachable}}',
     last: 'Last reminder: {{time}}',

@@ -5,11 +5,13 @@ import ReadingToReview from '@/components/meters-staff/ReadingToReview';
 import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { METER_LOOKS, amountText, dialText } from '@/services/meter-words';
 import styles from './styles';
 
 export default function BoardLine({ meter, onCorrect }) {
   const { t } = useTranslation('metersStaff');
+  const cramped = useCramped();
   const { current, opening } = meter;
   const name = t(`meters:types.${meter.shownType}`);
   const { icon, tone } = METER_LOOKS[meter.type];
@@ -19,7 +21,7 @@ export default function BoardLine({ meter, onCorrect }) {
     <Stack gap="sm" role="group" aria-label={name} style={styles.line}>
       <Stack row spread gap="xs">
         <View style={styles.name}>
-          <Icon name={icon} tone={tone} size={18} />
+          {!cramped && <Icon name={icon} tone={tone} size={18} />}
           <Text style={styles.shrinking}>{name}</Text>
         </View>
         {current ? (

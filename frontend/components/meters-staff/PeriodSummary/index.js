@@ -10,6 +10,7 @@ import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
+import { useCramped } from '@/hooks/useCramped';
 import { formatDate, formatMoment, formatMonth, today } from '@/services/format';
 import { remindMissing } from '@/services/meters-staff';
 import { confirm } from '@/stores/feedback';
@@ -21,8 +22,9 @@ function windowPill({ open, opensOn, closesOn }, t) {
   return { tone: 'neutral', label: t('board.closedOn', { date: formatDate(closesOn) }) };
 }
 
-export default function PeriodSummary({ summary, period, onChangePeriod }) {
+export default function PeriodSummary({ summary, period, onChangePeriod, onExport }) {
   const { t } = useTranslation('metersStaff');
+  const cramped = useCramped();
   const { counts, window, remindedAt } = summary;
   const sent = counts.all - counts.missing;
   const progress = t('board.progress', { sent, count: counts.all });
@@ -52,7 +54,9 @@ export default function PeriodSummary({ summary, period, onChangePeriod }) {
       </View>
       <Stack row>
         <ProgressRing size={88} value={sent} total={counts.all} label={progress}>
-          <Text variant="tab">{`${Math.floor((100 * sent) / (counts.all || 1))}%`}</Text>
+          <Text
+            variant={cramped ? 'tab' : 'subheading'}
+          >{`${Math.floor((100 * sent) / (counts.all || 1))}%`}</Text>
         </ProgressRing>
         <Stack gap="xs" style={styles.figures}>
           <Text variant="subheading">{progress}</Text>
@@ -62,26 +66,35 @@ export default function PeriodSummary({ summary, period, onChangePeriod }) {
           <StatusPill {...windowPill(window, t)} />
         </Stack>
       </Stack>
-      {window.open && (
-        <Stack row gap="sm">
+      <Stack row gap="sm">
+        {window.open && (
           <Button
             icon="call"
             label={t('phoned.open')}
-            style={styles.action}
+            style={styles.mainAction}
             onPress={() => router.push('/staff/readings/phoned')}
           />
-          {counts.missing > 0 && (
-            <Button
-              variant="secondary"
-              icon="notifications"
-              label={t('remind.action')}
-              busy={remind.busy}
-              style={styles.action}
-              onPress={remind.run}
-            />
-          )}
-        </Stack>
-      )}
+        )}
+        {window.open && counts.missing > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="notifications-outline"
+            label={t('remind.action')}
+            busy={remind.busy}
+            style={styles.action}
+            onPress={remind.run}
+          />
+        )}
+        <Button
+          compact={window.open}
+          variant={window.open ? 'secondary' : 'primary'}
+          icon="download-outline"
+          label={t('export.open')}
+          style={styles.action}
+          onPress={onExport}
+        />
+      </Stack>
       {remindedAt && (
         <Text variant="small" tone="secondary">
           {t('remind.last', { time: formatMoment(remindedAt) })}

@@ -5,5 +5,6 @@ export default StyleSheet.create({
   switch: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   month: { flex: 1 },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  action: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  mainAction: { width: '100%' },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

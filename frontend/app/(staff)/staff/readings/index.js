@@ -31,6 +31,7 @@ export default function ReadingsBoardScreen() {
         summary={summary}
         period={filter.period}
         onChangePeriod={(period) => changeFilter({ period })}
+        onExport={() => setExporting(true)}
       />
       <Chips
         label={t('board.show')}
@@ -47,13 +48,7 @@ export default function ReadingsBoardScreen() {
   );
 
   return (
-    <Screen
-      title={t('title')}
-      scroll={false}
-      action={
-        summary && { icon: 'download-outline', label: t('export.open'), onPress: () => setExporting(true) }
-      }
-    >
+    <Screen title={t('title')} scroll={false}>
       <PagedList
         query={query}
         items={apartments}

@@ -1,6 +1,7 @@
 export const LIMITS = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
+  photoSide: 16_384,
   importBytes: 10 * 1024 * 1024,
   jsonBytes: 256 * 1024,
   frameBytes: 64 * 1024,

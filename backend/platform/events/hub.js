@@ -1,5 +1,6 @@
 import { isStaff } from '@ras/rules/roles';
 import { changesViewer } from '../access/viewers.js';
+import { createTurns } from '../turns.js';
 import { to } from './audiences.js';
 
 /**
@@ -9,13 +10,8 @@ import { to } from './audiences.js';
 export function createHub({ feed, viewers, delivery, log }) {
   const byTopic = new Map();
   let position = feed.head();
-  let turn = Promise.resolve();
+  const inTurn = createTurns();
 
-  const inTurn = (work) => {
-    const done = turn.then(work);
-    turn = done.catch(() => {});
-    return done;
-  };
   const subscribersOf = (topic) => byTopic.get(topic) ?? [];
   const topicsOf = ({ viewer }) => [
     ...viewer.topics.keys(),

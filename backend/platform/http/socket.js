@@ -19,6 +19,13 @@ function parseFrame(bytes) {
   }
 }
 
+// `ws` closes on a frame past the limit before anything else can, and gives no reason.
+function nameFrameLimit(socket) {
+  const close = socket.close.bind(socket);
+  socket.close = (code, reason) =>
+    close(code, code === CLOSE.tooLarge ? `A frame may be at most ${LIMITS.frameBytes / 1024} KB.` : reason);
+}
+
 function frameHandlers(frames) {
   const compile = ([type, { role, body, handler }]) => {
     if (!isKnownRole(role)) throw new Error(`The frame "${type}" must declare its role.`);
@@ -79,6 +86,7 @@ export function serveSocket(app, context, { frames, usualLimiter }) {
   }
 
   app.get('/ws', { websocket: true, compress: false }, (socket, request) => {
+    nameFrameLimit(socket);
     const subscriber = new Subscriber(socket);
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
     let turn = null;

@@ -1,4 +1,4 @@
-export const CLOSE = { tryAgain: 1013, malformed: 4400, badToken: 4401 };
+export const CLOSE = { tooLarge: 1009, tryAgain: 1013, malformed: 4400, badToken: 4401 };
 
 // An app that stops reading is dropped at this backlog, and catches up by its cursor later.
 const MOST_UNSENT_BYTES = 1024 * 1024;

@@ -1,47 +1,60 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { MINUTE_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
 import { Refusal } from '../refusal.js';
+import { createTurns, inLargeMemoryTurn } from '../turns.js';
+import { fullJpeg, readHeader, thumbJpeg } from './jpeg.js';
 
-const FULL_SIDE = 1600;
-const THUMB_SIDE = 400;
-const LOADERS = ['Jpeg', 'Png', 'Webp'].flatMap((kind) => [
-  `VipsForeignLoad${kind}File`,
-  `VipsForeignLoad${kind}Buffer`,
-]);
+const DECODER = fileURLToPath(new URL('./decoding-process.js', import.meta.url));
+// The app shrinks its photos to less than this before it sends them.
+const SMALL_PIXELS = 3_000_000;
+const MOST_DECODED_BYTES = 6 * LIMITS.photoPixels;
 
-let loaded;
-let turn = Promise.resolve();
-
-// Loaded on first use, since it adds tens of megabytes to an idle server.
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: LOADERS });
-  return sharp;
-}
+const inSmallPhotoTurn = createTurns();
 
 const notAPhoto = () => new Refusal(415, 'not_a_photo', 'A photo must be a whole JPEG, PNG or WebP file.');
 
-const toJpeg = (image, side) =>
-  image
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+/** A progressive file is decoded whole. Only CMYK, or 16 bits with transparency, lowers the usual limit. */
+function mostPixels({ isProgressive, format, depth, channels }) {
+  const bytesPerPixel = channels * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
+  return Math.min(LIMITS.photoPixels, isProgressive ? MOST_DECODED_BYTES / bytesPerPixel : Infinity);
+}
 
-/** Re-encodes a photo upright and without its metadata, such as where it was taken, with a thumbnail. */
-export async function cleanPhoto(source) {
-  const sharp = await (loaded ??= loadSharp());
-  const { width, height } = await sharp(source, { limitInputPixels: false })
-    .metadata()
-    .catch(() => Promise.reject(notAPhoto()));
-  if (width * height > LIMITS.photoPixels) {
-    const limit = LIMITS.photoPixels / 1e6;
-    throw new Refusal(413, 'too_many_pixels', `A photo may have at most ${limit} megapixels.`, { limit });
+function checkSize(header) {
+  const { width, height } = header;
+  const megapixels = Math.floor(mostPixels(header) / 1e6);
+  if (width * height > megapixels * 1e6) {
+    const message = `A photo of this kind may have at most ${megapixels} megapixels.`;
+    throw new Refusal(413, 'too_many_pixels', message, { limit: megapixels });
   }
-  // One at a time, because a large photo can take hundreds of megabytes to decode.
-  const decoding = turn.then(() => toJpeg(sharp(source, { failOn: 'error' }).rotate(), FULL_SIDE));
-  turn = decoding.catch(() => {});
-  const full = await decoding.catch(() => Promise.reject(notAPhoto()));
-  return { full, thumb: await toJpeg(sharp(full), THUMB_SIDE) };
+  // Shrinking holds many whole rows, so a long strip takes far more memory than its pixels suggest.
+  if (Math.max(width, height) > LIMITS.photoSide) {
+    const limit = LIMITS.photoSide;
+    throw new Refusal(413, 'side_too_long', `A photo's side may be at most ${limit} pixels.`, { limit });
+  }
+}
+
+// The allocator keeps much of what a large photo took, and only a process that ends gives it all back.
+async function decodeApart(path) {
+  const options = { encoding: 'buffer', maxBuffer: LIMITS.photoBytes, timeout: MINUTE_MS };
+  const { stdout } = await promisify(execFile)(process.execPath, [DECODER, path], options).catch((error) => {
+    throw error.code === 1 ? notAPhoto() : error;
+  });
+  return stdout;
+}
+
+/**
+ * Re-encodes a photo upright and without its metadata, such as where it was taken, with a thumbnail.
+ * `source` is a path, or the bytes of a small photo.
+ */
+export async function cleanPhoto(source) {
+  const refuse = () => Promise.reject(notAPhoto());
+  const header = await readHeader(source).catch(refuse);
+  checkSize(header);
+  const full = await (header.width * header.height > SMALL_PIXELS
+    ? inLargeMemoryTurn(() => decodeApart(source))
+    : inSmallPhotoTurn(() => fullJpeg(source).catch(refuse)));
+  return { full, thumb: await thumbJpeg(full) };
 }

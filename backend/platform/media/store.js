@@ -18,7 +18,7 @@ export async function openPhotoStore({ config, write }) {
   const removeFiles = (key) =>
     Promise.all(['full', 'thumb'].map((size) => rm(fileOf(key, size), { force: true })));
 
-  /** Stores a photo from a path or a buffer. The files reach the disk before the row that names them. */
+  /** Stores a photo as `cleanPhoto` takes it. The files reach the disk before the row that names them. */
   async function save(ownerId, source) {
     const images = await cleanPhoto(source);
     const key = randomUUID();

@@ -1,0 +1,12 @@
+/** Gives `inTurn(work)`, which runs each piece of work after the one before it has ended. */
+export function createTurns() {
+  let last = Promise.resolve();
+  return (work) => {
+    const done = last.then(work);
+    last = done.catch(() => {});
+    return done;
+  };
+}
+
+/** For whatever can take hundreds of megabytes: decoding a large photo, or reading an import file. */
+export const inLargeMemoryTurn = createTurns();

@@ -5,27 +5,36 @@ import { findRow } from '../../platform/database/queries.js';
 import { Refusal } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { changePayment, recordOutcome } from './outcomes.js';
-import { pendingPayments } from './pending.js';
+import { cancelPending, pendingPayments } from './pending.js';
 import { describePurchase, subjectOf } from './subjects.js';
+
+const UNDER_WAY = 'Another payment for this is under way.';
+
+// The payments whose page this process is still waiting for.
+const opening = new Set();
+
+/** A crash can leave a reservation with no page. Nobody can pay it, so it gives way to its payer's next try. */
+const isStranded = ({ id, url, userId }, viewer) => !url && userId === viewer.id && !opening.has(id);
 
 function blockedBy(pending, viewer) {
   const leftMs = Date.parse(pending.createdAt) + PAYMENT_HOLD_MS - Date.now();
-  return new Refusal(409, 'payment_pending', 'Another payment for this is under way.', {
+  return new Refusal(409, 'payment_pending', UNDER_WAY, {
     retryAfterSeconds: Math.ceil(leftMs / SECOND_MS),
     // Lets the payer go on with their own.
     ...(pending.userId === viewer.id && { paymentId: pending.id }),
   });
 }
 
-async function reserve(tx, viewer, { language, ...named }) {
+async function reserve(tx, viewer, id, { language, ...named }) {
   const subject = subjectOf(named);
   const row = await subject.load(tx, viewer, subject.id);
   const price = subject.priced(row);
   const pending = await pendingPayments(tx).selectAll().where(subject.column, '=', row.id).executeTakeFirst();
-  if (pending) throw blockedBy(pending, viewer);
+  if (pending && !isStranded(pending, viewer)) throw blockedBy(pending, viewer);
+  if (pending) await cancelPending(tx, 'id', '=', pending.id);
 
   const payment = {
-    id: randomUUID(),
+    id,
     apartmentId: row.apartmentId,
     [subject.column]: row.id,
     userId: viewer.id,
@@ -39,9 +48,8 @@ async function reserve(tx, viewer, { language, ...named }) {
 }
 
 /** The payment is reserved before the provider is called, so that of two payers only one gets a page. */
-export async function startPayment({ db, write, log, provider }, { viewer, body, origin }) {
-  const purchase = await write((tx) => reserve(tx, viewer, body));
-  const { paymentId } = purchase;
+async function openPage({ db, write, log, provider }, paymentId, { viewer, body, origin }) {
+  const purchase = await write((tx) => reserve(tx, viewer, paymentId, body));
   let created;
   try {
     created = await provider.createPayment({
@@ -57,5 +65,15 @@ export async function startPayment({ db, write, log, provider }, { viewer, body,
     throw new Refusal(503, 'provider_unavailable', 'The payment service does not answer. Try again shortly.');
   }
   await write((tx) => changePayment(tx, paymentId, { ...created, askAt: instant() }));
-  return findRow(db, 'payments', paymentId);
+  const payment = await findRow(db, 'payments', paymentId);
+  // Another instance took it for stranded, or a late success paid the bill meanwhile.
+  if (payment.status === 'cancelled')
+    throw new Refusal(409, 'payment_pending', UNDER_WAY, { retryAfterSeconds: 1 });
+  return payment;
+}
+
+export function startPayment(context, request) {
+  const paymentId = randomUUID();
+  opening.add(paymentId);
+  return openPage(context, paymentId, request).finally(() => opening.delete(paymentId));
 }

@@ -3,8 +3,8 @@ import i18n from './i18n';
 import { entrancesText } from './news-words';
 
 const STYLE = `
-  @page { size: A4; margin: 18mm; }
-  body { font: 17pt/1.4 Arial, sans-serif; margin: 0; overflow-wrap: anywhere; }
+  @page { size: A4; margin: 10mm; }
+  body { font: 17pt/1.4 Arial, sans-serif; margin: 8mm; overflow-wrap: anywhere; }
   p { white-space: pre-wrap; margin: 0 0 7mm; }
   header { border-bottom: 2pt solid; padding-bottom: 3mm; font-size: 14pt; font-weight: bold; }
   h1 { font-size: 34pt; line-height: 1.15; margin: 10mm 0 8mm; }

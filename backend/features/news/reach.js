@@ -44,8 +44,8 @@ async function unreadApartments(db, post) {
 }
 
 export async function describeReach(db, post) {
-  const texts = (failed) =>
-    db.selectFrom('urgentTexts').where('postId', '=', post.id).where('failed', '=', failed);
+  const texts = (comparison) =>
+    db.selectFrom('urgentTexts').where('postId', '=', post.id).where('outcome', comparison, 'sent');
   const { textsDueAt } = await db
     .selectFrom('posts')
     .select('textsDueAt')
@@ -56,8 +56,8 @@ export async function describeReach(db, post) {
     unread: post.edition ? await unreadApartments(db, post) : [],
     texts: {
       dueAt: textsDueAt,
-      sent: await countDistinct(texts(0), 'userId'),
-      failed: await countDistinct(texts(1), 'userId'),
+      sent: await countDistinct(texts('='), 'userId'),
+      failed: await countDistinct(texts('!='), 'userId'),
     },
   };
 }

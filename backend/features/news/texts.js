@@ -26,9 +26,9 @@ const stillToText = (tx, post) =>
     .execute();
 
 async function finishRound(tx, post) {
-  const mayRetry = Date.now() < post.edition + RETRY_FOR_MS;
-  const failed = tx.deleteFrom('urgentTexts').where('postId', '=', post.id).where('failed', '=', 1);
-  const retries = mayRetry ? await failed.returning('userId').execute() : [];
+  const mayRetry = Date.now() < post.stamp + RETRY_FOR_MS;
+  const unsent = tx.deleteFrom('urgentTexts').where('postId', '=', post.id).where('outcome', '=', 'unsent');
+  const retries = mayRetry ? await unsent.returning('userId').execute() : [];
   const textsDueAt = retries.length > 0 ? instant(Date.now() + RETRY_AFTER_MS) : null;
   await tx.updateTable('posts').set({ textsDueAt }).where('id', '=', post.id).execute();
 }
@@ -45,24 +45,23 @@ async function claimBatch(tx, id) {
   await insertMany(
     tx,
     'urgentTexts',
-    people.map(({ userId }) => ({ postId: id, userId, failed: 0 })),
+    people.map(({ userId }) => ({ postId: id, userId, outcome: 'sent' })),
   );
   return { title: post.title, people };
 }
 
-export async function sendUrgentTexts({ db, write, sms, settings, log }) {
+export async function sendUrgentTexts({ db, write, sms, settings }) {
   const stopAt = performance.now() + RUN_MS;
   const due = await db.selectFrom('posts').select('id').where('textsDueAt', '<=', instant()).execute();
 
   async function send(postId, { userId, phone }, text) {
     try {
       await sms.send({ phone, text });
-    } catch (err) {
-      log.warn({ err }, 'an urgent text was not taken for delivery');
+    } catch ({ notSent }) {
       await write((tx) =>
         tx
           .updateTable('urgentTexts')
-          .set({ failed: 1 })
+          .set({ outcome: notSent ? 'unsent' : 'unknown' })
           .where('postId', '=', postId)
           .where('userId', '=', userId)
           .execute(),

@@ -121,21 +121,27 @@ test('nobody is texted unasked, or about a post that is withdrawn, no longer urg
   assert.deepEqual(urgentTexts(inbox), []);
 });
 
-test('a text that the gateway did not take is tried again five minutes later', async (t) => {
-  const { manager, addResident, inbox, runJobs } = await startBuilding(t);
-  await addResident();
-  await postAs(manager, 'a', URGENT);
-  inbox.failure = new Error('gateway down');
-  advanceClock(15 * MINUTE_MS);
-  await runJobs();
-
-  inbox.failure = null;
-  for (const count of [1, 1]) {
-    advanceClock(5 * MINUTE_MS);
+for (const [name, notSent, expected] of [
+  ['surely did not go out is tried again five minutes later', true, { sent: 1, failed: 0 }],
+  ['may have gone out is never tried again', false, { sent: 0, failed: 1 }],
+]) {
+  test(`a text that ${name}`, async (t) => {
+    const { manager, addResident, inbox, runJobs } = await startBuilding(t);
+    await addResident();
+    const { id } = await postAs(manager, 'a', URGENT);
+    inbox.failure = Object.assign(new Error('gateway down'), { notSent });
+    advanceClock(15 * MINUTE_MS);
     await runJobs();
-    assert.equal(urgentTexts(inbox).length, count);
-  }
-});
+
+    inbox.failure = null;
+    for (let round = 0; round < 2; round++) {
+      advanceClock(5 * MINUTE_MS);
+      await runJobs();
+    }
+    assert.equal(urgentTexts(inbox).length, expected.sent);
+    assert.deepEqual((await manager.get(`/news/${id}/reach`)).texts, { dueAt: null, ...expected });
+  });
+}
 
 test('an outage takes updates: a new end, then restored', async (t) => {
   const { manager, addResident } = await startBuilding(t);

@@ -52,8 +52,7 @@ async function settled(tx, before, changed, { notify } = {}) {
     post.edition = stamp;
   }
   if (!wantsTexts(post)) post.textsDueAt = null;
-  else if (!wantsTexts(before) || post.edition === stamp)
-    post.textsDueAt = instant(post.edition + TEXT_DELAY_MS);
+  else if (!wantsTexts(before) || post.edition === stamp) post.textsDueAt = instant(stamp + TEXT_DELAY_MS);
   return post;
 }
 

@@ -46,7 +46,7 @@ export default function News() {
             onSearch={setSearch}
             chip={chip}
             onChip={setChip}
-            unreadCount={unread.count}
+            unread={unread}
             isPartial={feed.isPartial}
           />
         }

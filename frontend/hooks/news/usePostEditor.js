@@ -6,13 +6,15 @@ import { newId } from '@/services/device/ids';
 import { changedFields, fieldsOf, formOf, formProblems } from '@/services/news-draft';
 import { audienceQuery, createPost, editPost } from '@/services/news-staff';
 import { uploadPhoto } from '@/services/photos';
+import { usePreparingPhoto } from '@/stores/photos';
 
 const NO_CHANGES = {};
 
 /** The editor of `post`, or of a new one. The draft holds only the values that differ from the post's own. */
 export function usePostEditor(post, onSaved) {
   const now = useNow();
-  const [draft, setDraft, clearDraft] = useDraft(`post:${post?.id ?? 'new'}`, NO_CHANGES);
+  const draftId = `post:${post?.id ?? 'new'}`;
+  const [draft, setDraft, clearDraft] = useDraft(draftId, NO_CHANGES);
   const [isChecked, setChecked] = useState(false);
   const change = (values) => setDraft((old) => ({ ...old, ...values }));
 
@@ -47,6 +49,8 @@ export function usePostEditor(post, onSaved) {
     form,
     change,
     isPublished,
+    draftId,
+    isPreparingPhoto: usePreparingPhoto(draftId),
     hasDraft: draft !== NO_CHANGES,
     problems: isChecked ? problems : {},
     audience: useQuery({ ...audienceQuery(form.entrances), enabled: form.entrances?.length !== 0 }).data,

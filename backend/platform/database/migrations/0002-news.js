@@ -50,7 +50,8 @@ export async function up({ schema }) {
     .createTable('urgentTexts')
     .addColumn('postId', 'text', belongsTo('posts'))
     .addColumn('userId', 'text', belongsTo('users'))
-    .addColumn('failed', 'integer', required)
+    // sent, unsent (surely not, so it may be tried again) or unknown.
+    .addColumn('outcome', 'text', required)
     .addPrimaryKeyConstraint('urgentTextsKey', ['postId', 'userId'])
     .execute();
 }

@@ -55,6 +55,9 @@ export default function TabBar({ state, navigation, insets }) {
               onPress={() => open(route)}
               style={styles.tab}
             >
+              <Text variant="tab" tone={selected ? 'brand' : 'secondary'} numberOfLines={1}>
+                {tab}
+              </Text>
               <View style={[styles.icon, selected && styles.selected]}>
                 <Icon
                   name={selected ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
@@ -62,9 +65,6 @@ export default function TabBar({ state, navigation, insets }) {
                 />
                 <CountBadge count={count} style={styles.badge} />
               </View>
-              <Text variant="tab" tone={selected ? 'brand' : 'secondary'} numberOfLines={1}>
-                {tab}
-              </Text>
             </Tappable>
           );
         })}

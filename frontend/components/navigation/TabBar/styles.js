@@ -24,7 +24,15 @@ export default StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: corners.round,
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // The label comes before the badge in the page, as it does in the tab's spoken name.
+  tab: {
+    flexDirection: 'column-reverse',
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   icon: {
     width: 46,
     height: 30,

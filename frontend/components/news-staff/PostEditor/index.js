@@ -59,7 +59,12 @@ export default function PostEditor({ post }) {
           {t('check', { fields: faulty.join(', ') })}
         </Text>
       )}
-      <Button icon="eye-outline" label={t('preview')} onPress={() => onceChecked(saving.reset)} />
+      <Button
+        icon="eye-outline"
+        label={t('preview')}
+        busy={editor.isPreparingPhoto}
+        onPress={() => onceChecked(saving.reset)}
+      />
     </>
   );
   return (

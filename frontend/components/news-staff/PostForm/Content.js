@@ -91,7 +91,7 @@ export default function Content({ editor, postId }) {
         </Stack>
       ) : (
         <PhotoPicker
-          id={`post:${postId ?? 'new'}`}
+          id={editor.draftId}
           returnTo={postId && `/staff/news/edit?id=${postId}`}
           value={form.photos}
           onChange={(photos) => change({ photos })}

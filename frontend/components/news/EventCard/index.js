@@ -9,7 +9,7 @@ export default function EventCard({ post, now }) {
   const { t } = useTranslation('news');
   const { icon, tone } = lookOf(post);
   if (post.kind === 'meeting') {
-    const when = `${formatDay(post.startsAt, { weekday: true })}, ${formatTime(post.startsAt)}`;
+    const when = `${formatDay(post.startsAt, { weekday: true, now })}, ${formatTime(post.startsAt)}`;
     return <Notice icon={icon} tone={tone} title={t('kinds.meeting')} text={when} />;
   }
   return (
@@ -17,7 +17,7 @@ export default function EventCard({ post, now }) {
       icon={icon}
       tone={OUTAGE_TONES[outageState(post, now)]}
       title={outageHeadline(post, now)}
-      text={formatRange(post.startsAt, post.restoredAt > post.startsAt ? post.restoredAt : post.endsAt)}
+      text={formatRange(post.startsAt, post.restoredAt > post.startsAt ? post.restoredAt : post.endsAt, now)}
     />
   );
 }

@@ -6,7 +6,8 @@ export default StyleSheet.create({
   newPosts: {
     ...shadows.floating,
     position: 'absolute',
-    top: space.sm,
+    // Below the banner that announces the same post.
+    top: space.xl,
     alignSelf: 'center',
     maxWidth: '100%',
     borderRadius: corners.control,

@@ -18,7 +18,9 @@ export default function HomeOutages({ apartment }) {
         tone={OUTAGE_TONES[state]}
         title={outageHeadline(post, now)}
         subtitle={
-          state === 'near' ? formatRange(post.startsAt, post.endsAt) : post.updates.at(-1)?.text || post.title
+          state === 'near'
+            ? formatRange(post.startsAt, post.endsAt, now)
+            : post.updates.at(-1)?.text || post.title
         }
         subtitleLines={3}
         onPress={() => router.push(postUrl(post))}

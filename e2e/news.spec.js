@@ -1,0 +1,248 @@
+import { randomUUID } from 'node:crypto';
+import { postAs, unreadOf } from '../backend/testing/news.js';
+import { uploadPhoto } from '../backend/testing/photos.js';
+import {
+  expect,
+  expectAccessible,
+  signInThroughScreens,
+  tapLastNotification,
+  test,
+} from './support/index.js';
+import { button } from './support/locators.js';
+import {
+  drawnTitles,
+  expectTitles,
+  expectUnread,
+  inStep,
+  rowsOf,
+  scrollFeed,
+  setHidden,
+  shownText,
+  storedText,
+} from './support/news.js';
+
+const NOTIFIED = { permissions: ['notifications'] };
+
+test('acceptance check 10: a pinned post is pushed to a resident and heads the News feed', async ({
+  building,
+  openApp,
+}) => {
+  const resident = await building.addResident();
+  await postAs(building.manager, 'Older post');
+  const phone = await openApp(resident, { path: '/news', ...NOTIFIED });
+  const desk = await openApp(building.manager, { path: '/staff/news' });
+  await inStep(phone);
+  await setHidden(phone, true);
+
+  await button(desk, 'New post').click();
+  await desk.getByRole('textbox', { name: 'Title' }).fill('Roof repairs');
+  await desk.getByRole('textbox', { name: 'Text' }).fill('They start on Monday.');
+  await desk.getByRole('switch', { name: 'Pin to the top' }).click();
+  await button(desk, 'Preview').click();
+  await button(desk, 'Publish').click();
+  await expect(shownText(desk, 'Read in 0 of 1 apartment')).toBeVisible();
+
+  await expect
+    .poll(() => phone.notifications)
+    .toMatchObject([{ title: 'Roof repairs', body: 'They start on Monday.' }]);
+  await setHidden(phone, false);
+  await postAs(building.manager, 'Newer post');
+  await expectTitles(phone, ['Roof repairs', 'Newer post', 'Older post']);
+  await expect(rowsOf(phone).filter({ hasText: 'Roof repairs' })).toContainText('Pinned');
+  await expectAccessible(phone);
+
+  await tapLastNotification(phone);
+  await expect(phone.getByRole('heading', { name: 'Roof repairs' })).toBeVisible();
+  await expect.poll(() => unreadOf(resident)).toBe(2);
+});
+
+test('a post that is published arrives in the open app with a banner that opens it', async ({
+  building,
+  openApp,
+}) => {
+  const page = await openApp(await building.addResident());
+  await inStep(page);
+  const body = 'See https://example.org/plan, or call 8 (912) 345-67-89.';
+  await postAs(building.manager, 'Roof repairs', { body, imageKey: await uploadPhoto(building.manager) });
+
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: /Roof repairs/ })
+    .click();
+  await expect(page.getByRole('link')).toHaveText(['https://example.org/plan', '8 (912) 345-67-89']);
+  await expectAccessible(page);
+  await button(page, /open full screen/).click();
+  await expect(button(page, 'Zoom in')).toBeVisible();
+});
+
+test('a pinned post synced three times notifies once, and fixing a typo keeps it read and notifies nobody', async ({
+  building,
+  openApp,
+}) => {
+  const { manager } = building;
+  const resident = await building.addResident();
+  const page = await openApp(resident, { path: '/news', ...NOTIFIED });
+  await inStep(page);
+  await setHidden(page, true);
+  const { id } = await postAs(manager, 'Watre', { pinned: true });
+  await expect.poll(() => page.notifications).toHaveLength(1);
+  for (let sync = 1; sync <= 3; sync++) {
+    await page.network.goOffline();
+    await manager.patch(`/news/${id}`, { title: `Watre ${sync}` });
+    await page.network.goOnline();
+    await expectTitles(page, [`Watre ${sync}`]);
+  }
+
+  await resident.post(`/news/${id}/read`);
+  await manager.patch(`/news/${id}`, { title: 'Water' });
+  await expectTitles(page, ['Water']);
+  await expectUnread(page, 0);
+  expect(page.notifications).toHaveLength(1);
+
+  await manager.patch(`/news/${id}`, { body: 'A new date.', notify: true });
+  await expectUnread(page, 1);
+  await expect.poll(() => page.notifications).toHaveLength(2);
+  await setHidden(page, false);
+  await rowsOf(page).click();
+  await expect(shownText(page, /edited \d\d:\d\d/)).toBeVisible();
+});
+
+test('receive 3, read them, receive 1: every count shows 1, on both devices, with notifications denied', async ({
+  building,
+  openApp,
+}) => {
+  const resident = await building.addResident();
+  const phone = await openApp(resident, { path: '/news', notificationPermission: 'denied' });
+  const tablet = await openApp(resident);
+  for (const page of [phone, tablet]) await inStep(page);
+  await phone.evaluate(() => void (navigator.setAppBadge = async (count) => (window.badge = count)));
+  for (const title of ['First', 'Second', 'Third']) await postAs(building.manager, title);
+  await expectUnread(phone, 3);
+
+  await rowsOf(phone).filter({ hasText: 'First' }).click();
+  await expectUnread(tablet, 2);
+  await phone.goBack();
+  await button(phone, 'Mark all read').press('Enter');
+  await expectUnread(tablet, 0);
+  await postAs(building.manager, 'Fourth');
+
+  for (const page of [phone, tablet]) await expectUnread(page, 1);
+  await expect(shownText(tablet, '1 unread post')).toBeVisible();
+  await expect.poll(() => phone.evaluate(() => window.badge)).toBe(1);
+  await phone.getByRole('radio', { name: 'Unread · 1' }).click();
+  await expectTitles(phone, ['Fourth']);
+  expect(await unreadOf(resident)).toBe(1);
+});
+
+test('an outage stands on Home while it is near or running, and follows its updates', async ({
+  building,
+  openApp,
+}) => {
+  const { manager } = building;
+  const outage = (title, service, day) =>
+    postAs(manager, title, {
+      kind: 'outage',
+      service,
+      startsAt: `2027-01-${day}T09:00:00+03:00`,
+      endsAt: `2027-01-${day}T18:00:00+03:00`,
+    });
+  const { id } = await outage('Valve', 'hot_water', 20);
+  await outage('Cables', 'electricity', 21);
+  await outage('Pipes', 'gas', 28);
+  const page = await openApp(await building.addResident());
+
+  await expect(button(page, /No hot water until 18:00/)).toBeVisible();
+  await expect(button(page, /Electricity will be off/)).toContainText('Tomorrow, 09:00–18:00');
+  await expect(button(page, /Gas/)).toBeHidden();
+  await manager.post(`/news/${id}/updates`, { clientId: randomUUID(), endsAt: '2027-01-20T20:00:00+03:00' });
+  await expect(button(page, /No hot water until 20:00/)).toBeVisible();
+  await manager.post(`/news/${id}/updates`, { clientId: randomUUID(), restored: true });
+  await expect(button(page, /hot water/i)).toBeHidden();
+});
+
+test('posts published between pages neither repeat, go missing nor move the list', async ({
+  building,
+  openApp,
+}) => {
+  const { manager } = building;
+  const titles = Array.from({ length: 230 }, (_, index) => `Post ${index}`);
+  const oldest = await postAs(manager, 'The oldest ёлка');
+  await Promise.all(titles.map((title) => postAs(manager, title)));
+  const page = await openApp(await building.addResident(), {
+    path: '/news',
+    viewport: { width: 390, height: 2000 },
+  });
+  await inStep(page);
+
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('ЕЛКА');
+  await expectTitles(page, ['The oldest ёлка']);
+  await button(page, 'Clear').click();
+  await expect(rowsOf(page).nth(5)).toBeVisible();
+
+  const seen = new Set(await drawnTitles(page));
+  await scrollFeed(page, 700);
+  const row = rowsOf(page).filter({ has: page.getByText([...seen][5], { exact: true }) });
+  await expect.poll(async () => (await row.boundingBox()).y).toBeLessThan(400);
+  const place = await row.boundingBox();
+  await postAs(manager, 'Latest');
+  await expect(button(page, '1 new post')).toBeVisible();
+  expect(await row.boundingBox()).toEqual(place);
+
+  await expect(async () => {
+    const drawn = await drawnTitles(page);
+    expect(new Set(drawn).size).toBe(drawn.length);
+    const caughtUp = await rowsOf(page).evaluateAll((rows) =>
+      rows.some((one) => one.getBoundingClientRect().top > 1200),
+    );
+    drawn.forEach((title) => seen.add(title));
+    if (caughtUp) await scrollFeed(page, 1000);
+    expect(seen).toEqual(new Set([...titles, oldest.title]));
+  }).toPass({ intervals: [50], timeout: 90_000 });
+
+  await button(page, '1 new post').press('Enter');
+  await expect.poll(async () => (await drawnTitles(page))[0]).toBe('Latest');
+});
+
+test('A signs out with a request in flight and B signs in: nothing of A appears, and A’s notification opens nothing', async ({
+  building,
+  openApp,
+}) => {
+  const { manager, addResident, addApartment, link } = building;
+  const anna = await addResident(await addApartment({ entrance: 1 }));
+  const borisPhone = building.newPhone();
+  await link(await addApartment({ entrance: 2 }), borisPhone);
+  await postAs(manager, 'For everyone');
+  const page = await openApp(anna, { path: '/news', serviceWorkers: 'block', ...NOTIFIED });
+  await inStep(page);
+  await setHidden(page, true);
+  await postAs(manager, 'Only for Anna', { entrances: [1] });
+  await expect.poll(() => page.notifications).toHaveLength(1);
+  await setHidden(page, false);
+
+  let held;
+  await page.route(/\/news\?/, async (route) => (held = { route, response: await route.fetch() }), {
+    times: 1,
+  });
+  await manager.patch('/settings', { contactText: 'Makes every app refetch' });
+  await expect.poll(() => held !== undefined).toBe(true);
+
+  await page.getByRole('tab', { name: /Home/ }).click();
+  await button(page, 'Profile').press('Enter');
+  await button(page, 'Sign out').click();
+  await page
+    .getByRole('alertdialog')
+    .or(page.getByRole('dialog'))
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await page.waitForURL(/phone/);
+  await signInThroughScreens(page, building, borisPhone);
+  await held.route.fulfill({ response: held.response });
+  await tapLastNotification(page);
+
+  await page.getByRole('tab', { name: /^News/ }).click();
+  await expectTitles(page, ['For everyone']);
+  await inStep(page);
+  await expectUnread(page, 1);
+  await expect(page).toHaveURL(/\/app\/news$/);
+  expect(await storedText(page)).not.toContain('Only for Anna');
+});

@@ -33,6 +33,7 @@ test('an instant is read on the building’s clock, and a calendar date is never
 test('Russian months are declined beside a day and plain on their own', async () => {
   await i18n.changeLanguage('ru');
   expect(formatDate('2027-03-08')).toBe('8 марта');
+  expect(formatDate('2027-03-08', { weekday: true })).toBe('пн, 8 марта');
   expect(formatMonth('2027-03-01')).toBe('Март 2027');
   expect(formatOrdinal(15)).toBe('15\u2011го');
 });
@@ -42,6 +43,10 @@ test('English ordinals', () => {
 });
 
 test('a range names its day once', () => {
+  const pastMidnight = Date.parse('2027-01-20T21:00:00Z');
+  expect(formatRange('2027-01-21T06:00:00Z', '2027-01-21T08:00:00Z', pastMidnight)).toBe(
+    'Today, 09:00–11:00',
+  );
   expect(formatRange('2027-01-21T06:00:00Z', '2027-01-21T08:00:00Z')).toBe('Tomorrow, 09:00–11:00');
   expect(formatRange('2027-01-25T06:00:00Z', '2027-01-25T08:00:00Z')).toBe('Mon, 25 January, 09:00–11:00');
 });

@@ -8,7 +8,7 @@ export default {
   categories: { plumbing: 'Сантехника', electrical: 'Электрика', other: 'Другое' },
   statuses: {
     new: 'Новая',
-    scheduled: 'Подтверждена',
+    scheduled: 'Назначена',
     in_progress: 'В работе',
     done: 'Выполнена',
     cancelled: 'Отменена',

@@ -5,7 +5,7 @@ export default {
     open: 'Открытые',
     groups: {
       new: 'Новые',
-      scheduled: 'Подтверждены',
+      scheduled: 'Назначены',
       in_progress: 'В работе',
       done: 'Выполнены',
       cancelled: 'Отменены',

@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/index.js';
+import { button, press } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test("settings are checked, outlive a restart unsaved, and keep a colleague's change", async ({
@@ -13,22 +13,22 @@ test("settings are checked, outlive a restart unsaved, and keep a colleague's ch
   await field(page, 'Link to the privacy notice').fill('berezka.example/privacy');
   await page.getByRole('radio', { name: /Omsk/ }).click();
   await page.reload();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Enter a whole number from 1 to 31.')).toBeVisible();
   await expectAccessible(page);
 
   await building.manager.patch('/settings', { contactText: 'Подъезд 1' });
   await expect(field(page, 'Contacts')).toHaveValue('Подъезд 1');
   await field(page, 'First day of readings').fill('20');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('starting with https://')).toBeVisible();
 
   await field(page, 'Link to the privacy notice').fill('https://berezka.example/privacy');
   await page.network.goOffline();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('The server can’t be reached')).toBeVisible();
   await page.network.goOnline();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   expect(await building.anonymous.get('/settings')).toMatchObject({
     associationName: 'ТСЖ «Берёзка»',
@@ -38,47 +38,52 @@ test("settings are checked, outlive a restart unsaved, and keep a colleague's ch
     meterWindowStart: 20,
     meterWindowEnd: 25,
   });
+
+  await field(page, 'Name').fill('Опечатка');
+  await press(page, 'Discard changes');
+  await press(page.getByRole('dialog'), 'Discard changes');
+  await expect(field(page, 'Name')).toHaveValue('ТСЖ «Берёзка»');
 });
 
 test('a manager adds an apartment, edits it, links a phone and unlinks it', async ({ building, openApp }) => {
   await building.addApartment({ number: '12а' });
   const page = await openApp(building.manager, { path: '/staff/apartments' });
-  await button(page, 'Add an apartment').click();
+  await press(page, 'Add an apartment');
   await field(page, 'Apartment number').fill('кв. 012 А');
   await field(page, 'Area, m²').fill('54,3');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Apartment 12а already exists.')).toBeVisible();
   await expectAccessible(page);
   await field(page, 'Apartment number').fill('14');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Apartment 14' })).toBeVisible();
 
-  await button(page, 'Edit the apartment').click();
+  await press(page, 'Edit the apartment');
   await field(page, 'Entrance').fill('2');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Entrance 2 · 54.3 m²')).toBeVisible();
 
-  await button(page, 'Link a phone').click();
+  await press(page, 'Link a phone');
   await field(page, 'Phone number').fill('8 912 345');
-  await button(page, 'Link').click();
+  await press(page, 'Link');
   await expect(page.getByText('Enter a number of 11 digits')).toBeVisible();
   await field(page, 'Phone number').fill('8 912 345 67 89');
-  await button(page, 'Link').click();
+  await press(page, 'Link');
   await expect(page.getByText('Link +7 912 345-67-89 to apartment 14?')).toBeVisible();
-  await button(page, 'Yes, link').click();
+  await press(page, 'Yes, link');
   await expect(page.getByText('Owner since 20 January')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await page.getByRole('searchbox').fill('+7 912 345-67-89');
   await expect(page.getByRole('button', { name: /Apartment 12а/ })).toBeHidden();
   await page.getByRole('button', { name: /Apartment 14/ }).click();
   const resident = await building.signIn('+79123456789');
-  await button(page, 'Unlink +7 912 345-67-89').click();
-  await button(page, 'Cancel').click();
+  await press(page, 'Unlink +7 912 345-67-89');
+  await press(page, 'Cancel');
   expect((await resident.get('/me')).apartments).toHaveLength(1);
-  await button(page, 'Unlink +7 912 345-67-89').click();
-  await button(page, 'Yes, unlink').click();
+  await press(page, 'Unlink +7 912 345-67-89');
+  await press(page, 'Yes, unlink');
   await expect(button(page, 'Unlink +7 912 345-67-89')).toBeHidden();
   expect((await resident.get('/me')).apartments).toEqual([]);
 });
@@ -91,7 +96,7 @@ test('a dispatcher reads an apartment and opens its chat, but changes nothing', 
   const page = await openApp(await building.addStaff(), { path: `/staff/apartments/${apartment.id}` });
   await expect(page.getByText('Owner since')).toBeVisible();
   await expect(page.getByRole('button', { name: /Edit|Link a phone|Unlink/ })).toHaveCount(0);
-  await button(page, 'Open the chat').click();
+  await press(page, 'Open the chat');
   await expect(page.getByText('Write below to start the conversation.')).toBeVisible();
 });
 
@@ -100,11 +105,11 @@ test('a manager gives and takes roles, and the last manager stays', async ({ bui
   const page = await openApp(building.manager, { path: '/staff/roles' });
   const colleagueRow = page.getByRole('button', { name: /\+7 912 345-67-89/ });
   async function save() {
-    await button(page, 'Save').click();
-    await button(page, 'Confirm').click();
+    await press(page, 'Save');
+    await press(page, 'Confirm');
   }
 
-  await button(page, 'Add a staff member').click();
+  await press(page, 'Add a staff member');
   await field(page, 'Phone number').fill('89123456789');
   await save();
   await expect(colleagueRow).toContainText('Dispatcher');

@@ -180,3 +180,22 @@ test('a long thread opens at its end and loads earlier messages on the way up', 
   await write(page, 'Спасибо');
   await expect(messages(page).getByText('Спасибо')).toBeInViewport();
 });
+
+test('an open chat gives way when the last link goes, and again when the account does', async ({
+  building,
+  openApp,
+}) => {
+  const resident = await building.addResident();
+  const page = await openApp(resident, { path: '/chat' });
+  await write(page, 'Съезжаю');
+  await expect(state(page, 'Sent')).toBeVisible();
+  await building.unlink(resident.apartment, resident);
+  await expect(page.getByRole('heading', { name: 'Awaiting link' })).toBeVisible();
+  await expect(page.getByText('Съезжаю')).toHaveCount(0);
+
+  await building.link(resident.apartment, resident.phone);
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await resident.delete('/me');
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});

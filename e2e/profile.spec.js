@@ -1,8 +1,8 @@
 import { say } from '../backend/testing/chat.js';
 import { write } from './support/chat.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { button, press } from './support/locators.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const signInHeading = (page) => page.getByRole('heading', { name: 'Sign in' });
 
 test('Profile shows the account, explains denied notifications and switches the language', async ({
@@ -28,7 +28,7 @@ test('a category that is switched off stays off, and is still counted', async ({
   await page.getByRole('switch', { name: 'Chat' }).click();
   await page.reload();
   await expect(page.getByRole('switch', { name: 'Chat' })).not.toBeChecked();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
   await say(building.manager, { apartmentId: resident.apartment.id, text: 'Завтра отключат воду' });
   await expect(page.getByRole('tab', { name: /Chat.*1/ })).toBeVisible();
@@ -41,11 +41,11 @@ test('an unlinked user is warned of an unsent message at sign-out', async ({ bui
   page.network.cut();
   await write(page, 'Привяжите меня');
   await page.getByText('Queued').waitFor();
-  await button(page, 'Profile').click();
-  await button(page, 'Sign out').click();
+  await press(page, 'Profile');
+  await press(page, 'Sign out');
   await expect(page.getByText('1 reading or message is not sent yet')).toBeVisible();
   page.network.restore();
-  await button(page, 'Sign out anyway').click();
+  await press(page, 'Sign out anyway');
   await expect(signInHeading(page)).toBeVisible();
 });
 
@@ -59,9 +59,9 @@ test('deleting an account signs out and takes its thread from the open inbox', a
   await expect(desk.getByText('Ошибся домом')).toBeVisible();
 
   const page = await openApp(newcomer);
-  await button(page, 'Profile').click();
-  await button(page, 'Delete the account').click();
-  await button(page, 'Delete for good').click();
+  await press(page, 'Profile');
+  await press(page, 'Delete the account');
+  await press(page, 'Delete for good');
   await expect(signInHeading(page)).toBeVisible();
   await expect(desk.getByText('No messages yet')).toBeVisible();
   await newcomer.refused('401 unauthorized', 'GET', '/me');
@@ -72,8 +72,8 @@ test('the last manager, who has no apartment, is told why the account stays', as
   openApp,
 }) => {
   const page = await openApp(building.manager);
-  await button(page, 'Profile').click();
-  await button(page, 'Delete the account').click();
-  await button(page, 'Delete for good').click();
+  await press(page, 'Profile');
+  await press(page, 'Delete the account');
+  await press(page, 'Delete for good');
   await expect(page.getByText('The building needs a manager.')).toBeVisible();
 });

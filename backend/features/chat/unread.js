@@ -28,8 +28,11 @@ const selectUnreadByStaff = prepared((db) =>
 
 /** The viewer's own threads for `GET /me`. A personal one stays listed after a link, so its answers aren't lost. */
 export async function describeUnread(db, viewer) {
+  const threads = [...viewer.links.keys()].map(apartmentThread);
+  // Staff with no apartment have no Chat tab, and find their earlier personal thread in the inbox.
+  if (threads.length > 0 || !isStaff(viewer.role)) threads.push(personalThread(viewer.id));
   const chats = [];
-  for (const thread of [...[...viewer.links.keys()].map(apartmentThread), personalThread(viewer.id)]) {
+  for (const thread of threads) {
     const [row] = await selectUnread(db, { ...thread, userId: viewer.id, since: ownSince(viewer, thread) });
     if (row || thread.apartmentId) chats.push({ ...addressOf(thread), unread: row?.unread ?? 0 });
   }

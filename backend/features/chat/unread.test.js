@@ -88,3 +88,13 @@ test('in their own apartment a staff member is a resident, unless they answer as
   assert.equal((await say(dispatcher, { apartmentId, text: 'В пять', asStaff: true })).fromStaff, true);
   assert.deepEqual(await inboxOf(manager), [['В пять', false, 0]]);
 });
+
+test('someone who becomes staff with no apartment is left with no count that they cannot clear', async (t) => {
+  const { signIn, manager } = await startBuilding(t);
+  const newcomer = await signIn();
+  await say(manager, { threadUserId: newcomer.id, text: 'Назначаю вас диспетчером' });
+  assert.equal(await unreadOf(newcomer), 1);
+  await manager.put('/staff', { phone: newcomer.phone, role: 'dispatcher' });
+  assert.equal(await unreadOf(newcomer), 0);
+  assert.deepEqual(await inboxOf(newcomer), [['Назначаю вас диспетчером', false, 0]]);
+});

@@ -1,10 +1,12 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useDebounced } from '@/hooks/useDebounced';
 import { apartmentQuery, apartmentsQuery } from '@/services/building';
 
 export function useApartmentSearch() {
   const [search, setSearch] = useState('');
-  const query = useInfiniteQuery({ ...apartmentsQuery(search.trim()), placeholderData: keepPreviousData });
+  const wanted = useDebounced(search.trim());
+  const query = useInfiniteQuery({ ...apartmentsQuery(wanted), placeholderData: keepPreviousData });
   return { search, setSearch, query };
 }
 

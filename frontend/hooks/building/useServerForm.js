@@ -1,7 +1,9 @@
 import { useFormik } from 'formik';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDraft } from '@/hooks/useDraft';
 import { errorText } from '@/services/format';
+import { confirm } from '@/stores/feedback';
 
 const NO_EDITS = {};
 
@@ -10,6 +12,7 @@ const NO_EDITS = {};
  * `submit(values, editedNames)` gives false when the user backs out. `fieldOfError` puts a refusal beside its field.
  */
 export function useServerForm({ draftKey, saved, schema, fieldOfError = {}, submit, onSaved }) {
+  const { t } = useTranslation('building');
   const [edits, setEdits, clearEdits] = useDraft(draftKey, NO_EDITS);
   const form = useFormik({
     initialValues: { ...saved, ...edits },
@@ -43,7 +46,16 @@ export function useServerForm({ draftKey, saved, schema, fieldOfError = {}, subm
       setEdits((earlier) => ({ ...earlier, [name]: value }));
       return form.setFieldValue(name, value);
     },
-    discard() {
+    async discard() {
+      if (
+        !(await confirm({
+          title: t('discardQuestion'),
+          confirmLabel: t('discard'),
+          cancelLabel: t('back'),
+          destructive: true,
+        }))
+      )
+        return;
       clearEdits();
       form.resetForm({ values: saved });
     },

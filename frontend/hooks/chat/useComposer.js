@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { sendMessage } from '@/services/chat/sending';
 import { threadIdOf } from '@/services/chat/threads';
+import { usePreparingPhoto } from '@/stores/photos';
 
 // `attaching` is kept too: the picker must be on screen again if Android closes the app for the camera.
 const EMPTY = { text: '', photos: [], attaching: false };
@@ -13,7 +14,8 @@ export function useComposer(thread, asStaff) {
   const [error, setError] = useState(null);
   const text = draft.text.trim();
   const isTooLong = text.length > LIMITS.chatMessage;
-  const canSend = !isTooLong && (text !== '' || draft.photos.length > 0);
+  const isPreparingPhoto = usePreparingPhoto(id);
+  const canSend = !isTooLong && !isPreparingPhoto && (text !== '' || draft.photos.length > 0);
 
   async function send() {
     if (!canSend) return;

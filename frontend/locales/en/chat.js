@@ -4,6 +4,7 @@ export default {
   threads: 'Chats',
   messages: 'Messages',
   message: 'Message',
+  messageShort: 'Text',
   attach: 'Attach a photo',
   discard: 'Delete this unsent message?',
   link: 'Link to an apartment',

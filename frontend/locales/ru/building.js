@@ -2,6 +2,7 @@ export default {
   phone: 'Номер телефона',
   optional: 'Необязательно',
   discard: 'Отменить изменения',
+  discardQuestion: 'Отменить несохранённые изменения?',
   checkFields: 'Не сохранено. Проверьте отмеченные поля.',
   fromOneTo: 'Введите целое число от 1 до {{most}}.',
   fields: {
@@ -18,7 +19,7 @@ export default {
   },
   settings: {
     title: 'Настройки',
-    association: 'Товарищество',
+    association: 'О ТСЖ',
     contactsHint: 'Их видят все, даже до входа.',
     window: 'Приём показаний',
     windowHint: 'Числа месяца, включительно. Приём с 25-го по 5-е переходит на следующий месяц.',

@@ -4,6 +4,7 @@ export default {
   threads: 'Чаты',
   messages: 'Сообщения',
   message: 'Сообщение',
+  messageShort: 'Текст',
   attach: 'Прикрепить фото',
   discard: 'Удалить неотправленное сообщение?',
   link: 'Привязать к квартире',

@@ -26,7 +26,7 @@ function headingOf({ fromStaff, apartmentId, apartmentNumber, senderPhone }) {
 export function notificationOf(message, { me, userId }) {
   const threadId = threadIdOf(message);
   if (message.senderId === userId || (isForeground() && threadsOnScreen.has(threadId))) return null;
-  const isWork = isStaff(me?.user.role) && !isOwnThread(me, message);
+  const isWork = isStaff(me?.user.role) && (me.apartments.length === 0 || !isOwnThread(me, message));
   if (isWork && (message.fromStaff || message.readAt)) return null;
   return {
     id: `${notificationIdOf(threadId)}:${message.id}`,

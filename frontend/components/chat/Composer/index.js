@@ -6,6 +6,7 @@ import Field from '@/components/ui/Field';
 import IconButton from '@/components/ui/IconButton';
 import Notice from '@/components/ui/Notice';
 import { useComposer } from '@/hooks/chat/useComposer';
+import { useCramped } from '@/hooks/useCramped';
 import { errorText } from '@/services/format';
 import styles from './styles';
 
@@ -18,6 +19,7 @@ const isSendKey = ({ key, shiftKey, isComposing }) =>
 export default function Composer({ thread, asStaff }) {
   const { t } = useTranslation('chat');
   const { id, draft, change, isTooLong, canSend, send, error } = useComposer(thread, asStaff);
+  const cramped = useCramped();
   const hasPhoto = draft.photos.length > 0;
 
   function sendOnEnter(event) {
@@ -45,7 +47,7 @@ export default function Composer({ thread, asStaff }) {
           multiline
           rows={IS_WEB ? 1 : undefined}
           aria-label={t('message')}
-          placeholder={t('message')}
+          placeholder={t(cramped ? 'messageShort' : 'message')}
           value={draft.text}
           onChangeText={(text) => change({ text })}
           onKeyPress={sendOnEnter}

@@ -4,10 +4,11 @@ import { FlatList, View } from 'react-native';
 import Bubble from '@/components/chat/Bubble';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
-import QueryState from '@/components/ui/QueryState';
+import QueryState, { isWithdrawn } from '@/components/ui/QueryState';
 import { PageInsets } from '@/components/ui/Screen/insets';
 import Text from '@/components/ui/Text';
 import { useThread } from '@/hooks/chat/useThread';
+import { useNow } from '@/hooks/useNow';
 import { formatDay, toDate } from '@/services/format';
 import styles from './styles';
 
@@ -18,8 +19,9 @@ export default function MessageList({ thread, asStaff, intro, empty }) {
   const { t } = useTranslation('chat');
   const { gutter } = use(PageInsets);
   const { query, bubbles: all, userId, retry, discard } = useThread(thread, asStaff);
-  const bubbles = [403, 404].includes(query.error?.status) ? [] : all;
+  const bubbles = isWithdrawn(query) ? [] : all;
   const list = useRef(null);
+  const now = useNow();
 
   const ownNewest = bubbles[0]?.senderId === userId && bubbles[0].key;
   useEffect(() => {
@@ -35,7 +37,7 @@ export default function MessageList({ thread, asStaff, intro, empty }) {
       <View style={styles.row}>
         {startsDay && (
           <Text variant="smallLabel" tone="secondary" center style={styles.day}>
-            {formatDay(item.sentAt)}
+            {formatDay(item.sentAt, { now })}
           </Text>
         )}
         <Bubble bubble={item} userId={userId} asStaff={asStaff} onRetry={retry} onDiscard={discard} />

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import LinkPhoneSheet from '@/components/building/LinkPhoneSheet';
 import ChatScreen from '@/components/chat/ChatScreen';
 import Button from '@/components/ui/Button';
+import { isWithdrawn } from '@/components/ui/QueryState';
 import { useIsManager } from '@/hooks/building/useIsManager';
 import { usePerson } from '@/hooks/chat/useInbox';
 
 export default function PersonalThread() {
   const { t } = useTranslation('chat');
   const { id } = useLocalSearchParams();
-  const { data, error } = usePerson(id);
-  const person = error?.status === 404 ? null : data;
+  const query = usePerson(id);
+  const person = isWithdrawn(query) ? null : query.data;
   const isManager = useIsManager();
   const [linking, setLinking] = useState(false);
   const homes = person?.apartments.map(({ number }) => t('apartment', { number })).join(', ');

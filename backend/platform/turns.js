@@ -7,6 +7,3 @@ export function createTurns() {
     return done;
   };
 }
-
-/** For whatever can take hundreds of megabytes: decoding a large photo, or reading an import file. */
-export const inLargeMemoryTurn = createTurns();

@@ -1,6 +1,7 @@
 import { LIMITS } from '@ras/rules/limits';
 import { scope } from '../../platform/access/rules.js';
 import { flag } from '../../platform/http/schemas.js';
+import { inLargeMemoryTurn } from '../../platform/large-memory.js';
 import { BILL_COUNTS, importBills } from './bills/store.js';
 import { importApartments, REGISTER_COUNTS } from './register/store.js';
 import { runImport } from './run.js';
@@ -9,20 +10,14 @@ const REGISTER = { kind: 'register', importBatch: importApartments, countNames: 
 const BILLS = { kind: 'bills', importBatch: importBills, countNames: BILL_COUNTS };
 
 export default function imports(context) {
-  // One file at a time bounds the memory that imports take.
-  let running = Promise.resolve();
-
   const route = (definition, summary) => ({
     summary,
     role: 'manager',
     scope: scope.building,
     query: { 'dryRun?': flag, 'replace?': flag },
     upload: LIMITS.importBytes,
-    handler({ uploadPath, query }) {
-      const result = running.then(() => runImport(context, definition, uploadPath, query));
-      running = result.catch(() => {});
-      return result;
-    },
+    handler: ({ uploadPath, query }) =>
+      inLargeMemoryTurn(() => runImport(context, definition, uploadPath, query)),
   });
 
   return {

@@ -3,7 +3,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { MINUTE_MS } from '@ras/rules/durations';
 import { Refusal } from '../../platform/refusal.js';
-import { inLargeMemoryTurn } from '../../platform/turns.js';
 import { described } from './messages.js';
 
 const THREAD = new URL('./reading-thread.js', import.meta.url);
@@ -36,9 +35,7 @@ async function* unpacked(batches) {
  * and gets the memory back afterwards. Gives `{ batches, problems, facts }`, or refuses the file whole.
  */
 export async function readFile(kind, path, building) {
-  const { refusal, batches, problems, facts } = await inLargeMemoryTurn(() =>
-    askThread({ kind, path, building }),
-  );
+  const { refusal, batches, problems, facts } = await askThread({ kind, path, building });
   if (!refusal) return { batches: unpacked(batches), problems, facts };
   const { code, message, ...details } = described(refusal);
   throw new Refusal(422, code, message, details);

@@ -1,0 +1,20 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+import { createTurns } from './turns.js';
+
+const inTurn = createTurns();
+
+function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+}
+
+/**
+ * For whatever can take hundreds of megabytes: decoding a large photo, or importing a file.
+ * That work is outside this heap, so the heap would see no reason to let go of what the last one left.
+ */
+export const inLargeMemoryTurn = (work) =>
+  inTurn(() => {
+    collectGarbage();
+    return work();
+  });

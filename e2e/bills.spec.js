@@ -7,7 +7,6 @@ const DECEMBER = [
   ['2026-12', 'water', 110_971],
 ];
 
-
 async function withBill(building, rows = DECEMBER) {
   const resident = await building.addResident();
   const [bill] = await issueBills(building.manager, resident.apartment, rows);
@@ -36,8 +35,10 @@ test('acceptance check 4: a confirmed payment shows the bill as paid, and Expens
   await button(page, 'Back to the bill').click();
   await expect(shown(page, 'Paid')).toBeVisible();
   await expect(button(page, 'Pay')).toBeHidden();
+  await expect(page).toHaveURL(/\/app\/bills\/[\w-]+$/);
   await button(page, 'Back').click();
   await expect(shown(page, 'Nothing to pay')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/?$/);
   await button(page, /^Expenses/).click();
   await expect(shown(page, 'December 2026')).toBeVisible();
   await expect(shown(page, '4,609.71 ₽')).toHaveCount(2);

@@ -36,3 +36,6 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     require('./doubles/views').pickerDialog(),
   );
 }
+jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));

@@ -7,6 +7,7 @@ export default {
   charges: 'Charges',
   total: 'Total',
   dueBy: 'Pay by {{date}}',
+  firstDueBy: 'Pay the first by {{date}}',
   paidOn: 'Paid on {{date}}',
   pay: 'Pay',
   payOffline: 'You can pay once you are back online.',

@@ -13,8 +13,6 @@ export default {
     hidden: 'Hidden',
     empty: 'No services yet',
     emptyText: 'Add the first one, and residents will see it under Extra services.',
-    discardTitle: 'Close without saving?',
-    discard: 'Don’t save',
   },
   refunds: {
     title: 'Refunds',

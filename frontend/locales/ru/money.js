@@ -7,6 +7,7 @@ export default {
   charges: 'Начисления',
   total: 'Итого',
   dueBy: 'Срок оплаты — {{date}}',
+  firstDueBy: 'Срок оплаты первого — {{date}}',
   paidOn: 'Оплачен {{date}}',
   pay: 'Оплатить',
   payOffline: 'Оплатить можно, когда появится связь.',

@@ -49,6 +49,7 @@ function Balance({ dueKop, unpaid, latest }) {
       label={t('home.due')}
       amountKop={dueKop}
       bill={soonest}
+      isSum={!isOne}
       note={isOne ? formatMonth(soonest.month) : t('home.unpaid', { count: unpaid.length })}
     >
       <Button

@@ -10,7 +10,7 @@ import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { usePaymentsEnabled } from '@/hooks/money/useBills';
 import { useOrderForm } from '@/hooks/money/useOrderForm';
-import { errorText, formatMoney, today } from '@/services/format';
+import { formatMoney, today } from '@/services/format';
 import { useConnection } from '@/stores/connection';
 
 const openPayment = (order) => router.replace({ pathname: '/pay', params: { orderId: order.id } });
@@ -18,7 +18,7 @@ const openPayment = (order) => router.replace({ pathname: '/pay', params: { orde
 function Fields({ item, apartment }) {
   const { t } = useTranslation('money');
   const online = useConnection((connection) => connection.online);
-  const { form, change, failure } = useOrderForm({ item, apartment, onPlaced: openPayment });
+  const form = useOrderForm({ item, apartment, onPlaced: openPayment });
   return (
     <>
       <DateField
@@ -26,17 +26,10 @@ function Fields({ item, apartment }) {
         value={form.values.date}
         min={today()}
         error={form.submitCount > 0 ? form.errors.date : undefined}
-        onChange={(date) => change({ date })}
+        onChange={(date) => form.setFieldValue('date', date)}
       />
-      <FormField
-        form={form}
-        name="comment"
-        label={t('order.comment')}
-        limit={LIMITS.comment}
-        multiline
-        onChangeText={(comment) => change({ comment })}
-      />
-      {failure && <Notice tone="danger" text={errorText(failure, 'money')} />}
+      <FormField form={form} name="comment" label={t('order.comment')} limit={LIMITS.comment} multiline />
+      {form.status ? <Notice tone="danger" text={form.status} /> : null}
       <Text variant="small" tone="secondary">
         {t(online ? 'order.terms' : 'order.offline')}
       </Text>
@@ -57,7 +50,7 @@ export default function OrderForm({ item, apartment }) {
     <>
       <Card gradient>
         <Text variant="subheading">{item.title}</Text>
-        <Text variant="display">{formatMoney(item.priceKop)}</Text>
+        <Text variant="title">{formatMoney(item.priceKop)}</Text>
       </Card>
       {paymentsEnabled ? <Fields item={item} apartment={apartment} /> : <PaymentsOff text={t('off.order')} />}
     </>

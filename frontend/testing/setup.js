@@ -36,6 +36,6 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     require('./doubles/views').pickerDialog(),
   );
 }
-jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
 }));

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import webViewModule from 'react-native-webview/src/NativeRNCWebViewModule';
+import webViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { signOut, verifyCode } from '@/services/auth';
 import { chooseLanguage, i18nReady } from '@/services/i18n';
 import { pass } from '@/testing/app';

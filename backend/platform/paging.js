@@ -25,6 +25,9 @@ export function pageOf(rows, limit, positionOf) {
   };
 }
 
+// PostgreSQL would give a number its column's type, and fail on one that a narrow column can't hold.
+const asParameter = (eb, value) => (typeof value === 'number' ? eb.cast(eb.val(value), 'bigint') : value);
+
 /**
  * Runs a query one page at a time, in the order of `by`: `{ column: type }`, unique taken together.
  * A column may name its table (`bills.month`); the query must select it under its own name.
@@ -37,7 +40,7 @@ export async function selectPage(query, { limit, cursor }, by, direction = 'asc'
         eb(
           eb.refTuple(...columns),
           direction === 'asc' ? '>' : '<',
-          eb.tuple(...after.slice(0, columns.length)),
+          eb.tuple(...after.slice(0, columns.length).map((value) => asParameter(eb, value))),
         ),
       )
     : query;

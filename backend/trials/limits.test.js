@@ -66,10 +66,12 @@ test('a photo with too many pixels, or too long a side, is refused from its head
     bytes.writeUInt16BE(width, bytes.writeUInt16BE(height, sizeAt));
     return fileForm(bytes);
   }
+  const fullColour = plainImage().jpeg({ progressive: true, chromaSubsampling: '4:4:4' });
   const cmyk = plainImage().toColourspace('cmyk').jpeg({ progressive: true });
   const cases = [
     ['too_many_pixels', 50, await claiming(10_000, 5001, plainImage().jpeg())],
-    ['too_many_pixels', 37, await claiming(10_000, 3701, cmyk, 0xc2)],
+    ['too_many_pixels', 33, await claiming(10_000, 3301, fullColour, 0xc2)],
+    ['too_many_pixels', 25, await claiming(10_000, 2501, cmyk, 0xc2)],
     ['side_too_long', 16_384, fileForm(await blankImage(16_385, 10).png().toBuffer())],
     ['side_too_long', 16_384, fileForm(await blankImage(10, 16_385).png().toBuffer())],
   ];

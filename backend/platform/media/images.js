@@ -11,17 +11,24 @@ import { fullJpeg, readHeader, thumbJpeg } from './jpeg.js';
 const DECODER = fileURLToPath(new URL('./decoding-process.js', import.meta.url));
 // The app shrinks its photos to less than this before it sends them.
 const SMALL_PIXELS = 3_000_000;
-const MOST_DECODED_BYTES = 6 * LIMITS.photoPixels;
+const MOST_DECODED_BYTES = 4 * LIMITS.photoPixels;
 
 const inSmallPhotoTurn = createTurns();
 
 const notAPhoto = () => new Refusal(415, 'not_a_photo', 'A photo must be a whole JPEG, PNG or WebP file.');
 
-/** A progressive file is decoded whole. Only CMYK, or 16 bits with transparency, lowers the usual limit. */
-function mostPixels({ isProgressive, format, depth, channels }) {
-  const bytesPerPixel = channels * (format === 'jpeg' || depth === 'ushort' ? 2 : 1);
-  return Math.min(LIMITS.photoPixels, isProgressive ? MOST_DECODED_BYTES / bytesPerPixel : Infinity);
+function decodedBytesPerPixel({ format, chromaSubsampling, depth, channels }) {
+  if (format !== 'jpeg') return channels * (depth === 'ushort' ? 2 : 1);
+  // 4:2:2 is reported as 4:2:0 too, and takes the more of the two.
+  return chromaSubsampling === '4:2:0' ? 4 : 2 * channels;
 }
+
+/** A progressive or interlaced file is decoded whole, so one with unusually rich colour has a lower limit. */
+const mostPixels = (header) =>
+  Math.min(
+    LIMITS.photoPixels,
+    header.isProgressive ? MOST_DECODED_BYTES / decodedBytesPerPixel(header) : Infinity,
+  );
 
 function checkSize(header) {
   const { width, height } = header;

@@ -15,20 +15,21 @@ export const blankImage = (width, height, channels = 3) =>
 
 const frame = (channels) => blankImage(WIDTH, HEIGHT, channels);
 
-/** The costliest of each format come first. */
+/** Each is as large as its kind may be. The first three are one of each format. */
 export const LARGEST_PHOTOS = {
-  'progressive JPEG': () => frame().jpeg({ progressive: true, ...FULL_COLOUR }),
+  'progressive JPEG': () => frame().jpeg({ progressive: true }),
   'interlaced PNG': () => frame(4).png({ progressive: true, ...FAST_PNG }),
   WebP: () => frame(4).webp({ effort: 0 }),
   'turned JPEG': () => frame().withMetadata({ orientation: 6 }).jpeg(),
   'turned PNG': () => frame(4).withMetadata({ orientation: 6 }).png(FAST_PNG),
   'interlaced 16-bit PNG': () =>
-    frame()
+    blankImage(6600, 5000)
       .toColourspace('rgb16')
       .png({ progressive: true, ...FAST_PNG }),
   'widest 16-bit PNG': () => blankImage(LIMITS.photoSide, 3050, 4).toColourspace('rgb16').png(FAST_PNG),
+  'progressive 4:4:4 JPEG': () => blankImage(6600, 5000).jpeg({ progressive: true, ...FULL_COLOUR }),
   'progressive CMYK JPEG': () =>
-    blankImage(7000, 5280)
+    blankImage(5000, 5000)
       .toColourspace('cmyk')
       .jpeg({ progressive: true, ...FULL_COLOUR }),
   // More than 256 colours, or the decoder would keep one byte for each pixel in place of four.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 90_000;
-const PAUSE_MS = 25;
+const PAUSE_MS = 150;
 
 /** Asks until `attempt` gives something truthy, and gives that. */
 export async function eventually(what, attempt) {

@@ -5,7 +5,16 @@ import { MINUTE_MS } from '@ras/rules/durations';
 /** The stored and published form of an instant, which also sorts as text. */
 export const instant = (epochMs = Date.now()) => new Date(epochMs).toISOString();
 
-export const offsetMinutes = (timeZone, epochMs = Date.now()) => tzOffset(timeZone, new Date(epochMs));
+let lastOffset = {};
+
+/** Asking Intl is slow, and nearly every call is about this same minute. */
+export function offsetMinutes(timeZone, epochMs = Date.now()) {
+  const minute = Math.floor(epochMs / MINUTE_MS);
+  if (lastOffset.timeZone !== timeZone || lastOffset.minute !== minute) {
+    lastOffset = { timeZone, minute, offset: tzOffset(timeZone, new Date(epochMs)) };
+  }
+  return lastOffset.offset;
+}
 
 /** The calendar date that an instant has in a zone. */
 export const dateIn = (timeZone, epochMs = Date.now()) =>

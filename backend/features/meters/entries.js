@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addMonths } from '@ras/rules/calendar';
 import { METER_TYPES } from '@ras/rules/reading';
 import { sql } from 'kysely';
-import { prepared } from '../../platform/database/queries.js';
+import { prepared, timeOrderedId } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { instant } from '../../platform/time.js';
@@ -22,7 +21,7 @@ const BLANK = {
 const GIVEN = ['id', 'meterId', 'period', 'kind', 'state', 'source', 'value', 'date', 'userId', 'createdAt'];
 
 export const entryRow = (fields) => ({
-  id: randomUUID(),
+  id: timeOrderedId(),
   state: 'standing',
   source: fields.kind,
   createdAt: instant(),

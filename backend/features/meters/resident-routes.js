@@ -3,7 +3,7 @@ import { flag, id, month, orNull, paging, uuid } from '../../platform/http/schem
 import { once } from '../../platform/once.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { loadApartmentMeters } from './entries.js';
-import { entryScope, generation, value } from './fields.js';
+import { entryScope, generation, meterIdScope, value } from './fields.js';
 import { listReadings, meterHistory } from './history.js';
 import { presentMeters } from './present.js';
 import { attachReadingPhoto, submitReading } from './readings.js';
@@ -31,7 +31,7 @@ export const residentRoutes = ({ db, write }, calendarOf) => ({
   'POST /meters/:id/readings': {
     summary: 'Send a reading; a second one in a period replaces the first',
     role: 'member',
-    scope: scope.row('meters'),
+    scope: meterIdScope(),
     body: {
       clientId: uuid,
       value,

@@ -1,5 +1,5 @@
 import { isManager, isStaff } from '@ras/rules/roles';
-import { prepared } from '../database/queries.js';
+import { findRow } from '../database/queries.js';
 import { Refusal, forbidden, notFound } from '../refusal.js';
 
 const isMember = (viewer) => isStaff(viewer.role) || viewer.links.size > 0;
@@ -32,17 +32,9 @@ export function canSee(viewer, apartmentId, createdAt) {
 export const visibleSince = (viewer, apartmentId) =>
   isStaff(viewer.role) ? '' : viewer.links.get(apartmentId).linkedAt;
 
-const rowLoaders = new Map();
-
 /** Loads a row that the viewer may see, or refuses. With `since`, that column must not precede their link. */
 export async function visibleRow(db, viewer, table, id, { since } = {}) {
-  if (!rowLoaders.has(table)) {
-    rowLoaders.set(
-      table,
-      prepared((on, values) => on.selectFrom(table).selectAll().where('id', '=', values.id)),
-    );
-  }
-  const [row] = await rowLoaders.get(table)(db, { id });
+  const row = await findRow(db, table, id);
   const apartmentId = table === 'apartments' ? row?.id : row?.apartmentId;
   if (!row || !canSee(viewer, apartmentId, since && row[since])) throw notFound();
   return row;

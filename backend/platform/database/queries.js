@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 // SQLite binds at most 32,766 values in a statement, and PostgreSQL 65,535.
 const MOST_VALUES = 20_000;
 
@@ -12,8 +14,11 @@ export async function insertMany(tx, table, rows) {
   }
 }
 
-export const findRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+/** A version 7 UUID. In a busy table, ids that grow with time share the index pages that a commit writes. */
+export function timeOrderedId() {
+  const time = Date.now().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
 
 class Slot {
   constructor(name) {
@@ -35,4 +40,16 @@ export function prepared(build) {
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
+}
+
+const selectsById = new Map();
+
+export async function findRow(db, table, id) {
+  if (!selectsById.has(table)) {
+    selectsById.set(
+      table,
+      prepared((on, values) => on.selectFrom(table).selectAll().where('id', '=', values.id)),
+    );
+  }
+  return (await selectsById.get(table)(db, { id }))[0];
 }

@@ -2,6 +2,9 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+// A checkpoint flushes scattered pages, and the usual 1,000 would bring one every few hundred readings.
+const PAGES_BETWEEN_CHECKPOINTS = 8000;
+
 function kyselyOver(connection) {
   const statements = new LRUCache({ max: 400, memoMethod: (text) => connection.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => connection.close() };
@@ -21,6 +24,9 @@ export function openSqlite(file) {
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  // Each write's savepoint would otherwise be journalled to a temporary file.
+  writing.pragma('temp_store = MEMORY');
+  writing.pragma(`wal_autocheckpoint = ${PAGES_BETWEEN_CHECKPOINTS}`);
   // A second connection, so that readers never see a transaction that has not committed.
   const reading = new Sqlite(file, { readonly: true });
   const writer = kyselyOver(writing);

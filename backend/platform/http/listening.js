@@ -1,10 +1,12 @@
 import { SettingError } from '../config.js';
 
 const GRACE_MS = 10_000;
+// After a restart every open app connects at once.
+const WAITING_CONNECTIONS = 8192;
 
 export async function listen(app, { host, port }) {
   try {
-    return await app.listen({ host, port });
+    return await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     if (!error.syscall) throw error;
     const setting = ['EADDRINUSE', 'EACCES'].includes(error.code) ? 'PORT' : 'HOST';

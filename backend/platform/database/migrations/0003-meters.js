@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { belongsTo, primaryKey, required } from '../columns.js';
+import { belongsTo, primaryKey, required, storedInKeyOrder } from '../columns.js';
 
 // A row is a place where use is counted, so it outlives the replacement of the device.
 async function createMeters({ schema }) {
@@ -25,10 +25,11 @@ async function createMeters({ schema }) {
   await schema.createIndex('metersByApartment').on('meters').column('apartmentId').execute();
 }
 
-async function createEntries({ schema }) {
+async function createEntries(tx) {
+  const { schema } = tx;
   await schema
     .createTable('meterEntries')
-    .addColumn('id', 'text', primaryKey)
+    .addColumn('id', 'text', (column) => column.notNull().unique())
     .addColumn('meterId', 'text', belongsTo('meters'))
     .addColumn('period', 'text', required)
     .addColumn('position', 'integer', required)
@@ -48,9 +49,10 @@ async function createEntries({ schema }) {
     .addColumn('finalValue', 'bigint')
     .addColumn('oldSerial', 'text')
     .addColumn('serial', 'text')
+    .addPrimaryKeyConstraint('meterEntriesInOrder', ['meterId', 'period', 'position', 'id'])
+    .$call(storedInKeyOrder(tx))
     .execute();
   const index = (name, columns) => schema.createIndex(name).on('meterEntries').columns(columns);
-  await index('meterEntriesInOrder', ['meterId', 'period', 'position']).execute();
   await index('rejectedReadings', ['period']).where(sql.ref('state'), '=', 'rejected').execute();
   await index('meterReplacements', ['period']).where(sql.ref('kind'), '=', 'replacement').execute();
 }

@@ -1,6 +1,6 @@
 import { issueBills, pressOnPaymentPage } from './support/bills.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { button, shown } from './support/locators.js';
+import { button, press, shown } from './support/locators.js';
 
 const DECEMBER = [
   ['2026-12', 'maintenance', 350_000],
@@ -19,27 +19,27 @@ test('acceptance check 4: a confirmed payment shows the bill as paid, and Expens
 }) => {
   const { resident } = await withBill(building);
   const page = await openApp(resident);
-  await button(page, /^Expenses/).click();
+  await press(page, /^Expenses/);
   await expect(shown(page, 'No paid bills yet')).toBeVisible();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
-  await button(page, 'Go to payment').click();
+  await press(page, 'Go to payment');
   await expect(shown(page, 'Water')).toBeVisible();
   await expect(shown(page, '1,109.71 ₽')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Pay').click();
+  await press(page, 'Pay');
   await pressOnPaymentPage(page, 'Confirm payment');
   await expect(shown(page, 'Payment received')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Back to the bill').click();
+  await press(page, 'Back to the bill');
   await expect(shown(page, 'Paid')).toBeVisible();
   await expect(button(page, 'Pay')).toBeHidden();
   await expect(page).toHaveURL(/\/app\/bills\/[\w-]+$/);
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(shown(page, 'Nothing to pay')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/?$/);
-  await button(page, /^Expenses/).click();
+  await press(page, /^Expenses/);
   await expect(shown(page, 'December 2026')).toBeVisible();
   await expect(shown(page, '4,609.71 ₽')).toHaveCount(2);
   await expect(shown(page, '3,500.00 ₽')).toBeVisible();
@@ -53,17 +53,17 @@ test('acceptance check 5: a declined payment leaves the bill issued and offers a
 }) => {
   const { resident, bill } = await withBill(building);
   const page = await openApp(resident, { path: `/bills/${bill.id}` });
-  await button(page, 'Pay').click();
+  await press(page, 'Pay');
   await pressOnPaymentPage(page, 'Decline payment');
   await expect(shown(page, 'Payment declined')).toBeVisible();
-  await button(page, 'Back to the bill').click();
+  await press(page, 'Back to the bill');
   await expect(shown(page, 'Issued')).toBeVisible();
 
-  await button(page, 'Pay').click();
+  await press(page, 'Pay');
   await pressOnPaymentPage(page, 'Decline payment');
   await expect(shown(page, 'Payment declined')).toBeVisible();
   await page.reload();
-  await button(page, 'Try again').click();
+  await press(page, 'Try again');
   await pressOnPaymentPage(page, 'Confirm payment');
   await expect(shown(page, 'Payment received')).toBeVisible();
 });
@@ -75,19 +75,19 @@ test('a payer who left goes on with the same payment, while another resident is 
   const { resident, bill } = await withBill(building);
   const path = `/bills/${bill.id}`;
   const page = await openApp(resident, { path });
-  await button(page, 'Pay').click();
+  await press(page, 'Pay');
   const address = await page.locator('iframe').getAttribute('src');
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
   const other = await openApp(await building.addResident(resident.apartment), { path });
-  await button(other, 'Pay').click();
+  await press(other, 'Pay');
   await expect(shown(other, 'Someone is already paying')).toBeVisible();
 
-  await button(page, 'Pay').click();
+  await press(page, 'Pay');
   await expect(page.locator('iframe')).toHaveAttribute('src', address);
   await pressOnPaymentPage(page, 'Confirm payment');
   await expect(shown(page, 'Payment received')).toBeVisible();
-  await button(other, 'Try again').click();
+  await press(other, 'Try again');
   await expect(shown(other, 'Already paid')).toBeVisible();
 });
 
@@ -108,7 +108,7 @@ test('a new bill notifies, and can be read after an offline start, where Pay is 
 
   await page.network.goOffline();
   await page.visit('/bills');
-  await button(page, /December 2026/).click();
+  await press(page, /December 2026/);
   await expect(shown(page, '1,109.71 ₽')).toBeVisible();
   await expect(button(page, 'Pay')).toBeDisabled();
   await page.network.goOnline();
@@ -150,9 +150,9 @@ test.describe('with no provider', () => {
     const page = await openApp(resident);
     await expect(shown(page, 'Latest bill')).toBeVisible();
     await expect(shown(page, '4,609.71 ₽')).toBeVisible();
-    await button(page, 'Open the bill').click();
+    await press(page, 'Open the bill');
     await expect(shown(page, 'Issued')).toBeVisible();
-    await button(page, 'Pay').click();
+    await press(page, 'Pay');
     await expect(page.getByRole('dialog')).toContainText(/Online payment is not set up.*Office: entrance 1/);
   });
 });

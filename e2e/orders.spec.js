@@ -1,8 +1,7 @@
 import { orderBody, payFor } from '../backend/testing/money.js';
 import { pressOnPaymentPage } from './support/bills.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { button, shown } from './support/locators.js';
-
+import { button, choose, press, shown } from './support/locators.js';
 
 const addService = ({ manager }) => manager.post('/catalog', { title: 'Window cleaning', priceKop: 150_000 });
 
@@ -10,8 +9,8 @@ async function openOrderForm(building, openApp) {
   await addService(building);
   const resident = await building.addResident();
   const page = await openApp(resident);
-  await button(page, /^Extra services/).click();
-  await button(page, /Window cleaning/).click();
+  await press(page, /^Extra services/);
+  await press(page, /Window cleaning/);
   const orders = async () =>
     (await resident.get(`/apartments/${resident.apartment.id}/requests`)).items.map(({ order }) => order);
   return { page, orders };
@@ -20,9 +19,9 @@ async function openOrderForm(building, openApp) {
 test('acceptance check 12: an order left unpaid for 24 hours is cancelled', async ({ building, openApp }) => {
   const { page, orders } = await openOrderForm(building, openApp);
   await page.getByLabel('Date').fill('2027-01-25');
-  await button(page, 'Order and pay').click();
+  await press(page, 'Order and pay');
   await expect(page.frameLocator('iframe').getByText('1,500.00 ₽')).toBeVisible();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
   await expect(page).toHaveURL(/\/requests\/[\w-]+$/);
   await expect(shown(page, 'Awaiting payment').first()).toBeVisible();
 
@@ -37,7 +36,7 @@ test('acceptance check 12: an order left unpaid for 24 hours is cancelled', asyn
 test('an order asks for a date, keeps what was typed, and is paid', async ({ building, openApp }) => {
   const { page, orders } = await openOrderForm(building, openApp);
   await page.getByRole('textbox', { name: /^Comment/ }).fill('Three windows');
-  await button(page, 'Order and pay').click();
+  await press(page, 'Order and pay');
   await expect(shown(page, 'Choose the day for the service.')).toBeVisible();
   await page.getByLabel('Date').fill('2027-01-19');
   await expect(shown(page, 'Choose today or a later day.')).toBeVisible();
@@ -45,10 +44,10 @@ test('an order asks for a date, keeps what was typed, and is paid', async ({ bui
 
   await page.reload();
   await page.getByLabel('Date').fill('2027-01-20');
-  await button(page, 'Order and pay').click();
+  await press(page, 'Order and pay');
   await pressOnPaymentPage(page, 'Confirm payment');
   await expect(shown(page, 'Payment received')).toBeVisible();
-  await button(page, 'Open the request').click();
+  await press(page, 'Open the request');
   const [order, ...others] = await orders();
   expect([order, others]).toMatchObject([
     { status: 'paid', date: '2027-01-20', comment: 'Three windows' },
@@ -64,19 +63,19 @@ test('a manager adds and hides a service, and a resident sees both at once', asy
   const resident = await openApp(await building.addResident(), { path: '/extras' });
   await expect(shown(resident, 'No extra services yet')).toBeVisible();
   const page = await openApp(building.manager, { path: '/staff/catalog' });
-  await button(page, 'Add a service').click();
+  await press(page, 'Add a service');
   await page.getByRole('textbox', { name: 'Name' }).fill('Spare key');
   await page.getByRole('textbox', { name: 'Price' }).fill('3.500');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText(/^Enter the price in rubles/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Price' }).fill('1 350,5');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(resident, /Spare key/)).toContainText('1,350.50 ₽');
 
-  await button(page, /Spare key/).click();
+  await press(page, /Spare key/);
   await page.getByRole('switch').click();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, /Spare key/)).toContainText(/1,350.50\s₽.*Hidden/);
   await expect(shown(resident, 'No extra services yet')).toBeVisible();
 });
@@ -94,9 +93,9 @@ test('a cancelled paid order is a refund due until the manager marks it returned
   await resident.post(`/requests/${order.requestId}/status`, { status: 'cancelled' });
   await expect(shown(page, 'The order was cancelled.')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Mark as returned').click();
-  await button(page, 'Yes, returned').click();
+  await press(page, 'Mark as returned');
+  await press(page, 'Yes, returned');
   await expect(shown(page, 'No refunds due')).toBeVisible();
-  await shown(page, 'Returned').click();
+  await choose(page, 'Returned');
   await expect(shown(page, 'Returned on 20 January')).toBeVisible();
 });

@@ -201,6 +201,13 @@ test('posts published between pages neither repeat, go missing nor move the list
 
   await button(page, '1 new post').press('Enter');
   await expect.poll(async () => (await drawnTitles(page))[0]).toBe('Latest');
+
+  // The server's first pages of a filter hold only what the phone has already, and the list must go on past them.
+  await page.getByRole('radio', { name: 'Notices' }).press('Enter');
+  await expect(async () => {
+    await scrollFeed(page, 100_000);
+    expect(await drawnTitles(page)).toContain(oldest.title);
+  }).toPass({ intervals: [200], timeout: 60_000 });
 });
 
 test('A signs out with a request in flight and B signs in: nothing of A appears, and A’s notification opens nothing', async ({

@@ -56,6 +56,11 @@ export class File {
     phone.files.set(this.uri, 0);
   }
 
+  async bytes() {
+    if (!this.exists) throw new Error('The file does not exist');
+    return new Uint8Array(this.size);
+  }
+
   write(content) {
     phone.files.set(this.uri, content.length);
   }

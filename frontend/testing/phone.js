@@ -9,7 +9,7 @@ const freshState = () => ({
   /** Sizes in bytes, by URI. */
   files: new Map(),
   images: new Set(),
-  /** `answer` is what the user says to the system's prompt. */
+  /** `answer` is what the user says to the system's prompt; `switchedOff` is a later change in Settings. */
   notificationPermission: { status: 'undetermined', answer: 'granted' },
   cameraPermission: { status: 'undetermined', answer: 'granted' },
   channels: new Map(),
@@ -45,6 +45,9 @@ export function setAppState(state) {
   phone.appState = state;
   emit('appState', state);
 }
+
+/** What the icon should show for `count`. Android's launchers take their mark from the tray. */
+export const badgeFor = (count) => (process.env.EXPO_OS === 'ios' ? count : 0);
 
 export const changeNetwork = (state) => emit('network', state);
 

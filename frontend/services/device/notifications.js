@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 const IMPORTANCE = {
@@ -26,8 +27,9 @@ export async function createChannels(nameOf) {
   }
 }
 
-function permissionOf({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+function permissionOf({ status, granted, canAskAgain }) {
+  // Android 13 still says `granted` when notifications are switched off for the app.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undecided' : 'denied';
 }
 
@@ -64,7 +66,11 @@ export async function listScheduled() {
 
 export const dismiss = (id) => Notifications.dismissNotificationAsync(id);
 export const unschedule = (id) => Notifications.cancelScheduledNotificationAsync(id);
-export const setBadge = (count) => Notifications.setBadgeCountAsync(count);
+
+/** Android's launchers mark the icon from the tray, and there a count of 0 would empty the tray. */
+export async function setBadge(count) {
+  if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
+}
 
 /** Calls `listener` with the `data` of a tapped notification, the one that started the app included. */
 export function onTap(listener) {

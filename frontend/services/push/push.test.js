@@ -1,7 +1,7 @@
 import { DAY_MS } from '@ras/rules/durations';
 import { Platform } from 'react-native';
 import { launch, pass, signIn } from '@/testing/app';
-import { phone, runBackgroundTasks, setAppState } from '@/testing/phone';
+import { badgeFor, phone, runBackgroundTasks, setAppState } from '@/testing/phone';
 import { features, serveSample } from '@/testing/sample-feature';
 import { emitEvent, server } from '@/testing/server';
 
@@ -127,6 +127,21 @@ test('with permission denied, the open app still hears of a post', async () => {
   expect(raised).toEqual(['post:water']);
 });
 
+test('a notification stays in the tray while nothing is unread', async () => {
+  await publishWhileClosed('bill');
+  await start('background');
+  await runBackgroundTasks();
+  expect([...phone.tray.keys()]).toEqual(['post:bill']);
+});
+
+test('notifications switched off in the system’s settings count as denied', async () => {
+  phone.notificationPermission.switchedOff = true;
+  setAppState('background');
+  setAppState('active');
+  await pass();
+  expect(require('@/stores/push').usePush.getState().permission).toBe('denied');
+});
+
 describe('reminders', () => {
   const reminder = (id, days) => ({ id, at: app.serverNow() + days * DAY_MS, title: id, url: '/meters' });
   const scheduled = () =>
@@ -160,7 +175,7 @@ describe('reminders', () => {
     await app.PushService.replaceReminders('meters', [reminder('opens', 5)]);
     await publishWhileClosed('water');
     const traces = () => [phone.badge, phone.tray.size, phone.scheduled.size, phone.backgroundTasks.size];
-    expect(traces()).toEqual([3, 1, 1, 1]);
+    expect(traces()).toEqual([badgeFor(3), 1, 1, 1]);
     await app.signOut();
     await pass();
     expect(traces()).toEqual([0, 0, 0, 0]);

@@ -1,5 +1,5 @@
 import { launch, pass, signIn } from '@/testing/app';
-import { phone, runBackgroundTasks, setAppState } from '@/testing/phone';
+import { badgeFor, phone, runBackgroundTasks, setAppState } from '@/testing/phone';
 import { emitEvent, server } from '@/testing/server';
 
 let posts;
@@ -53,7 +53,7 @@ beforeEach(async () => {
 test('a closed app notifies once, badges its icon, and has the post for an offline start', async () => {
   await whileClosed(() => publish('Water'));
   await whileClosed(() => {});
-  expect([phone.presented.length, inTray(), phone.badge]).toEqual([1, ['Water'], 1]);
+  expect([phone.presented.length, inTray(), phone.badge]).toEqual([1, ['Water'], badgeFor(1)]);
 
   server.online = false;
   await launch();
@@ -81,7 +81,7 @@ test('"mark all read" from another device leaves only what came after it', async
     publish('Newer');
     emitEvent('news.read', { upTo: seen.edition });
   });
-  expect([inTray(), phone.badge]).toEqual([['Newer'], 1]);
+  expect([inTray(), phone.badge]).toEqual([['Newer'], badgeFor(1)]);
 });
 
 test('the longest posts are kept newest first, in rows that Android can read back', async () => {

@@ -20,7 +20,11 @@ export async function setNotificationChannelAsync(id, channel) {
   if (isAndroid) phone.channels.set(id, channel);
 }
 
-export const getPermissionsAsync = async () => permissionResponse(phone.notificationPermission);
+export async function getPermissionsAsync() {
+  const { switchedOff } = phone.notificationPermission;
+  if (switchedOff) return { status: 'denied', granted: isAndroid, canAskAgain: isAndroid };
+  return permissionResponse(phone.notificationPermission);
+}
 
 export async function requestPermissionsAsync() {
   return isAndroid && phone.channels.size === 0
@@ -49,7 +53,12 @@ export const getPresentedNotificationsAsync = async () =>
 export const getAllScheduledNotificationsAsync = async () => [...phone.scheduled.values()];
 export const dismissNotificationAsync = async (id) => void phone.tray.delete(id);
 export const cancelScheduledNotificationAsync = async (id) => void phone.scheduled.delete(id);
-export const setBadgeCountAsync = async (count) => void (phone.badge = count);
+
+export async function setBadgeCountAsync(count) {
+  if (isAndroid && count === 0) phone.tray.clear();
+  phone.badge = count;
+}
+
 export const addNotificationResponseReceivedListener = (listener) => listen('tap', listener);
 export const getLastNotificationResponse = () => phone.lastTap;
 export const clearLastNotificationResponse = () => void (phone.lastTap = null);

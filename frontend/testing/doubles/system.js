@@ -24,6 +24,9 @@ export const taskManager = { defineTask: (name, task) => phone.tasks.set(name, t
 
 export const backgroundTask = {
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name, options) => void phone.backgroundTasks.set(name, options),
+  async registerTaskAsync(name, options) {
+    if (!phone.tasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
+    phone.backgroundTasks.set(name, options);
+  },
   unregisterTaskAsync: async (name) => void phone.backgroundTasks.delete(name),
 };

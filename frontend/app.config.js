@@ -2,8 +2,20 @@ const PAGE = '#0B0F19';
 const BRAND = '#10B981';
 const APP_ID = process.env.RAS_APP_ID ?? 'ru.ras.residents';
 
-const cameraReason = 'Камера нужна, чтобы сфотографировать счётчик или поломку.';
-const photosReason = 'Доступ нужен, чтобы приложить фото к показанию, заявке или сообщению.';
+const REASONS = {
+  ru: {
+    cameraPermission: 'Камера нужна, чтобы сфотографировать счётчик или поломку.',
+    photosPermission: 'Доступ нужен, чтобы приложить фото к показанию, заявке или сообщению.',
+  },
+  en: {
+    cameraPermission: 'The camera is for photographing a meter or a fault.',
+    photosPermission: 'Access lets you attach a photo to a reading, a request or a message.',
+  },
+};
+
+const inIos = ({ cameraPermission, photosPermission }) => ({
+  ios: { NSCameraUsageDescription: cameraPermission, NSPhotoLibraryUsageDescription: photosPermission },
+});
 
 module.exports = () => {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -22,11 +34,12 @@ module.exports = () => {
     userInterfaceStyle: 'dark',
     backgroundColor: PAGE,
     icon: './assets/images/icon.png',
+    locales: { ru: inIos(REASONS.ru), en: inIos(REASONS.en) },
     ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
     android: {
       package: APP_ID,
       allowBackup: false,
-      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+      blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/monochrome-icon.png',
@@ -44,10 +57,8 @@ module.exports = () => {
       ['expo-splash-screen', { image: './assets/images/splash.png', imageWidth: 180, backgroundColor: PAGE }],
       ['expo-localization', { supportedLocales: ['ru', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-image-picker',
-        { cameraPermission: cameraReason, photosPermission: photosReason, microphonePermission: false },
-      ],
+      ['expo-image-picker', { ...REASONS.ru, microphonePermission: false }],
+      './plugins/without-remote-push',
       ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND }],
       'expo-background-task',
       'expo-image',

@@ -13,7 +13,7 @@ async function introspect(serverUrl, ...flags) {
 }
 
 const config = JSON.parse((await introspect('https://dom.example', '--json')).match(/^\{.*\}$/m)[0]);
-const { infoPlist } = config._internal.modResults.ios;
+const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const application = manifest.application[0];
 
@@ -27,16 +27,18 @@ test('iOS explains the camera and the photo library, and asks for no microphone 
 test('iOS may run the background task, and waits for no remote push', () => {
   assert.ok(infoPlist.UIBackgroundModes.includes('processing'));
   assert.ok(!infoPlist.UIBackgroundModes.includes('remote-notification'));
+  assert.equal(entitlements['aps-environment'], undefined);
   assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, [
     'com.expo.modules.backgroundtask.processing',
   ]);
 });
 
-test('Android drops the microphone permission and keeps the camera', () => {
+test('Android drops the microphone and overlay permissions and keeps the camera', () => {
   const removed = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] === 'remove')
     .map(({ $ }) => $['android:name']);
   assert.ok(removed.includes('android.permission.RECORD_AUDIO'));
+  assert.ok(removed.includes('android.permission.SYSTEM_ALERT_WINDOW'));
   assert.ok(!removed.includes('android.permission.CAMERA'));
 });
 

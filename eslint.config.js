@@ -59,6 +59,11 @@ export default defineConfig([
 
   { files: ['rules/**/*.js'], ignores: TESTS, rules: rulesBans },
   { files: ['frontend/**/*.js'], ignores: [...TESTS, ...APP_TOOLING], rules: appBans() },
+  {
+    files: ['frontend/{app,components,hooks}/**/*.js'],
+    ignores: [...TESTS, 'frontend/hooks/useNow.js'],
+    rules: appBans({ clock: false }),
+  },
   { files: ['frontend/services/device/**/*.js'], ignores: TESTS, rules: appBans({ nativeModules: true }) },
   { files: ['frontend/styles/theme.js'], rules: appBans({ colours: true }) },
 ]);

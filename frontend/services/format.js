@@ -61,8 +61,8 @@ export function formatRange(start, end, now) {
 }
 
 /** The time alone for today, else with its date. */
-export const formatMoment = (instant) =>
-  toDate(instant) === today() ? formatTime(instant) : formatDateTime(instant);
+export const formatMoment = (instant, now = serverNow()) =>
+  toDate(instant) === toDate(now) ? formatTime(instant) : formatDateTime(instant);
 
 /** `5 min ago`. Pass `now` from useNow to keep it moving. */
 export function formatRelative(instant, now = serverNow()) {
@@ -70,7 +70,7 @@ export function formatRelative(instant, now = serverNow()) {
   if (age < MINUTE_MS) return i18n.t('time.justNow');
   if (age < HOUR_MS) return i18n.t('time.minutesAgo', { minutes: Math.floor(age / MINUTE_MS) });
   if (toDate(instant) === toDate(now)) return i18n.t('time.hoursAgo', { hours: Math.floor(age / HOUR_MS) });
-  return formatDay(instant);
+  return formatDay(instant, { now });
 }
 
 /** A day of the month: `15th`, or `15-го`. */

@@ -46,7 +46,7 @@ export function excerptOf(text) {
 export function outageHeadline(post, now) {
   const state = outageState(post, now);
   const phrase = state === 'near' ? 'planned' : state;
-  return i18n.t(`news:outage.${post.service}.${phrase}`, { time: formatMoment(post.endsAt) });
+  return i18n.t(`news:outage.${post.service}.${phrase}`, { time: formatMoment(post.endsAt, now) });
 }
 
 export function updateHeadline({ restored, endsAt }) {

@@ -15,6 +15,10 @@ const freshState = () => ({
   tokens: new Map(),
   /** Handlers by `GET /news`. Each gets `{ me, params, body }` and gives the data, or throws `{ status, code }`. */
   routes: {},
+  /** Takes `(route, request)` for any route that has no handler. */
+  otherRoutes() {
+    throw { status: 404, code: 'not_found' };
+  },
   onFrame: (frame) => ({ type: 'ack', clientId: frame.clientId, data: frame }),
   requests: [],
   sockets: new Set(),
@@ -79,8 +83,8 @@ async function answer(route, request) {
   const handle = server.routes[route] ?? OPEN_ROUTES[route] ?? CORE_ROUTES[route];
   try {
     if (!request.me && !OPEN_ROUTES[route]) throw { status: 401, code: 'unauthorized' };
-    if (!handle) throw { status: 404, code: 'not_found' };
-    return { status: 200, data: JSON.stringify((await handle(request)) ?? {}) };
+    const data = await (handle ? handle(request) : server.otherRoutes(route, request));
+    return { status: 200, data: JSON.stringify(data ?? {}) };
   } catch ({ status = 500, ...error }) {
     return { status, data: JSON.stringify({ error: { code: 'internal', ...error } }) };
   }

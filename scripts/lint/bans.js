@@ -4,6 +4,8 @@ const HERMES_PROPERTIES = [
   { object: 'Intl', property: 'PluralRules' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'crypto', property: 'randomUUID' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Segmenter' },
   { property: 'toSorted' },
 ].map(notInHermes);
 
@@ -12,6 +14,22 @@ const NAMED_ZONE = {
     ":matches(NewExpression, CallExpression)[callee.property.name=/^(DateTimeFormat|toLocale\\w*String)$/] Property[key.name='timeZone'][value.value!='UTC']",
   message: 'Named time zones can give NaN in Hermes. Use the offset that the server sends.',
 };
+
+const MISCOMPILED = {
+  selector: ':function > ObjectPattern.params:has(> RestElement) > Property[computed=true]',
+  message: 'In a parameter, Babel leaves a computed key in the rest. Destructure in the body.',
+};
+
+const STALE_CLOCK =
+  'The React Compiler keeps this result past midnight. Take the time from useNow() or useToday().';
+const CLOCK_READS = [
+  'CallExpression[callee.name=/^(today|serverNow)$/]',
+  "CallExpression[callee.object.name='Date'][callee.property.name='now']",
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  'CallExpression[callee.name=/^format(Moment|Relative)$/][arguments.length<2]',
+  "CallExpression[callee.name='formatRange'][arguments.length<3]",
+  "CallExpression[callee.name='formatDay']:not(:has(Property[key.name='now']))",
+].map((selector) => ({ selector, message: STALE_CLOCK }));
 
 const COLOUR = '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|\\b(rgb|hsl)a?\\(/i';
 const COLOUR_LITERALS = [
@@ -35,13 +53,19 @@ const NATIVE_MODULES = {
 };
 
 /** What the app's code may not use, less what the options allow. */
-export const appBans = ({ nativeModules = false, colours = false } = {}) => ({
+export const appBans = ({ nativeModules = false, colours = false, clock = true } = {}) => ({
   'no-restricted-imports': [
     'error',
     { paths: WHOLE_LIBRARIES, patterns: nativeModules ? [] : [NATIVE_MODULES] },
   ],
   'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
-  'no-restricted-syntax': ['error', NAMED_ZONE, ...(colours ? [] : COLOUR_LITERALS)],
+  'no-restricted-syntax': [
+    'error',
+    NAMED_ZONE,
+    MISCOMPILED,
+    ...(colours ? [] : COLOUR_LITERALS),
+    ...(clock ? [] : CLOCK_READS),
+  ],
 });
 
 const IMPURE = 'Rules are pure: no I/O, Intl, clock or chance. Take the value as an argument.';
@@ -58,6 +82,7 @@ export const rulesBans = {
   ],
   'no-restricted-syntax': [
     'error',
+    MISCOMPILED,
     { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: IMPURE },
     { selector: 'MemberExpression[property.name=/^(toLocale|localeCompare)/]', message: IMPURE },
   ],

@@ -9,6 +9,7 @@ import QueryState from '@/components/ui/QueryState';
 import Text from '@/components/ui/Text';
 import i18n, { i18nReady } from '@/services/i18n';
 import { confirm } from '@/stores/feedback';
+import { nativeFaults } from '@/testing/native-faults';
 
 jest.useFakeTimers();
 beforeAll(() => i18nReady.then(() => i18n.changeLanguage('en')));
@@ -21,9 +22,10 @@ test('a question asked over a sheet is drawn once, and gives its answer', async 
     </>,
   );
   let answer;
-  act(() => {
+  await act(async () => {
     answer = confirm({ title: 'Remove it?', confirmLabel: 'Remove' });
   });
+  expect(nativeFaults(screen.toJSON())).toEqual([]);
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
   await expect(answer).resolves.toBe(true);
   expect(screen.queryByText('Remove it?')).toBeNull();

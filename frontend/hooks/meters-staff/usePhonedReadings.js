@@ -2,8 +2,8 @@ import { checkReading } from '@ras/rules/reading-hints';
 import { formatReading, parseReading } from '@ras/rules/reading';
 import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
+import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/device/ids';
-import { today } from '@/services/format';
 import { sendPhonedReading } from '@/services/meters-staff';
 
 /**
@@ -11,6 +11,7 @@ import { sendPhonedReading } from '@/services/meters-staff';
  * be typed meanwhile. A line's `state.stage` is `typing`, `checked` (stopped by a rule or a hint), `saving` or `saved`.
  */
 export function usePhonedReadings(meters) {
+  const today = useToday();
   const [{ apartmentId, period }] = meters;
   // The id belongs to the typed text, so that trying it again after a lost answer doubles nothing.
   const [typed, setTyped, clearTyped] = useDraft(`phoned:${apartmentId}:${period}`, {});
@@ -24,7 +25,7 @@ export function usePhonedReadings(meters) {
     return value === null ? meter : { ...meter, current: { value: formatReading(value) } };
   };
   const check = (meter, text) =>
-    checkReading({ text, date: today(), meter, neighbours: meters.map(withTyped) });
+    checkReading({ text, date: today, meter, neighbours: meters.map(withTyped) });
 
   function type(meter, text) {
     const entry = { text, clientId: newId() };

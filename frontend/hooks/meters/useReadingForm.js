@@ -4,8 +4,8 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { object, string } from 'yup';
 import { useDraft } from '@/hooks/useDraft';
+import { useToday } from '@/hooks/useToday';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { today } from '@/services/format';
 import { dialText, refusalText } from '@/services/meter-words';
 import { lastEntry, metersAsEntered, saveReading } from '@/services/readings';
 import { usePreparingPhoto } from '@/stores/photos';
@@ -27,6 +27,7 @@ function useEntry(standing) {
 }
 
 export function useReadingForm(standing, standings, onSaved) {
+  const today = useToday();
   const { meter } = standing;
   const userId = useSession((session) => session.userId);
   const entry = useEntry(standing);
@@ -36,7 +37,7 @@ export function useReadingForm(standing, standings, onSaved) {
   const [failure, setFailure] = useState(null);
 
   const neighbours = metersAsEntered(standings);
-  const checkOf = (text) => checkReading({ text, date: today(), meter, neighbours });
+  const checkOf = (text) => checkReading({ text, date: today, meter, neighbours });
   const check = checkOf(entry.text);
   const [hint] = check.warnings;
   const other = standings.find((each) => each.meter.id === hint?.otherMeterId);

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
 import { printHtml, shareHtml } from '@/services/device/sharing';
-import { errorText, today } from '@/services/format';
+import { errorText } from '@/services/format';
 import { goBack } from '@/services/navigation';
 import { lobbyNotice } from '@/services/news-notice';
 import { editPost, withdrawPost } from '@/services/news-staff';
@@ -10,11 +11,12 @@ import { confirm, showToast } from '@/stores/feedback';
 
 export function usePostActions(post) {
   const { t } = useTranslation('newsStaff');
+  const today = useToday();
   const settings = useSettings();
 
   const actions = {
     print: () => printHtml(lobbyNotice(post, settings)),
-    share: () => shareHtml({ name: `notice-${today()}`, html: lobbyNotice(post, settings) }),
+    share: () => shareHtml({ name: `notice-${today}`, html: lobbyNotice(post, settings) }),
     async unpin() {
       await editPost(post.id, { pinned: false });
       showToast(t('done.unpinned'));

@@ -2,7 +2,7 @@ import { SLOT_CAPACITY_LIMIT, visitTimes } from '@ras/rules/requests';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { array, object, string } from 'yup';
-import { today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
 import { addSlotSeries } from '@/services/requests/slots';
 import { showToast } from '@/stores/feedback';
 
@@ -21,7 +21,8 @@ const isCapacity = (text = '') =>
 /** Days are kept as weekdays, so the same pattern serves the next week too. */
 export function useSlotSeriesForm(week, onAdded) {
   const { t } = useTranslation('requestsStaff');
-  const datesOf = (weekdays) => weekdays.map((day) => week[day]).filter((date) => date >= today());
+  const today = useToday();
+  const datesOf = (weekdays) => weekdays.map((day) => week[day]).filter((date) => date >= today);
   const form = useFormik({
     initialValues: USUAL_WEEK,
     validationSchema: object({

@@ -9,6 +9,7 @@ export default {
   confirm: 'Confirm',
   delete: 'Delete',
   done: 'Done',
+  returnKey: { next: 'Next', send: 'Send' },
   edit: 'Edit',
   retry: 'Try again',
   save: 'Save',

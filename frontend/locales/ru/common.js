@@ -9,6 +9,7 @@ export default {
   confirm: 'Подтвердить',
   delete: 'Удалить',
   done: 'Готово',
+  returnKey: { next: 'Далее', send: 'Отправить' },
   edit: 'Изменить',
   retry: 'Повторить',
   save: 'Сохранить',

@@ -8,10 +8,12 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { useRatings, useRatingSummary } from '@/hooks/requests/useRatings';
+import { useNow } from '@/hooks/useNow';
 import { formatDay } from '@/services/format';
 import { categoryName } from '@/services/requests/words';
 
 function RatingRow({ rating: { requestId, apartmentNumber, category, stars, comment, createdAt } }) {
+  const now = useNow();
   const { t } = useTranslation('requestsStaff');
   const subject = requestId
     ? {
@@ -20,7 +22,7 @@ function RatingRow({ rating: { requestId, apartmentNumber, category, stars, comm
       }
     : { title: t('ratings.general') };
   return (
-    <ListRow {...subject} meta={formatDay(createdAt, { short: true })}>
+    <ListRow {...subject} meta={formatDay(createdAt, { short: true, now })}>
       <Stars value={stars} />
       {comment ? <Text>{comment}</Text> : null}
     </ListRow>

@@ -13,7 +13,8 @@ import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { useColumnCount } from '@/hooks/requests/useColumnCount';
 import { useWeekSlots } from '@/hooks/requests/useSlots';
-import { formatDate, toDate, today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
+import { formatDate, toDate } from '@/services/format';
 import { categoryOptions } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
 import styles from '@/styles/staff/slots.styles';
@@ -22,8 +23,9 @@ const DAY_WIDTH = 250;
 
 export default function SlotCalendar() {
   const { t } = useTranslation('requestsStaff');
+  const today = useToday();
   const online = useConnection((connection) => connection.online);
-  const [week, setWeek] = useState(() => weekOf(today()));
+  const [week, setWeek] = useState(() => weekOf(today));
   const [category, setCategory] = useState('plumbing');
   const [adding, setAdding] = useState(false);
   const query = useWeekSlots(week[0]);
@@ -42,7 +44,7 @@ export default function SlotCalendar() {
       title={t('slots.title')}
       onRefresh={query.refetch}
       footer={
-        week[6] >= today() && (
+        week[6] >= today && (
           <Button icon="add" label={t('series.title')} disabled={!online} onPress={() => setAdding(true)} />
         )
       }

@@ -42,6 +42,7 @@ export default function ApartmentHeader() {
         )}
         <View style={styles.line}>
           <View
+            accessible
             role="img"
             aria-label={t(online ? 'connected' : 'disconnected')}
             style={[styles.dot, !online && styles.hollow]}

@@ -6,7 +6,8 @@ import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { formatDate, formatMonth, today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
+import { formatDate, formatMonth } from '@/services/format';
 import { METER_LOOKS, amountText, dialText, meterPlace, unitOf } from '@/services/meter-words';
 
 const ICONS = {
@@ -18,9 +19,10 @@ const ICONS = {
 
 export default function MeterCard({ meter, name, actions, onAction }) {
   const { t } = useTranslation('metersStaff');
+  const today = useToday();
   const { last, current, verifyBy, period } = meter;
   const month = formatMonth(period, { year: false });
-  const isOverdue = verifyBy !== null && verifyBy < today();
+  const isOverdue = verifyBy !== null && verifyBy < today;
 
   return (
     <Card role="group" aria-label={name}>

@@ -13,7 +13,7 @@ import Text from '@/components/ui/Text';
 import { limitedText } from '@/hooks/building/field-rules';
 import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
-import { today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
 import { METER_LOOKS } from '@/services/meter-words';
 import { addMeter, editMeter, retireMeter } from '@/services/meters-staff';
 import { confirm } from '@/stores/feedback';
@@ -24,21 +24,22 @@ const detailsOf = ({ type, serial, location, ...rest }) => ({
   location,
   ...deviceValues(rest),
 });
-const blank = (type) => ({
+const blank = (type, today) => ({
   type,
   serial: '',
   location: '',
   ...usualDial(type),
   lastValue: '',
-  lastAt: today(),
+  lastAt: today,
 });
 
 /** Adds a meter to the apartment, or edits the details of `meter`. */
 export default function MeterSheet({ apartmentId, meter, onClose }) {
   const { t } = useTranslation('metersStaff');
+  const today = useToday();
   const form = useMeterForm({
     draftKey: `meter:${meter?.id ?? apartmentId}`,
-    saved: meter ? detailsOf(meter) : blank(METER_TYPES[0]),
+    saved: meter ? detailsOf(meter) : blank(METER_TYPES[0], today),
     fields: {
       serial: requiredText(t, METER_LIMITS.serial),
       location: limitedText(t, METER_LIMITS.location),
@@ -95,7 +96,7 @@ export default function MeterSheet({ apartmentId, meter, onClose }) {
           <DateField
             label={t('form.startDate')}
             value={form.values.lastAt}
-            max={today()}
+            max={today}
             onChange={(date) => form.setFieldValue('lastAt', date)}
           />
         </>

@@ -11,19 +11,21 @@ import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { useCramped } from '@/hooks/useCramped';
-import { formatDate, formatMoment, formatMonth, today } from '@/services/format';
+import { useNow } from '@/hooks/useNow';
+import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
 import { remindMissing } from '@/services/meters-staff';
 import { confirm } from '@/stores/feedback';
 import styles from './styles';
 
-function windowPill({ open, opensOn, closesOn }, t) {
+function windowPill({ open, opensOn, closesOn }, t, today) {
   if (open) return { tone: 'brand', label: t('board.openUntil', { date: formatDate(closesOn) }) };
-  if (opensOn > today()) return { tone: 'info', label: t('board.opensOn', { date: formatDate(opensOn) }) };
+  if (opensOn > today) return { tone: 'info', label: t('board.opensOn', { date: formatDate(opensOn) }) };
   return { tone: 'neutral', label: t('board.closedOn', { date: formatDate(closesOn) }) };
 }
 
 export default function PeriodSummary({ summary, period, onChangePeriod, onExport }) {
   const { t } = useTranslation('metersStaff');
+  const now = useNow();
   const cramped = useCramped();
   const { counts, window, remindedAt } = summary;
   const sent = counts.all - counts.missing;
@@ -63,7 +65,7 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
           {counts.missing > 0 && (
             <Text tone="secondary">{t('board.apartmentsMissing', { count: counts.apartmentsMissing })}</Text>
           )}
-          <StatusPill {...windowPill(window, t)} />
+          <StatusPill {...windowPill(window, t, toDate(now))} />
         </Stack>
       </Stack>
       <Stack row gap="sm">
@@ -97,7 +99,7 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
       </Stack>
       {remindedAt && (
         <Text variant="small" tone="secondary">
-          {t('remind.last', { time: formatMoment(remindedAt) })}
+          {t('remind.last', { time: formatMoment(remindedAt, now) })}
         </Text>
       )}
     </Card>

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import Text from '@/components/ui/Text';
+import { useReturnKey } from '@/hooks/useReturnKey';
 import { decimalMark } from '@/services/meter-words';
 import { colors, dial, textGrowth } from '@/styles/theme';
 import styles from './styles';
@@ -21,6 +22,7 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
   const wholeBox = useRef(null);
   const decimalsBox = useRef(null);
   const [focused, setFocused] = useState(null);
+  const returnKey = useReturnKey('next');
   const [whole, decimals] = split(value);
 
   function changeWhole(typed) {
@@ -37,7 +39,7 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
     'aria-disabled': disabled,
     editable: !disabled,
     inputMode: 'decimal',
-    enterKeyHint: 'next',
+    ...returnKey,
     autoComplete: 'off',
     keyboardAppearance: 'dark',
     submitBehavior: 'submit',

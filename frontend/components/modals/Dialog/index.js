@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import Overlay from '@/components/modals/Overlay';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
+import Layer from './Layer';
 import styles from './styles';
 
 export default function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer }) {
   const { t } = useTranslation();
   return (
-    <Overlay label={title} onClose={() => answer(false)}>
+    <Layer label={title} onClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
         <View style={styles.dialog}>
           <Text variant="heading">{title}</Text>
@@ -23,6 +23,6 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, dest
           </View>
         </View>
       </ScrollView>
-    </Overlay>
+    </Layer>
   );
 }

@@ -17,10 +17,12 @@ export default function FeedbackHost() {
 
   if (hosts.at(-1) !== id) return null;
   return (
-    <View style={[styles.top, { top: safeArea.top + space.sm }]}>
-      {banner && <Banner {...banner} />}
-      {toast && <Toast {...toast} />}
+    <>
       {dialog && <Dialog {...dialog} />}
-    </View>
+      <View style={[styles.top, { top: safeArea.top + space.sm }]}>
+        {banner && <Banner {...banner} />}
+        {toast && <Toast {...toast} />}
+      </View>
+    </>
   );
 }

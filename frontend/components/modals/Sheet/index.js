@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/modals/FeedbackHost';
 import Overlay from '@/components/modals/Overlay';
+import AboveKeyboard from '@/components/ui/AboveKeyboard';
+import FormScroll from '@/components/ui/FormScroll';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useFeedback } from '@/stores/feedback';
@@ -23,7 +25,7 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
       aria-hidden={underDialog && Platform.OS === 'web'}
       onClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, atDesk && styles.stageAtDesk]}>
+      <AboveKeyboard style={[styles.stage, atDesk && styles.stageAtDesk]}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -42,12 +44,10 @@ export default function Sheet({ visible, onClose, title, footer, children }) {
             <Text variant="heading">{title}</Text>
             <IconButton variant="ghost" icon="close" label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <FeedbackHost />
     </Overlay>
   );

@@ -10,13 +10,15 @@ import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { usePaymentsEnabled } from '@/hooks/money/useBills';
 import { useOrderForm } from '@/hooks/money/useOrderForm';
-import { formatMoney, today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
+import { formatMoney } from '@/services/format';
 import { useConnection } from '@/stores/connection';
 
 const openPayment = (order) => router.replace({ pathname: '/pay', params: { orderId: order.id } });
 
 function Fields({ item, apartment }) {
   const { t } = useTranslation('money');
+  const today = useToday();
   const online = useConnection((connection) => connection.online);
   const form = useOrderForm({ item, apartment, onPlaced: openPayment });
   return (
@@ -24,7 +26,7 @@ function Fields({ item, apartment }) {
       <DateField
         label={t('order.date')}
         value={form.values.date}
-        min={today()}
+        min={today}
         error={form.submitCount > 0 ? form.errors.date : undefined}
         onChange={(date) => form.setFieldValue('date', date)}
       />

@@ -3,6 +3,7 @@ import Button from '@/components/ui/Button';
 import Contacts from '@/components/ui/Contacts';
 import EmptyState from '@/components/ui/EmptyState';
 import Stack from '@/components/ui/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { errorText, formatMoney } from '@/services/format';
 
 const LOOKS = {
@@ -39,10 +40,12 @@ export default function PaymentResult({ payment, refusal, leaveLabel, onLeave, o
   const { t } = useTranslation('money');
   const { kind, text } = refusal ? ofRefusal(refusal, t) : ofPayment(payment, t);
   const { icon, tone, canRetry, showsContacts } = LOOKS[kind];
+  const title = t(`result.${kind}.title`);
+  useAnnouncement(title);
   return (
     <Stack gap="ms">
       <Stack role="alert">
-        <EmptyState {...{ icon, tone, text }} title={t(`result.${kind}.title`)} />
+        <EmptyState {...{ icon, tone, title, text }} />
       </Stack>
       {showsContacts && <Contacts center />}
       {canRetry && <Button label={t('retry')} onPress={onRetry} />}

@@ -13,7 +13,7 @@ export default function ReachCard({ reach: { post, readIn, apartments, texts }, 
   const { t } = useTranslation('newsStaff');
   const summary = t('readIn', { read: readIn, count: apartments });
   const details = [
-    texts.dueAt && t('texts.due', { time: formatMoment(texts.dueAt) }),
+    texts.dueAt && t('texts.due', { time: formatMoment(texts.dueAt, now) }),
     texts.sent > 0 && t('texts.sent', { number: texts.sent }),
     texts.failed > 0 && t('texts.failed', { number: texts.failed }),
     post.pinned && post.pinnedUntil && t('pinnedUntil', { time: formatDateTime(post.pinnedUntil) }),

@@ -29,7 +29,7 @@ export default function PostView({ post, photoName }) {
   const notes = [
     formatDateTime(post.publishedAt ?? now),
     post.entrances && entrancesText(post.entrances),
-    post.editedAt && t('edited', { time: formatMoment(post.editedAt) }),
+    post.editedAt && t('edited', { time: formatMoment(post.editedAt, now) }),
   ];
   return (
     <Stack>

@@ -26,7 +26,7 @@ export default function RatingSummary({ summary }) {
           const count = all.byStars[stars - 1];
           const label = `${t('requests:rate.stars', { count: stars })}: ${countOf({ count })}`;
           return (
-            <View key={stars} role="img" aria-label={label} style={styles.line}>
+            <View key={stars} accessible role="img" aria-label={label} style={styles.line}>
               <Text variant="small" style={styles.digit}>
                 {stars}
               </Text>

@@ -7,13 +7,15 @@ import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import TimeField from '@/components/ui/TimeField';
 import { useSlotSeriesForm } from '@/hooks/requests/useSlotSeriesForm';
-import { errorText, formatDate, today } from '@/services/format';
+import { useToday } from '@/hooks/useToday';
+import { errorText, formatDate } from '@/services/format';
 import { categoryOptions } from '@/services/requests/words';
 
 const VISIT_HOURS = [1, 2, 3, 4];
 
 export default function SlotSeriesSheet({ week, visible, onClose, onAdded }) {
   const { t } = useTranslation('requestsStaff');
+  const today = useToday();
   const { form, times, failure } = useSlotSeriesForm(week, onAdded);
   const bound = (name) => ({
     label: t(`series.${name}`),
@@ -23,7 +25,7 @@ export default function SlotSeriesSheet({ week, visible, onClose, onAdded }) {
   });
   const days = week
     .map((date, value) => ({ value, label: formatDate(date, { weekday: true, short: true, year: false }) }))
-    .filter(({ value }) => week[value] >= today());
+    .filter(({ value }) => week[value] >= today);
   const lengths = VISIT_HOURS.map((hours) => ({ value: hours * 60, label: t('series.hours', { hours }) }));
   const footer = (
     <>

@@ -6,7 +6,7 @@ import Stack from '@/components/ui/Stack';
 export default function Stars({ value }) {
   const { t } = useTranslation('requests');
   return (
-    <Stack row gap="xs" role="img" aria-label={t('rate.stars', { count: value })}>
+    <Stack row gap="xs" accessible role="img" aria-label={t('rate.stars', { count: value })}>
       {STARS.map((stars) => (
         <Icon key={stars} name={stars <= value ? 'star' : 'star-outline'} size={18} tone="warning" />
       ))}

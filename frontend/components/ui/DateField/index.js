@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import FieldFrame from '@/components/ui/FieldFrame';
+import { useToday } from '@/hooks/useToday';
 import DateTimeInput from '@/services/device/DateTimeInput';
-import { formatDate, today } from '@/services/format';
+import { formatDate } from '@/services/format';
 import styles from './styles';
 
 /** `value`, `min` and `max` are `YYYY-MM-DD`, or `HH:MM` when the mode is `time`. Empty is ''. */
@@ -18,6 +19,7 @@ export default function DateField({
   style,
 }) {
   const { t, i18n } = useTranslation();
+  const today = useToday();
   const isDate = mode === 'date';
   const shown = value && isDate ? formatDate(value, { year: true }) : value;
   return (
@@ -28,7 +30,7 @@ export default function DateField({
       <DateTimeInput
         {...{ label, value, onChange, mode, min, max, disabled }}
         text={shown || t(isDate ? 'chooseDate' : 'chooseTime')}
-        suggested={isDate ? (min ?? today()) : '09:00'}
+        suggested={isDate ? (min ?? today) : '09:00'}
         language={i18n.language}
         style={styles.input}
       />

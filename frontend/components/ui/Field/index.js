@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 import FieldFrame from '@/components/ui/FieldFrame';
 import Text from '@/components/ui/Text';
+import { useReturnKey } from '@/hooks/useReturnKey';
 import { colors } from '@/styles/theme';
 import styles from './styles';
 
@@ -22,6 +23,7 @@ export default function Field({
   ...input
 }) {
   const [focused, setFocused] = useState(false);
+  const returnKey = useReturnKey(input.enterKeyHint);
   const length = input.value?.length ?? 0;
   const counter = limit && (
     <Text variant="small" tone={length > limit ? 'danger' : 'secondary'} style={styles.counter}>
@@ -48,6 +50,7 @@ export default function Field({
           onBlur?.(event);
         }}
         style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+        {...returnKey}
         {...input}
       />
       {suffix ? (

@@ -6,6 +6,12 @@ import styles from './styles';
 export default function LoadingState() {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator size="large" color={colors.brand} aria-label={t('loading')} style={styles.spinner} />
+    <ActivityIndicator
+      size="large"
+      color={colors.brand}
+      accessible
+      accessibilityLabel={t('loading')}
+      style={styles.spinner}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCramped } from '@/hooks/useCramped';
 import { tones } from '@/styles/theme';
 import styles from './styles';
@@ -24,6 +25,7 @@ export default function Notice({
   children,
 }) {
   const cramped = useCramped();
+  useAnnouncement(tone === 'danger' && [title, text].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,4 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import AboveKeyboard from '@/components/ui/AboveKeyboard';
+import FormScroll from '@/components/ui/FormScroll';
 import OfflineStrip from '@/components/ui/OfflineStrip';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSession } from '@/stores/session';
@@ -29,8 +31,7 @@ export default function Screen({
   const bottom = footer ? space.md : covered + space.lg;
 
   return (
-    // Edge-to-edge Android does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <View
         role="main"
         style={[
@@ -46,10 +47,9 @@ export default function Screen({
             ))}
         </View>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
               column,
@@ -59,7 +59,7 @@ export default function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[column, styles.fill, styles.content]}>
             <PageInsets value={{ gutter, bottom }}>{children}</PageInsets>
@@ -69,6 +69,6 @@ export default function Screen({
           <View style={[column, styles.footer, { paddingBottom: covered + space.ms }]}>{footer}</View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

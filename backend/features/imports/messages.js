@@ -81,7 +81,7 @@ const MESSAGES = {
   bill_paid: (d) => `${change(d)} It is paid, so it stays. Put the difference on the next bill.`,
   payment_pending: (d) => `${change(d)} A payment is under way, so it stays. Try again in 15 minutes.`,
 
-  too_many_meters: (d) => `An apartment may have at most ${d.limit} meters.`,
+  too_many_meters: (d) => `A file may give an apartment at most ${d.limit} meters.`,
   too_many_phones: (d) => `A file may give an apartment at most ${d.limit} phones.`,
 
   amounts_look_small: (d) =>

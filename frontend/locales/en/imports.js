@@ -175,7 +175,7 @@ export default {
     bill_paid: `${CHANGE} It is paid, so it stays. Put any difference on the next bill.`,
     payment_pending: `${CHANGE} A payment is under way, so it stays. Try again in 15 minutes.`,
 
-    too_many_meters: 'An apartment may have at most {{limit}} meters.',
+    too_many_meters: 'A file may give an apartment at most {{limit}} meters.',
     too_many_phones: 'A file may give an apartment at most {{limit}} phones.',
 
     amounts_look_small:

@@ -1,5 +1,5 @@
 import { apartmentKey } from '@ras/rules/apartment';
-import { METER_LIMITS, serialKey } from '@ras/rules/meter';
+import { serialKey } from '@ras/rules/meter';
 import { readTable } from '../../../platform/tables/index.js';
 import { TableRefusal } from '../../../platform/tables/refusal.js';
 import { hasWordAfterNumber, isTotalsWord, leadsWithDigits, startsWithNumber } from '../cells.js';
@@ -9,6 +9,7 @@ import { decimalMarksIn, readRegisterRow } from './rows.js';
 
 const DETAILS = ['entrance', 'area', 'account'];
 const MOST_PHONES = 50;
+const MOST_METERS = 50;
 
 const meterKey = ({ type, serial }) => `${type} ${serialKey(serial)}`;
 const differ = (one, other) => one !== null && other !== null && one !== other;
@@ -42,8 +43,8 @@ function checkAgainstEarlierRows(entry, { details, residents, meter }, fields) {
     earlier.isDisputed = true;
     throw conflict('value', earlier.line);
   }
-  if (meter && !earlier && entry.meters.size === METER_LIMITS.perApartment) {
-    throw new RowProblem('too_many_meters', { limit: METER_LIMITS.perApartment });
+  if (meter && !earlier && entry.meters.size === MOST_METERS) {
+    throw new RowProblem('too_many_meters', { limit: MOST_METERS });
   }
   if (
     entry.residents.size + residents.filter(({ phone }) => !entry.residents.has(phone)).length >

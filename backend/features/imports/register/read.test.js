@@ -89,3 +89,16 @@ test('details are optional, and a warning tells where they differ from the store
     { code: 'details_kept', count: 1, apartment: '5' },
   ]);
 });
+
+test('a file gives one apartment at most 50 meters and 50 phones', () => {
+  const rows = Array.from({ length: 51 }, (_, at) => at).flatMap((at) => [
+    `12;;ХВС;S${at};1`,
+    `12;${89_000_000_000 + at}`,
+  ]);
+  const { records, problems } = read('apartment;phone;meter;serial;value', ...rows);
+  assert.deepEqual(problems.listed, [
+    { line: 102, code: 'too_many_meters', limit: 50 },
+    { line: 103, code: 'too_many_phones', limit: 50 },
+  ]);
+  assert.deepEqual([records[0].meters.length, records[0].residents.length], [50, 50]);
+});

@@ -20,3 +20,16 @@ export async function changeSettings(tx, changes) {
   await tx.updateTable('settings').set(changes).execute();
   await publish(tx, to.everyone, SETTINGS_CHANGED);
 }
+
+/** Apps keep the settings until told of a change, and this one comes with a restart. */
+export async function notePaymentsEnabled({ db, write }, enabled) {
+  const { hadPayments } = await db.selectFrom('settings').select('hadPayments').executeTakeFirstOrThrow();
+  if (hadPayments === Number(enabled)) return;
+  await write(async (tx) => {
+    await tx
+      .updateTable('settings')
+      .set({ hadPayments: Number(enabled) })
+      .execute();
+    if (hadPayments !== null) await publish(tx, to.everyone, SETTINGS_CHANGED);
+  });
+}

@@ -9,9 +9,8 @@ export const billsQuery = (apartmentId) => ({
   ...keptOffline(PRIORITY.normal),
 });
 
-// Switching the provider on changes the answer and raises no event, so it is part of the key.
-export const balanceQuery = (apartmentId, paymentsEnabled) => ({
-  queryKey: keyOf(apartmentId, 'balance', paymentsEnabled),
+export const balanceQuery = (apartmentId) => ({
+  queryKey: keyOf(apartmentId, 'balance'),
   queryFn: () => getJson(`/apartments/${apartmentId}/balance`),
   ...keptOffline(PRIORITY.high),
 });

@@ -4,6 +4,7 @@ import { languageField, returnPage } from '../../platform/payments/pages.js';
 import { guarded, startProviderModule } from '../../platform/payments/provider.js';
 import { createStandIn } from '../../platform/payments/stand-in.js';
 import { Refusal, forbidden, malformed } from '../../platform/refusal.js';
+import { notePaymentsEnabled } from '../../platform/settings.js';
 import { describePayment } from './describe.js';
 import { takeConfirmation } from './outcomes.js';
 import { cancelStalePayments, recoverConfirmations } from './recovery.js';
@@ -92,6 +93,7 @@ export default async function payments({ db, write, log, config }) {
     ? guarded(standIn)
     : config.payments && (await startProviderModule(config.payments, config.env));
   const context = { db, write, log, config, provider };
+  await notePaymentsEnabled(context, Boolean(provider));
 
   async function settlePayments() {
     if (provider) await recoverConfirmations(context);

@@ -191,3 +191,17 @@ test("the stand-in's address is on RAS_PUBLIC_URL, and works after a restart and
   await clientFor(other.url).post(pathname, { outcome: 'succeeded' }).finally(other.stop);
   assert.equal(await billStatus(), 'paid');
 });
+
+test('apps are told when a restart switches online payment on or off, and only then', async (t) => {
+  const building = await startBuilding(t);
+  const resident = await building.addResident();
+  async function eventsOfRestartWith(payments) {
+    const { seq } = await resident.get('/events');
+    await building.restart(() => Object.assign(building.env, { RAS_PAYMENTS: payments }));
+    return (await resident.get(`/events?after=${seq}`)).items.map(({ type }) => type);
+  }
+  assert.deepEqual(await eventsOfRestartWith(''), []);
+  assert.deepEqual(await eventsOfRestartWith('stand-in'), ['settings.changed']);
+  assert.deepEqual(await eventsOfRestartWith('stand-in'), []);
+  assert.deepEqual(await eventsOfRestartWith(''), ['settings.changed']);
+});

@@ -11,7 +11,7 @@ export const useBills = (apartment) =>
   useInfiniteQuery({ ...billsQuery(apartment?.id), enabled: Boolean(apartment) });
 export const useExpenses = (apartment) =>
   useQuery({ ...expensesQuery(apartment?.id), enabled: Boolean(apartment) });
-export const useBalance = (apartment) => useQuery(balanceQuery(apartment.id, usePaymentsEnabled()));
+export const useBalance = (apartment) => useQuery(balanceQuery(apartment.id));
 export const useBill = (id) => useQuery(billQuery(id));
 
 /** Worked out here, since a cached bill falls overdue with no word from the server. */

@@ -39,7 +39,7 @@ export default {
   prefetch: ({ me }) =>
     Promise.all(
       me.apartments.flatMap(({ id }) => [
-        queryClient.prefetchQuery(balanceQuery(id, me.settings.paymentsEnabled)),
+        queryClient.prefetchQuery(balanceQuery(id)),
         queryClient.prefetchInfiniteQuery(billsQuery(id)),
       ]),
     ),

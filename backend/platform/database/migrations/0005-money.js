@@ -97,4 +97,6 @@ async function createPayments({ schema }) {
 
 export async function up(tx) {
   for (const create of [createBills, createOrders, createPayments]) await create(tx);
+  // Whether the last start had a provider. Null before the first.
+  await tx.schema.alterTable('settings').addColumn('hadPayments', 'integer').execute();
 }

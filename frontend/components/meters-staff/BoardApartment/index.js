@@ -1,13 +1,12 @@
-import { formatPhone } from '@ras/rules/phone';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import BoardLine from '@/components/meters-staff/BoardLine';
 import Button from '@/components/ui/Button';
+import CallButton from '@/components/ui/CallButton';
 import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { openLink } from '@/services/device/links';
 
 export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
   const { t } = useTranslation('metersStaff');
@@ -36,15 +35,7 @@ export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
             onPress={enter}
           />
           {phones.map((phone) => (
-            <Button
-              key={phone}
-              compact
-              variant="ghost"
-              icon="call-outline"
-              label={formatPhone(phone)}
-              aria-label={t('call', { phone: formatPhone(phone) })}
-              onPress={() => openLink(`tel:${phone}`)}
-            />
+            <CallButton key={phone} phone={phone} />
           ))}
           {phones.length === 0 && (
             <Text variant="small" tone="secondary">

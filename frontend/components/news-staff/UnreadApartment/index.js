@@ -1,9 +1,7 @@
-import { formatPhone } from '@ras/rules/phone';
 import { useTranslation } from 'react-i18next';
-import Button from '@/components/ui/Button';
+import CallButton from '@/components/ui/CallButton';
 import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
-import { openLink } from '@/services/device/links';
 
 export default function UnreadApartment({ apartment: { number, entrance, phones } }) {
   const { t } = useTranslation('newsStaff');
@@ -15,15 +13,7 @@ export default function UnreadApartment({ apartment: { number, entrance, phones 
     >
       <Stack row gap="xs">
         {phones.map((phone) => (
-          <Button
-            key={phone}
-            variant="ghost"
-            compact
-            icon="call-outline"
-            label={formatPhone(phone)}
-            aria-label={t('call', { phone: formatPhone(phone) })}
-            onPress={() => openLink(`tel:${phone}`)}
-          />
+          <CallButton key={phone} phone={phone} />
         ))}
       </Stack>
     </ListRow>

@@ -1,20 +1,15 @@
-import { formatPhone, parsePhone } from '@ras/rules/phone';
-import { useTranslation } from 'react-i18next';
-import Button from '@/components/ui/Button';
+import { findPhones } from '@ras/rules/phone';
+import CallButton from '@/components/ui/CallButton';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useSettings } from '@/hooks/useSettings';
-import { openLink } from '@/services/device/links';
-
-const PHONE_LIKE = /(?:\+7|\b[78])(?:[\s().\-\u2010-\u2015]*\d){10}/g;
 
 /** The association's contact text, with a button for each phone number in it. */
 export default function Contacts({ title, center }) {
-  const { t } = useTranslation();
   const text = useSettings()?.contactText;
   if (!text) return null;
 
-  const phones = new Set(text.match(PHONE_LIKE)?.map(parsePhone).filter(Boolean));
+  const phones = new Set(findPhones(text).map(({ phone }) => phone));
   return (
     <Stack gap="xs">
       {title ? (
@@ -26,14 +21,7 @@ export default function Contacts({ title, center }) {
         {text}
       </Text>
       {[...phones].map((phone) => (
-        <Button
-          key={phone}
-          variant="ghost"
-          compact={!center}
-          icon="call-outline"
-          label={t('call', { phone: formatPhone(phone) })}
-          onPress={() => openLink(`tel:${phone}`)}
-        />
+        <CallButton key={phone} phone={phone} spelledOut compact={!center} />
       ))}
     </Stack>
   );

@@ -7,3 +7,6 @@ export function billStatus(bill, { today, paymentsEnabled }) {
   if (bill.paidAt) return 'paid';
   return paymentsEnabled && isPayable(bill) && today > bill.dueDate ? 'overdue' : 'issued';
 }
+
+/** An apartment has one bill a month. */
+export const billKey = ({ apartmentId, month }) => `${apartmentId} ${month}`;

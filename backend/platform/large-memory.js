@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { createTurns } from './turns.js';
+import { createTurns } from '@ras/rules/turns';
 
 const inTurn = createTurns();
 

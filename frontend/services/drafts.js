@@ -1,12 +1,12 @@
+import { createTurns } from '@ras/rules/turns';
 import { useDrafts } from '@/stores/drafts';
 import { storageWithRoom } from './cache/persistence';
 import { reportCrash } from './device/crash-reports';
-import { createSerialQueue } from './portable/serial';
 import { entriesUnder, removeUnder } from './storage';
 
 export const DRAFT_ROOT = 'draft:';
 
-const inTurn = createSerialQueue();
+const inTurn = createTurns();
 const unwritten = new Map();
 
 const prefixOf = (userId) => `${DRAFT_ROOT}${userId}:`;

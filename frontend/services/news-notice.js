@@ -1,3 +1,4 @@
+import { escapeHtml } from '@ras/rules/text';
 import { formatDate, formatTime } from './format';
 import i18n from './i18n';
 import { entrancesText } from './news-words';
@@ -12,8 +13,7 @@ const STYLE = `
   footer { border-top: 1pt solid; padding-top: 3mm; font-size: 12pt; break-inside: avoid; }
 `;
 
-const escaped = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-const lines = (texts, separator = '\n') => escaped(texts.filter(Boolean).join(separator));
+const lines = (texts, separator = '\n') => escapeHtml(texts.filter(Boolean).join(separator));
 
 // Paper hangs for days, so it never says "today" or "tomorrow".
 const fullTime = (instant) => `${formatDate(instant, { year: true })}, ${formatTime(instant)}`;
@@ -37,10 +37,10 @@ export function lobbyNotice(post, { associationName, contactText }) {
   const published = formatDate(post.publishedAt ?? post.publishAt, { year: true });
   return `<!doctype html>
 <html lang="${i18n.language}">
-<head><meta charset="utf-8"><title>${escaped(post.title)}</title><style>${STYLE}</style></head>
+<head><meta charset="utf-8"><title>${escapeHtml(post.title)}</title><style>${STYLE}</style></head>
 <body>
 <header>${lines([associationName, post.urgent && i18n.t('news:urgent')], ' · ')}</header>
-<h1>${escaped(post.title)}</h1>
+<h1>${escapeHtml(post.title)}</h1>
 ${facts && `<p class="facts">${facts}</p>`}
 <p>${lines([post.body, ...updates], '\n\n')}</p>
 <footer><p>${lines([contactText, published])}</p></footer>

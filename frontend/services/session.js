@@ -1,3 +1,4 @@
+import { createTurns } from '@ras/rules/turns';
 import { SIGNED_OUT, useSession } from '@/stores/session';
 import { putCached } from './cache';
 import { openCache, saveCache, setCursor, wipeCache } from './cache/persistence';
@@ -7,9 +8,8 @@ import { restoreDrafts } from './drafts';
 import { onRefusedToken } from './http';
 import { meQuery } from './me';
 import { restorePreferences } from './preferences';
-import { createSerialQueue } from './portable/serial';
 
-const inTurn = createSerialQueue();
+const inTurn = createTurns();
 
 const loadUserData = (userId) =>
   Promise.all([openCache(userId), restorePreferences(userId), restoreDrafts(userId)]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { billKey } from '@ras/rules/bill';
 import { insertMany } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
@@ -7,8 +8,6 @@ import { billsBeingPaid } from '../payments/api.js';
 import { lineRows, withLines } from './lines.js';
 
 const BILLS_A_QUERY = 5000;
-
-const keyOf = ({ apartmentId, month }) => `${apartmentId} ${month}`;
 
 async function selectBills(db, { apartmentIds, months }) {
   if (apartmentIds.length === 0 || months.length === 0) return [];
@@ -65,11 +64,11 @@ export async function storeBills(tx, bills) {
     apartmentIds: bills.map((bill) => bill.apartmentId),
     months: bills.map((bill) => bill.month),
   });
-  const existing = new Map(stored.map((bill) => [keyOf(bill), bill]));
+  const existing = new Map(stored.map((bill) => [billKey(bill), bill]));
   const created = [];
   const replaced = [];
   for (const bill of bills) {
-    const old = existing.get(keyOf(bill));
+    const old = existing.get(billKey(bill));
     if (!old) created.push({ ...bill, id: randomUUID() });
     else if (old.id === bill.replacesId && !old.paidAt && !old.paymentPending) {
       replaced.push({ ...bill, id: old.id });

@@ -1,12 +1,12 @@
 import { BILL_CATEGORIES, billStatus } from '@ras/rules/bill';
 import { addMonths, monthOf } from '@ras/rules/calendar';
+import { sumOf } from '@ras/rules/lists';
 import { selectPage } from '../../platform/paging.js';
 import { dateIn } from '../../platform/time.js';
 import { withLines } from './lines.js';
 
 const CHARTED_MONTHS = 12;
 
-const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 const billsOf = (db, apartmentId) => db.selectFrom('bills').where('apartmentId', '=', apartmentId);
 
 async function circumstances({ settings, config }) {

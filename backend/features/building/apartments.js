@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apartmentKey, apartmentSortKey, parseApartmentNumber, parseArea } from '@ras/rules/apartment';
+import { groupBy } from '@ras/rules/lists';
 import { parsePhone } from '@ras/rules/phone';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { findRow, insertMany } from '../../platform/database/queries.js';
@@ -54,7 +55,9 @@ async function checkedNumber(tx, text, ownId) {
 }
 
 function checkedArea(area) {
-  if (area === null || parseArea(area)) return area && parseArea(area);
+  if (area === null) return null;
+  const parsed = parseArea(area);
+  if (parsed) return parsed;
   throw new Refusal(422, 'invalid_area', 'The area must be above zero, with at most two decimals.');
 }
 
@@ -67,23 +70,27 @@ async function checkedFields(tx, { number, areaM2, accountNo, ...rest }, ownId) 
   };
 }
 
-export async function withResidents(db, apartments) {
+async function withResidents(db, apartments) {
   if (apartments.length === 0) return [];
-  const residents = new Map(apartments.map(({ id }) => [id, []]));
+
   const links = await activeLinks(db)
     .select(['apartmentId', 'userId', 'phone', 'kind', 'linkedAt'])
-    .where('apartmentId', 'in', [...residents.keys()])
+    .where(
+      'apartmentId',
+      'in',
+      apartments.map(({ id }) => id),
+    )
     .orderBy('linkedAt')
     .orderBy('phone')
     .execute();
-  for (const { apartmentId, ...resident } of links) residents.get(apartmentId).push(resident);
+  const linksOf = groupBy(links, 'apartmentId');
   return apartments.map(({ id, number, entrance, areaM2, accountNo }) => ({
     id,
     number,
     entrance,
     areaM2,
     accountNo,
-    residents: residents.get(id),
+    residents: (linksOf.get(id) ?? []).map(({ apartmentId, ...resident }) => resident),
   }));
 }
 

@@ -1,3 +1,4 @@
+import { distinctBy } from '@ras/rules/lists';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { insertMany } from '../../platform/database/queries.js';
 import { notFound } from '../../platform/refusal.js';
@@ -64,11 +65,8 @@ export async function newLinksAmong(db, links) {
     .select('fingerprint')
     .where('apartmentId', 'in', [...new Set(links.map((link) => link.apartmentId))])
     .execute();
-  const seen = new Set(rows.map((row) => row.fingerprint));
-  return links.filter((link) => {
-    const fingerprint = fingerprintOf(link);
-    return !seen.has(fingerprint) && seen.add(fingerprint);
-  });
+  const known = rows.map((row) => row.fingerprint);
+  return distinctBy(links, fingerprintOf, known);
 }
 
 /** For a register: adds the links that are new, never changes one or brings one back, and gives those added. */

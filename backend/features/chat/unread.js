@@ -1,3 +1,4 @@
+import { sumOf } from '@ras/rules/lists';
 import { isStaff } from '@ras/rules/roles';
 import { prepared } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
@@ -38,7 +39,7 @@ export async function describeUnread(db, viewer) {
   }
   return {
     chats,
-    unreadMessages: chats.reduce((sum, { unread }) => sum + unread, 0),
+    unreadMessages: sumOf(chats, 'unread'),
     ...(isStaff(viewer.role) && { unreadInbox: (await selectUnreadByStaff(db))[0].count }),
   };
 }

@@ -60,12 +60,3 @@ export function apartmentNumberIn(text) {
     monthByName(DAY_AND_MONTH.exec(number.toLowerCase())?.[1] ?? '') > 0 || parseDate(number).date;
   return isDate || hasWordAfterNumber(number) || /[^\p{L}\d ./()№-]/u.test(number) ? null : number;
 }
-
-/** Gives one result for each distinct text. A file repeats the same few months and categories. */
-export function remembering(read) {
-  const results = new Map();
-  return (text) => {
-    if (!results.has(text)) results.set(text, read(text));
-    return results.get(text);
-  };
-}

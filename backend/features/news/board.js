@@ -59,9 +59,3 @@ export const mayOpen = (viewer, post) =>
 
 /** The instant from which posts are new to a viewer. Staff who have no apartment count from their first day. */
 export const joinedAt = (viewer) => viewer.firstLinkedAt ?? viewer.createdAt;
-
-/** Keeps what `derive` gives for each post object. */
-export function perPost(derive) {
-  const known = new WeakMap();
-  return (post) => known.get(post) ?? known.set(post, derive(post)).get(post);
-}

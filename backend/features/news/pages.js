@@ -1,11 +1,13 @@
 import { isPinned, searchFor, searchableText } from '@ras/rules/news';
+import { remembering } from '@ras/rules/remembering';
 import { pageOf, readCursor } from '../../platform/paging.js';
-import { isAddressed, perPost } from './board.js';
+import { isAddressed } from './board.js';
 import { timelessFields } from './store.js';
 
 const CURSOR = ['integer', 'integer', 'integer', 'string'];
 const BEFORE_ALL = '9';
 
+const perPost = (derive) => remembering(derive, new WeakMap());
 const searchable = perPost(searchableText);
 const openJson = perPost((post) => Buffer.from(JSON.stringify(timelessFields(post)).slice(0, -1)));
 const ENDINGS = [false, true].map((pinned) =>

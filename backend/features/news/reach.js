@@ -1,3 +1,4 @@
+import { groupBy } from '@ras/rules/lists';
 import { activeLinks } from '../building/api.js';
 import { hasMarked } from './reads.js';
 
@@ -37,10 +38,11 @@ async function unreadApartments(db, post) {
     .where('id', 'not in', readLinks(db, post).select('apartmentId'))
     .orderBy('sortKey')
     .execute();
-  const byId = new Map(apartments.map((apartment) => [apartment.id, { ...apartment, phones: [] }]));
+
   const links = await linksIn(db, post.entrances).select(['apartmentId', 'phone']).orderBy('phone').execute();
-  for (const { apartmentId, phone } of links) byId.get(apartmentId)?.phones.push(phone);
-  return [...byId.values()];
+  const linksOf = groupBy(links, 'apartmentId');
+  const phonesOf = ({ id }) => (linksOf.get(id) ?? []).map(({ phone }) => phone);
+  return apartments.map((apartment) => ({ ...apartment, phones: phonesOf(apartment) }));
 }
 
 export async function describeReach(db, post) {

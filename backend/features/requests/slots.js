@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@ras/rules/calendar';
+import { distinctBy } from '@ras/rules/lists';
 import { BOOKING_NOTICE_MS, isSlotTooSoon } from '@ras/rules/requests';
 import { findRow, insertMany } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
@@ -40,10 +41,8 @@ export async function createSeries(tx, timeZone, { dates, times, categories, cap
   );
   const identityOf = ({ start, end, category }) => `${start} ${end} ${category}`;
   const coming = await tx.selectFrom('slots').selectAll().where('start', '>', instant()).execute();
-  const seen = new Set(coming.map(identityOf));
-  const slots = wanted.filter(
-    (slot) => slot.start > instant() && !seen.has(identityOf(slot)) && seen.add(identityOf(slot)),
-  );
+  const ahead = wanted.filter((slot) => slot.start > instant());
+  const slots = distinctBy(ahead, identityOf, coming.map(identityOf));
   await insertMany(tx, 'slots', slots);
   await slotsChanged(tx);
   return { created: slots.length, skipped: wanted.length - slots.length };

@@ -1,6 +1,6 @@
 import { isStaff } from '@ras/rules/roles';
+import { createTurns } from '@ras/rules/turns';
 import { changesViewer } from '../access/viewers.js';
-import { createTurns } from '../turns.js';
 import { to } from './audiences.js';
 
 /**

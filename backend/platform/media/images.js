@@ -3,9 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { MINUTE_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
+import { createTurns } from '@ras/rules/turns';
 import { inLargeMemoryTurn } from '../large-memory.js';
 import { Refusal } from '../refusal.js';
-import { createTurns } from '../turns.js';
 import { fullJpeg, readHeader, thumbJpeg } from './jpeg.js';
 
 const DECODER = fileURLToPath(new URL('./decoding-process.js', import.meta.url));

@@ -1,4 +1,5 @@
 import { formatRubles } from '@ras/rules/money';
+import { escapeHtml } from '@ras/rules/text';
 import { oneOf } from '../http/schemas.js';
 
 const TEXTS = {
@@ -40,8 +41,6 @@ const STYLE = `
   button[value='failed'] { border-color: #b91c1c; background: none; color: #b91c1c; }
 `;
 
-const escaped = (text) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-
 function send(reply, { language, title, content }) {
   reply
     .type('text/html; charset=utf-8')
@@ -67,7 +66,7 @@ export function standInPage(reply, { description, amountKop, status }, language)
 </form>`;
   const content = `
 <p class="warning">${texts.warning}</p>
-<p>${escaped(description)}</p>
+<p>${escapeHtml(description)}</p>
 <p class="amount">${formatRubles(amountKop, language)}</p>
 ${status === 'pending' ? choice : `<p role="status">${texts[status]} ${texts.returnTitle}.</p>`}`;
   return send(reply, { language, title: texts.title, content });

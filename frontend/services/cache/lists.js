@@ -1,3 +1,4 @@
+import { distinctBy } from '@ras/rules/lists';
 import { getJson } from '../http';
 
 /** Options of an infinite query over a route that answers `{ items, next }`. */
@@ -10,10 +11,8 @@ export const pagedList = (queryKey, url, params) => ({
 
 /** The items of all pages, each id once. */
 export function listItems(data) {
-  const seen = new Set();
-  return (data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .filter(({ id }) => id === undefined || (!seen.has(id) && seen.add(id)));
+  const items = (data?.pages ?? []).flatMap((page) => page.items);
+  return distinctBy(items, (item) => item.id ?? item);
 }
 
 /** Makes an update for `updateCached` that passes each page's items through `change(items, pageIndex)`. */

@@ -1,7 +1,7 @@
+import { createTurns } from '@ras/rules/turns';
 import { useConnection } from '@/stores/connection';
 import { newId } from '../device/ids';
 import { storage } from '../device/storage';
-import { createSerialQueue } from '../portable/serial';
 import { entriesUnder, keysUnder, removeKeys, removeUnder, writeJson } from '../storage';
 import { byteLength, chooseRows, serializeRow } from './budget';
 import { keptOffline, queryClient } from './client';
@@ -13,7 +13,7 @@ const ROOT = 'cache:';
 const SAVE_DELAY_MS = 300;
 
 const queryCache = queryClient.getQueryCache();
-const inTurn = createSerialQueue();
+const inTurn = createTurns();
 
 // Each query has a row. The checkpoint, written after the rows, holds the event cursor and the stamps of
 // the rows that were fresh at that cursor. A row that it doesn't vouch for, because of a kill, a failed

@@ -1,3 +1,4 @@
+import { sumOf } from '@ras/rules/lists';
 import { refresh, updateCached } from '../cache';
 import { discardItem, enqueue, outboxItems, uploadStep } from '../outbox';
 import { isTemporary } from '../portable/request-error';
@@ -39,7 +40,7 @@ export const sendMessage = (thread, { text, photo, asStaff }) =>
 
 function withThreadRead(me, threadId) {
   const chats = me.chats.map((chat) => (threadIdOf(chat) === threadId ? { ...chat, unread: 0 } : chat));
-  return { ...me, chats, unreadMessages: chats.reduce((sum, { unread }) => sum + unread, 0) };
+  return { ...me, chats, unreadMessages: sumOf(chats, 'unread') };
 }
 
 export async function markRead({ threadId, messageId, asStaff }) {

@@ -1,8 +1,8 @@
-import { createSerialQueue } from '../portable/serial';
+import { createTurns } from '@ras/rules/turns';
 
 // A phone runs one copy of the app, which its background task shares.
 const queues = {};
 
-export const exclusive = (name, task) => (queues[name] ??= createSerialQueue())(task);
+export const exclusive = (name, task) => (queues[name] ??= createTurns())(task);
 
 export const onOtherTabWrite = () => () => {};

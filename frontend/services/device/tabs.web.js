@@ -1,7 +1,7 @@
-import { createSerialQueue } from '../portable/serial';
+import { createTurns } from '@ras/rules/turns';
 
 // A page served over plain HTTP has no locks, and there only this tab's tasks take turns.
-const inTurn = createSerialQueue();
+const inTurn = createTurns();
 
 export const exclusive = (name, task) => navigator.locks?.request(name, task) ?? inTurn(task);
 

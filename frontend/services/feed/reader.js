@@ -1,3 +1,4 @@
+import { createTurns } from '@ras/rules/turns';
 import { setOnline, useConnection } from '@/stores/connection';
 import { isCurrentToken } from '@/stores/session';
 import { refresh } from '../cache';
@@ -7,7 +8,6 @@ import { reportCrash } from '../device/crash-reports';
 import { http } from '../http';
 import { i18nReady } from '../i18n';
 import { getMe } from '../me';
-import { createSerialQueue } from '../portable/serial';
 import { deliver } from '../push/delivery';
 
 const EVERYTHING = [];
@@ -19,7 +19,7 @@ export function markLevelWithServer() {
 
 /** Hands each event to the features once, whichever way it came, and then moves the cursor. */
 export function createEventReader({ token, userId }, features) {
-  const inTurn = createSerialQueue();
+  const inTurn = createTurns();
 
   function handle(feature, { seq, type, data }) {
     try {

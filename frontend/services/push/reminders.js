@@ -1,15 +1,15 @@
+import { createTurns } from '@ras/rules/turns';
 import { usePush } from '@/stores/push';
 import { useSession } from '@/stores/session';
 import { serverNow, toPhoneTime } from '../clock';
 import { reportCrash } from '../device/crash-reports';
 import * as device from '../device/notifications';
-import { createSerialQueue } from '../portable/serial';
 import { channelAt, covers, isMuted } from './policy';
 
 // iOS keeps 64 pending notifications in all.
 const MOST_PER_GROUP = 12;
 
-const inTurn = createSerialQueue();
+const inTurn = createTurns();
 const wanted = new Map();
 const applied = new Map();
 

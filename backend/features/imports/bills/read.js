@@ -1,5 +1,7 @@
 import { apartmentKey } from '@ras/rules/apartment';
 import { LIMITS } from '@ras/rules/limits';
+import { sumOf } from '@ras/rules/lists';
+import { remembering } from '@ras/rules/remembering';
 import { parseMonth } from '@ras/rules/written-date';
 import { readTable } from '../../../platform/tables/index.js';
 import { TableRefusal } from '../../../platform/tables/refusal.js';
@@ -12,7 +14,6 @@ import {
   readCell,
   readOptionalDate,
   readText,
-  remembering,
   startsWithNumber,
   unreadable,
   withoutZeroFraction,
@@ -152,7 +153,7 @@ export function readBills(bytes, { apartments }) {
     facts: {
       unit,
       unitAssumed: isUnitAssumed,
-      totalKop: bills.reduce((sum, { totalKop }) => sum + totalKop, 0),
+      totalKop: sumOf(bills, 'totalKop'),
       firstMonth: months[0] ?? null,
       lastMonth: months.at(-1) ?? null,
     },

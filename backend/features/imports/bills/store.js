@@ -1,3 +1,4 @@
+import { billKey } from '@ras/rules/bill';
 import { addDays, addMonths, dayOfMonth } from '@ras/rules/calendar';
 import { findBills, storeBills } from '../../bills/api.js';
 
@@ -5,8 +6,6 @@ export const BILL_COUNTS = ['imported', 'unchanged', 'replaced', 'changed'];
 
 const USUAL_DUE_DAY = 15;
 const DAYS_TO_PAY_A_LATE_BILL = 10;
-
-const billKey = ({ apartmentId, month }) => `${apartmentId} ${month}`;
 
 function usualDueDate(month, today) {
   const usual = dayOfMonth(addMonths(month, 1), USUAL_DUE_DAY);

@@ -2,7 +2,7 @@
 const SUSPICIOUSLY_SMALL_KOP = 300_00;
 const SUSPICIOUSLY_LARGE_KOP = 100_000_00;
 
-export const lineKey = ({ category, amountKop, label }) => `${category} ${amountKop} ${label}`;
+const lineKey = ({ category, amountKop, label }) => `${category} ${amountKop} ${label}`;
 
 function hundredfoldWarning(bills, unit) {
   const totals = Float64Array.from(bills, ({ totalKop }) => Math.abs(totalKop))

@@ -6,6 +6,7 @@ import LoadingState from '@/components/ui/LoadingState';
 import QueryState from '@/components/ui/QueryState';
 import { PageInsets } from '@/components/ui/Screen/insets';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { listItems } from '@/services/cache';
 import styles from './styles';
 
 const byId = (item) => item.id;
@@ -26,7 +27,7 @@ export default function PagedList({ query, items, header, empty = null, ...list 
   return (
     <View style={[styles.list, { marginHorizontal: -gutter }]}>
       <FlashList
-        data={items ?? query.data?.pages.flatMap((page) => page.items) ?? []}
+        data={items ?? listItems(query.data)}
         keyExtractor={byId}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

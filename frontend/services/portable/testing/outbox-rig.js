@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createTurns } from '@ras/rules/turns';
 import { createOutbox } from '../outbox/outbox.js';
-import { createSerialQueue } from '../serial.js';
 
 /** What outlives a restart: storage, photo files and the lock that tabs share. */
 export function createDevice() {
@@ -10,7 +10,7 @@ export function createDevice() {
     setItem: async (key, text) => void rows.set(key, text),
     removeItem: async (key) => void rows.delete(key),
   };
-  return { rows, storage, photos: new Set(), lock: createSerialQueue() };
+  return { rows, storage, photos: new Set(), lock: createTurns() };
 }
 
 /** Timers fire only when the test says so. */

@@ -1,13 +1,11 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@ras/rules/durations';
-import { Refusal } from '../../platform/refusal.js';
+import { DAY_MS, HOUR_MS } from '@ras/rules/durations';
+import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { isKnownPhone } from '../building/api.js';
 
 const PER_PHONE_A_DAY = 10;
 // A whole meeting may sign in from one Wi-Fi network.
 const PER_ADDRESS_AN_HOUR = 100;
-
-export const secondsUntil = (epochMs) => Math.max(1, Math.ceil((epochMs - Date.now()) / SECOND_MS));
 
 async function checkQuota(codes, { limit, periodMs, wording }) {
   const { count, oldest } = await codes

@@ -2,11 +2,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { DAY_MS, SECOND_MS } from '@ras/rules/durations';
 import { SIGN_IN } from '@ras/rules/sign-in';
 import { startSession } from '../../platform/access/viewers.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { instant } from '../../platform/time.js';
 import { userWithPhone } from '../building/api.js';
-import { checkCodeQuotas, secondsUntil } from './code-quota.js';
+import { checkCodeQuotas } from './code-quota.js';
 import { checkLock, clearWrongCodes, countWrongCode } from './lockout.js';
 
 const hashOf = (id, code) => digest(`${id}:${code}`);

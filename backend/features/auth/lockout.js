@@ -1,7 +1,6 @@
 import { SIGN_IN } from '@ras/rules/sign-in';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { secondsUntil } from './code-quota.js';
 
 /** Refuses a locked phone, and otherwise gives its count of wrong attempts. */
 export async function checkLock(tx, phone) {

@@ -3,6 +3,7 @@ import { RESIDENCY_KINDS, ROLES } from '@ras/rules/roles';
 import { scope } from '../../platform/access/rules.js';
 import { integer, oneOf, orNull, paging, text } from '../../platform/http/schemas.js';
 import { selectPage } from '../../platform/paging.js';
+import { changeSettings } from '../../platform/settings.js';
 import { deleteAccount, describeViewer } from './account.js';
 import {
   changeApartment,
@@ -12,7 +13,7 @@ import {
   listEntrances,
 } from './apartments.js';
 import { linkResident, unlinkResident } from './links.js';
-import { settingsRoutes } from './settings.js';
+import { checkedSettings, describeSettings } from './settings.js';
 import { phoneOrRefuse, setRole } from './users.js';
 
 const apartmentNumber = text(2 * LIMITS.apartmentNumber);
@@ -34,6 +35,32 @@ const accountRoutes = (context) => ({
     role: 'user',
     scope: scope.self,
     handler: ({ viewer }) => context.write((tx) => deleteAccount(context, tx, viewer)),
+  },
+});
+
+const settingsRoutes = (context) => ({
+  'GET /settings': {
+    summary: "The association's name, contacts, time zone and meter window",
+    role: 'anyone',
+    scope: scope.building,
+    handler: () => describeSettings(context),
+  },
+  'PATCH /settings': {
+    summary: 'Change settings',
+    role: 'manager',
+    scope: scope.building,
+    body: {
+      'associationName?': text(LIMITS.name),
+      'contactText?': text(LIMITS.contactText),
+      'privacyUrl?': text(LIMITS.link),
+      'timeZone?': text(64),
+      'meterWindowStart?': integer(1, 31),
+      'meterWindowEnd?': integer(1, 31),
+    },
+    async handler({ body }) {
+      await context.write((tx) => changeSettings(tx, checkedSettings(body)));
+      return describeSettings(context);
+    },
   },
 });
 

@@ -1,5 +1,5 @@
 import { isPinned } from '@ras/rules/news';
-import { LRUCache } from 'lru-cache';
+import { cachedByUser } from '../../platform/access/user-cache.js';
 import { prepared } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
@@ -33,16 +33,11 @@ function holds(sorted, value) {
 
 /** Gives `readTestOf(viewer)`, which resolves to `(post) => read`. A user's marks are kept until they change. */
 export function createReadTests({ db, feed }) {
-  const byUser = new LRUCache({ max: 10_000, memoMethod: (userId) => loadMarks(db, userId) });
-  feed.listen((events) => {
-    for (const { type, data } of events) if (type === READ) byUser.delete(data.userId);
-  });
+  const isMark = ({ type }) => type === READ;
+  const marksOf = cachedByUser(feed, isMark, (userId) => loadMarks(db, userId));
 
   return async (viewer) => {
-    const { upTo, editions } = await byUser.memo(viewer.id).catch((error) => {
-      byUser.delete(viewer.id);
-      throw error;
-    });
+    const { upTo, editions } = await marksOf(viewer.id);
     const joined = Date.parse(joinedAt(viewer));
     const now = Date.now();
     return (post) =>

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND_MS } from '@ras/rules/durations';
 import { PAYMENT_HOLD_MS } from '@ras/rules/payment';
 import { findRow } from '../../platform/database/queries.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { changePayment, recordOutcome } from './outcomes.js';
 import { cancelPending, pendingPayments } from './pending.js';
@@ -17,9 +16,8 @@ const opening = new Set();
 const isStranded = ({ id, url, userId }, viewer) => !url && userId === viewer.id && !opening.has(id);
 
 function blockedBy(pending, viewer) {
-  const leftMs = Date.parse(pending.createdAt) + PAYMENT_HOLD_MS - Date.now();
   return new Refusal(409, 'payment_pending', UNDER_WAY, {
-    retryAfterSeconds: Math.ceil(leftMs / SECOND_MS),
+    retryAfterSeconds: secondsUntil(Date.parse(pending.createdAt) + PAYMENT_HOLD_MS),
     // Lets the payer go on with their own.
     ...(pending.userId === viewer.id && { paymentId: pending.id }),
   });

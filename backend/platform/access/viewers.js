@@ -1,11 +1,11 @@
 import { DAY_MS } from '@ras/rules/durations';
 import { SIGN_IN } from '@ras/rules/sign-in';
-import { LRUCache } from 'lru-cache';
 import { prepared } from '../database/queries.js';
 import { to, topicsOf } from '../events/audiences.js';
 import { publish } from '../events/log.js';
 import { digest, newSecret } from '../secrets.js';
 import { instant } from '../time.js';
+import { cachedByUser } from './user-cache.js';
 
 const TOKEN = /^([0-9a-f-]{36})\.[\w-]{43}$/;
 const ACCESS_CHANGED = 'access.changed';
@@ -63,8 +63,7 @@ async function loadAccount(db, userId) {
 
 /** Turns a token into its viewer: the user with their role and active links, kept until those change. */
 export function createViewers({ db, write, feed, log }) {
-  const accounts = new LRUCache({ max: 10_000, memoMethod: (userId) => loadAccount(db, userId) });
-  feed.listen((events) => events.filter(changesViewer).forEach(({ data }) => accounts.delete(data.userId)));
+  const accountOf = cachedByUser(feed, changesViewer, (userId) => loadAccount(db, userId));
 
   function noteUse(account, tokenHash) {
     account.lastUse.set(tokenHash, Date.now());
@@ -76,10 +75,7 @@ export function createViewers({ db, write, feed, log }) {
   async function byToken(token) {
     const userId = TOKEN.exec(token)?.[1];
     if (!userId) return null;
-    const account = await accounts.memo(userId).catch((error) => {
-      accounts.delete(userId);
-      throw error;
-    });
+    const account = await accountOf(userId);
     const tokenHash = digest(token);
     const idleMs = Date.now() - account?.lastUse.get(tokenHash);
     if (!(idleMs < SIGN_IN.sessionLifeMs)) return null;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
@@ -12,7 +13,7 @@ export const UNFINISHED = '.unfinished';
 
 /** Streams what `fill(add)` adds into a .tar.gz, which gets its name only once it is whole and on disk. */
 export async function writeArchive(file, fill, signal) {
-  const draft = `${file}.${process.pid}${UNFINISHED}`;
+  const draft = `${file}.${randomUUID()}${UNFINISHED}`;
   const pack = tar.pack();
   const addEntry = promisify(pack.entry.bind(pack));
   const written = pipeline(

@@ -56,6 +56,15 @@ test("a backup is made once a night, after 3:00 in the building's zone, and the 
   assert.equal((await restoredTables(t, building.env, 'nightly-2027-01-25.tar.gz')).apartments.length, 2);
 });
 
+test('while one process makes the nightly backup, another leaves it alone', async (t) => {
+  const building = await startBuilding(t);
+  await building.addApartment();
+  await withDatabase(building.env, (other) => other.unlessBusyElsewhere(building.runJobs));
+  assert.deepEqual(await backupsIn(building.env), []);
+  await building.runJobs();
+  assert.deepEqual(await backupsIn(building.env), ['nightly-2027-01-20.tar.gz']);
+});
+
 test('an empty building, or RAS_BACKUPS=off, makes no nightly backup', async (t) => {
   const building = await startBuilding(t);
   await building.runJobs();

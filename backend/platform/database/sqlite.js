@@ -18,6 +18,16 @@ async function tableNames(db) {
   return rows.map(({ name }) => name);
 }
 
+function tryLock(connection) {
+  try {
+    connection.exec('begin immediate');
+    return true;
+  } catch (error) {
+    if (error.code === 'SQLITE_BUSY') return false;
+    throw error;
+  }
+}
+
 export function openSqlite(file) {
   const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
@@ -50,7 +60,16 @@ export function openSqlite(file) {
     },
 
     tableNames,
-    unlessBusyElsewhere: (work) => work(),
+
+    // The lock is an empty database's, which the system frees if its holder dies.
+    async unlessBusyElsewhere(work) {
+      const lock = new Sqlite(`${file}-lock`, { timeout: 0 });
+      try {
+        if (tryLock(lock)) await work();
+      } finally {
+        lock.close();
+      }
+    },
 
     /** Gives `work` the data as of one moment, and `rowsOf(table)`, which streams. Writers are not held up. */
     async snapshot(work) {

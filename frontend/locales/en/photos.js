@@ -18,6 +18,8 @@ export default {
     'The app may not use the camera. To take photos, open the phone’s settings and allow the camera.',
   openSettings: 'Open settings',
   errors: {
+    camera_needs_storage:
+      'On this phone the camera needs access to storage. Allow it in the phone’s settings, or choose a photo.',
     photo_missing: 'The photo is no longer on this phone. Add it again, or go on without it.',
     photo_unreadable: 'This file can’t be opened as a photo. Choose a JPEG, PNG or WebP picture.',
     storage_full: 'Not saved: the phone has no free space. Free some and try again.',

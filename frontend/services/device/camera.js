@@ -1,5 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { RequestError } from '../portable/request-error';
 
 const IMAGES = { mediaTypes: ['images'] };
 
@@ -14,7 +15,14 @@ const accessOf = ({ status, canAskAgain }) => (status === 'denied' && !canAskAga
 export const getCameraAccess = async () => accessOf(await ImagePicker.getCameraPermissionsAsync());
 export const requestCamera = async () => accessOf(await ImagePicker.requestCameraPermissionsAsync());
 
-export const takePicture = async () => assetsOf(await ImagePicker.launchCameraAsync(IMAGES));
+// Android 9 and older ask for the storage permission as well, and only as the camera opens.
+function explainRefusal(error) {
+  throw error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+    ? new RequestError({ code: 'camera_needs_storage' })
+    : error;
+}
+
+export const takePicture = () => ImagePicker.launchCameraAsync(IMAGES).then(assetsOf, explainRefusal);
 
 /** The system's picker needs no permission. */
 export async function choosePictures(limit) {

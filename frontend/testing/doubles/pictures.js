@@ -22,6 +22,7 @@ export const imagePicker = {
     phone.pendingPictures.length > 0 ? resultOf(phone.pendingPictures) : null,
   async launchCameraAsync() {
     if (phone.cameraPermission.status !== 'granted') throw new Error('Missing camera permission');
+    if (phone.cameraPermission.storageRefused) throw { code: 'ERR_USER_REJECTED_PERMISSIONS' };
     return resultOf(await phone.pictures);
   },
 };

@@ -91,6 +91,14 @@ test('a camera that Android may still ask for is allowed from the form', async (
   expect(photoCount()).toBe(1);
 });
 
+test('an old Android that is refused storage says so, and keeps the camera’s button', async () => {
+  phone.cameraPermission.storageRefused = true;
+  await open('/form');
+  await press('Take a photo');
+  expect(screen.getByText(/needs access to storage/)).toBeTruthy();
+  expect(screen.getByText('Take a photo')).toBeTruthy();
+});
+
 test('after the app was closed for the camera, the form opens again with the photo', async () => {
   await open('/form');
   let closeCamera;

@@ -22,6 +22,11 @@ const directives = {
 /** Serves the web build. A path that is no file is one of the app's own screens. */
 export async function webApp(app) {
   await app.register(helmet, { contentSecurityPolicy: { directives }, hsts: { includeSubDomains: false } });
+  // A browser keeps a stored answer's headers through a 304, and the app asks for a new release at each resume.
+  app.addHook('onSend', async (_request, { statusCode, raw }) => {
+    if (statusCode !== 304) return;
+    for (const name of raw.getHeaderNames()) if (name !== 'cache-control') raw.removeHeader(name);
+  });
   await app.register(serveFiles, {
     root: ROOT,
     preCompressed: true,

@@ -47,7 +47,7 @@ export default function ApartmentHeader() {
             aria-label={t(online ? 'connected' : 'disconnected')}
             style={[styles.dot, !online && styles.hollow]}
           />
-          <Text variant="barSubtitle" tone="secondary" numberOfLines={1}>
+          <Text variant="barSubtitle" tone="secondary" numberOfLines={2}>
             {line(associationName, entranceOf(apartment)) || t('appName')}
           </Text>
         </View>

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { colors, gradients, tones } from '@/styles/theme';
 import styles from './styles';
 
@@ -21,24 +22,26 @@ export default function Button({
   busy,
   disabled,
   compact,
+  half,
   style,
   ...rest
 }) {
   const color = INKS[variant];
+  const cramped = useCramped();
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, compact && styles.compact, styles[variant], style]}
+      style={[styles.button, compact && styles.compact, half && styles.half, styles[variant], style]}
       {...rest}
     >
       {variant === 'primary' && <LinearGradient colors={gradients.button} style={styles.fill} />}
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !cramped && <Icon name={icon} size={20} color={color} />
       )}
       <Text variant="label" center style={[styles.label, { color }]}>
         {label}

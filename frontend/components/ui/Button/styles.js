@@ -14,9 +14,11 @@ export default StyleSheet.create({
     borderRadius: corners.control,
   },
   compact: { minHeight: sizes.touch, paddingHorizontal: space.md, alignSelf: 'flex-start' },
+  half: { flexGrow: 1, minWidth: '40%', paddingHorizontal: space.ms, alignSelf: 'stretch' },
   primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.raised },
-  ghost: { paddingHorizontal: space.sm },
+  // With no fill to see, its words must line up with the text around it.
+  ghost: { paddingHorizontal: 0 },
   danger: { backgroundColor: tones.danger.tint },
   fill: { ...StyleSheet.absoluteFillObject, borderRadius: corners.control },
   label: { position: 'relative' },

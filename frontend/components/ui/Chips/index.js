@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { ScrollView, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
+import { PageInsets } from '@/components/ui/Screen/insets';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { hapticTick } from '@/services/device/haptics';
@@ -7,6 +9,7 @@ import styles from './styles';
 
 /** One choice, or several with `multiple` (then `value` is an array). `scroll` keeps filters on one line. */
 export default function Chips({ label, showLabel, options, value, onChange, multiple, scroll, error }) {
+  const { gutter } = use(PageInsets);
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   const choose = (option) => {
     hapticTick();
@@ -52,7 +55,13 @@ export default function Chips({ label, showLabel, options, value, onChange, mult
         </Text>
       )}
       {scroll ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ marginHorizontal: -gutter }}
+          contentContainerStyle={{ paddingHorizontal: gutter }}
+        >
           {chips}
         </ScrollView>
       ) : (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import FieldFrame from '@/components/ui/FieldFrame';
 import { useToday } from '@/hooks/useToday';
 import DateTimeInput from '@/services/device/DateTimeInput';
@@ -22,11 +23,10 @@ export default function DateField({
   const today = useToday();
   const isDate = mode === 'date';
   const shown = value && isDate ? formatDate(value, { year: true }) : value;
+  // A browser draws an icon of its own.
+  const icon = Platform.OS !== 'web' && (isDate ? 'calendar-outline' : 'time-outline');
   return (
-    <FieldFrame
-      icon={isDate ? 'calendar-outline' : 'time-outline'}
-      {...{ label, error, hint, disabled, style }}
-    >
+    <FieldFrame {...{ icon, label, error, hint, disabled, style }}>
       <DateTimeInput
         {...{ label, value, onChange, mode, min, max, disabled }}
         text={shown || t(isDate ? 'chooseDate' : 'chooseTime')}

@@ -36,12 +36,12 @@ export default function FieldFrame({
         {children}
       </View>
       {message || counter ? (
-        <View style={styles.below}>
+        <View style={!cramped && styles.below}>
           <Text
             variant="small"
             tone={error ? 'danger' : 'secondary'}
             role={error ? 'alert' : undefined}
-            style={styles.message}
+            style={!cramped && styles.message}
           >
             {message}
           </Text>

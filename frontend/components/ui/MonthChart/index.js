@@ -25,7 +25,8 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
   if (!chosen) return null;
 
   const figure = (value) => (value === null ? t('chart.noData') : formatValue(value));
-  const letters = width / months.length < WIDTH_FOR_A_NAME ? 1 : 3;
+  const hasRoomForAll = width / months.length >= WIDTH_FOR_A_NAME;
+  const isNamed = (index) => hasRoomForAll || (index - months.indexOf(chosen)) % 2 === 0;
   const choose = (month) => {
     setTapped(month);
     onSelect?.(month);
@@ -53,16 +54,23 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
           </Suspense>
         </View>
         <View style={[styles.columns, { marginTop: -HEIGHT }]}>
-          {months.map(({ month }) => (
+          {months.map(({ month }, index) => (
             <Pressable
               key={month}
               tabIndex={-1}
               onPress={() => choose(month)}
               style={[styles.column, { paddingTop: HEIGHT + 4 }]}
             >
-              <Text variant="tab" center tone={month === chosen.month ? tone : 'secondary'}>
-                {formatMonth(month, { year: false }).slice(0, letters)}
-              </Text>
+              {isNamed(index) && (
+                <Text
+                  variant="tab"
+                  center
+                  tone={month === chosen.month ? tone : 'secondary'}
+                  style={styles.name}
+                >
+                  {formatMonth(month, { year: false }).slice(0, 3)}
+                </Text>
+              )}
             </Pressable>
           ))}
         </View>

@@ -15,5 +15,5 @@ export default StyleSheet.create({
   titles: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.xs },
   centered: { justifyContent: 'center', paddingTop: space.lg },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  footer: { maxWidth: sizes.page, gap: space.sm, paddingTop: space.sm },
 });

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import Field from '@/components/ui/Field';
 import IconButton from '@/components/ui/IconButton';
+import { useCramped } from '@/hooks/useCramped';
 
 export default function SearchField({ label, value, onChangeText, ...field }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const name = label ?? t('search');
   return (
     <Field
       role="searchbox"
       aria-label={name}
-      placeholder={name}
+      placeholder={cramped ? t('search') : name}
       icon="search"
       value={value}
       onChangeText={onChangeText}

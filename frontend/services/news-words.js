@@ -1,5 +1,5 @@
 import { outageState } from '@ras/rules/news';
-import { formatDateTime, formatMoment } from './format';
+import { formatDateTime, formatDay, formatMoment, formatRange, formatTime } from './format';
 import i18n from './i18n';
 
 const EXCERPT_LENGTH = 160;
@@ -47,6 +47,12 @@ export function outageHeadline(post, now) {
   const state = outageState(post, now);
   const phrase = state === 'near' ? 'planned' : state;
   return i18n.t(`news:outage.${post.service}.${phrase}`, { time: formatMoment(post.endsAt, now) });
+}
+
+/** When a meeting starts, or from when to when an outage lasts. */
+export function eventTime({ kind, startsAt, endsAt, restoredAt }, now) {
+  if (kind === 'meeting') return `${formatDay(startsAt, { weekday: true, now })}, ${formatTime(startsAt)}`;
+  return formatRange(startsAt, restoredAt > startsAt ? restoredAt : endsAt, now);
 }
 
 export function updateHeadline({ restored, endsAt }) {

@@ -44,6 +44,7 @@ export default {
   noSuchMeter: 'This apartment has no such meter',
   toMeters: 'Back to meters',
   position: '{{number}} of {{total}}',
+  lastTime: 'Last reading',
   previous: 'Previous: {{value}}, {{date}}',
   dial: {
     whole: 'Reading, black digits',

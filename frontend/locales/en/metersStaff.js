@@ -27,7 +27,6 @@ export default {
     show: 'Which readings to show',
     search: 'Apartment number',
     notSent: 'Not sent',
-    noPhone: 'No phone is linked',
   },
   empty: {
     missing: 'Every reading is in',

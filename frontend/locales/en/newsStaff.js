@@ -19,7 +19,6 @@ export default {
   noNotice: 'Nobody is notified',
   pinnedUntil: 'Pinned until {{time}}',
   notRead: 'Not read yet: {{number}}',
-  noPhones: 'No phone is linked',
   empty: { title: 'No posts yet', text: 'Tell residents of an outage, a meeting or anything else.' },
   fields: {
     kind: 'Kind of post',

@@ -48,7 +48,8 @@ export default {
   noSuchMeter: 'В этой квартире нет такого счётчика',
   toMeters: 'К счётчикам',
   position: '{{number}} из {{total}}',
-  previous: 'Прошлое: {{value}}, {{date}}',
+  lastTime: 'Прошлое показание',
+  previous: 'Прошлое показание: {{value}}, {{date}}',
   dial: {
     whole: 'Показание, чёрные цифры',
     decimals: 'Красные цифры, после запятой',
@@ -56,7 +57,7 @@ export default {
   },
   useNow: 'Расход: {{use}}',
   useNowUnusual: 'Расход: {{use}}, больше обычного',
-  sendAndNext: 'Отправить и далее',
+  sendAndNext: 'Отправить и продолжить',
   skip: 'Пропустить этот счётчик',
   sentPhoto: 'Отправленное фото',
   question: {

@@ -23,7 +23,6 @@ export default {
   noNotice: 'Без уведомления',
   pinnedUntil: 'Закреплено до {{time}}',
   notRead: 'Ещё не прочитали: {{number}}',
-  noPhones: 'Телефон не привязан',
   empty: {
     title: 'Объявлений пока нет',
     text: 'Расскажите жителям об отключении, собрании или о чём-то ещё.',
@@ -38,7 +37,7 @@ export default {
     endsAt: 'Дата окончания',
     entrances: 'Подъезды',
     urgent: 'Срочное',
-    textUnread: 'SMS тем, кто не прочитает',
+    textUnread: 'СМС тем, кто не прочитает',
     pinned: 'Закрепить вверху',
     pinEnds: 'Открепить в заданное время',
     pinnedUntil: 'Дата открепления',
@@ -54,10 +53,10 @@ export default {
   },
   hints: {
     urgent: 'Уведомление придёт со звуком даже ночью.',
-    textUnread_one: 'SMS через 15 минут, не больше чем на {{count}} номер',
-    textUnread_few: 'SMS через 15 минут, не больше чем на {{count}} номера',
-    textUnread_many: 'SMS через 15 минут, не больше чем на {{count}} номеров',
-    textUnread_other: 'SMS через 15 минут, не больше чем на {{count}} номера',
+    textUnread_one: 'СМС через 15 минут, не больше чем на {{count}} номер',
+    textUnread_few: 'СМС через 15 минут, не больше чем на {{count}} номера',
+    textUnread_many: 'СМС через 15 минут, не больше чем на {{count}} номеров',
+    textUnread_other: 'СМС через 15 минут, не больше чем на {{count}} номера',
     notify: 'Объявление снова станет непрочитанным.',
   },
   problems: {
@@ -92,9 +91,9 @@ export default {
     text: 'Комментарий',
   },
   texts: {
-    due: 'Отправка SMS: {{time}}',
-    sent: 'Отправлено SMS: {{number}}',
-    failed: 'Не удалось отправить SMS: {{number}}',
+    due: 'Отправка СМС: {{time}}',
+    sent: 'Отправлено СМС: {{number}}',
+    failed: 'Не удалось отправить СМС: {{number}}',
   },
   notice: { from: 'с {{time}}', until: 'до {{time}}' },
   withdraw: {

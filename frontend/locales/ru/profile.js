@@ -1,7 +1,7 @@
 export default {
   title: 'Профиль',
   contacts: 'Контакты ТСЖ',
-  area: '{{area}} м²',
+  area: '{{area}}\u00a0м²',
   decimalMark: ',',
   account: 'Лицевой счёт {{number}}',
   notifications: {

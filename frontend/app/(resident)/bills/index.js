@@ -30,7 +30,7 @@ export default function Bills() {
       <PagedList
         query={query}
         renderItem={renderBill}
-        empty={<EmptyState icon="wallet" title={t('noBills')} text={t('noBillsText')} />}
+        empty={<EmptyState icon="receipt" title={t('noBills')} text={t('noBillsText')} />}
       />
     </Screen>
   );

@@ -23,7 +23,7 @@ export default function ExtraServices() {
       <PagedList
         query={useCatalog()}
         renderItem={renderItem}
-        empty={<EmptyState icon="pricetags" title={t('extras.empty')} text={t('extras.emptyText')} />}
+        empty={<EmptyState icon="sparkles" title={t('extras.empty')} text={t('extras.emptyText')} />}
       />
     </Screen>
   );

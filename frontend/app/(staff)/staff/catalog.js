@@ -21,7 +21,7 @@ export default function Catalog() {
     >
       <PagedList
         query={useWholeCatalog()}
-        empty={<EmptyState icon="pricetags" title={t('catalog.empty')} text={t('catalog.emptyText')} />}
+        empty={<EmptyState icon="sparkles" title={t('catalog.empty')} text={t('catalog.emptyText')} />}
         renderItem={({ item }) => (
           <ListRow
             title={item.title}

@@ -3,6 +3,7 @@ import { isManager } from '@ras/rules/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import RoleSheet from '@/components/building/RoleSheet';
+import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
@@ -18,7 +19,7 @@ export default function Roles() {
     <Screen
       scroll={false}
       title={t('staff.title')}
-      action={{ icon: 'add', variant: 'primary', label: t('staff.add'), onPress: () => setEditing({}) }}
+      footer={<Button icon="add" label={t('staff.add')} onPress={() => setEditing({})} />}
     >
       <PagedList
         query={query}

@@ -31,8 +31,8 @@ export default function Settings() {
   const field = (name) => ({ form, name, label: t(`fields.${name}`) });
   return (
     <Screen title={t('settings.title')} footer={form.isEdited && <FormActions form={form} />}>
+      <SectionHeading title={t('settings.association')} />
       <Card>
-        <SectionHeading title={t('settings.association')} />
         <FormField {...field('associationName')} />
         <FormField
           {...field('contactText')}
@@ -48,8 +48,8 @@ export default function Settings() {
           placeholder="https://"
         />
       </Card>
+      <SectionHeading title={t('settings.window')} />
       <Card>
-        <SectionHeading title={t('settings.window')} />
         <FormField {...field('meterWindowStart')} inputMode="numeric" />
         <FormField {...field('meterWindowEnd')} inputMode="numeric" />
         <Text variant="small" tone="secondary">

@@ -11,7 +11,7 @@ import IconButton from '@/components/ui/IconButton';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
-import { useColumnCount } from '@/hooks/requests/useColumnCount';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useWeekSlots } from '@/hooks/requests/useSlots';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, toDate } from '@/services/format';

@@ -9,7 +9,7 @@ export const STAFF_SECTIONS = [
     name: 'money',
     tone: 'warning',
     managersOnly: true,
-    screens: { 'import-bills': 'receipt', catalog: 'pricetags', refunds: 'arrow-undo' },
+    screens: { 'import-bills': 'receipt', catalog: 'sparkles', refunds: 'arrow-undo' },
   },
   {
     name: 'building',

@@ -15,9 +15,9 @@ export default function FileGuide({ kind }) {
 
   return (
     <>
+      <SectionHeading title={t('guideTitle')} />
       <Card gradient>
         <Stack>
-          <SectionHeading title={t('guideTitle')} />
           <Text>{t(`${kind}.intro`)}</Text>
           {['required', 'optional'].map((group) => (
             <Stack key={group} gap="xs">

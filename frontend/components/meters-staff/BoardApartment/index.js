@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import CallButtons from '@/components/building/CallButtons';
 import BoardLine from '@/components/meters-staff/BoardLine';
 import Button from '@/components/ui/Button';
-import CallButton from '@/components/ui/CallButton';
 import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
-import Text from '@/components/ui/Text';
 
 export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
   const { t } = useTranslation('metersStaff');
@@ -26,7 +25,7 @@ export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
         <BoardLine key={meter.id} meter={meter} onCorrect={onCorrect} />
       ))}
       {windowOpen && meters.some(({ current }) => !current) && (
-        <Stack row gap="sm">
+        <Stack row spread gap="sm">
           <Button
             compact
             variant="secondary"
@@ -34,14 +33,7 @@ export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
             label={t('phoned.enter')}
             onPress={enter}
           />
-          {phones.map((phone) => (
-            <CallButton key={phone} phone={phone} />
-          ))}
-          {phones.length === 0 && (
-            <Text variant="small" tone="secondary">
-              {t('board.noPhone')}
-            </Text>
-          )}
+          <CallButtons phones={phones} />
         </Stack>
       )}
     </Card>

@@ -54,6 +54,7 @@ export default function MeterCard({ meter, name, actions, onAction }) {
           <Button
             key={action}
             compact
+            half
             variant="secondary"
             icon={ICONS[action]}
             label={t(`actions.${action}`)}

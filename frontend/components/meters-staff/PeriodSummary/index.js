@@ -84,7 +84,7 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
             icon="notifications-outline"
             label={t('remind.action')}
             busy={remind.busy}
-            style={styles.action}
+            half
             onPress={remind.run}
           />
         )}
@@ -93,7 +93,7 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
           variant={window.open ? 'secondary' : 'primary'}
           icon="download-outline"
           label={t('export.open')}
-          style={styles.action}
+          half
           onPress={onExport}
         />
       </Stack>

@@ -6,5 +6,4 @@ export default StyleSheet.create({
   month: { flex: 1 },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   mainAction: { width: '100%' },
-  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, corners, dial, fonts, space, tones, typography } from '@/styles/theme';
 
 export default StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, width: '100%', maxWidth: 420 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   disabled: { opacity: 0.4 },
   wholeColumn: { flex: 9, minWidth: 0 },
   decimalsColumn: { flex: 5, minWidth: 0 },

@@ -5,10 +5,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { photoText, unsentText } from '@/components/meters/ReadingNotice/words';
+import StandingPill, { STATE_LOOKS } from '@/components/meters/StandingPill';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
-import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
@@ -24,14 +24,6 @@ import {
 } from '@/services/meter-words';
 import { useSession } from '@/stores/session';
 import styles from './styles';
-
-const PILLS = {
-  due: { tone: 'neutral', icon: 'create-outline' },
-  queued: { tone: 'warning', icon: 'cloud-offline' },
-  sending: { tone: 'info', icon: 'arrow-up-circle' },
-  accepted: { tone: 'brand', icon: 'checkmark-circle' },
-  refused: { tone: 'danger', icon: 'alert-circle' },
-};
 
 function Verification({ verifyBy, now }) {
   const { t } = useTranslation('meters');
@@ -50,7 +42,8 @@ export default function MeterCard({ standing, home }) {
   const { meter, state, unsent, photoItem } = standing;
   const { icon, tone } = METER_LOOKS[meter.type];
   const fate = unsent && unsentText(t, standing, home);
-  const given = [authorText(meter.last, userId), formatDate(meter.last.date)].filter(Boolean).join(', ');
+  const source = state === 'due' ? t('lastTime') : authorText(meter.last, userId);
+  const given = [source, formatDate(meter.last.date)].filter(Boolean).join(', ');
 
   return (
     <Card onPress={() => router.push(`/meters/${meter.id}`)}>
@@ -74,9 +67,9 @@ export default function MeterCard({ standing, home }) {
           {dialText(unsent?.payload.value ?? meter.last.value, meter)}
           <Text tone="secondary"> {unitOf(meter)}</Text>
         </Text>
-        {PILLS[state] && <StatusPill {...PILLS[state]} label={t(`states.${state}`)} />}
+        <StandingPill state={state} />
       </Stack>
-      {fate && <Text tone={PILLS[state].tone}>{fate}</Text>}
+      {fate && <Text tone={STATE_LOOKS[state].tone}>{fate}</Text>}
       {!unsent && (
         <Text variant="small" tone="secondary">
           {state === 'accepted'

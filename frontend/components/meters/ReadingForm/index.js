@@ -1,8 +1,10 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import DialInput from '@/components/meters/DialInput';
 import HintSheet from '@/components/meters/HintSheet';
 import ReadingNotice from '@/components/meters/ReadingNotice';
+import StandingPill from '@/components/meters/StandingPill';
 import PhotoPicker from '@/components/photos/PhotoPicker';
 import PhotoThumb from '@/components/photos/PhotoThumb';
 import Button from '@/components/ui/Button';
@@ -10,10 +12,44 @@ import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
+import TintedIcon from '@/components/ui/TintedIcon';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
+import { useCramped } from '@/hooks/useCramped';
 import { errorText, formatDate } from '@/services/format';
 import { needsValue } from '@/services/meter-standing';
-import { amountText, dialText, meterName, meterPlace, unitOf, windowText } from '@/services/meter-words';
+import {
+  amountText,
+  dialText,
+  METER_LOOKS,
+  meterName,
+  meterPlace,
+  unitOf,
+  windowText,
+} from '@/services/meter-words';
+import styles from './styles';
+
+/** One meter's form looks much like the next, so it says what became of the one just left. */
+function JustLeft({ home }) {
+  const { after } = useLocalSearchParams();
+  const left = home.standings.find(({ meter }) => meter.id === after);
+  if (!left || left.state === 'due') return null;
+  return <StandingPill state={left.state} name={meterName(left.meter, home.meters)} />;
+}
+
+function OverDial({ meter, before }) {
+  const { t } = useTranslation('meters');
+  const cramped = useCramped();
+  const { icon, tone } = METER_LOOKS[meter.type];
+  const value = `${dialText(before.value, meter)}\u00a0${unitOf(meter)}`;
+  return (
+    <View style={styles.before}>
+      {!cramped && <TintedIcon name={icon} tone={tone} />}
+      <Text tone="neutral">
+        {t('previous', { value, date: formatDate(before.date).replace(' ', '\u00a0') })}
+      </Text>
+    </View>
+  );
+}
 
 function UnderDial({ form, meter }) {
   const { t } = useTranslation('meters');
@@ -33,7 +69,8 @@ export default function ReadingForm({ standing, home }) {
   const isOpen = Boolean(home.window?.open);
   const position = home.standings.indexOf(standing);
   const next = home.standings.slice(position + 1).find(needsValue);
-  const goOn = () => (next ? router.setParams({ id: next.meter.id }) : router.dismissTo('/meters'));
+  const goOn = () =>
+    next ? router.setParams({ id: next.meter.id, after: meter.id }) : router.dismissTo('/meters');
   const form = useReadingForm(standing, home.standings, goOn);
   const before = isOpen ? meter.previous : meter.last;
   const count =
@@ -53,14 +90,10 @@ export default function ReadingForm({ standing, home }) {
       }
     >
       {!isOpen && <Notice icon="calendar" title={windowText(home)} text={t('closedHelp')} />}
+      <JustLeft home={home} />
       <ReadingNotice standing={standing} home={home} />
-      <Stack gap="sm">
-        <Text tone="secondary">
-          {t('previous', {
-            value: `${dialText(before.value, meter)}\u00a0${unitOf(meter)}`,
-            date: formatDate(before.date),
-          })}
-        </Text>
+      <Stack gap="ms">
+        <OverDial meter={meter} before={before} />
         <DialInput
           meter={meter}
           value={isOpen ? form.text : ''}
@@ -76,13 +109,15 @@ export default function ReadingForm({ standing, home }) {
       {isOpen && form.photos.length === 0 && meter.current?.photoKey && (
         <PhotoThumb photoKey={meter.current.photoKey} label={t('sentPhoto')} />
       )}
-      <Button
-        variant="ghost"
-        icon="bar-chart-outline"
-        label={t('history')}
-        onPress={() => router.push(`/meters/${meter.id}/history`)}
-      />
-      {isOpen && next && <Button variant="ghost" label={t('skip')} onPress={goOn} />}
+      <Stack row spread gap="sm">
+        <Button
+          variant="ghost"
+          icon="bar-chart-outline"
+          label={t('history')}
+          onPress={() => router.push(`/meters/${meter.id}/history`)}
+        />
+        {isOpen && next && <Button variant="ghost" label={t('skip')} onPress={goOn} />}
+      </Stack>
       {form.question && (
         <HintSheet
           question={form.question}

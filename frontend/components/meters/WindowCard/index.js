@@ -5,6 +5,7 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import ProgressRing from '@/components/ui/ProgressRing';
+import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
@@ -12,11 +13,12 @@ import { needsValue } from '@/services/meter-standing';
 import { monthText, windowText } from '@/services/meter-words';
 import styles from './styles';
 
-/** Where the month's readings stand. With `onPress` the whole card is a link, and otherwise it offers the form. */
+/** Where the month's readings stand. With `onPress` it is one card among others, and its words are a link. */
 export default function WindowCard({ home, onPress }) {
   const { t } = useTranslation('meters');
   const cramped = useCramped();
   const { window, standings, sent, waiting, refused } = home;
+  const Summary = onPress ? Tappable : View;
   const total = standings.length;
   const next = window?.open && standings.find(needsValue);
   const picture = window?.open ? (
@@ -26,8 +28,8 @@ export default function WindowCard({ home, onPress }) {
   );
 
   return (
-    <Card gradient={!onPress} onPress={onPress}>
-      <View style={styles.top}>
+    <Card gradient={!onPress}>
+      <Summary onPress={onPress} style={styles.top}>
         {!cramped && picture}
         <View style={styles.words}>
           <Text variant="small" tone="secondary">
@@ -36,11 +38,12 @@ export default function WindowCard({ home, onPress }) {
           <Text variant="subheading">{windowText(home)}</Text>
         </View>
         {onPress && <Icon name="chevron-forward" size={18} />}
-      </View>
+      </Summary>
       {waiting > 0 && <Text tone="warning">{t('waitingCount', { count: waiting })}</Text>}
       {refused > 0 && <Text tone="danger">{t('refusedCount', { count: refused })}</Text>}
-      {next && !onPress && (
+      {next && (
         <Button
+          variant={onPress ? 'secondary' : 'primary'}
           icon="create-outline"
           label={t('enter')}
           onPress={() => router.push(`/meters/${next.meter.id}`)}

@@ -21,7 +21,7 @@ function QuietCard({ icon, title, text }) {
 
 function Balance({ dueKop, unpaid, latest }) {
   const { t } = useTranslation('money');
-  if (!latest) return <QuietCard icon="wallet" title={t('noBills')} text={t('noBillsText')} />;
+  if (!latest) return <QuietCard icon="receipt" title={t('noBills')} text={t('noBillsText')} />;
   if (dueKop === 0)
     return <QuietCard icon="checkmark-circle" title={t('home.settled')} text={t('home.settledText')} />;
 

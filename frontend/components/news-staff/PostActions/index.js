@@ -7,13 +7,12 @@ import Button from '@/components/ui/Button';
 import Stack from '@/components/ui/Stack';
 import { usePostActions } from '@/hooks/news/usePostActions';
 import { postUrl } from '@/services/news-words';
-import styles from './styles';
 
 export default function PostActions({ post, now }) {
   const { t } = useTranslation('newsStaff');
   const action = usePostActions(post);
   const [isUpdating, setUpdating] = useState(false);
-  const minor = { variant: 'secondary', compact: true, style: styles.action };
+  const minor = { variant: 'secondary', compact: true, half: true };
   return (
     <Stack gap="sm">
       {post.kind === 'outage' && post.publishedAt && (

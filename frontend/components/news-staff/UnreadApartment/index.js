@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import CallButton from '@/components/ui/CallButton';
+import CallButtons from '@/components/building/CallButtons';
 import ListRow from '@/components/ui/ListRow';
-import Stack from '@/components/ui/Stack';
 
 export default function UnreadApartment({ apartment: { number, entrance, phones } }) {
-  const { t } = useTranslation('newsStaff');
+  const { t } = useTranslation();
   return (
-    <ListRow
-      title={t('apartment', { number })}
-      meta={entrance && t('entrance', { number: entrance })}
-      subtitle={phones.length === 0 && t('noPhones')}
-    >
-      <Stack row gap="xs">
-        {phones.map((phone) => (
-          <CallButton key={phone} phone={phone} />
-        ))}
-      </Stack>
+    <ListRow title={t('apartment', { number })} meta={entrance && t('entrance', { number: entrance })}>
+      <CallButtons phones={phones} />
     </ListRow>
   );
 }

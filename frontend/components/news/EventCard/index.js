@@ -1,23 +1,21 @@
 import { outageState } from '@ras/rules/news';
 import { useTranslation } from 'react-i18next';
 import Notice from '@/components/ui/Notice';
-import { formatDay, formatRange, formatTime } from '@/services/format';
-import { lookOf, OUTAGE_TONES, outageHeadline } from '@/services/news-words';
+import { eventTime, lookOf, OUTAGE_TONES, outageHeadline } from '@/services/news-words';
 
 /** When an outage or a meeting is. */
 export default function EventCard({ post, now }) {
   const { t } = useTranslation('news');
   const { icon, tone } = lookOf(post);
-  if (post.kind === 'meeting') {
-    const when = `${formatDay(post.startsAt, { weekday: true, now })}, ${formatTime(post.startsAt)}`;
+  const when = eventTime(post, now);
+  if (post.kind === 'meeting')
     return <Notice icon={icon} tone={tone} title={t('kinds.meeting')} text={when} />;
-  }
   return (
     <Notice
       icon={icon}
       tone={OUTAGE_TONES[outageState(post, now)]}
       title={outageHeadline(post, now)}
-      text={formatRange(post.startsAt, post.restoredAt > post.startsAt ? post.restoredAt : post.endsAt, now)}
+      text={when}
     />
   );
 }

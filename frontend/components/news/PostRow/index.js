@@ -1,3 +1,4 @@
+import { isOutageOver } from '@ras/rules/news';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,14 @@ import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
 import { formatRelative } from '@/services/format';
-import { excerptOf, lookOf, postUrl } from '@/services/news-words';
+import { eventTime, excerptOf, lookOf, postUrl } from '@/services/news-words';
 import styles from './styles';
 
 function PostRow({ post, unread, now }) {
   const { t } = useTranslation('news');
   const cramped = useCramped();
   const { icon, tone } = lookOf(post);
+  const isAhead = post.kind === 'outage' ? !isOutageOver(post, now) : Date.parse(post.startsAt) > now;
   return (
     <Tappable
       testID="post-row"
@@ -24,9 +26,16 @@ function PostRow({ post, unread, now }) {
     >
       <View style={styles.line}>
         {!cramped && <TintedIcon name={icon} tone={tone} />}
-        <Text variant="label" numberOfLines={4} style={styles.words}>
-          {post.title}
-        </Text>
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={cramped ? 6 : 4}>
+            {post.title}
+          </Text>
+          {isAhead && (
+            <Text variant="smallLabel" tone={tone}>
+              {eventTime(post, now)}
+            </Text>
+          )}
+        </View>
         <View style={styles.dotPlace}>
           {unread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
         </View>

@@ -32,19 +32,21 @@ export default function NotificationToggles() {
   const { t } = useTranslation('profile');
   const { permission, requestPermission, categories, setEnabled } = useNotificationSettings();
   return (
-    <Card>
+    <>
       <SectionHeading title={t('notifications.title')} />
       <PermissionNotice permission={permission} request={requestPermission} />
-      <Stack gap="xs">
-        {categories.map(({ name, enabled }) => (
-          <SwitchRow
-            key={name}
-            label={t(`push:categories.${name}`)}
-            value={enabled}
-            onChange={(value) => setEnabled(name, value)}
-          />
-        ))}
-      </Stack>
-    </Card>
+      <Card>
+        <Stack gap="xs">
+          {categories.map(({ name, enabled }) => (
+            <SwitchRow
+              key={name}
+              label={t(`push:categories.${name}`)}
+              value={enabled}
+              onChange={(value) => setEnabled(name, value)}
+            />
+          ))}
+        </Stack>
+      </Card>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ApartmentRow from '@/components/building/ApartmentRow';
 import ApartmentSearch from '@/components/building/ApartmentSearch';
 import ApartmentSheet from '@/components/building/ApartmentSheet';
+import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
@@ -18,8 +19,9 @@ export default function Apartments() {
   const { query, search, setSearch } = useApartmentSearch();
   const [adding, setAdding] = useState(false);
 
-  const add = { icon: 'add', variant: 'primary', label: t('apartments.add'), onPress: () => setAdding(true) };
+  const add = <Button icon="add" label={t('apartments.add')} onPress={() => setAdding(true)} />;
   const importRegister = {
+    variant: 'secondary',
     label: t('apartments.import'),
     onPress: () => router.push('/staff/import-register'),
   };
@@ -35,7 +37,7 @@ export default function Apartments() {
   );
 
   return (
-    <Screen scroll={false} title={t('apartments.title')} action={isManager && add}>
+    <Screen scroll={false} title={t('apartments.title')} footer={isManager && add}>
       <ApartmentSearch search={search} setSearch={setSearch} />
       <PagedList
         query={query}

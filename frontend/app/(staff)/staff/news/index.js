@@ -16,7 +16,7 @@ export default function ManagedPosts() {
   return (
     <Screen
       scroll={false}
-      title={t('news:title')}
+      title={t('home:staff.news.title')}
       footer={
         <Button
           icon={draft ? 'create-outline' : 'add'}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import BoardApartment from '@/components/meters-staff/BoardApartment';
 import CorrectionSheet from '@/components/meters-staff/CorrectionSheet';
 import ExportSheet from '@/components/meters-staff/ExportSheet';
@@ -10,8 +11,11 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import SearchField from '@/components/ui/SearchField';
 import { useReadingsBoard } from '@/hooks/meters-staff/useReadingsBoard';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import styles from '@/styles/staff/readings.styles';
 
 const FILTERS = ['missing', 'suspicious', 'late', 'all'];
+const PANE_WIDTH = 440;
 
 function emptyState({ show, q }, counts, t) {
   if (!counts?.all) return { icon: 'speedometer-outline', title: t('empty.all'), text: t('empty.addMeters') };
@@ -22,6 +26,7 @@ function emptyState({ show, q }, counts, t) {
 export default function ReadingsBoardScreen() {
   const { t } = useTranslation('metersStaff');
   const { query, summary, apartments, filter, changeFilter } = useReadingsBoard();
+  const atDesk = useColumnCount(PANE_WIDTH) > 1;
   const [correcting, setCorrecting] = useState(null);
   const [exporting, setExporting] = useState(false);
 
@@ -48,16 +53,23 @@ export default function ReadingsBoardScreen() {
   );
 
   return (
-    <Screen title={t('title')} scroll={false}>
-      <PagedList
-        query={query}
-        items={apartments}
-        header={header}
-        empty={<EmptyState {...emptyState(filter, summary?.counts, t)} />}
-        renderItem={({ item }) => (
-          <BoardApartment apartment={item} windowOpen={summary?.window.open} onCorrect={setCorrecting} />
+    <Screen title={t('title')} scroll={false} wide={atDesk}>
+      <View style={styles.panes}>
+        {atDesk && summary && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            {header}
+          </ScrollView>
         )}
-      />
+        <PagedList
+          query={query}
+          items={apartments}
+          header={!atDesk && header}
+          empty={<EmptyState {...emptyState(filter, summary?.counts, t)} />}
+          renderItem={({ item }) => (
+            <BoardApartment apartment={item} windowOpen={summary?.window.open} onCorrect={setCorrecting} />
+          )}
+        />
+      </View>
       {correcting && <CorrectionSheet {...correcting} onClose={() => setCorrecting(null)} />}
       {exporting && summary && <ExportSheet summary={summary} onClose={() => setExporting(false)} />}
     </Screen>

@@ -5,7 +5,7 @@ import BoardColumns from '@/components/requests-staff/BoardColumns';
 import BoardList from '@/components/requests-staff/BoardList';
 import Chips from '@/components/ui/Chips';
 import Screen from '@/components/ui/Screen';
-import { useColumnCount } from '@/hooks/requests/useColumnCount';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useBoard } from '@/hooks/requests/useRequests';
 
 const COLUMN_WIDTH = 300;

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/styles/theme';
+
+export default StyleSheet.create({
+  before: { flexDirection: 'row', alignItems: 'center', gap: space.ms },
+});

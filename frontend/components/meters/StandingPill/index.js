@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import StatusPill from '@/components/ui/StatusPill';
+
+export const STATE_LOOKS = {
+  due: { tone: 'info', icon: 'create-outline' },
+  queued: { tone: 'warning', icon: 'cloud-offline' },
+  sending: { tone: 'info', icon: 'arrow-up-circle' },
+  accepted: { tone: 'brand', icon: 'checkmark-circle' },
+  refused: { tone: 'danger', icon: 'alert-circle' },
+};
+
+export default function StandingPill({ state, name }) {
+  const { t } = useTranslation('meters');
+  if (!STATE_LOOKS[state]) return null;
+  const word = t(`states.${state}`);
+  return <StatusPill {...STATE_LOOKS[state]} label={name ? `${name}: ${word.toLowerCase()}` : word} />;
+}

@@ -1,3 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export default StyleSheet.create({ action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' } });

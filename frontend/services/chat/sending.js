@@ -1,6 +1,6 @@
 import { sumOf } from '@ras/rules/lists';
 import { refresh, updateCached } from '../cache';
-import { discardItem, enqueue, outboxItems, uploadStep } from '../outbox';
+import { discardItems, enqueue, uploadStep } from '../outbox';
 import { isTemporary } from '../portable/request-error';
 import { showMessage, threadIdOf } from './threads';
 
@@ -49,10 +49,5 @@ export async function markRead({ threadId, messageId, asStaff }) {
   if (!asStaff) updateCached(['me'], (me) => withThreadRead(me, threadId));
 }
 
-/** Drops unsent messages whose thread `isGone`: no screen would show them, and sign-out would warn of them for ever. */
-export const discardMessages = (isGone) =>
-  Promise.all(
-    outboxItems()
-      .filter(({ kind, payload }) => kind === 'message' && isGone(payload))
-      .map(({ id }) => discardItem(id)),
-  );
+export const discardMessages = (isThreadGone) =>
+  discardItems('message', ({ payload }) => isThreadGone(payload));

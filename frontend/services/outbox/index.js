@@ -61,3 +61,11 @@ export const discardItem = (id) => outbox?.discard(id);
 export const loadOutbox = async () => outbox?.reload();
 export const drainOutbox = async () => outbox?.drain();
 export const outboxItems = () => useOutboxStore.getState().items;
+
+/** For items that no screen shows any more, of which sign-out would warn for ever. */
+export const discardItems = (kind, isGone) =>
+  Promise.all(
+    outboxItems()
+      .filter((item) => item.kind === kind && isGone(item))
+      .map(({ id }) => discardItem(id)),
+  );

@@ -1,13 +1,14 @@
 import { useOutboxStore } from '@/stores/outbox';
 import { queryClient, refresh, updateCached } from '../cache';
 import { serverNow } from '../clock';
+import { reportCrash } from '../device/crash-reports';
 import i18n from '../i18n';
 import { getMe, onMeChange } from '../me';
 import { meterNotice, metersUrl, planReminders } from '../meter-reminders';
 import { holdsValue } from '../meter-standing';
 import { dayText, monthText } from '../meter-words';
 import { meterHistoryQuery, metersQuery, withReading } from '../meters';
-import { outboxItems } from '../outbox';
+import { discardItems, outboxItems } from '../outbox';
 import { isLate, READING_KIND, readingKind } from '../portable/reading-kind';
 import { PushService } from '../push';
 
@@ -43,16 +44,27 @@ function scheduleReminders() {
   PushService.replaceReminders('meters', planReminders(homes, outboxItems(), serverNow()));
 }
 
+function isMeterGone({ apartmentId, meterId }) {
+  if (getMe()?.apartments.every(({ id }) => id !== apartmentId)) return true;
+  return queryClient.getQueryData(metersQuery(apartmentId).queryKey)?.items.every(({ id }) => id !== meterId);
+}
+
+function followChange() {
+  scheduleReminders();
+  const isStranded = ({ state, payload }) => state === 'refused' && isMeterGone(payload);
+  discardItems(READING_KIND, isStranded).catch(reportCrash);
+}
+
 function watch() {
   const onCacheChange = ({ action, query: { queryKey } }) => {
-    if (action?.type === 'success' && queryKey[2] === 'meters') scheduleReminders();
+    if (action?.type === 'success' && queryKey[2] === 'meters') followChange();
   };
-  scheduleReminders();
+  followChange();
   i18n.on('languageChanged', scheduleReminders);
   return [
     queryClient.getQueryCache().subscribe(onCacheChange),
-    onMeChange(scheduleReminders),
-    useOutboxStore.subscribe(scheduleReminders),
+    onMeChange(followChange),
+    useOutboxStore.subscribe(followChange),
     () => i18n.off('languageChanged', scheduleReminders),
   ];
 }

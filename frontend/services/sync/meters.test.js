@@ -117,3 +117,33 @@ test('a photo file that is gone is said so, and the value still arrives', async 
   expect(readings.size).toBe(1);
   expect(app.outboxItems()).toMatchObject([{ state: 'refused', error: { code: 'photo_missing' } }]);
 });
+
+test.each([
+  ['stays while its meter is listed', () => {}, 1],
+  [
+    'goes with a retired meter',
+    () => {
+      server.routes['GET /apartments/flat-1/meters'] = () => ({ items: [], windows: [] });
+      emitEvent('meters.changed', { apartmentId: 'flat-1', meterId: 'cold' });
+    },
+    0,
+  ],
+  [
+    'goes with a lost apartment',
+    () => {
+      Object.values(server.accounts).forEach((account) => (account.apartments = []));
+      emitEvent('access.changed');
+    },
+    0,
+  ],
+])('a refused reading %s', async (_name, change, itemsLeft) => {
+  server.routes['POST /meters/cold/readings'] = () => Promise.reject({ status: 422, code: 'below_last' });
+  await saveOffline();
+  server.online = true;
+  app = await launch();
+  await pass();
+  expect(app.outboxItems()).toMatchObject([{ state: 'refused' }]);
+  change();
+  await pass();
+  expect(app.outboxItems()).toHaveLength(itemsLeft);
+});

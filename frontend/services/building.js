@@ -1,5 +1,5 @@
 import { pagedList, refresh, updateCached } from './cache';
-import { getJson, http } from './http';
+import { getJson, sendJson } from './http';
 
 export const apartmentsQuery = (search) =>
   pagedList(['building', 'apartments', search], '/apartments', { q: search || undefined });
@@ -11,11 +11,7 @@ export const apartmentQuery = (id) => ({
 
 export const staffQuery = pagedList(['building', 'staff'], '/staff');
 
-async function change(method, url, data) {
-  const answer = await http.request({ method, url, data });
-  refresh(['building']);
-  return answer.data;
-}
+const change = (method, url, data) => sendJson(method, url, data).finally(() => refresh(['building']));
 
 export const addApartment = (fields) => change('POST', '/apartments', fields);
 export const changeApartment = (id, fields) => change('PATCH', `/apartments/${id}`, fields);
@@ -24,6 +20,6 @@ export const unlinkUser = (id, userId) => change('DELETE', `/apartments/${id}/re
 export const setRole = (phone, role) => change('PUT', '/staff', { phone, role });
 
 export async function changeSettings(changes) {
-  const { data: settings } = await http.patch('/settings', changes);
+  const settings = await sendJson('PATCH', '/settings', changes);
   updateCached(['me'], (me) => ({ ...me, settings }));
 }

@@ -68,6 +68,9 @@ http.interceptors.response.use(acceptResponse, explainFailure);
 
 export const getJson = async (url, params) => (await http.get(url, { params })).data;
 
+export const sendJson = async (method, url, data, config) =>
+  (await http.request({ method, url, data, ...config })).data;
+
 /** Sends one file as the multipart field `file`. */
 export async function postFile(url, file, config) {
   const form = new FormData();

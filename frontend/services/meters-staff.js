@@ -1,13 +1,11 @@
 import { apartmentKey } from '@ras/rules/apartment';
-import { pagedList, refresh } from './cache';
+import { pagedList } from './cache';
 import { saveFile } from './device/sharing';
-import { getJson, http } from './http';
+import { getJson, http, sendJson } from './http';
 import i18n from './i18n';
-import { meterHistoryQuery, metersQuery } from './meters';
+import { BOARD, refreshBoard, refreshMeters } from './meters';
 
-const BOARD = 'readings-board';
-
-export const boardQuery = (filter) => pagedList([BOARD, filter], '/readings/board', filter);
+export const boardQuery = (filter) => pagedList([...BOARD, filter], '/readings/board', filter);
 
 /** The apartment with exactly that number, else the only one with that account or resident's phone. */
 export async function findApartment(text) {
@@ -19,41 +17,30 @@ export async function findApartment(text) {
 }
 
 // The change's event refreshes the same, but the person who made it should not depend on the socket.
-async function change({ id, apartmentId }, method, url, data) {
-  try {
-    return (await http.request({ method, url, data })).data;
-  } finally {
-    refresh([BOARD]);
-    refresh(meterHistoryQuery(id).queryKey);
-    refresh(metersQuery(apartmentId).queryKey);
-  }
-}
+const change = ({ id: meterId, apartmentId }, method, url, data) =>
+  sendJson(method, url, data).finally(() => refreshMeters({ apartmentId, meterId }));
 
 export const addMeter = (apartmentId, fields) =>
-  change({ apartmentId }, 'post', `/apartments/${apartmentId}/meters`, fields);
-export const editMeter = (meter, fields) => change(meter, 'patch', `/meters/${meter.id}`, fields);
-export const retireMeter = (meter) => change(meter, 'delete', `/meters/${meter.id}`);
+  change({ apartmentId }, 'POST', `/apartments/${apartmentId}/meters`, fields);
+export const editMeter = (meter, fields) => change(meter, 'PATCH', `/meters/${meter.id}`, fields);
+export const retireMeter = (meter) => change(meter, 'DELETE', `/meters/${meter.id}`);
 export const correctMeter = (meter, fields) =>
-  change(meter, 'post', `/meters/${meter.id}/corrections`, fields);
+  change(meter, 'POST', `/meters/${meter.id}/corrections`, fields);
 export const replaceMeter = (meter, fields) =>
-  change(meter, 'post', `/meters/${meter.id}/replacements`, { ...fields, generation: meter.generation });
+  change(meter, 'POST', `/meters/${meter.id}/replacements`, { ...fields, generation: meter.generation });
 export const correctReplacement = (meter, replacement, fields) =>
-  change(meter, 'post', `/replacements/${replacement.id}/corrections`, fields);
-export const reviewReading = (meter, readingId) => change(meter, 'post', `/readings/${readingId}/review`);
+  change(meter, 'POST', `/replacements/${replacement.id}/corrections`, fields);
+export const reviewReading = (meter, readingId) => change(meter, 'POST', `/readings/${readingId}/review`);
 
 export const sendPhonedReading = (meter, fields) =>
-  change(meter, 'post', `/meters/${meter.id}/readings`, {
+  change(meter, 'POST', `/meters/${meter.id}/readings`, {
     ...fields,
     period: meter.period,
     generation: meter.generation,
     phonedIn: true,
   });
 
-export async function remindMissing() {
-  const { data } = await http.post('/readings/reminders');
-  refresh([BOARD]);
-  return data;
-}
+export const remindMissing = () => sendJson('POST', '/readings/reminders').finally(refreshBoard);
 
 export async function exportReadings(period, format) {
   const { data, headers } = await http.get('/readings/export', {

@@ -1,7 +1,8 @@
+import { daysBetween } from '@ras/rules/calendar';
 import { DAY_MS } from '@ras/rules/durations';
 import { meterInPeriod } from '@ras/rules/meter';
 import { formatReading, parseReading } from '@ras/rules/reading';
-import { keptOffline, PRIORITY } from './cache';
+import { keptOffline, PRIORITY, refresh } from './cache';
 import { toDate } from './format';
 import { getJson } from './http';
 
@@ -21,6 +22,16 @@ export const meterHistoryQuery = (meterId) => ({
   staleTime: DAY_MS,
 });
 
+export const BOARD = ['readings-board'];
+export const refreshBoard = () => refresh(BOARD);
+
+/** With no `meterId`, meters were added to the apartment. */
+export function refreshMeters({ apartmentId, meterId }) {
+  refresh(metersQuery(apartmentId).queryKey);
+  refresh(meterId ? meterHistoryQuery(meterId).queryKey : ['meter-history']);
+  refreshBoard();
+}
+
 /** The list with an accepted reading in place, unless the meter already shows a newer one. */
 export function withReading(list, reading) {
   const { id, meterId, value, period, createdAt } = reading;
@@ -29,7 +40,7 @@ export function withReading(list, reading) {
     const meter = meterInPeriod(listed, period);
     const use = formatReading(parseReading(value) - parseReading(meter.previous.value));
     const date = toDate(createdAt);
-    const days = (Date.parse(date) - Date.parse(meter.previous.date)) / DAY_MS;
+    const days = daysBetween(meter.previous.date, date);
     const current = { ...reading, readingId: id, date, use, days };
     return { ...meter, last: current, current };
   };

@@ -1,15 +1,15 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { pagedList, refresh } from './cache';
-import { getJson, http } from './http';
+import { pagedList } from './cache';
+import { getJson, sendJson } from './http';
+import { refreshStaffViews, STAFF_VIEWS } from './news';
 
-const STAFF = ['news', 'staff'];
 // Residents' reading raises no event for staff, so these figures are asked for again while on screen.
 const LIVE = { staleTime: 0, refetchInterval: 20 * SECOND_MS };
 
-export const managedPostsQuery = { ...pagedList([...STAFF, 'posts'], '/news/managed'), staleTime: 0 };
+export const managedPostsQuery = { ...pagedList([...STAFF_VIEWS, 'posts'], '/news/managed'), staleTime: 0 };
 
 export const reachQuery = (id) => ({
-  queryKey: [...STAFF, 'reach', id],
+  queryKey: [...STAFF_VIEWS, 'reach', id],
   queryFn: () => getJson(`/news/${encodeURIComponent(id)}/reach`),
   ...LIVE,
 });
@@ -25,11 +25,7 @@ export const audienceQuery = (entrances) => ({
     getJson(`/news/audience?${(entrances ?? []).map((entrance) => `entrances=${entrance}`).join('&')}`),
 });
 
-async function change(method, url, data) {
-  const answer = await http.request({ method, url, data });
-  refresh(STAFF);
-  return answer.data;
-}
+const change = (method, url, data) => sendJson(method, url, data).finally(refreshStaffViews);
 
 export const createPost = (fields) => change('POST', '/news', fields);
 export const editPost = (id, fields) => change('PATCH', `/news/${id}`, fields);

@@ -2,8 +2,7 @@ import { useOutboxStore } from '@/stores/outbox';
 import { keptOffline, PRIORITY, queryClient, updateCached } from './cache';
 import { getJson } from './http';
 import { getMe, meQuery, onMeChange } from './me';
-import { enqueue, outboxItems } from './outbox';
-import { isTemporary } from './portable/request-error';
+import { enqueue, markStep, outboxItems } from './outbox';
 import { PushService } from './push';
 
 // Every dot and count comes from one map, `{ postId: edition }`, less the marks that wait in the outbox.
@@ -54,18 +53,9 @@ export async function markAllRead(editions) {
   await enqueue({ kind: READ_MARK, payload: { upTo: Math.max(...Object.values(editions)) } });
 }
 
-async function sendMark({ payload: { id, ...mark } }, { transport }) {
-  try {
-    await transport.request('POST', id ? `/news/${id}/read` : '/news/read-all', mark);
-  } catch (error) {
-    // A mark for a post that has since gone is of no use to anyone.
-    if (isTemporary(error)) throw error;
-  }
-}
-
 export const readMarkKind = {
   silent: true,
-  steps: [{ name: 'mark', run: sendMark }],
+  steps: [markStep(({ id, ...body }) => ({ url: id ? `/news/${id}/read` : '/news/read-all', body }))],
   afterStep: (item) => noteRead(item.payload),
 };
 

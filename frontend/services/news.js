@@ -45,6 +45,9 @@ export const postQuery = (id) => ({
   queryFn: () => getJson(`/news/${encodeURIComponent(id)}`),
 });
 
+export const STAFF_VIEWS = ['news', 'staff'];
+export const refreshStaffViews = () => refresh(STAFF_VIEWS);
+
 export const listedPosts = () =>
   queryClient.getQueriesData({ queryKey: LISTS }).flatMap(([, data]) => listItems(data));
 

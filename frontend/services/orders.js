@@ -1,5 +1,5 @@
 import { keptOffline, pagedList, PRIORITY, refresh } from './cache';
-import { getJson, http } from './http';
+import { getJson, sendJson } from './http';
 
 const CATALOG = ['money', 'catalog'];
 
@@ -11,11 +11,13 @@ export const wholeCatalogQuery = pagedList([...CATALOG, 'all'], '/catalog', { al
 export const refreshCatalog = () => refresh(CATALOG);
 
 export const saveCatalogItem = ({ id, ...fields }) =>
-  (id ? http.patch(`/catalog/${id}`, fields) : http.post('/catalog', fields)).then(refreshCatalog);
+  (id ? sendJson('PATCH', `/catalog/${id}`, fields) : sendJson('POST', '/catalog', fields)).finally(
+    refreshCatalog,
+  );
 
 export const orderQuery = (id) => ({
   queryKey: ['money', 'order', id],
   queryFn: () => getJson(`/orders/${encodeURIComponent(id)}`),
 });
 
-export const placeOrder = async (order) => (await http.post('/orders', order)).data;
+export const placeOrder = (order) => sendJson('POST', '/orders', order);

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { pagedList, refresh } from './cache';
-import { getJson, http } from './http';
+import { getJson, sendJson } from './http';
 import i18n from './i18n';
 
 const POLL_MS = 1.5 * SECOND_MS;
@@ -9,7 +9,7 @@ const REFUNDS = ['money', 'refunds'];
 /** Gives the id of a new payment for `{ billId }` or `{ orderId }`, or of the caller's own pending one. */
 export async function startPayment(subject) {
   try {
-    return (await http.post('/payments', { ...subject, language: i18n.language })).data.id;
+    return (await sendJson('POST', '/payments', { ...subject, language: i18n.language })).id;
   } catch (error) {
     if (error.code === 'payment_pending' && error.details.paymentId) return error.details.paymentId;
     throw error;
@@ -25,4 +25,4 @@ export const paymentQuery = (id) => ({
 
 export const refundsQuery = (returned) => pagedList([...REFUNDS, returned], '/refunds', { returned });
 export const refreshRefunds = () => refresh(REFUNDS);
-export const markRefundReturned = (id) => http.post(`/refunds/${id}/returned`).then(refreshRefunds);
+export const markRefundReturned = (id) => sendJson('POST', `/refunds/${id}/returned`).finally(refreshRefunds);

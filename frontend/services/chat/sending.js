@@ -1,7 +1,6 @@
 import { sumOf } from '@ras/rules/lists';
 import { refresh, updateCached } from '../cache';
-import { discardItems, enqueue, uploadStep } from '../outbox';
-import { isTemporary } from '../portable/request-error';
+import { discardItems, enqueue, markStep, uploadStep } from '../outbox';
 import { showMessage, threadIdOf } from './threads';
 
 export const messageKind = {
@@ -21,17 +20,7 @@ export const messageKind = {
 export const readMarkKind = {
   silent: true,
   supersedes: () => true,
-  steps: [
-    {
-      name: 'mark',
-      async run({ payload: { messageId, asStaff } }, { transport }) {
-        await transport.request('POST', `/messages/${messageId}/read`, { asStaff }).catch((error) => {
-          // The thread is gone or no longer theirs, so there is nothing to mark.
-          if (isTemporary(error)) throw error;
-        });
-      },
-    },
-  ],
+  steps: [markStep(({ messageId, asStaff }) => ({ url: `/messages/${messageId}/read`, body: { asStaff } }))],
   afterStep: () => refresh(['me']),
 };
 

@@ -10,6 +10,7 @@ import { outboxPrefix } from '../portable/outbox/records';
 import { RequestError } from '../portable/request-error';
 import { createTransport } from './transport';
 
+export { markStep } from '../portable/outbox/mark-step';
 export { hasPhoto, uploadStep } from '../portable/outbox/upload-step';
 
 const clock = {

@@ -1,5 +1,5 @@
 import { useConnection } from '@/stores/connection';
-import { http } from '../http';
+import { http, sendJson } from '../http';
 import { postPhoto } from '../photos/upload';
 
 /** Bound to one token, so that a user's items can't leave under the next user's. */
@@ -17,7 +17,7 @@ export function createTransport({ token }, sendFrame) {
 
   return {
     reach,
-    request: async (method, url, data) => (await http.request({ method, url, data, token })).data,
+    request: (method, url, data) => sendJson(method, url, data, { token }),
     upload: (name) => postPhoto(name, token),
     sendFrame,
   };

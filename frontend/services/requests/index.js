@@ -1,7 +1,7 @@
 import { DAY_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
 import { keptOffline, pagedList, PRIORITY, putCached, refresh } from '../cache';
-import { getJson, http } from '../http';
+import { getJson, sendJson } from '../http';
 
 export const requestsQuery = (apartmentId) => ({
   ...pagedList(['apartment', apartmentId, 'requests', 'all'], `/apartments/${apartmentId}/requests`),
@@ -39,14 +39,14 @@ export function refreshRequest({ id, apartmentId }) {
 // A refusal, too, means that the request is not as the screen shows it.
 async function change(request, call) {
   try {
-    putCached(requestQuery(request.id), (await call).data);
+    putCached(requestQuery(request.id), await call);
   } finally {
     refreshRequest(request);
   }
 }
 
 export const moveRequest = (request, status) =>
-  change(request, http.post(`/requests/${request.id}/status`, { status }));
+  change(request, sendJson('POST', `/requests/${request.id}/status`, { status }));
 
 export const rescheduleRequest = (request, slotId) =>
-  change(request, http.put(`/requests/${request.id}/slot`, { slotId }));
+  change(request, sendJson('PUT', `/requests/${request.id}/slot`, { slotId }));

@@ -1,5 +1,5 @@
 import { pagedList, refresh } from '../cache';
-import { getJson, http } from '../http';
+import { getJson, sendJson } from '../http';
 import { refreshRequest } from './index';
 
 export const nextRatingQuery = { queryKey: ['ratings', 'next'], queryFn: () => getJson('/me/rating') };
@@ -11,6 +11,6 @@ export const ratingsQuery = pagedList(['ratings', 'all'], '/ratings');
 
 /** With no `request`, it rates the association as a whole. */
 export const sendRating = (request, { stars, comment }) =>
-  http
-    .post('/ratings', { stars, comment, requestId: request?.id })
-    .finally(() => (request ? refreshRequest(request) : refresh(['ratings'])));
+  sendJson('POST', '/ratings', { stars, comment, requestId: request?.id }).finally(() =>
+    request ? refreshRequest(request) : refresh(['ratings']),
+  );

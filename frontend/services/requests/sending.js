@@ -1,4 +1,4 @@
-import { http } from '../http';
+import { sendJson } from '../http';
 import { uploadPhoto } from '../photos';
 import { refreshRequest } from './index';
 
@@ -27,7 +27,7 @@ export async function sendRequest({ apartmentId, values, attempt, remember }) {
     photoKeys: values.photos.map((name) => keys[name]),
   };
   try {
-    const { data: request } = await http.post('/requests', body);
+    const request = await sendJson('POST', '/requests', body);
     refreshRequest(request);
     return { request, isAsTyped: contentOf(request) === contentOf(body) };
   } catch (error) {

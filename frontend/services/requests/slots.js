@@ -1,5 +1,5 @@
 import { LIMITS } from '@ras/rules/limits';
-import { getJson, http } from '../http';
+import { getJson, sendJson } from '../http';
 import { refreshSlots } from './index';
 
 /** The choice of no slot, as opposed to no choice yet. */
@@ -30,7 +30,6 @@ export const weekSlotsQuery = (from) => ({
   queryFn: () => everyPage('/slots/week', { from }),
 });
 
-export const addSlotSeries = async (series) =>
-  (await http.post('/slots/series', series).finally(refreshSlots)).data;
+export const addSlotSeries = (series) => sendJson('POST', '/slots/series', series).finally(refreshSlots);
 
-export const removeSlot = (id) => http.delete(`/slots/${id}`).finally(refreshSlots);
+export const removeSlot = (id) => sendJson('DELETE', `/slots/${id}`).finally(refreshSlots);

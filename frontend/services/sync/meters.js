@@ -1,5 +1,5 @@
 import { useOutboxStore } from '@/stores/outbox';
-import { queryClient, refresh, updateCached } from '../cache';
+import { queryClient, updateCached } from '../cache';
 import { serverNow } from '../clock';
 import { reportCrash } from '../device/crash-reports';
 import i18n from '../i18n';
@@ -7,18 +7,10 @@ import { getMe, onMeChange } from '../me';
 import { meterNotice, metersUrl, planReminders } from '../meter-reminders';
 import { holdsValue } from '../meter-standing';
 import { dayText, monthText } from '../meter-words';
-import { meterHistoryQuery, metersQuery, withReading } from '../meters';
+import { meterHistoryQuery, metersQuery, refreshBoard, refreshMeters, withReading } from '../meters';
 import { discardItems, outboxItems } from '../outbox';
 import { isLate, READING_KIND, readingKind } from '../portable/reading-kind';
 import { PushService } from '../push';
-
-const refreshBoard = () => refresh(['readings-board']);
-
-function refreshMeters({ apartmentId, meterId }) {
-  refresh(metersQuery(apartmentId).queryKey);
-  refresh(meterId ? meterHistoryQuery(meterId).queryKey : ['meter-history']);
-  refreshBoard();
-}
 
 // The item is about to leave the outbox, and the meter must not look unsent until the next refetch.
 function showAnswer(item) {

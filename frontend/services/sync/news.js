@@ -1,7 +1,7 @@
 import { isStaff } from '@ras/rules/roles';
 import { queryClient, refresh } from '../cache';
 import i18n from '../i18n';
-import { forgetPost, keepPost, listedPosts, prefetchPosts } from '../news';
+import { forgetPost, keepPost, listedPosts, prefetchPosts, refreshStaffViews } from '../news';
 import {
   keepCountCurrent,
   noteRead,
@@ -16,8 +16,6 @@ import { excerptOf, postUrl, updateHeadline } from '../news-words';
 
 // More than a tray shows apart; a longer backlog is one summary.
 const TRAY_SIZE = 20;
-
-const refreshStaffViews = () => refresh(['news', 'staff']);
 
 function takeNews(post) {
   keepPost(post);

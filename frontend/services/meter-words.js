@@ -3,6 +3,7 @@ import { formatPhone } from '@ras/rules/phone';
 import { formatReading, formatShort, isWater, parseReading } from '@ras/rules/reading';
 import { errorText, formatMonth, formatOrdinal } from './format';
 import i18n from './i18n';
+import { RequestError } from './portable/request-error';
 
 const t = (key, values) => i18n.t(key, { ns: 'meters', ...values });
 
@@ -34,16 +35,18 @@ export const amountText = (use, meter) => `${formatShort(use, decimalMark())}\u0
 /** The day of the month of a calendar date: `25th`. */
 export const dayText = (date) => formatOrdinal(Number(date.slice(8)));
 
+/** A copy of the refusal, with the values that it names written as the meter's dial shows them. */
+export function withDialValues(error, meter) {
+  const named = ['previous', 'next'].filter((name) => error.details?.[name]);
+  const shown = Object.fromEntries(named.map((name) => [name, dialText(error.details[name], meter)]));
+  return new RequestError({ ...error, details: { ...error.details, ...shown } });
+}
+
 /** Why a reading was refused, giving the value that it was checked against. */
-export const refusalText = ({ code, details, ...error }, meter) =>
-  errorText(
-    {
-      ...error,
-      code,
-      details: { ...details, previous: dialText(details?.previous ?? meter.previous.value, meter) },
-    },
-    'meters',
-  );
+export function refusalText(error, meter) {
+  const details = { previous: meter.previous.value, ...error.details };
+  return errorText(withDialValues({ ...error, details }, meter), 'meters');
+}
 
 /** Who gave a value. Empty for one from before the viewer's link. */
 export function authorText({ source, userId, author }, viewerId) {

@@ -1,8 +1,8 @@
 import { formatPhone, parsePhone } from '@ras/rules/phone';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { useAction } from '@/hooks/useAction';
 import { linkPhone, unlinkUser } from '@/services/building';
-import { errorText } from '@/services/format';
 import { confirm, showToast } from '@/stores/feedback';
 import { phoneText } from './field-rules';
 import { useServerForm } from './useServerForm';
@@ -34,17 +34,13 @@ export function useLinkForm({ apartment, phone: knownPhone = '', onSaved }) {
 
 export function useUnlink(apartment) {
   const { t } = useTranslation('building');
-  return async ({ userId, phone }) => {
-    const agreed = await confirm({
+  return useAction({
+    question: ({ phone }) => ({
       title: t('unlink.question', namesOf(apartment, phone)),
       message: t('unlink.effect'),
       confirmLabel: t('unlink.confirm'),
       destructive: true,
-    });
-    if (!agreed) return;
-    await unlinkUser(apartment.id, userId).then(
-      () => showToast(t('unlink.done')),
-      (error) => showToast(errorText(error, 'building'), { tone: 'danger' }),
-    );
-  };
+    }),
+    run: ({ userId }) => unlinkUser(apartment.id, userId).then(() => t('unlink.done')),
+  }).start;
 }

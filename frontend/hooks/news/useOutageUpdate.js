@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
-import { newId } from '@/services/device/ids';
+import { useRepeatableSend } from '@/hooks/useRepeatableSend';
 import { instantOf, momentOf } from '@/services/news-draft';
 import { addOutageUpdate } from '@/services/news-staff';
 
@@ -20,21 +20,21 @@ function problemsOf({ type, text, endsAt }, post, now) {
 export function useOutageUpdate(post, onSent) {
   const now = useNow();
   const blank = { type: 'newEnd', text: '', endsAt: momentOf(post.endsAt), notify: true };
-  const [form, setForm, clearForm] = useDraft(`outage-update:${post.id}`, blank);
+  const draftKey = `outage-update:${post.id}`;
+  const [form, setForm, clearForm] = useDraft(draftKey, blank);
+  const sendRepeatably = useRepeatableSend(draftKey);
   const [isChecked, setChecked] = useState(false);
   const problems = problemsOf(form, post, now);
 
   const sending = useMutation({
     mutationFn() {
-      const clientId = form.clientId ?? newId();
-      setForm({ ...form, clientId });
-      return addOutageUpdate(post.id, {
-        clientId,
+      const update = {
         text: form.text.trim(),
         endsAt: form.type === 'newEnd' ? instantOf(form.endsAt) : undefined,
         restored: form.type === 'restored',
         notify: form.notify,
-      });
+      };
+      return sendRepeatably(update, (fields) => addOutageUpdate(post.id, fields));
     },
     onSuccess() {
       clearForm();
@@ -44,8 +44,7 @@ export function useOutageUpdate(post, onSent) {
 
   return {
     form,
-    // Other words are another update, so they must not be taken for a repeat.
-    change: (values) => setForm((old) => ({ ...old, ...values, clientId: undefined })),
+    change: (values) => setForm((old) => ({ ...old, ...values })),
     problems: isChecked ? problems : {},
     sending,
     send() {

@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText, toDate } from '@/services/format';
+import { useAction } from '@/hooks/useAction';
+import { toDate } from '@/services/format';
 import { rescheduleRequest } from '@/services/requests';
 import { freeSlotsQuery, removeSlot, weekSlotsQuery } from '@/services/requests/slots';
 import { slotText } from '@/services/requests/words';
-import { confirm, showToast } from '@/stores/feedback';
+import { showToast } from '@/stores/feedback';
 
 /**
  * The free slots of a category by day. The chosen one stays listed when it fills, since the booking that
@@ -41,12 +42,13 @@ export function useReschedule(request, onDone) {
 
 export function useSlotRemoval() {
   const { t } = useTranslation('requestsStaff');
-  return async function remove(slot) {
-    const question = { title: t('slots.removeTitle'), message: slotText(slot), confirmLabel: t('delete') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    await removeSlot(slot.id).then(
-      () => showToast(t('slots.removed')),
-      (error) => showToast(errorText(error, 'requestsStaff'), { tone: 'danger' }),
-    );
-  };
+  return useAction({
+    question: (slot) => ({
+      title: t('slots.removeTitle'),
+      message: slotText(slot),
+      confirmLabel: t('delete'),
+      destructive: true,
+    }),
+    run: (slot) => removeSlot(slot.id).then(() => t('slots.removed')),
+  }).start;
 }

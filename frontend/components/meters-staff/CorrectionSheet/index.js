@@ -35,7 +35,7 @@ export default function CorrectionSheet({ meter, name, late, onClose }) {
     },
     fields: { value: dialValue(t), reason: requiredText(t, METER_LIMITS.reason) },
     fieldOfError: { above_next: 'value' },
-    save: (values, clientId) => correctMeter(meter, { ...values, clientId, readingId: late?.id }),
+    save: (values) => correctMeter(meter, { ...values, readingId: late?.id }),
     savedText: t(late ? 'correction.taken' : 'correction.done'),
     onSaved: onClose,
   });

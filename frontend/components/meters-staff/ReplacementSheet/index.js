@@ -29,7 +29,7 @@ const recording = (t, meter) => ({
     ...deviceValues({ ...meter, verifyBy: null }),
   },
   fields: { ...bothValues(t), serial: requiredText(t, METER_LIMITS.serial) },
-  save: (values, clientId) => replaceMeter(meter, { ...values, ...deviceValues(values), clientId }),
+  save: (values) => replaceMeter(meter, { ...values, ...deviceValues(values) }),
 });
 
 const mending = (t, meter, replacement) => ({
@@ -39,7 +39,7 @@ const mending = (t, meter, replacement) => ({
     firstValue: dialText(replacement.value, meter),
   },
   fields: bothValues(t),
-  save: (values, clientId) => correctReplacement(meter, replacement, { ...values, clientId }),
+  save: (values) => correctReplacement(meter, replacement, values),
 });
 
 /** Records a replacement, or mends the two values of the one given. */

@@ -10,7 +10,7 @@ import { formatDate, formatDateTime, formatMonth, formatMoney } from '@/services
 
 export default function RefundCard({ refund }) {
   const { t } = useTranslation('moneyStaff');
-  const { markReturned, busy } = useMarkReturned(refund);
+  const { start: markReturned, busy } = useMarkReturned(refund);
   const payer = refund.phone ? formatPhone(refund.phone) : t('refunds.deletedPayer');
   return (
     <Card>

@@ -3,8 +3,8 @@ import { LIMITS } from '@ras/rules/limits';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { addApartment, changeApartment } from '@/services/building';
-import { countText, limitedText } from './field-rules';
-import { only, useServerForm } from './useServerForm';
+import { countText, limitedText } from '@/hooks/field-rules';
+import { only, useServerForm } from '@/hooks/useServerForm';
 
 const FIELDS = ['number', 'entrance', 'areaM2', 'accountNo'];
 

@@ -4,8 +4,8 @@ import { object } from 'yup';
 import { useAction } from '@/hooks/useAction';
 import { linkPhone, unlinkUser } from '@/services/building';
 import { confirm, showToast } from '@/stores/feedback';
-import { phoneText } from './field-rules';
-import { useServerForm } from './useServerForm';
+import { phoneText } from '@/hooks/field-rules';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const namesOf = (apartment, phone) => ({ number: apartment.number, phone: formatPhone(phone) });
 

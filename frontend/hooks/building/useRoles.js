@@ -6,8 +6,8 @@ import { object } from 'yup';
 import { useMe } from '@/hooks/useMe';
 import { setRole, staffQuery } from '@/services/building';
 import { confirm, showToast } from '@/stores/feedback';
-import { phoneText } from './field-rules';
-import { useServerForm } from './useServerForm';
+import { phoneText } from '@/hooks/field-rules';
+import { useServerForm } from '@/hooks/useServerForm';
 
 export const useStaffList = () => useInfiniteQuery(staffQuery);
 

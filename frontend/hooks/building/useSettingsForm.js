@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { changeSettings } from '@/services/building';
 import { showToast } from '@/stores/feedback';
-import { countText, limitedText } from './field-rules';
-import { only, useServerForm } from './useServerForm';
+import { countText, limitedText } from '@/hooks/field-rules';
+import { only, useServerForm } from '@/hooks/useServerForm';
 
 const LONGEST_MONTH = 31;
 

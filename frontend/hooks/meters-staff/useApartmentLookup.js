@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { findApartment } from '@/services/meters-staff';
+import { findApartment } from '@/services/meters/staff';
 
 /** Finds the apartment that a caller names. `apartment` is undefined before a search, and null when none matched. */
 export function useApartmentLookup(initialText = '') {

@@ -1,9 +1,9 @@
 import { parseReading } from '@ras/rules/reading';
 import { object, string } from 'yup';
-import { limitedText } from '@/hooks/building/field-rules';
-import { useServerForm } from '@/hooks/building/useServerForm';
+import { limitedText } from '@/hooks/field-rules';
+import { useServerForm } from '@/hooks/useServerForm';
 import { useRepeatableSend } from '@/hooks/useRepeatableSend';
-import { withDialValues } from '@/services/meter-words';
+import { withDialValues } from '@/services/meters/words';
 import { showToast } from '@/stores/feedback';
 
 export const requiredText = (t, limit) => limitedText(t, limit).required(t('required'));

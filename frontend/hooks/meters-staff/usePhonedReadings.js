@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/device/ids';
-import { sendPhonedReading } from '@/services/meters-staff';
+import { sendPhonedReading } from '@/services/meters/staff';
 
 /**
  * One apartment's readings as they are dictated. Each line is checked and saved by itself, so the next can

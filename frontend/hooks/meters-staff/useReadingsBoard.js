@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listItems } from '@/services/cache';
-import { boardQuery } from '@/services/meters-staff';
+import { boardQuery } from '@/services/meters/staff';
 
 /** The board with its filter. With no `period` chosen, the server gives the last one to have opened. */
 export function useReadingsBoard() {

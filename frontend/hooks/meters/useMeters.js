@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useNow } from '@/hooks/useNow';
 import { useOutbox } from '@/hooks/useOutbox';
-import { apartmentStanding } from '@/services/meter-standing';
+import { apartmentStanding } from '@/services/meters/standing';
 import { metersQuery } from '@/services/meters';
 import { READING_KIND } from '@/services/portable/reading-kind';
 

@@ -6,8 +6,8 @@ import { object, string } from 'yup';
 import { useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { dialText, refusalText } from '@/services/meter-words';
-import { lastEntry, metersAsEntered, saveReading } from '@/services/readings';
+import { dialText, refusalText } from '@/services/meters/words';
+import { lastEntry, metersAsEntered, saveReading } from '@/services/meters/readings';
 import { usePreparingPhoto } from '@/stores/photos';
 import { useSession } from '@/stores/session';
 

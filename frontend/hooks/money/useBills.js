@@ -2,7 +2,7 @@ import { billStatus, isPayable } from '@ras/rules/bill';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
-import { balanceQuery, billQuery, billsQuery, expensesQuery } from '@/services/bills';
+import { balanceQuery, billQuery, billsQuery, expensesQuery } from '@/services/money/bills';
 import { toDate } from '@/services/format';
 
 export const usePaymentsEnabled = () => useSettings()?.paymentsEnabled;

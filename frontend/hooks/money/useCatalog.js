@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { listItems } from '@/services/cache';
-import { catalogQuery, wholeCatalogQuery } from '@/services/orders';
+import { catalogQuery, wholeCatalogQuery } from '@/services/money/orders';
 
 export const useCatalog = () => useInfiniteQuery(catalogQuery);
 export const useWholeCatalog = () => useInfiniteQuery(wholeCatalogQuery);

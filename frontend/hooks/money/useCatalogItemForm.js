@@ -3,9 +3,9 @@ import { formatAmount, parseAmount } from '@ras/rules/money';
 import { PRICE_KOP } from '@ras/rules/order';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { useServerForm } from '@/hooks/building/useServerForm';
+import { useServerForm } from '@/hooks/useServerForm';
 import { formatMoney } from '@/services/format';
-import { saveCatalogItem } from '@/services/orders';
+import { saveCatalogItem } from '@/services/money/orders';
 import { showToast } from '@/stores/feedback';
 
 const kopecksOf = (text = '') => parseAmount(text, 'rubles').kopecks;

@@ -2,10 +2,10 @@ import { LIMITS } from '@ras/rules/limits';
 import { isOrderDate } from '@ras/rules/order';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { useServerForm } from '@/hooks/building/useServerForm';
+import { useServerForm } from '@/hooks/useServerForm';
 import { useRepeatableSend } from '@/hooks/useRepeatableSend';
 import { useToday } from '@/hooks/useToday';
-import { placeOrder } from '@/services/orders';
+import { placeOrder } from '@/services/money/orders';
 
 export function useOrderForm({ item, apartment, onPlaced }) {
   const { t } = useTranslation('money');

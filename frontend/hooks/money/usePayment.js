@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
-import { refreshBills } from '@/services/bills';
+import { refreshBills } from '@/services/money/bills';
 import { onForegroundChange } from '@/services/device/foreground';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
 import { goBack } from '@/services/navigation';
-import { orderQuery } from '@/services/orders';
-import { paymentQuery, startPayment } from '@/services/payments';
+import { orderQuery } from '@/services/money/orders';
+import { paymentQuery, startPayment } from '@/services/money/payments';
 
 // Given with each call, so that it doesn't run once the payer has left the screen.
 const FOLLOW = { onSuccess: (paymentId) => router.setParams({ paymentId }) };

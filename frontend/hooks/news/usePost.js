@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { reportCrash } from '@/services/device/crash-reports';
 import { isForeground, onForegroundChange } from '@/services/device/foreground';
 import { listedPosts, postQuery } from '@/services/news';
-import { markRead } from '@/services/news-unread';
+import { markRead } from '@/services/news/unread';
 import { useRecentPosts } from './useRecentPosts';
 import { useUnread } from './useUnread';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useOutbox } from '@/hooks/useOutbox';
 import { errorText } from '@/services/format';
-import { markAllRead, READ_MARK, unreadQuery, withoutMarked } from '@/services/news-unread';
+import { markAllRead, READ_MARK, unreadQuery, withoutMarked } from '@/services/news/unread';
 import { showToast } from '@/stores/feedback';
 
 export function useUnread() {

@@ -63,7 +63,7 @@ async function saveOffline({ withPhoto } = {}) {
   phone.pictures.push({ width: 3024, height: 4032 });
   const [picture] = await require('../device/camera').choosePictures(1);
   const photo = withPhoto ? await require('../photos/keeping').keepPicture(picture) : null;
-  await require('../readings').saveReading({ meter, state: 'due' }, { value: 125_000, photo });
+  await require('../meters/readings').saveReading({ meter, state: 'due' }, { value: 125_000, photo });
   await pass();
 }
 

@@ -11,8 +11,8 @@ import {
   readMarkKind,
   unreadNow,
   unreadQuery,
-} from '../news-unread';
-import { excerptOf, postUrl, updateHeadline } from '../news-words';
+} from '../news/unread';
+import { excerptOf, postUrl, updateHeadline } from '../news/words';
 
 // More than a tray shows apart; a longer backlog is one summary.
 const TRAY_SIZE = 20;

@@ -60,7 +60,7 @@ test('a closed app notifies once, badges its icon, and has the post for an offli
   await pass();
   const { listedPosts } = require('@/services/news');
   const [post] = listedPosts();
-  await require('@/services/news-unread').markRead(post);
+  await require('@/services/news/unread').markRead(post);
   await pass();
   expect([post.title, inTray(), phone.badge]).toEqual(['Water', [], 0]);
 });

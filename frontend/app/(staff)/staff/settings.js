@@ -1,7 +1,7 @@
 import { LIMITS } from '@ras/rules/limits';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
-import FormChips from '@/components/building/FormChips';
+import FormActions from '@/components/ui/FormActions';
+import FormChips from '@/components/ui/FormChips';
 import Card from '@/components/ui/Card';
 import FormField from '@/components/ui/FormField';
 import Screen from '@/components/ui/Screen';

@@ -1,7 +1,7 @@
 import { RESIDENCY_KINDS } from '@ras/rules/roles';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
-import FormChips from '@/components/building/FormChips';
+import FormActions from '@/components/ui/FormActions';
+import FormChips from '@/components/ui/FormChips';
 import PhoneField from '@/components/building/PhoneField';
 import { useLinkForm } from '@/hooks/building/useLinks';
 

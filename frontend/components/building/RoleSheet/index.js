@@ -1,8 +1,8 @@
 import { formatPhone } from '@ras/rules/phone';
 import { isStaff, ROLES } from '@ras/rules/roles';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
-import FormChips from '@/components/building/FormChips';
+import FormActions from '@/components/ui/FormActions';
+import FormChips from '@/components/ui/FormChips';
 import PhoneField from '@/components/building/PhoneField';
 import Sheet from '@/components/modals/Sheet';
 import Text from '@/components/ui/Text';

@@ -9,9 +9,9 @@ import QueryState from '@/components/ui/QueryState';
 import SectionHeading from '@/components/ui/SectionHeading';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 import { useApartmentMeters } from '@/hooks/meters-staff/useApartmentMeters';
-import { meterName } from '@/services/meter-words';
+import { meterName } from '@/services/meters/words';
 
 const SHEETS = {
   history: HistorySheet,

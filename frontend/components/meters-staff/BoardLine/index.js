@@ -6,7 +6,7 @@ import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
-import { METER_LOOKS, amountText, dialText } from '@/services/meter-words';
+import { METER_LOOKS, amountText, dialText } from '@/services/meters/words';
 import styles from './styles';
 
 export default function BoardLine({ meter, onCorrect }) {

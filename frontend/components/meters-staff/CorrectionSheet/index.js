@@ -1,7 +1,7 @@
 import { METER_LIMITS } from '@ras/rules/meter';
 import { parseReading, parseUse } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
+import FormActions from '@/components/ui/FormActions';
 import ValueField from '@/components/meters-staff/ValueField';
 import Sheet from '@/components/modals/Sheet';
 import PhotoZoom from '@/components/photos/PhotoZoom';
@@ -12,8 +12,8 @@ import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
 import { formatMonth } from '@/services/format';
-import { amountText, dialText, meterPlace } from '@/services/meter-words';
-import { correctMeter } from '@/services/meters-staff';
+import { amountText, dialText, meterPlace } from '@/services/meters/words';
+import { correctMeter } from '@/services/meters/staff';
 
 // Counted from the present use where there is one, since that holds a replaced device's part too.
 const periodUse = ({ current, previous }, value) =>

@@ -5,7 +5,7 @@ import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { formatMonth } from '@/services/format';
-import { exportReadings } from '@/services/meters-staff';
+import { exportReadings } from '@/services/meters/staff';
 
 const FORMATS = { xlsx: 'primary', csv: 'secondary' };
 

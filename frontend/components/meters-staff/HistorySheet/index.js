@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import MeterHistory from '@/components/meters/MeterHistory';
 import Sheet from '@/components/modals/Sheet';
 import Button from '@/components/ui/Button';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
 
 export default function HistorySheet({ meter, name, onMendReplacement, onClose }) {

@@ -8,7 +8,7 @@ import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatMonth } from '@/services/format';
-import { METER_LOOKS, amountText, dialText, meterPlace, unitOf } from '@/services/meter-words';
+import { METER_LOOKS, amountText, dialText, meterPlace, unitOf } from '@/services/meters/words';
 
 const ICONS = {
   history: 'time-outline',

@@ -1,7 +1,7 @@
 import { METER_LIMITS, usualDial } from '@ras/rules/meter';
 import { METER_TYPES } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
+import FormActions from '@/components/ui/FormActions';
 import DeviceFields, { deviceValues } from '@/components/meters-staff/DeviceFields';
 import ValueField from '@/components/meters-staff/ValueField';
 import Sheet from '@/components/modals/Sheet';
@@ -10,12 +10,12 @@ import Chips from '@/components/ui/Chips';
 import DateField from '@/components/ui/DateField';
 import FormField from '@/components/ui/FormField';
 import Text from '@/components/ui/Text';
-import { limitedText } from '@/hooks/building/field-rules';
+import { limitedText } from '@/hooks/field-rules';
 import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { useToday } from '@/hooks/useToday';
-import { METER_LOOKS } from '@/services/meter-words';
-import { addMeter, editMeter, retireMeter } from '@/services/meters-staff';
+import { METER_LOOKS } from '@/services/meters/words';
+import { addMeter, editMeter, retireMeter } from '@/services/meters/staff';
 import { confirm } from '@/stores/feedback';
 
 const detailsOf = ({ type, serial, location, ...rest }) => ({

@@ -13,7 +13,7 @@ import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { useCramped } from '@/hooks/useCramped';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
-import { remindMissing } from '@/services/meters-staff';
+import { remindMissing } from '@/services/meters/staff';
 import { confirm } from '@/stores/feedback';
 import styles from './styles';
 

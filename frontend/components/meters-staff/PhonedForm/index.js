@@ -5,7 +5,7 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 import { usePhonedReadings } from '@/hooks/meters-staff/usePhonedReadings';
-import { meterName } from '@/services/meter-words';
+import { meterName } from '@/services/meters/words';
 
 /** Enter saves a line and moves to the next. After the last, `onDone(savedCount)` is called once all are saved. */
 export default function PhonedForm({ title, meters, onDone }) {

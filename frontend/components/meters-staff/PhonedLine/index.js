@@ -5,7 +5,7 @@ import Field from '@/components/ui/Field';
 import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
-import { METER_LOOKS, amountText, dialText, meterPlace, refusalText, unitOf } from '@/services/meter-words';
+import { METER_LOOKS, amountText, dialText, meterPlace, refusalText, unitOf } from '@/services/meters/words';
 
 function pillOf({ meter, state }, t) {
   if (state.stage === 'saving') return { tone: 'info', label: t('phoned.saving') };

@@ -6,11 +6,11 @@ import Button from '@/components/ui/Button';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { formatDateTime } from '@/services/format';
-import { amountText, dialText } from '@/services/meter-words';
-import { reviewReading } from '@/services/meters-staff';
+import { amountText, dialText } from '@/services/meters/words';
+import { reviewReading } from '@/services/meters/staff';
 import { confirm } from '@/stores/feedback';
 import styles from './styles';
 

@@ -1,15 +1,15 @@
 import { METER_LIMITS } from '@ras/rules/meter';
 import { parseReading } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
+import FormActions from '@/components/ui/FormActions';
 import DeviceFields, { deviceValues } from '@/components/meters-staff/DeviceFields';
 import ValueField from '@/components/meters-staff/ValueField';
 import Sheet from '@/components/modals/Sheet';
 import FormField from '@/components/ui/FormField';
 import Text from '@/components/ui/Text';
 import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
-import { amountText, dialText, meterPlace } from '@/services/meter-words';
-import { correctReplacement, replaceMeter } from '@/services/meters-staff';
+import { amountText, dialText, meterPlace } from '@/services/meters/words';
+import { correctReplacement, replaceMeter } from '@/services/meters/staff';
 
 const FIELD_OF_ERROR = {
   below_last: 'finalValue',

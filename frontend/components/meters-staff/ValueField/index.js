@@ -1,5 +1,5 @@
 import FormField from '@/components/ui/FormField';
-import { unitOf } from '@/services/meter-words';
+import { unitOf } from '@/services/meters/words';
 
 export const VALUE_INPUT = { inputMode: 'decimal', autoComplete: 'off', autoCorrect: false };
 

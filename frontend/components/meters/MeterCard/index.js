@@ -21,7 +21,7 @@ import {
   meterName,
   meterPlace,
   unitOf,
-} from '@/services/meter-words';
+} from '@/services/meters/words';
 import { useSession } from '@/stores/session';
 import styles from './styles';
 

@@ -5,7 +5,7 @@ import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { formatDateTime } from '@/services/format';
-import { authorText, dialText } from '@/services/meter-words';
+import { authorText, dialText } from '@/services/meters/words';
 import { useSession } from '@/stores/session';
 import styles from './styles';
 

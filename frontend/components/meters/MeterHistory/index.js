@@ -8,7 +8,7 @@ import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
 import { formatMonth } from '@/services/format';
-import { amountText, METER_LOOKS } from '@/services/meter-words';
+import { amountText, METER_LOOKS } from '@/services/meters/words';
 import Entry from './Entry';
 
 const CHART_MONTHS = 12;

@@ -16,7 +16,7 @@ import TintedIcon from '@/components/ui/TintedIcon';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
 import { useCramped } from '@/hooks/useCramped';
 import { errorText, formatDate } from '@/services/format';
-import { needsValue } from '@/services/meter-standing';
+import { needsValue } from '@/services/meters/standing';
 import {
   amountText,
   dialText,
@@ -25,7 +25,7 @@ import {
   meterPlace,
   unitOf,
   windowText,
-} from '@/services/meter-words';
+} from '@/services/meters/words';
 import styles from './styles';
 
 /** One meter's form looks much like the next, so it says what became of the one just left. */

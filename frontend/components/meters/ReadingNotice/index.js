@@ -3,7 +3,7 @@ import Button from '@/components/ui/Button';
 import Contacts from '@/components/ui/Contacts';
 import Notice from '@/components/ui/Notice';
 import { useOutbox } from '@/hooks/useOutbox';
-import { dialText } from '@/services/meter-words';
+import { dialText } from '@/services/meters/words';
 import { isLate, READING_KIND } from '@/services/portable/reading-kind';
 import { confirm } from '@/stores/feedback';
 import { photoText, unsentText } from './words';

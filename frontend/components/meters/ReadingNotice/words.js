@@ -1,6 +1,6 @@
 import { errorText } from '@/services/format';
-import { deadlineOf } from '@/services/meter-standing';
-import { dayText, monthText, refusalText } from '@/services/meter-words';
+import { deadlineOf } from '@/services/meters/standing';
+import { dayText, monthText, refusalText } from '@/services/meters/words';
 import { isLate } from '@/services/portable/reading-kind';
 
 /** What became of a value that is still on the phone. */

@@ -9,8 +9,8 @@ import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
-import { needsValue } from '@/services/meter-standing';
-import { monthText, windowText } from '@/services/meter-words';
+import { needsValue } from '@/services/meters/standing';
+import { monthText, windowText } from '@/services/meters/words';
 import styles from './styles';
 
 /** Where the month's readings stand. With `onPress` it is one card among others, and its words are a link. */

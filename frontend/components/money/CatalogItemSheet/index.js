@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/building/FormActions';
+import FormActions from '@/components/ui/FormActions';
 import Sheet from '@/components/modals/Sheet';
 import FormField from '@/components/ui/FormField';
 import SwitchRow from '@/components/ui/SwitchRow';

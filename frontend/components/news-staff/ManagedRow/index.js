@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import PostMarks from '@/components/news/PostMarks';
 import ListRow from '@/components/ui/ListRow';
 import { formatDateTime, formatRelative } from '@/services/format';
-import { entrancesText, lookOf } from '@/services/news-words';
+import { entrancesText, lookOf } from '@/services/news/words';
 
 export default function ManagedRow({ post, now }) {
   const { t } = useTranslation('newsStaff');

@@ -7,7 +7,7 @@ import Chips from '@/components/ui/Chips';
 import Field from '@/components/ui/Field';
 import Notice from '@/components/ui/Notice';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { useOutageUpdate } from '@/hooks/news/useOutageUpdate';
+import { useOutageUpdate } from '@/hooks/news-staff/useOutageUpdate';
 import { errorText } from '@/services/format';
 import { showToast } from '@/stores/feedback';
 

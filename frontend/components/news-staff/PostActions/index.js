@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import OutageUpdateSheet from '@/components/news-staff/OutageUpdateSheet';
 import Button from '@/components/ui/Button';
 import Stack from '@/components/ui/Stack';
-import { usePostActions } from '@/hooks/news/usePostActions';
-import { postUrl } from '@/services/news-words';
+import { usePostActions } from '@/hooks/news-staff/usePostActions';
+import { postUrl } from '@/services/news/words';
 
 export default function PostActions({ post, now }) {
   const { t } = useTranslation('newsStaff');

@@ -7,7 +7,7 @@ import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
-import { usePostEditor } from '@/hooks/news/usePostEditor';
+import { usePostEditor } from '@/hooks/news-staff/usePostEditor';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
 import { errorText } from '@/services/format';
 import { showToast } from '@/stores/feedback';

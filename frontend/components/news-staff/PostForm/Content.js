@@ -10,8 +10,8 @@ import Chips from '@/components/ui/Chips';
 import Field from '@/components/ui/Field';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { openBlanks } from '@/services/news-draft';
-import { lookOf } from '@/services/news-words';
+import { openBlanks } from '@/services/news/draft';
+import { lookOf } from '@/services/news/words';
 import styles from './styles';
 
 function Blanks({ editor: { form, change, problems } }) {

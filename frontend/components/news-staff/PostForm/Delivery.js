@@ -5,7 +5,7 @@ import Chips from '@/components/ui/Chips';
 import SectionHeading from '@/components/ui/SectionHeading';
 import SwitchRow from '@/components/ui/SwitchRow';
 import Text from '@/components/ui/Text';
-import { useEntrances } from '@/hooks/news/useManagedPosts';
+import { useEntrances } from '@/hooks/news-staff/useManagedPosts';
 
 const EVERYONE = 0;
 

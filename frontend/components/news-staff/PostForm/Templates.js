@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/modals/Sheet';
 import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
-import { TEMPLATES, templateValues } from '@/services/news-draft';
-import { lookOf } from '@/services/news-words';
+import { TEMPLATES, templateValues } from '@/services/news/draft';
+import { lookOf } from '@/services/news/words';
 import { confirm } from '@/stores/feedback';
 
 export default function Templates({ editor: { form, change } }) {

@@ -5,8 +5,8 @@ import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDateTime } from '@/services/format';
-import { fieldsOf } from '@/services/news-draft';
-import { entrancesText } from '@/services/news-words';
+import { fieldsOf } from '@/services/news/draft';
+import { entrancesText } from '@/services/news/words';
 
 /** Who will get the post and when, then the post as they will see it. */
 export default function PostPreview({ editor: { form, audience, isPublished }, post }) {

@@ -6,7 +6,7 @@ import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { formatDateTime, formatMoment } from '@/services/format';
-import { entrancesText } from '@/services/news-words';
+import { entrancesText } from '@/services/news/words';
 import styles from './styles';
 
 export default function ReachCard({ reach: { post, readIn, apartments, texts }, now }) {

@@ -1,7 +1,7 @@
 import { outageState } from '@ras/rules/news';
 import { useTranslation } from 'react-i18next';
 import Notice from '@/components/ui/Notice';
-import { eventTime, lookOf, OUTAGE_TONES, outageHeadline } from '@/services/news-words';
+import { eventTime, lookOf, OUTAGE_TONES, outageHeadline } from '@/services/news/words';
 
 /** When an outage or a meeting is. */
 export default function EventCard({ post, now }) {

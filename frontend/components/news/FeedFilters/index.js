@@ -4,7 +4,7 @@ import Button from '@/components/ui/Button';
 import Chips from '@/components/ui/Chips';
 import SearchField from '@/components/ui/SearchField';
 import Text from '@/components/ui/Text';
-import { lookOf } from '@/services/news-words';
+import { lookOf } from '@/services/news/words';
 
 export default function FeedFilters({ search, onSearch, chip, onChip, unread, isPartial }) {
   const { t } = useTranslation('news');

@@ -4,7 +4,7 @@ import ListRow from '@/components/ui/ListRow';
 import { useRecentPosts } from '@/hooks/news/useRecentPosts';
 import { useNow } from '@/hooks/useNow';
 import { formatRange } from '@/services/format';
-import { lookOf, OUTAGE_TONES, outageHeadline, postUrl } from '@/services/news-words';
+import { lookOf, OUTAGE_TONES, outageHeadline, postUrl } from '@/services/news/words';
 import styles from './styles';
 
 export default function HomeOutages({ apartment }) {

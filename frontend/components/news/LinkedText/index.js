@@ -1,6 +1,6 @@
 import Text from '@/components/ui/Text';
 import { openLink } from '@/services/device/links';
-import { splitAtLinks } from '@/services/news-links';
+import { splitAtLinks } from '@/services/news/links';
 import styles from './styles';
 
 export default function LinkedText({ children }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { OUTAGE_TONES } from '@/services/news-words';
+import { OUTAGE_TONES } from '@/services/news/words';
 
 /** A post's pills, then a few quiet words such as its time. */
 export default function PostMarks({ post, now, note, showsOutage = true }) {

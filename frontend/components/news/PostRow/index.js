@@ -10,7 +10,7 @@ import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
 import { formatRelative } from '@/services/format';
-import { eventTime, excerptOf, lookOf, postUrl } from '@/services/news-words';
+import { eventTime, excerptOf, lookOf, postUrl } from '@/services/news/words';
 import styles from './styles';
 
 function PostRow({ post, unread, now }) {

@@ -9,7 +9,7 @@ import Text from '@/components/ui/Text';
 import Timeline from '@/components/ui/Timeline';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime, formatMoment } from '@/services/format';
-import { entrancesText, updateHeadline } from '@/services/news-words';
+import { entrancesText, updateHeadline } from '@/services/news/words';
 import styles from './styles';
 
 // The link finder is large, and a browser would otherwise load it before Home.

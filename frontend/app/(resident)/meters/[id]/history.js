@@ -1,7 +1,7 @@
 import MeterHistory from '@/components/meters/MeterHistory';
 import WithMeter from '@/components/meters/WithMeter';
 import Screen from '@/components/ui/Screen';
-import { meterName, meterPlace } from '@/services/meter-words';
+import { meterName, meterPlace } from '@/services/meters/words';
 
 export default function History() {
   return (

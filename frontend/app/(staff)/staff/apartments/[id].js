@@ -9,7 +9,7 @@ import Button from '@/components/ui/Button';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import { useApartmentDetails } from '@/hooks/building/useApartments';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 
 export default function Apartment() {
   const { t } = useTranslation('building');

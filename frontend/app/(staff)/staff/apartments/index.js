@@ -9,7 +9,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import { useApartmentSearch } from '@/hooks/building/useApartments';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 
 const open = ({ id }) => router.push(`/staff/apartments/${id}`);
 

@@ -7,7 +7,7 @@ import PagedList from '@/components/ui/PagedList';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import SectionHeading from '@/components/ui/SectionHeading';
-import { useReach } from '@/hooks/news/useManagedPosts';
+import { useReach } from '@/hooks/news-staff/useManagedPosts';
 import { useNow } from '@/hooks/useNow';
 
 export default function PostReach() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import PostEditor from '@/components/news-staff/PostEditor';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
-import { useReach } from '@/hooks/news/useManagedPosts';
+import { useReach } from '@/hooks/news-staff/useManagedPosts';
 
 function ExistingPost({ id }) {
   const { t } = useTranslation('newsStaff');

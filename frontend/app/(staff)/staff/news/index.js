@@ -5,7 +5,7 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
-import { useManagedPosts, useNewPostDraft } from '@/hooks/news/useManagedPosts';
+import { useManagedPosts, useNewPostDraft } from '@/hooks/news-staff/useManagedPosts';
 import { useNow } from '@/hooks/useNow';
 
 export default function ManagedPosts() {

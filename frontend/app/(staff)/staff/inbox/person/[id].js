@@ -6,7 +6,7 @@ import LinkPhoneSheet from '@/components/building/LinkPhoneSheet';
 import ChatScreen from '@/components/chat/ChatScreen';
 import Button from '@/components/ui/Button';
 import { isWithdrawn } from '@/components/ui/QueryState';
-import { useIsManager } from '@/hooks/building/useIsManager';
+import { useIsManager } from '@/hooks/useIsManager';
 import { usePerson } from '@/hooks/chat/useInbox';
 
 export default function PersonalThread() {

@@ -1,9 +1,9 @@
 import { shownType } from '@ras/rules/meter';
 import { formatPhone } from '@ras/rules/phone';
 import { formatReading, formatShort, isWater, parseReading } from '@ras/rules/reading';
-import { errorText, formatMonth, formatOrdinal } from './format';
-import i18n from './i18n';
-import { RequestError } from './portable/request-error';
+import { errorText, formatMonth, formatOrdinal } from '../format';
+import i18n from '../i18n';
+import { RequestError } from '../portable/request-error';
 
 const t = (key, values) => i18n.t(key, { ns: 'meters', ...values });
 

@@ -1,4 +1,4 @@
-import { getJson } from './http';
+import { getJson } from '../http';
 
 export const hasApartmentsQuery = {
   queryKey: ['building', 'has-apartments'],

@@ -1,5 +1,5 @@
-import { keptOffline, pagedList, PRIORITY, refresh } from './cache';
-import { getJson, sendJson } from './http';
+import { keptOffline, pagedList, PRIORITY, refresh } from '../cache';
+import { getJson, sendJson } from '../http';
 
 const CATALOG = ['money', 'catalog'];
 

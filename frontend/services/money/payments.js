@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { pagedList, refresh } from './cache';
-import { getJson, sendJson } from './http';
-import i18n from './i18n';
+import { pagedList, refresh } from '../cache';
+import { getJson, sendJson } from '../http';
+import i18n from '../i18n';
 
 const POLL_MS = 1.5 * SECOND_MS;
 const REFUNDS = ['money', 'refunds'];

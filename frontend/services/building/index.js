@@ -1,5 +1,5 @@
-import { pagedList, refresh, updateCached } from './cache';
-import { getJson, sendJson } from './http';
+import { pagedList, refresh, updateCached } from '../cache';
+import { getJson, sendJson } from '../http';
 
 export const apartmentsQuery = (search) =>
   pagedList(['building', 'apartments', search], '/apartments', { q: search || undefined });

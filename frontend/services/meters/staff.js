@@ -1,9 +1,9 @@
 import { apartmentKey } from '@ras/rules/apartment';
-import { pagedList } from './cache';
-import { saveFile } from './device/sharing';
-import { getJson, http, sendJson } from './http';
-import i18n from './i18n';
-import { BOARD, refreshBoard, refreshMeters } from './meters';
+import { pagedList } from '../cache';
+import { saveFile } from '../device/sharing';
+import { getJson, http, sendJson } from '../http';
+import i18n from '../i18n';
+import { BOARD, refreshBoard, refreshMeters } from './index';
 
 export const boardQuery = (filter) => pagedList([...BOARD, filter], '/readings/board', filter);
 

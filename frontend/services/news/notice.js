@@ -1,7 +1,7 @@
 import { escapeHtml } from '@ras/rules/text';
-import { formatDate, formatTime } from './format';
-import i18n from './i18n';
-import { entrancesText } from './news-words';
+import { formatDate, formatTime } from '../format';
+import i18n from '../i18n';
+import { entrancesText } from './words';
 
 const STYLE = `
   @page { size: A4; margin: 10mm; }

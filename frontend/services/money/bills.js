@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@ras/rules/durations';
-import { keptOffline, listItems, pagedList, PRIORITY, queryClient, refresh } from './cache';
-import { getJson } from './http';
+import { keptOffline, listItems, pagedList, PRIORITY, queryClient, refresh } from '../cache';
+import { getJson } from '../http';
 
 const keyOf = (apartmentId, ...rest) => ['apartment', apartmentId, 'bills', ...rest];
 

@@ -1,10 +1,10 @@
 import { addDays } from '@ras/rules/calendar';
 import { DAY_MS, HOUR_MS } from '@ras/rules/durations';
 import { VERIFICATION_NOTICE_DAYS } from '@ras/rules/meter';
-import { formatDate, toDate, toInstant } from './format';
-import i18n from './i18n';
-import { apartmentStanding } from './meter-standing';
-import { dayText, meterName } from './meter-words';
+import { formatDate, toDate, toInstant } from '../format';
+import i18n from '../i18n';
+import { apartmentStanding } from './standing';
+import { dayText, meterName } from './words';
 
 const MORNING = '10:00';
 const EVENING = '18:00';

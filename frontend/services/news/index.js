@@ -9,10 +9,10 @@ import {
   queryClient,
   refresh,
   updateCached,
-} from './cache';
-import { serverNow } from './clock';
-import { getJson } from './http';
-import { prefetchPhotos } from './photos';
+} from '../cache';
+import { serverNow } from '../clock';
+import { getJson } from '../http';
+import { prefetchPhotos } from '../photos';
 
 const POSTS_KEPT = 200;
 const IMAGES_KEPT = 20;

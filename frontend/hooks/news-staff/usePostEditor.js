@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
 import { newId } from '@/services/device/ids';
-import { changedFields, fieldsOf, formOf, formProblems } from '@/services/news-draft';
-import { audienceQuery, createPost, editPost } from '@/services/news-staff';
+import { changedFields, fieldsOf, formOf, formProblems } from '@/services/news/draft';
+import { audienceQuery, createPost, editPost } from '@/services/news/staff';
 import { uploadPhoto } from '@/services/photos';
 import { usePreparingPhoto } from '@/stores/photos';
 

@@ -1,6 +1,6 @@
 import { isPinned } from '@ras/rules/news';
 import { blanksIn, fillBlanks, postProblems } from '@ras/rules/news-input';
-import { formatTime, toDate, toInstant } from './format';
+import { formatTime, toDate, toInstant } from '../format';
 
 // The editor holds an instant as a moment, `{ date, time }` on the building's clock, since either half may be empty.
 const NO_MOMENT = { date: '', time: '' };

@@ -1,6 +1,6 @@
 import { outageState } from '@ras/rules/news';
-import { formatDateTime, formatDay, formatMoment, formatRange, formatTime } from './format';
-import i18n from './i18n';
+import { formatDateTime, formatDay, formatMoment, formatRange, formatTime } from '../format';
+import i18n from '../i18n';
 
 const EXCERPT_LENGTH = 160;
 const KIND_LOOKS = {

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useNow } from '@/hooks/useNow';
 import { useRepeatableSend } from '@/hooks/useRepeatableSend';
-import { instantOf, momentOf } from '@/services/news-draft';
-import { addOutageUpdate } from '@/services/news-staff';
+import { instantOf, momentOf } from '@/services/news/draft';
+import { addOutageUpdate } from '@/services/news/staff';
 
 function problemsOf({ type, text, endsAt }, post, now) {
   const end = Date.parse(instantOf(endsAt));

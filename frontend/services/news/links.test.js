@@ -1,4 +1,4 @@
-import { splitAtLinks } from './news-links';
+import { splitAtLinks } from './links';
 
 const linksIn = (text) => splitAtLinks(text).flatMap(({ href }) => href ?? []);
 

@@ -4,8 +4,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { printHtml, shareHtml } from '@/services/device/sharing';
 import { goBack } from '@/services/navigation';
-import { lobbyNotice } from '@/services/news-notice';
-import { editPost, withdrawPost } from '@/services/news-staff';
+import { lobbyNotice } from '@/services/news/notice';
+import { editPost, withdrawPost } from '@/services/news/staff';
 
 export function usePostActions(post) {
   const { t } = useTranslation('newsStaff');

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { pagedList } from './cache';
-import { getJson, sendJson } from './http';
-import { refreshStaffViews, STAFF_VIEWS } from './news';
+import { pagedList } from '../cache';
+import { getJson, sendJson } from '../http';
+import { refreshStaffViews, STAFF_VIEWS } from './index';
 
 // Residents' reading raises no event for staff, so these figures are asked for again while on screen.
 const LIVE = { staleTime: 0, refetchInterval: 20 * SECOND_MS };

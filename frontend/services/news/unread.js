@@ -1,9 +1,9 @@
 import { useOutboxStore } from '@/stores/outbox';
-import { keptOffline, PRIORITY, queryClient, updateCached } from './cache';
-import { getJson } from './http';
-import { getMe, meQuery, onMeChange } from './me';
-import { enqueue, markStep, outboxItems } from './outbox';
-import { PushService } from './push';
+import { keptOffline, PRIORITY, queryClient, updateCached } from '../cache';
+import { getJson } from '../http';
+import { getMe, meQuery, onMeChange } from '../me';
+import { enqueue, markStep, outboxItems } from '../outbox';
+import { PushService } from '../push';
 
 // Every dot and count comes from one map, `{ postId: edition }`, less the marks that wait in the outbox.
 // A mark is `{ id, edition }` for one post, or `{ upTo }` for all of them.

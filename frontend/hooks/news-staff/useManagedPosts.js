@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDraft } from '@/hooks/useDraft';
-import { entrancesQuery, managedPostsQuery, reachQuery } from '@/services/news-staff';
+import { entrancesQuery, managedPostsQuery, reachQuery } from '@/services/news/staff';
 
 export const useManagedPosts = () => useInfiniteQuery(managedPostsQuery);
 

@@ -2,9 +2,9 @@ import { daysBetween } from '@ras/rules/calendar';
 import { DAY_MS } from '@ras/rules/durations';
 import { meterInPeriod } from '@ras/rules/meter';
 import { formatReading, parseReading } from '@ras/rules/reading';
-import { keptOffline, PRIORITY, refresh } from './cache';
-import { toDate } from './format';
-import { getJson } from './http';
+import { keptOffline, PRIORITY, refresh } from '../cache';
+import { toDate } from '../format';
+import { getJson } from '../http';
 
 // Events keep both fresh; the daily refetch only moves their months along.
 

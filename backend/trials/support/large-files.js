@@ -34,9 +34,9 @@ export const LARGEST_PHOTOS = {
       .jpeg({ progressive: true, ...FULL_COLOUR }),
   // More than 256 colours, or the decoder would keep one byte for each pixel in place of four.
   'lossless WebP': () =>
-    sharp({ create: { width: 96, height: 72, channels: 3, noise: { type: 'gaussian', sigma: 60 } } })
+    sharp({ create: { width: 24, height: 18, channels: 3, noise: { type: 'gaussian', sigma: 60 } } })
       .resize(WIDTH, HEIGHT, { kernel: 'nearest' })
-      .webp({ lossless: true, effort: 0 }),
+      .webp({ lossless: true, effort: 1 }),
 };
 
 /** Image formats ignore whatever follows their end. */

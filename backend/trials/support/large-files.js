@@ -61,7 +61,17 @@ export const largestBillTable = (apartments) =>
     return [(bill % apartments) + 1, month, BILL_LINES[at % BILL_LINES.length], 100_000 + at].join();
   });
 
+export const ROWS_AN_APARTMENT = 5;
+
 export const largestRegister = () =>
   tableOfLimitSize('apartment,area,phone,meter,serial,value,date', (at) =>
-    [Math.floor(at / 4) + 1, 54.3, `+${79_000_000_000 + at}`, 'cold_water', `S${at}`, 1, '2026-12-20'].join(),
+    [
+      Math.floor(at / ROWS_AN_APARTMENT) + 1,
+      54.3,
+      `+${79_000_000_000 + at}`,
+      'cold_water',
+      `S${at}`,
+      1,
+      '2026-12-20',
+    ].join(),
   );

@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
 export const MEGABYTE = 1024 * 1024;
@@ -31,7 +30,3 @@ export async function peakMegabytesDuring(pid, work) {
   await work().finally(() => clearInterval(sampler));
   return Math.round(Math.max(peak, megabytesOf(pid, 'VmHWM')));
 }
-
-/** Makes allocations past the cap fail in that process and in each that it starts. Gives whether it could. */
-export const capMemory = (pid, megabytes) =>
-  spawnSync('prlimit', [`--pid=${pid}`, `--data=${megabytes * MEGABYTE}`]).status === 0;

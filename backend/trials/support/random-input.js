@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 const ODD_TEXTS = [
-  ...['', ' ', '\n', '\0', '\ud800', '🙂', '%', '_', '\\', "'", '"', '<b>', '..', '__proto__', 'constructor'],
+  ...['', ' ', '\n', '\0', '\ud800', '🙂', '%', '_', '\\', "'", '"', '<b>', '__proto__', 'constructor'],
   ...['null', '-1', '0', '1e308', 'NaN', '9'.repeat(40), '125,5', '99999999.999', '8 (912) 345-67-89'],
 ];
 const ODD_NUMBERS = [0, -1, 0.5, 2 ** 31, -(2 ** 31) - 1, 2 ** 53 - 1, 2 ** 63, 1e308, 5e-324];

@@ -3,6 +3,8 @@ import { string } from 'yup';
 
 export const limitedText = (t, limit) => string().trim().max(limit, t('tooLong', { limit }));
 
+export const requiredText = (t, limit) => limitedText(t, limit).required(t('required'));
+
 export const phoneText = (t) =>
   string().test('phone', t('errors.invalid_phone'), (text = '') => parsePhone(text) !== null);
 

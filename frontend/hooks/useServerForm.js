@@ -12,7 +12,7 @@ const NO_EDITS = {};
  * `submit(values, editedNames)` gives false when the user backs out. `fieldOfError` puts a refusal beside its field.
  */
 export function useServerForm({ draftKey, saved, schema, fieldOfError = {}, submit, onSaved }) {
-  const { t } = useTranslation('building');
+  const { t } = useTranslation();
   const [edits, setEdits, clearEdits] = useDraft(draftKey, NO_EDITS);
   const form = useFormik({
     initialValues: { ...saved, ...edits },
@@ -26,8 +26,8 @@ export function useServerForm({ draftKey, saved, schema, fieldOfError = {}, subm
         onSaved(result);
       } catch (error) {
         const field = fieldOfError[error.code];
-        if (field) setFieldError(field, errorText(error, 'building'));
-        else setStatus(errorText(error, 'building'));
+        if (field) setFieldError(field, errorText(error));
+        else setStatus(errorText(error));
       }
     },
   });
@@ -47,15 +47,13 @@ export function useServerForm({ draftKey, saved, schema, fieldOfError = {}, subm
       return form.setFieldValue(name, value);
     },
     async discard() {
-      if (
-        !(await confirm({
-          title: t('discardQuestion'),
-          confirmLabel: t('discard'),
-          cancelLabel: t('back'),
-          destructive: true,
-        }))
-      )
-        return;
+      const agreed = await confirm({
+        title: t('edits.discardQuestion'),
+        confirmLabel: t('edits.discard'),
+        cancelLabel: t('back'),
+        destructive: true,
+      });
+      if (!agreed) return;
       clearEdits();
       form.resetForm({ values: saved });
     },

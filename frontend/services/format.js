@@ -80,6 +80,8 @@ export const formatOrdinal = (day) =>
 export const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
+export const decimalMark = () => (i18n.language === 'ru' ? ',' : '.');
+
 export const formatMoney = (kopecks) => formatRubles(kopecks, i18n.language);
 
 /**

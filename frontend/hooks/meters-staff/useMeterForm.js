@@ -1,12 +1,10 @@
 import { parseReading } from '@ras/rules/reading';
 import { object, string } from 'yup';
-import { limitedText } from '@/hooks/field-rules';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useRepeatableSend } from '@/hooks/useRepeatableSend';
 import { withDialValues } from '@/services/meters/words';
 import { showToast } from '@/stores/feedback';
 
-export const requiredText = (t, limit) => limitedText(t, limit).required(t('required'));
 export const dialValue = (t) =>
   string().test('value', t('meters:errors.invalid_value'), (text) => parseReading(text) !== null);
 

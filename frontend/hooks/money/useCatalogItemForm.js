@@ -3,6 +3,7 @@ import { formatAmount, parseAmount } from '@ras/rules/money';
 import { PRICE_KOP } from '@ras/rules/order';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { requiredText } from '@/hooks/field-rules';
 import { useServerForm } from '@/hooks/useServerForm';
 import { formatMoney } from '@/services/format';
 import { saveCatalogItem } from '@/services/money/orders';
@@ -22,10 +23,7 @@ export function useCatalogItemForm(item, onDone) {
       active: item.active ?? true,
     },
     schema: object({
-      title: string()
-        .trim()
-        .required(t('required'))
-        .max(LIMITS.name, t('tooLong', { limit: LIMITS.name })),
+      title: requiredText(t, LIMITS.name),
       price: string().test('price', (text, { createError }) => {
         const kopecks = kopecksOf(text);
         const problem = kopecks === undefined ? 'catalog.priceInvalid' : 'catalog.priceRange';

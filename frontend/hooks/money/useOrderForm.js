@@ -2,6 +2,7 @@ import { LIMITS } from '@ras/rules/limits';
 import { isOrderDate } from '@ras/rules/order';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { limitedText } from '@/hooks/field-rules';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useRepeatableSend } from '@/hooks/useRepeatableSend';
 import { useToday } from '@/hooks/useToday';
@@ -19,7 +20,7 @@ export function useOrderForm({ item, apartment, onPlaced }) {
       date: string()
         .required(t('order.dateMissing'))
         .test('date', t('errors.date_passed'), (date) => !date || isOrderDate(date, today)),
-      comment: string().max(LIMITS.comment, t('tooLong', { limit: LIMITS.comment })),
+      comment: limitedText(t, LIMITS.comment),
     }),
     fieldOfError: { date_passed: 'date' },
     submit: (values) => sendRepeatably({ ...values, itemId: item.id, apartmentId: apartment.id }, placeOrder),

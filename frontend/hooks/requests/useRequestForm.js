@@ -2,6 +2,7 @@ import { LIMITS } from '@ras/rules/limits';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { limitedText } from '@/hooks/field-rules';
 import { useDraft } from '@/hooks/useDraft';
 import { newId } from '@/services/device/ids';
 import { draftsWritten } from '@/services/drafts';
@@ -14,10 +15,7 @@ const BLANK = { category: '', description: '', photos: [], slot: null };
 const schemaIn = (t) =>
   object({
     category: string().required(t('form.needCategory')),
-    description: string()
-      .trim()
-      .required(t('form.needDescription'))
-      .max(LIMITS.requestDescription, t('tooLong', { limit: LIMITS.requestDescription })),
+    description: limitedText(t, LIMITS.requestDescription).required(t('form.needDescription')),
     slot: object().required(t('form.needSlot')),
   });
 

@@ -1,10 +1,6 @@
 export default {
   phone: 'Phone number',
   optional: 'Optional',
-  discard: 'Discard changes',
-  discardQuestion: 'Discard what you have not saved?',
-  checkFields: 'Not saved. Check the marked fields.',
-  fromOneTo: 'Enter a whole number from 1 to {{most}}.',
   fields: {
     number: 'Apartment number',
     entrance: 'Entrance',

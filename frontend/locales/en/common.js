@@ -27,6 +27,12 @@ export default {
   chooseTime: 'Choose a time',
   required: 'Fill in this field.',
   tooLong: 'Too long. The character limit is {{limit}}.',
+  fromOneTo: 'Enter a whole number from 1 to {{most}}.',
+  edits: {
+    discard: 'Discard changes',
+    discardQuestion: 'Discard what you have not saved?',
+    checkFields: 'Not saved. Check the marked fields.',
+  },
   apartment: 'Apartment {{number}}',
   apartmentShort: 'Apt. {{number}}',
   entrance: 'Entrance {{number}}',

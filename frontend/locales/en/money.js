@@ -18,7 +18,7 @@ export default {
     paid: 'Paid',
     nothing: 'Nothing to pay',
   },
-  orderStatus: { awaiting_payment: 'Awaiting payment', paid: 'Paid', done: 'Done', cancelled: 'Cancelled' },
+
   categories: {
     maintenance: 'Maintenance',
     electricity: 'Electricity',

@@ -2,7 +2,6 @@ export default {
   title: 'Profile',
   contacts: 'Contacts of the association',
   area: '{{area}} m²',
-  decimalMark: '.',
   account: 'Account {{number}}',
   notifications: {
     title: 'Notifications',

@@ -56,7 +56,6 @@ export default {
   },
   ratings: {
     title: 'Ratings',
-    decimalMark: '.',
     overall: 'out of 5 · {{ratings}}',
     count_one: '{{count}} rating',
     count_other: '{{count}} ratings',

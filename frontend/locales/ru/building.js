@@ -1,10 +1,6 @@
 export default {
   phone: 'Номер телефона',
   optional: 'Необязательно',
-  discard: 'Сбросить изменения',
-  discardQuestion: 'Сбросить несохранённые изменения?',
-  checkFields: 'Не сохранено. Проверьте отмеченные поля.',
-  fromOneTo: 'Введите целое число от 1 до {{most}}.',
   fields: {
     number: 'Номер квартиры',
     entrance: 'Подъезд',

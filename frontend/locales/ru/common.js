@@ -27,6 +27,12 @@ export default {
   chooseTime: 'Выберите время',
   required: 'Заполните это поле.',
   tooLong: 'Слишком длинно. Допустимо знаков: {{limit}}.',
+  fromOneTo: 'Введите целое число от 1 до {{most}}.',
+  edits: {
+    discard: 'Сбросить изменения',
+    discardQuestion: 'Сбросить несохранённые изменения?',
+    checkFields: 'Не сохранено. Проверьте отмеченные поля.',
+  },
   apartment: 'Квартира {{number}}',
   apartmentShort: 'Кв. {{number}}',
   entrance: 'Подъезд {{number}}',

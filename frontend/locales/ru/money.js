@@ -18,7 +18,7 @@ export default {
     paid: 'Оплачен',
     nothing: 'Платить не нужно',
   },
-  orderStatus: { awaiting_payment: 'Ждёт оплаты', paid: 'Оплачен', done: 'Выполнен', cancelled: 'Отменён' },
+
   categories: {
     maintenance: 'Содержание жилья',
     electricity: 'Электроэнергия',

@@ -2,7 +2,6 @@ export default {
   title: 'Профиль',
   contacts: 'Контакты ТСЖ',
   area: '{{area}}\u00a0м²',
-  decimalMark: ',',
   account: 'Лицевой счёт {{number}}',
   notifications: {
     title: 'Уведомления',

@@ -56,7 +56,6 @@ export default {
   },
   ratings: {
     title: 'Оценки',
-    decimalMark: ',',
     overall: 'из 5 · {{ratings}}',
     count_one: '{{count}} оценка',
     count_few: '{{count}} оценки',

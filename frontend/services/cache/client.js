@@ -23,3 +23,6 @@ export const keptOffline = (priority = PRIORITY.normal) => ({
   staleTime: Infinity,
   gcTime: Infinity,
 });
+
+/** Whether the server now refuses what this query, or its state, once gave. Its data must not be shown or kept. */
+export const isWithdrawn = ({ error }) => [403, 404].includes(error?.status);

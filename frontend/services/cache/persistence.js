@@ -4,7 +4,7 @@ import { newId } from '../device/ids';
 import { storage } from '../device/storage';
 import { entriesUnder, keysUnder, removeKeys, removeUnder, writeJson } from '../storage';
 import { byteLength, chooseRows, serializeRow } from './budget';
-import { keptOffline, queryClient } from './client';
+import { isWithdrawn, keptOffline, queryClient } from './client';
 import { isOutdated, markOutdated } from './freshness';
 
 // Raise this when the shape of any kept query changes. The outbox and drafts are not affected.
@@ -52,8 +52,7 @@ async function removeRows(cache, keys) {
   keys.forEach((key) => cache.stored.delete(key));
 }
 
-const isWithheld = (query) => [403, 404].includes(query.state.error?.status);
-const isKept = (query) => query.meta?.priority && query.state.data != null && !isWithheld(query);
+const isKept = (query) => query.meta?.priority && query.state.data != null && !isWithdrawn(query.state);
 
 async function save(cache) {
   const { cursor } = cache;

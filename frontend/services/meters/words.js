@@ -1,7 +1,7 @@
 import { shownType } from '@ras/rules/meter';
 import { formatPhone } from '@ras/rules/phone';
 import { formatReading, formatShort, isWater, parseReading } from '@ras/rules/reading';
-import { errorText, formatMonth, formatOrdinal } from '../format';
+import { decimalMark, errorText, formatMonth, formatOrdinal } from '../format';
 import i18n from '../i18n';
 import { RequestError } from '../portable/request-error';
 
@@ -14,8 +14,6 @@ export const METER_LOOKS = {
   electricity_day: { icon: 'flash', tone: 'warning' },
   electricity_night: { icon: 'moon', tone: 'neutral' },
 };
-
-export const decimalMark = () => (i18n.language === 'ru' ? ',' : '.');
 
 export const meterName = (meter, neighbours) => t(`types.${shownType(meter, neighbours)}`);
 export const meterPlace = ({ location, serial }) =>

@@ -4,11 +4,12 @@ import { FlatList, View } from 'react-native';
 import Bubble from '@/components/chat/Bubble';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
-import QueryState, { isWithdrawn } from '@/components/ui/QueryState';
+import QueryState from '@/components/ui/QueryState';
 import { PageInsets } from '@/components/ui/Screen/insets';
 import Text from '@/components/ui/Text';
 import { useThread } from '@/hooks/chat/useThread';
 import { useNow } from '@/hooks/useNow';
+import { isWithdrawn } from '@/services/cache';
 import { formatDay, toDate } from '@/services/format';
 import styles from './styles';
 

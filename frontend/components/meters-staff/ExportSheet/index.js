@@ -3,7 +3,7 @@ import Sheet from '@/components/modals/Sheet';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
-import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
+import { useAction } from '@/hooks/useAction';
 import { formatMonth } from '@/services/format';
 import { exportReadings } from '@/services/meters/staff';
 
@@ -11,7 +11,7 @@ const FORMATS = { xlsx: 'primary', csv: 'secondary' };
 
 export default function ExportSheet({ summary: { window, counts }, onClose }) {
   const { t } = useTranslation('metersStaff');
-  const save = useStaffAction((format) => exportReadings(window.period, format).then(onClose));
+  const save = useAction({ run: (format) => exportReadings(window.period, format).then(onClose) });
   const unchecked = counts.suspicious + counts.late;
   return (
     <Sheet visible title={t('export.title', { month: formatMonth(window.period) })} onClose={onClose}>
@@ -25,7 +25,7 @@ export default function ExportSheet({ summary: { window, counts }, onClose }) {
           icon="download-outline"
           label={t(`export.${format}`)}
           busy={save.running === format}
-          onPress={() => save.run(format)}
+          onPress={() => save.start(format)}
         />
       ))}
     </Sheet>

@@ -10,13 +10,12 @@ import Chips from '@/components/ui/Chips';
 import DateField from '@/components/ui/DateField';
 import FormField from '@/components/ui/FormField';
 import Text from '@/components/ui/Text';
-import { limitedText } from '@/hooks/field-rules';
-import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
-import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
+import { limitedText, requiredText } from '@/hooks/field-rules';
+import { dialValue, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { METER_LOOKS } from '@/services/meters/words';
 import { addMeter, editMeter, retireMeter } from '@/services/meters/staff';
-import { confirm } from '@/stores/feedback';
 
 const detailsOf = ({ type, serial, location, ...rest }) => ({
   type,
@@ -53,16 +52,18 @@ export default function MeterSheet({ apartmentId, meter, onClose }) {
     savedText: t(meter ? 'saved' : 'meter.added'),
     onSaved: onClose,
   });
-  const retire = useStaffAction(async () => {
-    const question = {
+  const retire = useAction({
+    question: () => ({
       title: t('retire.title'),
       message: t('retire.text'),
       confirmLabel: t('retire.action'),
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return null;
-    await retireMeter(meter);
-    onClose();
-    return t('retire.done');
+      destructive: true,
+    }),
+    async run() {
+      await retireMeter(meter);
+      onClose();
+      return t('retire.done');
+    },
   });
 
   function chooseType(type) {
@@ -104,7 +105,7 @@ export default function MeterSheet({ apartmentId, meter, onClose }) {
       <DeviceFields form={form} />
       <FormActions form={form} />
       {meter && (
-        <Button variant="danger" label={t('retire.action')} busy={retire.busy} onPress={retire.run} />
+        <Button variant="danger" label={t('retire.action')} busy={retire.busy} onPress={retire.start} />
       )}
     </Sheet>
   );

@@ -9,12 +9,11 @@ import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
+import { useAction } from '@/hooks/useAction';
 import { useCramped } from '@/hooks/useCramped';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
 import { remindMissing } from '@/services/meters/staff';
-import { confirm } from '@/stores/feedback';
 import styles from './styles';
 
 function windowPill({ open, opensOn, closesOn }, t, today) {
@@ -31,12 +30,17 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
   const sent = counts.all - counts.missing;
   const progress = t('board.progress', { sent, count: counts.all });
 
-  const remind = useStaffAction(async () => {
-    const message = t('remind.text', { count: counts.apartmentsMissing });
-    if (!(await confirm({ title: t('remind.title'), message, confirmLabel: t('remind.confirm') })))
-      return null;
-    const { reminded, unreachable } = await remindMissing();
-    return t(unreachable > 0 ? 'remind.donePartly' : 'remind.done', { reminded, unreachable });
+  const remind = useAction({
+    namespace: 'metersStaff',
+    question: () => ({
+      title: t('remind.title'),
+      message: t('remind.text', { count: counts.apartmentsMissing }),
+      confirmLabel: t('remind.confirm'),
+    }),
+    async run() {
+      const { reminded, unreachable } = await remindMissing();
+      return t(unreachable > 0 ? 'remind.donePartly' : 'remind.done', { reminded, unreachable });
+    },
   });
   const step = (months) => () => onChangePeriod(addMonths(period, months));
 
@@ -85,7 +89,7 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
             label={t('remind.action')}
             busy={remind.busy}
             half
-            onPress={remind.run}
+            onPress={remind.start}
           />
         )}
         <Button

@@ -6,12 +6,11 @@ import Button from '@/components/ui/Button';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
 import { useIsManager } from '@/hooks/useIsManager';
-import { useStaffAction } from '@/hooks/meters-staff/useStaffAction';
 import { formatDateTime } from '@/services/format';
 import { amountText, dialText } from '@/services/meters/words';
 import { reviewReading } from '@/services/meters/staff';
-import { confirm } from '@/stores/feedback';
 import styles from './styles';
 
 const TONES = { suspicious: 'warning', late: 'info' };
@@ -25,11 +24,17 @@ export default function ReadingToReview({ kind, meter, name, onCorrect }) {
   const [hint] = reading.warnings;
   const use = parseReading(reading.value) - parseReading(meter.previous.value);
 
-  const review = useStaffAction(async () => {
-    const question = { title: t('late.dismissTitle'), message: t('late.dismissText') };
-    if (isLate && !(await confirm({ ...question, confirmLabel: t('late.dismiss') }))) return null;
-    await reviewReading(meter, isLate ? reading.id : reading.readingId);
-    return t(`${kind}.dismissed`);
+  const review = useAction({
+    question: () =>
+      isLate && {
+        title: t('late.dismissTitle'),
+        message: t('late.dismissText'),
+        confirmLabel: t('late.dismiss'),
+      },
+    async run() {
+      await reviewReading(meter, isLate ? reading.id : reading.readingId);
+      return t(`${kind}.dismissed`);
+    },
   });
 
   return (
@@ -63,7 +68,7 @@ export default function ReadingToReview({ kind, meter, name, onCorrect }) {
           variant="secondary"
           label={t(`${kind}.dismiss`)}
           busy={review.busy}
-          onPress={review.run}
+          onPress={review.start}
         />
       </Stack>
     </View>

@@ -7,7 +7,8 @@ import ValueField from '@/components/meters-staff/ValueField';
 import Sheet from '@/components/modals/Sheet';
 import FormField from '@/components/ui/FormField';
 import Text from '@/components/ui/Text';
-import { dialValue, requiredText, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
+import { requiredText } from '@/hooks/field-rules';
+import { dialValue, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
 import { amountText, dialText, meterPlace } from '@/services/meters/words';
 import { correctReplacement, replaceMeter } from '@/services/meters/staff';
 

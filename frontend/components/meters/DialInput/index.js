@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import Text from '@/components/ui/Text';
 import { useReturnKey } from '@/hooks/useReturnKey';
-import { decimalMark } from '@/services/meters/words';
+import { decimalMark } from '@/services/format';
 import { colors, dial, textGrowth } from '@/styles/theme';
 import styles from './styles';
 

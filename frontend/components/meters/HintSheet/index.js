@@ -4,7 +4,8 @@ import Sheet from '@/components/modals/Sheet';
 import Button from '@/components/ui/Button';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { amountText, decimalMark, dialText, meterName, refusalText } from '@/services/meters/words';
+import { decimalMark } from '@/services/format';
+import { amountText, dialText, meterName, refusalText } from '@/services/meters/words';
 
 /** Asks about a value that looks like a slip. The resident can keep theirs whenever the rules allow it. */
 export default function HintSheet({ question, check, meter, meters, onClose }) {

@@ -5,6 +5,7 @@ import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
+import { decimalMark } from '@/services/format';
 import styles from './styles';
 
 const PARTS = ['last30Days', 'requests', 'general'];
@@ -13,7 +14,7 @@ const BEST_FIRST = [...STARS].reverse();
 export default function RatingSummary({ summary }) {
   const { t } = useTranslation('requestsStaff');
   const { all } = summary;
-  const averageOf = ({ average }) => average.toFixed(1).replace('.', t('ratings.decimalMark'));
+  const averageOf = ({ average }) => average.toFixed(1).replace('.', decimalMark());
   const countOf = ({ count }) => t('ratings.count', { count });
   return (
     <Card gradient>

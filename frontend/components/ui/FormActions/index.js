@@ -8,8 +8,8 @@ import styles from './styles';
 
 /** The end of a `useServerForm` form: why saving failed, and the buttons. */
 export default function FormActions({ form, label }) {
-  const { t } = useTranslation('building');
-  const problem = form.status ?? (form.submitCount > 0 && !form.isValid && t('checkFields'));
+  const { t } = useTranslation();
+  const problem = form.status ?? (form.submitCount > 0 && !form.isValid && t('edits.checkFields'));
   return (
     <Stack gap="sm">
       {problem ? <Notice tone="danger" text={problem} /> : null}
@@ -21,7 +21,7 @@ export default function FormActions({ form, label }) {
           style={styles.submit}
         />
         {form.isEdited && (
-          <IconButton icon="arrow-undo-outline" label={t('discard')} onPress={form.discard} />
+          <IconButton icon="arrow-undo-outline" label={t('edits.discard')} onPress={form.discard} />
         )}
       </View>
     </Stack>

@@ -1,9 +1,8 @@
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
+import { isWithdrawn } from '@/services/cache';
 
 const OFFLINE = { offline: true };
-
-export const isWithdrawn = ({ error }) => [403, 404].includes(error?.status);
 
 /** Draws whatever data the query holds, even after a failed refresh, unless the server has withdrawn it. */
 export default function QueryState({ query, children }) {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import LinkPhoneSheet from '@/components/building/LinkPhoneSheet';
 import ChatScreen from '@/components/chat/ChatScreen';
 import Button from '@/components/ui/Button';
-import { isWithdrawn } from '@/components/ui/QueryState';
 import { useIsManager } from '@/hooks/useIsManager';
 import { usePerson } from '@/hooks/chat/useInbox';
+import { isWithdrawn } from '@/services/cache';
 
 export default function PersonalThread() {
   const { t } = useTranslation('chat');

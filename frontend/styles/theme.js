@@ -99,7 +99,6 @@ export const typography = {
   label: textStyle(fonts.strong, 16, 22),
   small: textStyle(fonts.regular, 14, 20),
   smallLabel: textStyle(fonts.strong, 14, 20),
-  caption: textStyle(fonts.regular, 12, 16),
   barTitle: textStyle(fonts.strong, 20, 26, textGrowth.barTitle),
   barSubtitle: textStyle(fonts.regular, 14, 20, textGrowth.barSubtitle),
   tab: textStyle(fonts.strong, 12, 16, textGrowth.tab),

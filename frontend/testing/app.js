@@ -5,7 +5,7 @@ import { addAccount, server } from './server';
 export const pass = (ms = 2000) => jest.advanceTimersByTimeAsync(ms);
 
 /** Ends the app with no warning. Only the phone and the server remain. */
-export function kill() {
+function kill() {
   const now = Date.now();
   // This also turns the fake clock back.
   jest.clearAllTimers();

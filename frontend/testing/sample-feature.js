@@ -2,7 +2,7 @@ import { emitEvent, server } from './server';
 
 // A small feature that uses every part of the data layer, for that layer's own tests.
 
-export const postsQuery = (app) => ({
+const postsQuery = (app) => ({
   queryKey: ['posts'],
   queryFn: () => app.getJson('/posts'),
   ...app.keptOffline(),

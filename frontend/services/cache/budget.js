@@ -1,6 +1,6 @@
 // AsyncStorage on Android holds 6 MB in all, and can't read back a row of about 2 MB.
-export const CACHE_BYTES = 2_800_000;
-export const ROW_BYTES = 1_500_000;
+const CACHE_BYTES = 2_800_000;
+const ROW_BYTES = 1_500_000;
 
 export const byteLength = (text) => new TextEncoder().encode(text).length;
 

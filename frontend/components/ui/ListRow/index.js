@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import CountBadge from '@/components/ui/CountBadge';
 import Icon from '@/components/ui/Icon';
@@ -15,7 +14,6 @@ export default function ListRow({
   meta,
   icon,
   tone,
-  unread,
   count,
   trailing,
   onPress,
@@ -24,7 +22,6 @@ export default function ListRow({
   children,
   ...rest
 }) {
-  const { t } = useTranslation();
   const cramped = useCramped();
   const Frame = onPress ? Tappable : View;
   return (
@@ -49,7 +46,6 @@ export default function ListRow({
       </View>
       {!cramped && trailing && <View style={styles.trailing}>{trailing}</View>}
       <CountBadge count={count} />
-      {unread ? <View role="img" aria-label={t('unread')} style={styles.unread} /> : null}
       {onPress && !trailing && <Icon name="chevron-forward" size={18} />}
     </Frame>
   );

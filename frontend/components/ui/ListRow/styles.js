@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, corners, sizes, space, surface } from '@/styles/theme';
+import { corners, sizes, space, surface } from '@/styles/theme';
 
 export default StyleSheet.create({
   row: {
@@ -19,5 +19,4 @@ export default StyleSheet.create({
     columnGap: space.sm,
   },
   trailing: { maxWidth: '50%' },
-  unread: { width: 10, height: 10, borderRadius: corners.round, backgroundColor: colors.brandLight },
 });

@@ -13,7 +13,7 @@ const HEIGHT = 132;
 const WIDTH_FOR_A_NAME = 38;
 
 /** `months` is `[{ month, value }]`, oldest first; a null value means that there is no figure. */
-export default function MonthChart({ label, months, formatValue, tone = 'brand', onSelect }) {
+export default function MonthChart({ label, months, formatValue, tone = 'brand' }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState(null);
@@ -27,10 +27,6 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
   const figure = (value) => (value === null ? t('chart.noData') : formatValue(value));
   const hasRoomForAll = width / months.length >= WIDTH_FOR_A_NAME;
   const isNamed = (index) => hasRoomForAll || (index - months.indexOf(chosen)) % 2 === 0;
-  const choose = (month) => {
-    setTapped(month);
-    onSelect?.(month);
-  };
 
   return (
     <Stack gap="sm">
@@ -58,7 +54,7 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand',
             <Pressable
               key={month}
               tabIndex={-1}
-              onPress={() => choose(month)}
+              onPress={() => setTapped(month)}
               style={[styles.column, { paddingTop: HEIGHT + 4 }]}
             >
               {isNamed(index) && (

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import CountBadge from '@/components/ui/CountBadge';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
@@ -7,13 +6,12 @@ import { useCramped } from '@/hooks/useCramped';
 import styles from './styles';
 
 /** Put tiles in a `<Stack row>`: they stand two abreast, or one when text is large. */
-export default function Tile({ title, subtitle, icon, tone, count, onPress }) {
+export default function Tile({ title, subtitle, icon, tone, onPress }) {
   const cramped = useCramped();
   return (
     <Tappable onPress={onPress} style={[styles.tile, cramped && styles.fullWidth]}>
       <View style={styles.top}>
         <TintedIcon name={icon} tone={tone} />
-        <CountBadge count={count} />
       </View>
       <Text variant="label">{title}</Text>
       {subtitle ? (

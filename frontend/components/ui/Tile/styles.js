@@ -12,10 +12,5 @@ export default StyleSheet.create({
     borderRadius: corners.card,
   },
   fullWidth: { flexBasis: '100%' },
-  top: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    marginBottom: space.sm,
-  },
+  top: { marginBottom: space.sm },
 });

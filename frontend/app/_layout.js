@@ -18,7 +18,7 @@ const THEME = {
 prepareAppearance();
 startCrashReports();
 
-export default function RootLayout() {
+export default function AppFrame() {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={THEME}>

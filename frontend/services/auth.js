@@ -9,7 +9,7 @@ export async function requestCode(phone) {
   return (await http.post('/auth/code', { phone })).data;
 }
 
-export async function verifyCode(phone, code) {
+export async function signInWithCode(phone, code) {
   const { data } = await http.post('/auth/verify', { phone, code });
   await beginSession(data);
   return data;

@@ -77,8 +77,7 @@ export function formatRelative(instant, now = serverNow()) {
 export const formatOrdinal = (day) =>
   i18n.language === 'ru' ? `${day}\u2011го` : enUS.localize.ordinalNumber(day);
 
-export const formatCountdown = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+export const formatWait = (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 export const decimalMark = () => (i18n.language === 'ru' ? ',' : '.');
 
@@ -91,7 +90,7 @@ export const formatMoney = (kopecks) => formatRubles(kopecks, i18n.language);
 export function errorText(error, namespace = 'common') {
   if (error.offline) return i18n.t('failures.offline');
   const { retryAfterSeconds } = error.details ?? {};
-  const replace = { ...error.details, wait: retryAfterSeconds && formatCountdown(retryAfterSeconds) };
+  const replace = { ...error.details, wait: retryAfterSeconds && formatWait(retryAfterSeconds) };
   const key = `errors.${error.code}`;
   const lookup = { count: replace.count, fallbackNS: false };
   const ns = [namespace, ...i18n.options.ns].find((name) => i18n.exists(key, { ...lookup, ns: name }));

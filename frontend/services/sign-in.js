@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { NO_ATTEMPT, useSignInAttempt } from '@/stores/sign-in';
-import { requestCode, verifyCode } from './auth';
+import { requestCode, signInWithCode } from './auth';
 import { serverNow } from './clock';
 
 const waitOf = (seconds) => ({ seconds, until: serverNow() + seconds * SECOND_MS });
@@ -22,7 +22,7 @@ export async function sendCode(phone) {
 }
 
 export async function enterCode(phone, code) {
-  await verifyCode(phone, code).catch((error) => {
+  await signInWithCode(phone, code).catch((error) => {
     noteLock(phone, error);
     throw error;
   });

@@ -23,7 +23,7 @@ function show(kind, content, spoken) {
 
 export const showToast = (text, { tone = 'brand' } = {}) => show('toast', { text, tone }, text);
 
-export const showBanner = (banner) =>
+export const raiseBanner = (banner) =>
   show('banner', banner, `${banner.title}. ${(banner.body ?? '').slice(0, 80)}`);
 
 /** Asks a question, and gives true for its confirming button. A newer question answers the older with false. */

@@ -48,7 +48,7 @@ export async function launch({ features, state = 'active' } = {}) {
 
 export async function signIn(app, phoneNumber = '+79120000001') {
   const me = server.accounts[phoneNumber] ?? addAccount(phoneNumber);
-  await app.verifyCode(phoneNumber, '000000');
+  await app.signInWithCode(phoneNumber, '000000');
   await pass();
   return me;
 }

@@ -4,11 +4,11 @@ import { instant } from '../../platform/time.js';
 export const oldestHeldStart = () => instant(Date.now() - PAYMENT_HOLD_MS);
 
 /** The payments that still block another. The clock decides, whether or not the job has run. */
-export const pendingPayments = (db) =>
+export const blockingPayments = (db) =>
   db.selectFrom('payments').where('status', '=', 'pending').where('createdAt', '>', oldestHeldStart());
 
 export async function billsBeingPaid(db) {
-  const rows = await pendingPayments(db).select('billId').execute();
+  const rows = await blockingPayments(db).select('billId').execute();
   return new Set(rows.map((row) => row.billId));
 }
 

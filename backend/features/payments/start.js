@@ -4,7 +4,7 @@ import { findRow } from '../../platform/database/queries.js';
 import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { changePayment, recordOutcome } from './outcomes.js';
-import { cancelPending, pendingPayments } from './pending.js';
+import { cancelPending, blockingPayments } from './pending.js';
 import { describePurchase, subjectOf } from './subjects.js';
 
 const UNDER_WAY = 'Another payment for this is under way.';
@@ -27,7 +27,10 @@ async function reserve(tx, viewer, id, { language, ...named }) {
   const subject = subjectOf(named);
   const row = await subject.load(tx, viewer, subject.id);
   const price = subject.priced(row);
-  const pending = await pendingPayments(tx).selectAll().where(subject.column, '=', row.id).executeTakeFirst();
+  const pending = await blockingPayments(tx)
+    .selectAll()
+    .where(subject.column, '=', row.id)
+    .executeTakeFirst();
   if (pending && !isStranded(pending, viewer)) throw blockedBy(pending, viewer);
   if (pending) await cancelPending(tx, 'id', '=', pending.id);
 

@@ -8,7 +8,7 @@ import SignInFrame from '@/components/sign-in/SignInFrame';
 import Button from '@/components/ui/Button';
 import Text from '@/components/ui/Text';
 import { useCodeForm } from '@/hooks/sign-in/useCodeForm';
-import { formatCountdown } from '@/services/format';
+import { formatWait } from '@/services/format';
 import { showToast } from '@/stores/feedback';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -22,7 +22,7 @@ export default function CodeEntry() {
   const resend =
     resendIn > 0 ? (
       <Text tone="secondary" center>
-        {t('code.resendIn', { wait: formatCountdown(resendIn) })}
+        {t('code.resendIn', { wait: formatWait(resendIn) })}
       </Text>
     ) : (
       <Button variant="secondary" label={t('code.resend')} busy={entry.resending} onPress={entry.sendAgain} />

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import i18n from '@/services/i18n';
 import { useSession } from '@/stores/session';
 import { pass } from '@/testing/app';
@@ -42,7 +42,7 @@ async function start(person, changes) {
   const me = { ...(await person.call('GET', '/me')), ...changes };
   answerAs(person);
   addAccount(me.user.phone, me);
-  await verifyCode(me.user.phone, '000000');
+  await signInWithCode(me.user.phone, '000000');
   useSession.setState(useSession.getInitialState());
   renderRouter('./app');
   await settle();

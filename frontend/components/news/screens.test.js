@@ -3,7 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { useSession } from '@/stores/session';
 import { pass } from '@/testing/app';
 import { folderUri, phone } from '@/testing/phone';
@@ -45,7 +45,7 @@ async function start(role, initialUrl) {
   server.routes['GET /news'] = () => ({ items: [post], next: null });
   server.routes['GET /news/unread'] = () => ({ editions: { water: 7 } });
   addAccount(PHONE).user.role = role;
-  await verifyCode(PHONE, '000000');
+  await signInWithCode(PHONE, '000000');
   // As at a cold start, the session is still to be read from the keychain.
   useSession.setState(useSession.getInitialState());
   renderRouter('./app', { initialUrl });

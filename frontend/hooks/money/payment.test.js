@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import webViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { chooseLanguage, i18nReady } from '@/services/i18n';
 import { pass } from '@/testing/app';
 import { setAppState } from '@/testing/phone';
@@ -67,7 +67,7 @@ beforeEach(async () => {
   addAccount(PHONE, { settings: { utcOffsetMinutes: 180, paymentsEnabled: true } });
   server.routes['POST /payments'] = createPayment;
   server.routes['GET /bills/bill-1'] = () => BILL;
-  await verifyCode(PHONE, '000000');
+  await signInWithCode(PHONE, '000000');
   renderRouter('./app', { initialUrl: '/bills/bill-1' });
   await settle();
   await press('Pay');

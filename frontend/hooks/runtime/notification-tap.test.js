@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { useSession } from '@/stores/session';
 import { pass } from '@/testing/app';
 import { phone, tapNotification } from '@/testing/phone';
@@ -31,7 +31,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   anna = addAccount(ANNA);
   addAccount(BORIS);
-  await verifyCode(ANNA, '000000');
+  await signInWithCode(ANNA, '000000');
 });
 
 afterEach(() => act(signOut));
@@ -51,7 +51,7 @@ test.each([
   tapOneFor(anna);
   await coldStart();
   expect(screen).toHavePathname('/phone');
-  await act(() => verifyCode(phoneNumber, '000000'));
+  await act(() => signInWithCode(phoneNumber, '000000'));
   await settle();
   expect(screen).toHavePathname(path);
 });

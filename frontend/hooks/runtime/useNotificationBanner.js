@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { isForeground } from '@/services/device/foreground';
 import { PushService } from '@/services/push';
-import { showBanner } from '@/stores/feedback';
+import { raiseBanner } from '@/stores/feedback';
 import { usePush } from '@/stores/push';
 import { useSession } from '@/stores/session';
 
@@ -24,7 +24,7 @@ export function useNotificationBanner() {
         if (!isForeground() || isAlreadyOnScreen) return;
         const destination = { url, userId: useSession.getState().userId };
         const icon = urgent ? 'warning' : (ICONS[category] ?? 'notifications');
-        showBanner({ title, body, icon, urgent, onPress: () => usePush.setState({ destination }) });
+        raiseBanner({ title, body, icon, urgent, onPress: () => usePush.setState({ destination }) });
       }),
     [pathname],
   );

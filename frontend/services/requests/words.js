@@ -1,7 +1,7 @@
 import { formatDate, formatRange } from '../format';
 import i18n from '../i18n';
 
-export const CATEGORY_ICONS = { plumbing: 'water', electrical: 'flash', other: 'hammer' };
+export const TRADE_ICONS = { plumbing: 'water', electrical: 'flash', other: 'hammer' };
 
 export const STATUS_TONES = {
   new: 'info',
@@ -16,7 +16,7 @@ export const isUnpaid = ({ order }) => order?.status === 'awaiting_payment';
 export const categoryName = (category) => i18n.t(`requests:categories.${category}`);
 
 export const categoryOptions = () =>
-  Object.entries(CATEGORY_ICONS).map(([value, icon]) => ({ value, icon, label: categoryName(value) }));
+  Object.entries(TRADE_ICONS).map(([value, icon]) => ({ value, icon, label: categoryName(value) }));
 
 export const titleOf = ({ order, category }) => order?.title ?? categoryName(category);
 

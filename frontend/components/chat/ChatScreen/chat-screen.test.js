@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { showMessage } from '@/services/chat/threads';
 import i18n from '@/services/i18n';
 import { useSession } from '@/stores/session';
@@ -32,7 +32,7 @@ test('a thread left open in the background is read only on return, and an offlin
   jest.useFakeTimers();
   addAccount(PHONE, { chats: [{ apartmentId: 'flat-1', unread: 1 }] });
   server.routes['GET /apartments/flat-1/messages'] = () => ({ items: [], next: null });
-  await verifyCode(PHONE, '000000');
+  await signInWithCode(PHONE, '000000');
   useSession.setState(useSession.getInitialState());
   renderRouter('./app', { initialUrl: '/chat' });
   await settle();

@@ -2,7 +2,7 @@ import { LIMITS } from '@ras/rules/limits';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { chooseLanguage, i18nReady } from '@/services/i18n';
 import { pass } from '@/testing/app';
 import { folderUri, phone } from '@/testing/phone';
@@ -39,7 +39,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
   addAccount('+79120000001');
-  await verifyCode('+79120000001', '000000');
+  await signInWithCode('+79120000001', '000000');
   sent = [];
   server.routes['POST /imports/register'] = ({ params, body }) => {
     sent.push({ name: body.name, ...params });

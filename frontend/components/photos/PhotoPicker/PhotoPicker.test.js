@@ -5,7 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Linking, Text } from 'react-native';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useDraft } from '@/hooks/useDraft';
-import { signOut, verifyCode } from '@/services/auth';
+import { signOut, signInWithCode } from '@/services/auth';
 import { queryClient } from '@/services/cache';
 import { saveDraft } from '@/services/drafts';
 import { chooseLanguage, i18nReady } from '@/services/i18n';
@@ -47,7 +47,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
   addAccount('+79120000001');
-  await verifyCode('+79120000001', '000000');
+  await signInWithCode('+79120000001', '000000');
 });
 
 afterEach(() => act(signOut));

@@ -4,7 +4,7 @@ import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
-import { CATEGORY_ICONS, detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
+import { TRADE_ICONS, detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
 import styles from './styles';
 
 export default function RequestRow({ request, ...row }) {
@@ -12,7 +12,7 @@ export default function RequestRow({ request, ...row }) {
   const status = statusOf(request);
   return (
     <ListRow
-      icon={request.order ? 'sparkles' : CATEGORY_ICONS[request.category]}
+      icon={request.order ? 'sparkles' : TRADE_ICONS[request.category]}
       tone={status.tone}
       title={titleOf(request)}
       subtitle={detailsOf(request)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
-import { errorText, formatCountdown } from '@/services/format';
+import { errorText, formatWait } from '@/services/format';
 import { isLockout } from '@/services/sign-in';
 
 export default function SignInFailure({ failure, lockedFor }) {
@@ -13,7 +13,7 @@ export default function SignInFailure({ failure, lockedFor }) {
         <Text variant="label" role="alert">
           {t('locked')}
         </Text>
-        <Text>{t('lockedFor', { wait: formatCountdown(lockedFor) })}</Text>
+        <Text>{t('lockedFor', { wait: formatWait(lockedFor) })}</Text>
       </Notice>
     );
   }

@@ -1,7 +1,5 @@
 import { expect, expectAccessible, test } from './support/index.js';
-import { button, press } from './support/locators.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { button, field, press } from './support/locators.js';
 
 test("settings are checked, outlive a restart unsaved, and keep a colleague's change", async ({
   building,

@@ -1,11 +1,10 @@
 import { say, textsAt } from '../backend/testing/chat.js';
-import { attachPhoto, composer, messages, write } from './support/chat.js';
+import { attachPhoto, composer, messages, threadOf, write } from './support/chat.js';
 import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
 
 const DESK = { width: 1280, height: 800 };
 const button = (page, name) => page.getByRole('button', { name });
 const state = (page, name) => messages(page).getByText(name, { exact: true });
-const threadOf = ({ apartment }) => `/apartments/${apartment.id}/messages`;
 
 test('acceptance check 2: a phone that is not linked gets "Awaiting link" with the chat only', async ({
   building,

@@ -1,4 +1,5 @@
 import { expect, signInThroughScreens, test } from './support/index.js';
+import { shown } from './support/locators.js';
 import {
   FOUR_METERS,
   addHousehold,
@@ -6,7 +7,6 @@ import {
   enterEach,
   enterReading,
   meterCard,
-  shown,
 } from './support/meters.js';
 
 const UNSENT = 'Saved on this phone, not sent yet. Connect by the 25th';

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/index.js';
+import { shown } from './support/locators.js';
 import {
   FOUR_METERS,
   addHousehold,
@@ -7,7 +8,6 @@ import {
   enterEach,
   enterReading,
   meterCard,
-  shown,
 } from './support/meters.js';
 
 const valuesOf = async (meter) => (await meter.readings()).map(({ value }) => value);

@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/index.js';
+import { heading } from './support/locators.js';
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const button = (page, name) => page.getByRole('button', { name });
 
 test('linking a phone opens Home with no restart, and unlinking closes it', async ({ building, openApp }) => {

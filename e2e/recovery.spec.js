@@ -2,13 +2,12 @@ import { rm } from 'node:fs/promises';
 import { textsAt } from '../backend/testing/chat.js';
 import { postAs } from '../backend/testing/news.js';
 import { ras } from '../backend/testing/server-process.js';
-import { messages, write } from './support/chat.js';
+import { messages, threadOf, write } from './support/chat.js';
 import { expect, test } from './support/index.js';
 import { shown } from './support/locators.js';
 import { addHousehold, enterReading, meterCard } from './support/meters.js';
 
 const noConnection = (page) => page.getByText(/No connection/).filter({ visible: true });
-const threadOf = ({ apartment }) => `/apartments/${apartment.id}/messages`;
 
 async function run(building, ...args) {
   const { code, stderr } = await ras(args, building.env);

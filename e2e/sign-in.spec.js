@@ -1,7 +1,7 @@
 import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
+import { heading } from './support/locators.js';
 
 const codeInput = (page) => page.getByLabel('Code from the text message');
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
 async function linkedPhone(building, number = '12') {

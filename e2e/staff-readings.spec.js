@@ -3,9 +3,8 @@ import { readSheet } from 'read-excel-file/node';
 import { meterMaker } from '../backend/testing/meters.js';
 import { uploadPhoto } from '../backend/testing/photos.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { field, press } from './support/locators.js';
 
-const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
-const field = (within, name) => within.getByRole('textbox', { name, exact: true });
 const group = (within, name) => within.getByRole('group', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const dialog = (page) => page.getByRole('dialog').last();

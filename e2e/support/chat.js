@@ -16,3 +16,5 @@ export async function attachPhoto(page) {
   await (await chooser).setFiles({ name: 'tap.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('button', { name: 'Remove the photo' }).waitFor();
 }
+
+export const threadOf = ({ apartment }) => `/apartments/${apartment.id}/messages`;

@@ -18,7 +18,6 @@ export async function addHousehold({ manager, addResident }, wanted = FOUR_METER
   return { resident, meters, meter: meters[0] };
 }
 
-export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 export const dial = (page) => page.getByRole('textbox', { name: 'Reading, black digits' });
 export const meterCard = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 

@@ -8,6 +8,14 @@ import { layers } from './scripts/lint/layers.js';
 const TESTS = ['**/*.test.js', '**/__mocks__/**', '**/testing/**', '**/jest.*.js'];
 const APP_TOOLING = ['frontend/*.config.js', 'frontend/plugins/**'];
 
+/** Each imported package must be a dependency in one of these folders' package.json. */
+const declaredIn = (folders, { devDependencies = false } = {}) => ({
+  'import/no-extraneous-dependencies': [
+    'error',
+    { devDependencies, packageDir: folders.map((folder) => `${import.meta.dirname}/${folder}`) },
+  ],
+});
+
 export default defineConfig([
   globalIgnores([
     '.cache/',
@@ -57,6 +65,11 @@ export default defineConfig([
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 
+  { rules: declaredIn(['.', 'frontend'], { devDependencies: true }) },
+  { files: ['backend/**'], ignores: [...TESTS, 'backend/trials/**'], rules: declaredIn(['.']) },
+  { files: ['frontend/**/*.js'], ignores: [...TESTS, ...APP_TOOLING], rules: declaredIn(['frontend']) },
+  { files: ['rules/**'], ignores: TESTS, rules: declaredIn(['rules']) },
+
   { files: ['rules/**/*.js'], ignores: TESTS, rules: rulesBans },
   { files: ['frontend/**/*.js'], ignores: [...TESTS, ...APP_TOOLING], rules: appBans() },
   {
@@ -65,5 +78,6 @@ export default defineConfig([
     rules: appBans({ clock: false }),
   },
   { files: ['frontend/services/device/**/*.js'], ignores: TESTS, rules: appBans({ nativeModules: true }) },
+  { files: ['frontend/services/http.js'], rules: appBans({ axios: true }) },
   { files: ['frontend/styles/theme.js'], rules: appBans({ colours: true }) },
 ]);

@@ -41,7 +41,11 @@ export const steps = {
   format: ({ args, onOutput }) =>
     run(tool('prettier', '--check', ...(args.length ? args : ['.'])), { onOutput }),
 
-  rules: (options) => nodeTests([...testsIn('rules'), ...testsIn('frontend', '.node.test.js')], options),
+  rules: (options) =>
+    nodeTests(
+      [...testsIn('rules'), ...testsIn('scripts/lint'), ...testsIn('frontend', '.node.test.js')],
+      options,
+    ),
 
   server: (options) => nodeTests(testsIn('backend'), options, { TEST_DATABASE_URL: undefined }),
 

@@ -48,15 +48,20 @@ const WHOLE_LIBRARIES = [
 // Modules that only draw (images, gradients, fonts, the status bar, routes) may be used anywhere.
 const NATIVE_MODULES = {
   regex:
-    '^(expo-(?!(image|linear-gradient|font|status-bar|router)($|/))|@react-native-async-storage/|@react-native-community/netinfo|@sentry/)',
+    '^(expo-(?!(image|linear-gradient|font|status-bar|router)($|/))|@react-native-async-storage/|@react-native-community/|react-native-webview|@sentry/)',
   message: 'Only services/device/ touches native modules.',
 };
 
+const AXIOS = { name: 'axios', message: 'Call the server through services/http.js.' };
+
 /** What the app's code may not use, less what the options allow. */
-export const appBans = ({ nativeModules = false, colours = false, clock = true } = {}) => ({
+export const appBans = ({ nativeModules = false, colours = false, clock = true, axios = false } = {}) => ({
   'no-restricted-imports': [
     'error',
-    { paths: WHOLE_LIBRARIES, patterns: nativeModules ? [] : [NATIVE_MODULES] },
+    {
+      paths: [...WHOLE_LIBRARIES, ...(axios ? [] : [AXIOS])],
+      patterns: nativeModules ? [] : [NATIVE_MODULES],
+    },
   ],
   'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
   'no-restricted-syntax': [

@@ -16,8 +16,8 @@ const featureZones = readdirSync(join(basePath, 'backend/features')).flatMap((fe
     message: 'A feature reaches another only through its api.js.',
   },
   {
-    target: `backend/features/${feature}/!(index|*routes).js`,
-    from: `backend/features/${feature}/*routes.js`,
+    target: [`backend/features/${feature}/!(index|*routes).js`, `backend/features/${feature}/*/**`],
+    from: `backend/features/${feature}/{index,*routes}.js`,
     message: SERVER_ORDER,
   },
 ]);
@@ -29,13 +29,29 @@ export const layers = {
     { target: 'frontend', from: 'backend', message: 'The app and the server share only rules/.' },
     { target: 'backend', from: 'frontend', message: 'The app and the server share only rules/.' },
 
-    { target: inApp('components', 'styles'), from: inApp('app'), message: APP_ORDER },
+    { target: inApp('components'), from: inApp('app'), message: APP_ORDER },
     { target: inApp('hooks'), from: inApp('app', 'components'), message: APP_ORDER },
-    { target: inApp('services', 'stores'), from: inApp('app', 'components', 'hooks'), message: APP_ORDER },
+    { target: inApp('services'), from: inApp('app', 'components', 'hooks'), message: APP_ORDER },
     {
-      target: inApp('app', 'components'),
+      target: inApp('stores', 'styles'),
+      from: inApp('app', 'components', 'hooks', 'services'),
+      message: 'Stores and styles stand below the services.',
+    },
+    {
+      target: inApp('app', 'components', 'hooks'),
       from: inApp('services/http.js'),
-      message: 'Screens reach the server through a hook.',
+      message: 'Only services call the server.',
+    },
+    {
+      target: 'frontend/services/portable',
+      from: 'frontend',
+      except: ['services/portable', 'node_modules'],
+      message: 'This folder also runs in plain Node, so it imports only itself and rules.',
+    },
+    {
+      target: ['backend/platform', 'backend/features', 'backend/*.js', 'frontend'],
+      from: ['backend/testing', 'backend/trials', 'frontend/testing', 'e2e', 'bench'],
+      message: 'The product is shipped without its tests.',
     },
 
     {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { PROBLEM_CODES } from '../backend/features/imports/messages.js';
 import { chooseFile } from './support/imports.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { button, press } from './support/locators.js';
+import { press } from './support/locators.js';
 
 test('acceptance check 3: a valid bill reaches the resident, and a row with a wrong total is reported', async ({
   building,

@@ -1,8 +1,8 @@
 import { apartmentKey } from '@ras/rules/apartment';
+import { groupBy } from '@ras/rules/lists';
 import { shownType } from '@ras/rules/meter';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { activeLinks } from '../building/api.js';
-import { groupBy } from './entries.js';
 import { phonesOf, presentDetails, presenterFor, valuesShown } from './present.js';
 import { isMissing, periodSheet } from './sheet.js';
 

@@ -1,4 +1,5 @@
 import { addMonths } from '@ras/rules/calendar';
+import { groupBy } from '@ras/rules/lists';
 import { METER_TYPES } from '@ras/rules/reading';
 import { sql } from 'kysely';
 import { prepared, timeOrderedId } from '../../platform/database/queries.js';
@@ -75,15 +76,6 @@ export function standingSince(db, from) {
     .whereRef('meterEntries.meterId', '=', 'meters.id')
     .where('meterEntries.period', '>=', sql`coalesce(${periodBefore}, ${from})`)
     .where('meterEntries.state', '=', sql.lit('standing'));
-}
-
-export function groupBy(rows, column) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[column])) groups.set(row[column], []);
-    groups.get(row[column]).push(row);
-  }
-  return groups;
 }
 
 const orderKey = ({ type, location, serial, id }) =>

@@ -1,6 +1,7 @@
 import { addMonths } from '@ras/rules/calendar';
+import { groupBy } from '@ras/rules/lists';
 import { selectPage } from '../../platform/paging.js';
-import { HISTORY_MONTHS, groupBy, loadMeter } from './entries.js';
+import { HISTORY_MONTHS, loadMeter } from './entries.js';
 import { formatOrNull, phonesOf, presenterFor } from './present.js';
 
 // Bounds the answer, whatever a household has sent.

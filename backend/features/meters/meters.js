@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { distinctBy } from '@ras/rules/lists';
 import { serialKey, usualDial } from '@ras/rules/meter';
 import { findRow, insertMany } from '../../platform/database/queries.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -37,13 +38,10 @@ export async function newMetersAmong(db, meters) {
     .select(['apartmentId', 'type', 'serial', 'formerSerials'])
     .where('apartmentId', 'in', [...new Set(meters.map((meter) => meter.apartmentId))])
     .execute();
-  const known = new Set(
-    stored.flatMap((row) => [row.serial, ...JSON.parse(row.formerSerials)].map((one) => identity(row, one))),
+  const known = stored.flatMap((row) =>
+    [row.serial, ...JSON.parse(row.formerSerials)].map((one) => identity(row, one)),
   );
-  return meters.filter((meter) => {
-    const key = identity(meter, meter.serial);
-    return !known.has(key) && known.add(key);
-  });
+  return distinctBy(meters, (meter) => identity(meter, meter.serial), known);
 }
 
 async function storeMeters(tx, meters, { period, today }) {

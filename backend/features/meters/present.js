@@ -2,7 +2,7 @@ import { formatReading } from '@ras/rules/reading';
 import { isStaff } from '@ras/rules/roles';
 import { canSee } from '../../platform/access/rules.js';
 
-export const warningsOf = (entry) => JSON.parse(entry.warnings ?? '[]');
+const warningsOf = (entry) => JSON.parse(entry.warnings ?? '[]');
 export const formatOrNull = (value) => (value === null ? null : formatReading(value));
 
 export const presentUsage = (ledger, period) =>

@@ -1,7 +1,7 @@
-import { HOUR_MS, SECOND_MS } from '@ras/rules/durations';
+import { HOUR_MS } from '@ras/rules/durations';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { activeLinks } from '../building/api.js';
 import { calendarNow } from './calendar.js';
@@ -18,10 +18,10 @@ async function noteReminder(tx, period) {
     .selectAll()
     .where('period', '=', period)
     .executeTakeFirst();
-  const waitMs = last ? Date.parse(last.sentAt) + PAUSE_MS - Date.now() : 0;
-  if (waitMs > 0) {
+  const allowedAt = last ? Date.parse(last.sentAt) + PAUSE_MS : 0;
+  if (allowedAt > Date.now()) {
     throw new Refusal(429, 'too_often', 'Residents can be reminded once an hour.', {
-      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+      retryAfterSeconds: secondsUntil(allowedAt),
     });
   }
   const sentAt = instant();

@@ -1,5 +1,6 @@
+import { groupBy } from '@ras/rules/lists';
 import { sql } from 'kysely';
-import { groupBy, standingSince, withLedgers } from './entries.js';
+import { standingSince, withLedgers } from './entries.js';
 import { isOvertaken } from './ledger.js';
 
 const entries = (db) => db.selectFrom('meterEntries').selectAll().orderBy('period').orderBy('position');

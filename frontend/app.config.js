@@ -49,7 +49,7 @@ module.exports = () => {
     web: { output: 'single', favicon: './assets/images/favicon.png', lang: 'ru', themeColor: PAGE },
     experiments: { reactCompiler: true, baseUrl: '/app' },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-font',
         { fonts: ['./assets/fonts/GolosText-Regular.ttf', './assets/fonts/GolosText-SemiBold.ttf'] },

@@ -39,6 +39,11 @@ const COLOUR_LITERALS = [
 ].map((selector) => ({ selector, message: 'Take colours from styles/theme.js.' }));
 
 const WHOLE_LIBRARIES = [
+  {
+    name: 'react-i18next',
+    importNames: ['Trans', 'IcuTrans'],
+    message: 'metro.config.js leaves it out of the web app.',
+  },
   { name: 'date-fns', message: 'Import by path, as in date-fns/format: the root adds 1.1 MB.' },
   { name: 'date-fns/locale', message: 'Import one locale, as in date-fns/locale/ru.' },
   { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons: the root ships every font.' },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import Text from '@/components/ui/Text';
 import { colors, tones } from '@/styles/theme';
+import { Circle, Svg } from './shapes';
 import styles from './styles';
 
 export default function ProgressRing({ value, total, label, size = 72, tone = 'brand', children }) {

@@ -1,9 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
 import { ensureChromium } from '../setup/chromium.js';
-import { runExpo } from '../setup/expo.js';
 import { filesIn } from '../setup/files.js';
 import { FRONTEND, ROOT } from '../setup/paths.js';
+import { ensurePhoneBundles } from '../setup/phone-bundles.js';
 import { run, tool } from '../setup/programs.js';
 import { ensureWebBuild } from '../setup/web-build.js';
 
@@ -59,15 +59,10 @@ export const steps = {
   app: ({ args, onOutput }) =>
     run(tool('jest', `--maxWorkers=${WORKERS}`, ...args), { cwd: FRONTEND, onOutput }),
 
-  bundles: ({ onOutput }) => {
-    const platforms = ['--platform', 'ios', '--platform', 'android'];
-    // The Hermes compiler has no build for Linux on Arm.
-    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-    return runExpo(['export', ...platforms, ...bytecode, '--output-dir', join(FRONTEND, '.expo/bundles')], {
-      env: { EXPO_PUBLIC_SERVER_URL: 'https://dom.example' },
-      onOutput,
-    });
-  },
+  bundles: withWebBuild(async (options) => {
+    await ensurePhoneBundles({ onOutput: options.onOutput });
+    await nodeTests(['scripts/checks/bundles.test.js'], options);
+  }),
 
   plugins: (options) => nodeTests(['scripts/checks/plugins.test.js'], options),
 

@@ -1,0 +1,5 @@
+/** Gzipped JavaScript that a browser may load before Home shows. */
+export const FIRST_LOAD_KB = 435;
+
+/** Hermes bytecode of each phone platform. */
+export const BYTECODE_MB = 7.5;

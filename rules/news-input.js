@@ -1,3 +1,4 @@
+import { MINUTE_MS } from './durations.js';
 import { LIMITS } from './limits.js';
 
 export const UPDATE_LIMITS = { text: 500, perPost: 50 };
@@ -45,6 +46,20 @@ function oneLine(text, length) {
   return letters.length > length ? `${letters.slice(0, length - 1).join('')}…` : letters.join('');
 }
 
-/** The text message about an urgent post. */
-export const urgentText = (title, associationName) =>
-  oneLine(`${oneLine(associationName, SENDER_LENGTH) || 'ТСЖ'}, срочно: ${title}`, TEXT_MESSAGE_LENGTH);
+function whenText({ startsAt, endsAt }, utcOffsetMinutes) {
+  const [start, end] = [startsAt, endsAt].map((instant) => {
+    const local = instant && new Date(Date.parse(instant) + utcOffsetMinutes * MINUTE_MS).toISOString();
+    return local && { day: `${local.slice(8, 10)}.${local.slice(5, 7)}`, time: local.slice(11, 16) };
+  });
+  if (!start) return '';
+  if (!end) return ` (${start.day} в ${start.time})`;
+  if (start.day === end.day) return ` (${start.day} с ${start.time} до ${end.time})`;
+  return ` (с ${start.day} ${start.time} до ${end.day} ${end.time})`;
+}
+
+/** The text message about an urgent post. A long title gives way to the time of an outage or a meeting. */
+export function urgentText(post, { associationName, utcOffsetMinutes }) {
+  const when = whenText(post, utcOffsetMinutes);
+  const sender = oneLine(associationName, SENDER_LENGTH) || 'ТСЖ';
+  return oneLine(`${sender}, срочно: ${post.title}`, TEXT_MESSAGE_LENGTH - when.length) + when;
+}

@@ -60,7 +60,22 @@ test('the urgent text is one line that fits two message parts', () => {
     size: 'max',
   });
   fc.assert(
-    fc.property(text, text, (title, name) => /^[^\p{Cc}\u2028]{1,134}$/u.test(urgentText(title, name))),
+    fc.property(text, text, (title, name) =>
+      /^[^\p{Cc}\u2028]{1,134}$/u.test(urgentText({ title }, { associationName: name })),
+    ),
     SEEDED,
   );
+});
+
+test('a text message gives the time of an outage or a meeting on the building’s clock', () => {
+  const textOf = (post) =>
+    urgentText(
+      { title: 'Нет воды', startsAt: '2027-01-06T22:00:00Z', ...post },
+      { associationName: '', utcOffsetMinutes: 180 },
+    );
+  assert.equal(textOf({}), 'ТСЖ, срочно: Нет воды (07.01 в 01:00)');
+  assert.equal(textOf({ endsAt: '2027-01-07T15:00:00Z' }), 'ТСЖ, срочно: Нет воды (07.01 с 01:00 до 18:00)');
+  const long = textOf({ title: 'я'.repeat(200), endsAt: '2027-01-08T15:00:00Z' });
+  assert.match(long, /я… \(с 07\.01 01:00 до 08\.01 18:00\)$/);
+  assert.equal(long.length, 134);
 });

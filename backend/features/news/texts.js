@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ras/rules/durations';
 import { isOutageOver } from '@ras/rules/news';
 import { urgentText } from '@ras/rules/news-input';
 import { insertMany } from '../../platform/database/queries.js';
-import { instant } from '../../platform/time.js';
+import { instant, offsetMinutes } from '../../platform/time.js';
 import { linksIn } from './reach.js';
 import { hasMarked } from './reads.js';
 import { findPost } from './store.js';
@@ -47,7 +47,7 @@ async function claimBatch(tx, id) {
     'urgentTexts',
     people.map(({ userId }) => ({ postId: id, userId, outcome: 'sent' })),
   );
-  return { title: post.title, people };
+  return { post, people };
 }
 
 export async function sendUrgentTexts({ db, write, sms, settings }) {
@@ -73,7 +73,8 @@ export async function sendUrgentTexts({ db, write, sms, settings }) {
     do {
       const batch = await write((tx) => claimBatch(tx, id));
       if (!batch) break;
-      const text = urgentText(batch.title, (await settings()).associationName);
+      const { associationName, timeZone } = await settings();
+      const text = urgentText(batch.post, { associationName, utcOffsetMinutes: offsetMinutes(timeZone) });
       await Promise.all(batch.people.map((person) => send(id, person, text)));
     } while (performance.now() < stopAt);
   }

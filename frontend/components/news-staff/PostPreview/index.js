@@ -11,7 +11,7 @@ import { entrancesText } from '@/services/news/words';
 /** Who will get the post and when, then the post as they will see it. */
 export default function PostPreview({ editor: { form, audience, isPublished }, post }) {
   const { t } = useTranslation('newsStaff');
-  const { associationName } = useSettings();
+  const settings = useSettings();
   const fields = fieldsOf(form);
   const quiet = isPublished && !form.notify;
   const when = fields.publishAt
@@ -40,7 +40,7 @@ export default function PostPreview({ editor: { form, audience, isPublished }, p
             icon="chatbox-ellipses-outline"
             tone="warning"
             title={t('hints.textUnread', { count: audience.people })}
-            subtitle={urgentText(fields.title, associationName)}
+            subtitle={urgentText(fields, settings)}
           />
         )}
       </Card>

@@ -54,9 +54,20 @@ async function presentApartments(db, viewer, page, keeps) {
   });
 }
 
+/** The last period to have opened, or the coming one while no meter has had a window yet. */
+async function usualPeriod(db, { latest, coming }) {
+  const read = await db
+    .selectFrom('meters')
+    .select('id')
+    .where('firstPeriod', '<=', latest)
+    .limit(1)
+    .executeTakeFirst();
+  return read ? latest : coming;
+}
+
 /** A period's progress, and a page of the apartments that have meters to `show`. */
 export async function readingsBoard(db, viewer, calendar, query) {
-  const { period = calendar.latest, show, q = '', limit, cursor } = query;
+  const { period = await usualPeriod(db, calendar), show, q = '', limit, cursor } = query;
   const [after = ''] = readCursor(cursor, ['string']) ?? [];
   const sheet = await periodSheet(db, period);
   const prefix = apartmentKey(q);

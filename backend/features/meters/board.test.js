@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@ras/rules/durations';
+import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
+import { meterMaker } from '../../testing/meters.js';
 import { uploadPhoto } from '../../testing/photos.js';
 import { JANUARY, goTo, startWithMeter } from '../../testing/meter-building.js';
 
@@ -82,4 +84,12 @@ test('a reminder reaches only the apartments that still owe a reading when it is
   goTo('2027-01-26');
   assert.deepEqual(await reminders(slow), []);
   await manager.refused('422 window_closed', 'POST', '/readings/reminders');
+});
+
+test('a building set up between two windows finds its meters on the board', async (t) => {
+  const { manager, addResident } = await startBuilding(t);
+  goTo('2027-02-06');
+  await meterMaker(manager, await addResident())({});
+  const { window, counts } = await manager.get('/readings/board');
+  assert.deepEqual([window.period, window.open, counts.all], ['2027-02-01', false, 1]);
 });

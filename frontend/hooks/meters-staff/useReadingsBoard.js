@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { listItems } from '@/services/cache';
 import { boardQuery } from '@/services/meters/staff';
 
-/** The board with its filter. With no `period` chosen, the server gives the last one to have opened. */
+/** The board with its filter. With no `period` chosen, the server picks it. */
 export function useReadingsBoard() {
   const [filter, setFilter] = useState({ period: undefined, show: 'missing', q: '' });
   const query = useInfiniteQuery({ ...boardQuery(filter), placeholderData: keepPreviousData });

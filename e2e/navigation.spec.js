@@ -47,7 +47,8 @@ test('the manager of an empty building starts on the Staff tab, with a hint', as
 test('each role reaches only its own screens', async ({ building, openApp }) => {
   const dispatcher = await openApp(await building.addStaff('dispatcher'));
   await expect(button(dispatcher, 'Request board')).toBeVisible();
-  await expect(button(dispatcher, 'News editor')).toBeHidden();
+  await expect(button(dispatcher, /^Apartments/)).toBeVisible();
+  await expect(button(dispatcher, /News editor|Staff roles/)).toHaveCount(0);
   await dispatcher.visit('/staff/import-register');
   await expect(dispatcher).toHaveURL(/\/app\/staff$/);
 

@@ -1,4 +1,6 @@
-export const STAFF_SECTIONS = [
+import { isManager } from '@ras/rules/roles';
+
+const STAFF_SECTIONS = [
   {
     name: 'daily',
     tone: 'brand',
@@ -24,11 +26,24 @@ export const STAFF_SECTIONS = [
   },
 ];
 
-// A dispatcher's own screens lead to single apartments, which any staff member may read.
+// Any staff member may look up an apartment.
 const SHARED = ['apartments'];
+
+const isManagers = ({ managersOnly }, screen) => managersOnly && !SHARED.includes(screen);
+
+/** The sections with the `[screen, icon]` pairs that a role may open. */
+export const sectionsFor = (role) =>
+  STAFF_SECTIONS.map((section) => ({
+    ...section,
+    screens: Object.entries(section.screens).filter(
+      ([screen]) => isManager(role) || !isManagers(section, screen),
+    ),
+  })).filter(({ screens }) => screens.length > 0);
 
 export function isManagersPath(path) {
   const [, area, screen] = path.split('/');
-  if (area !== 'staff' || SHARED.includes(screen)) return false;
-  return STAFF_SECTIONS.some(({ managersOnly, screens }) => managersOnly && screen in screens);
+  return (
+    area === 'staff' &&
+    STAFF_SECTIONS.some((section) => screen in section.screens && isManagers(section, screen))
+  );
 }

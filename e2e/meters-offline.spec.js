@@ -154,3 +154,21 @@ test('a reading that arrives after the window is kept with its photo, and the re
   await page.getByRole('button', { name: 'Understood' }).click();
   await expect(page.getByText('125.000 was not accepted')).toBeHidden();
 });
+
+test('a late reading stops showing as refused once staff have taken it', async ({ building, openApp }) => {
+  const { resident, meter } = await addHousehold(building);
+  const page = await openInCloset(openApp, resident);
+  await enterReading(page, '125');
+  await expect(shown(page, UNSENT)).toBeVisible();
+  await building.restart({ now: '2027-01-27T09:00:00Z' });
+  await page.network.goOnline();
+  await expect(meterCard(page, 'Cold water')).toContainText('Refused');
+
+  const desk = await openApp(building.manager, { path: '/staff/readings' });
+  await desk.getByRole('radio', { name: 'Late · 1' }).click();
+  await desk.getByRole('button', { name: 'Accept' }).click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await expect(meterCard(page, 'Cold water')).not.toContainText('Refused');
+  await expect(meterCard(page, 'Cold water')).toContainText('125.000');
+  expect((await meter.listed()).lastValue).toBe('125.000');
+});

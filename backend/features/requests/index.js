@@ -75,9 +75,9 @@ function requestRoutes(context) {
 }
 
 export default function requests(context) {
-  async function presentChange({ id: requestId, kind = null, position = null, userId }) {
+  async function presentChange({ id: requestId, kind = null, position = null, actor = null, userId }) {
     const request = await outlineRequest(context.db, requestId);
-    const change = { ...request, kind, position };
+    const change = { ...request, kind, position, actor };
     return (viewer) => maySee(viewer, request) && { ...change, byViewer: userId === viewer.id };
   }
 

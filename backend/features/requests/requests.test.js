@@ -146,3 +146,16 @@ test('the board pages through one status, longest waiting first, with the count 
   assert.deepEqual([[...first.items, ...second.items].map(({ id }) => id), second.next], [ids, null]);
   assert.deepEqual(first.counts, { new: 3, scheduled: 0, in_progress: 0, done: 1, cancelled: 0 });
 });
+
+test('the event of a cancellation says who made it', async (t) => {
+  const { manager, addResident } = await startBuilding(t);
+  const resident = await addResident();
+  for (const person of [resident, manager]) {
+    await person.post(`/requests/${(await addRequest(resident)).id}/status`, { status: 'cancelled' });
+  }
+  const moves = (await manager.get('/events?after=0')).items.filter(({ data }) => data?.kind === 'moved');
+  assert.deepEqual(
+    moves.map(({ data }) => data.actor),
+    ['resident', 'staff'],
+  );
+});

@@ -19,7 +19,7 @@ export async function recordStep(tx, { viewer, kind, request, slot }) {
     .select(({ fn }) => fn.countAll().as('position'))
     .where('requestId', '=', request.id)
     .executeTakeFirst();
-  const step = { position, kind, userId: viewer?.id ?? null };
+  const step = { position, kind, userId: viewer?.id ?? null, actor: actorOf(viewer) };
   await tx
     .insertInto('requestSteps')
     .values({
@@ -28,7 +28,6 @@ export async function recordStep(tx, { viewer, kind, request, slot }) {
       status: request.status,
       slotStart: slot?.start ?? null,
       slotEnd: slot?.end ?? null,
-      actor: actorOf(viewer),
       at: instant(),
     })
     .execute();

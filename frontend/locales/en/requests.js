@@ -68,6 +68,8 @@ export default {
   notify: {
     newRequest: 'New request from apartment {{number}}',
     newOrder: 'New order from apartment {{number}}',
+    requestCancelled: 'Apartment {{number}} cancelled its request',
+    orderCancelled: 'Apartment {{number}} cancelled its order',
   },
   rate: {
     title: 'Rate',
@@ -80,7 +82,7 @@ export default {
     comment: 'Comment (optional)',
     send: 'Send rating',
     thanks: 'Thank you for your rating',
-    offline: 'Sending needs a connection. Your rating is saved on this device.',
+    offline: 'You can send a rating once there is a connection.',
     requestLimit: 'A request is rated once, by the person who made it, after the work is done.',
     generalLimit:
       'You can rate the association once in 30 days. Each finished request can be rated separately.',

@@ -3,6 +3,7 @@ import { isStaff } from '@ras/rules/roles';
 import { isForeground } from '../device/foreground';
 import i18n from '../i18n';
 import { PushService } from '../push';
+import { aboutApartment } from '../push/words';
 import { isOwnThread, staffPathOf, threadIdOf } from './threads';
 
 const BODY_LENGTH = 200;
@@ -28,11 +29,12 @@ export function notificationOf(message, { me, userId }) {
   if (message.senderId === userId || (isForeground() && threadsOnScreen.has(threadId))) return null;
   const isWork = isStaff(me?.user.role) && (me.apartments.length === 0 || !isOwnThread(me, message));
   if (isWork && (message.fromStaff || message.readAt)) return null;
+  const text = message.text.slice(0, BODY_LENGTH) || i18n.t('photos:photo');
   return {
     id: `${notificationIdOf(threadId)}:${message.id}`,
     category: 'chat',
     title: headingOf(message),
-    body: message.text.slice(0, BODY_LENGTH) || i18n.t('photos:photo'),
+    body: message.fromStaff && me ? aboutApartment(me.apartments, message.apartmentId, text) : text,
     url: isWork ? staffPathOf(message) : `/chat?thread=${threadId}`,
   };
 }

@@ -3,6 +3,8 @@ import { DAY_MS, HOUR_MS } from '@ras/rules/durations';
 import { VERIFICATION_NOTICE_DAYS } from '@ras/rules/meter';
 import { formatDate, toDate, toInstant } from '../format';
 import i18n from '../i18n';
+import { getMe } from '../me';
+import { aboutApartment } from '../push/words';
 import { apartmentStanding } from './standing';
 import { dayText, meterName } from './words';
 
@@ -12,24 +14,26 @@ const UNSENT_AFTER_MS = HOUR_MS;
 
 const at = (date, time) => Date.parse(toInstant(date, time));
 
-export const metersUrl = (apartmentId) => `/meters?apartment=${apartmentId}`;
-
-/** The title and body of one of the notifications in `notices`. */
-export const meterNotice = (name, values) => ({
-  title: i18n.t(`notices.${name}.title`, { ns: 'meters', ...values }),
-  body: i18n.t(`notices.${name}.body`, { ns: 'meters', ...values }),
-});
+/** One of the notifications in `notices`, about these apartments. It opens the first and names a single one. */
+export function meterNotice(name, apartmentIds, values) {
+  const text = (part) => i18n.t(`notices.${name}.${part}`, { ns: 'meters', ...values });
+  const [first, another] = apartmentIds;
+  return {
+    title: text('title'),
+    body: another ? text('body') : aboutApartment(getMe()?.apartments ?? [], first, text('body')),
+    url: `/meters?apartment=${first}`,
+  };
+}
 
 function windowReminders(homes) {
   const owes = ({ list }, period) => list.items.some((meter) => meter.period !== period || !meter.current);
   return (homes[0]?.list.windows ?? []).flatMap(({ period, opensOn, closesOn }) => {
-    const owing = homes.find((home) => owes(home, period));
-    if (!owing) return [];
+    const owing = homes.filter((home) => owes(home, period)).map(({ apartment }) => apartment.id);
+    if (owing.length === 0) return [];
     const reminder = (name, time) => ({
       id: `${name}:${period}`,
       at: time,
-      url: metersUrl(owing.apartment.id),
-      ...meterNotice(name, { day: dayText(closesOn) }),
+      ...meterNotice(name, owing, { day: dayText(closesOn) }),
     });
     const closing = opensOn < closesOn ? [reminder('closing', at(addDays(closesOn, -1), EVENING))] : [];
     return [reminder('opening', at(opensOn, MORNING)), ...closing];
@@ -45,8 +49,7 @@ function unsentReminder({ apartment, list }, outboxItems, now) {
   return {
     id: `unsent:${apartment.id}`,
     at: [soon, evening, evening + DAY_MS].find((time) => time > now),
-    url: metersUrl(apartment.id),
-    ...meterNotice(stuck.some(({ state }) => state === 'refused') ? 'refused' : 'unsent'),
+    ...meterNotice(stuck.some(({ state }) => state === 'refused') ? 'refused' : 'unsent', [apartment.id]),
   };
 }
 
@@ -55,8 +58,7 @@ function verificationReminders({ apartment, list }) {
   return [...dates].map((date) => ({
     id: `verification:${apartment.id}:${date}`,
     at: at(addDays(date, -VERIFICATION_NOTICE_DAYS), MORNING),
-    url: metersUrl(apartment.id),
-    ...meterNotice('verification', {
+    ...meterNotice('verification', [apartment.id], {
       meters: list.items
         .filter(({ verifyBy }) => verifyBy === date)
         .map((meter) => meterName(meter, list.items))

@@ -1,6 +1,8 @@
+import { canReschedule } from '@ras/rules/requests';
 import { isStaff } from '@ras/rules/roles';
 import { formatDate, formatTimeRange } from '../format';
 import i18n from '../i18n';
+import { aboutApartment } from '../push/words';
 
 const t = (key, values) => i18n.t(key, { ns: 'requests', ...values });
 
@@ -9,14 +11,27 @@ const datedVisit = ({ start, end }) => `${formatDate(start)}, ${formatTimeRange(
 
 export const notificationGroupOf = (requestId) => `request:${requestId}`;
 
-function wordsFor({ id, kind, status, orderId, apartmentId, apartmentNumber }, me) {
-  if (kind === 'opened') {
-    if (!isStaff(me.user.role) || status !== 'new') return null;
-    const title = t(orderId ? 'notify.newOrder' : 'notify.newRequest', { number: apartmentNumber });
-    return { title, url: `/staff/requests/${id}` };
-  }
-  if (!me.apartments.some((apartment) => apartment.id === apartmentId)) return null;
-  return { title: t(`steps.${kind === 'rescheduled' ? kind : status}`), url: `/requests/${id}` };
+function staffTitle({ kind, status, actor, orderId }) {
+  if (kind === 'opened') return status === 'new' && (orderId ? 'newOrder' : 'newRequest');
+  return status === 'cancelled' && actor === 'resident' && (orderId ? 'orderCancelled' : 'requestCancelled');
+}
+
+function wordsFor(change, { user, apartments }) {
+  const { id, kind, status, slot, apartmentId, apartmentNumber, description } = change;
+  const dated = slot ? `${datedVisit(slot)}. ${description}` : description;
+  const title = isStaff(user.role) && staffTitle(change);
+  if (title)
+    return {
+      title: t(`notify.${title}`, { number: apartmentNumber }),
+      body: dated,
+      url: `/staff/requests/${id}`,
+    };
+  if (kind === 'opened' || !apartments.some((apartment) => apartment.id === apartmentId)) return null;
+  return {
+    title: t(`steps.${kind === 'rescheduled' ? kind : status}`),
+    body: aboutApartment(apartments, apartmentId, canReschedule(status) ? dated : description),
+    url: `/requests/${id}`,
+  };
 }
 
 /** Each step takes the place of the request's earlier notifications. */
@@ -25,7 +40,5 @@ export function notifyOfStep(change, { me }) {
   const group = notificationGroupOf(change.id);
   const words = !change.byViewer && wordsFor(change, me);
   if (!words) return { withdraw: group };
-  const showsVisit = change.slot && ['new', 'scheduled'].includes(change.status);
-  const body = showsVisit ? `${datedVisit(change.slot)}. ${change.description}` : change.description;
-  return [{ withdraw: group }, { id: `${group}:${change.position}`, category: 'requests', body, ...words }];
+  return [{ withdraw: group }, { id: `${group}:${change.position}`, category: 'requests', ...words }];
 }

@@ -47,3 +47,25 @@ test('staff hear of a request only while it is new, and not of each other’s mo
   expect(raised(step({ kind: 'opened' }), dispatcher)).toEqual([]);
   expect(raised(step(), dispatcher)).toEqual([]);
 });
+
+test('staff hear which visit a resident has cancelled, and not of a colleague’s or the server’s cancelling', () => {
+  expect(raised(step({ status: 'cancelled', actor: 'resident' }), dispatcher)).toMatchObject([
+    {
+      title: 'Apartment 12 cancelled its request',
+      body: '21 January 2020, 09:00–11:00. The tap drips',
+      url: '/staff/requests/r1',
+    },
+  ]);
+  for (const actor of ['staff', 'server'])
+    expect(raised(step({ status: 'cancelled', actor }), dispatcher)).toEqual([]);
+});
+
+test('an owner of two is told which apartment it is about', () => {
+  const apartments = [
+    { id: 'other', number: '7' },
+    { id: 'home', number: '12' },
+  ];
+  expect(raised(step({ status: 'done' }), { me: { ...resident.me, apartments } })).toMatchObject([
+    { body: 'Apt. 12 · The tap drips' },
+  ]);
+});

@@ -4,7 +4,7 @@ import { serverNow } from '../clock';
 import { reportCrash } from '../device/crash-reports';
 import i18n from '../i18n';
 import { getMe, onMeChange } from '../me';
-import { meterNotice, metersUrl, planReminders } from '../meters/reminders';
+import { meterNotice, planReminders } from '../meters/reminders';
 import { holdsValue } from '../meters/standing';
 import { dayText, monthText } from '../meters/words';
 import { meterHistoryQuery, metersQuery, refreshBoard, refreshMeters, withReading } from '../meters';
@@ -41,15 +41,30 @@ function isMeterGone({ apartmentId, meterId }) {
   return queryClient.getQueryData(metersQuery(apartmentId).queryKey)?.items.every(({ id }) => id !== meterId);
 }
 
+/** Whether staff have taken or declined a late reading, or the month has had another value since. */
+function isLateSettled(item) {
+  if (!isLate(item)) return false;
+  const { id, meterId, period } = item.progress.reading;
+  const months = queryClient.getQueryData(meterHistoryQuery(meterId).queryKey)?.months ?? [];
+  const newestFirst = months.find((month) => month.period === period)?.entries ?? [];
+  const place = newestFirst.findIndex((entry) => entry.id === id);
+  if (place < 0) return false;
+  return (
+    Boolean(newestFirst[place].review) ||
+    newestFirst.slice(0, place).some(({ status }) => status !== 'rejected')
+  );
+}
+
 function followChange() {
   scheduleReminders();
-  const isStranded = ({ state, payload }) => state === 'refused' && isMeterGone(payload);
-  discardItems(READING_KIND, isStranded).catch(reportCrash);
+  const isOver = (item) => item.state === 'refused' && (isMeterGone(item.payload) || isLateSettled(item));
+  discardItems(READING_KIND, isOver).catch(reportCrash);
 }
 
 function watch() {
   const onCacheChange = ({ action, query: { queryKey } }) => {
-    if (action?.type === 'success' && queryKey[2] === 'meters') followChange();
+    const isMeters = queryKey[2] === 'meters' || queryKey[0] === 'meter-history';
+    if (action?.type === 'success' && isMeters) followChange();
   };
   followChange();
   i18n.on('languageChanged', scheduleReminders);
@@ -61,12 +76,7 @@ function watch() {
   ];
 }
 
-const notification = (id, apartmentId, words) => ({
-  id,
-  category: 'meters',
-  url: metersUrl(apartmentId),
-  ...words,
-});
+const notification = (seq, notice) => ({ id: `meters:${seq}`, category: 'meters', ...notice });
 
 export default {
   events: {
@@ -77,9 +87,9 @@ export default {
   },
   notifications: {
     'meters.reminder': ({ apartmentId, closesOn }, { seq }) =>
-      notification(`meters:${seq}`, apartmentId, meterNotice('asked', { day: dayText(closesOn) })),
+      notification(seq, meterNotice('asked', [apartmentId], { day: dayText(closesOn) })),
     'meters.reviewed': ({ apartmentId, period, outcome }, { seq }) =>
-      notification(`meters:${seq}`, apartmentId, meterNotice(outcome, { month: monthText(period) })),
+      notification(seq, meterNotice(outcome, [apartmentId], { month: monthText(period) })),
   },
   outbox: { [READING_KIND]: { ...readingKind, afterStep: showAnswer } },
   prefetch: ({ me }) => Promise.all(me.apartments.map(prefetchApartment)),

@@ -147,3 +147,11 @@ test.each([
   await pass();
   expect(app.outboxItems()).toHaveLength(itemsLeft);
 });
+
+test('an owner of two is told which apartment a reminder is about', async () => {
+  const { apartments } = Object.values(server.accounts)[0];
+  apartments.push({ ...apartments[0], id: 'flat-2', number: '2' });
+  emitEvent('access.changed');
+  await pass();
+  expect(phone.scheduled.get('reminder:meters:closing:2027-01-01').content.body).toMatch(/^(Apt|Кв)\. 1 · /);
+});

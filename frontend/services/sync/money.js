@@ -5,11 +5,11 @@ import { formatDate, formatMoney, formatMonth } from '../format';
 import i18n from '../i18n';
 import { refreshCatalog } from '../money/orders';
 import { refreshRefunds } from '../money/payments';
+import { aboutApartment } from '../push/words';
 
 function billNotification(bill, { me }) {
   if (bill.paidAt) return null;
   const t = i18n.getFixedT(null, 'money');
-  const { number } = me.apartments.find(({ id }) => id === bill.apartmentId) ?? {};
   const amount = formatMoney(bill.totalKop);
   const due = isPayable(bill)
     ? t('notification.due', { amount, date: formatDate(bill.dueDate) })
@@ -20,7 +20,7 @@ function billNotification(bill, { me }) {
     title: t(bill.revision > 0 ? 'notification.changed' : 'notification.issued', {
       month: formatMonth(bill.month),
     }),
-    body: me.apartments.length > 1 && number ? `${i18n.t('apartmentShort', { number })} · ${due}` : due,
+    body: aboutApartment(me.apartments, bill.apartmentId, due),
     url: `/bills/${bill.id}`,
   };
 }

@@ -4,7 +4,7 @@ import { findRow } from '../../platform/database/queries.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { addRefund, cancelPending } from '../payments/api.js';
-import { cancelOrderRequest, openOrderRequest, orderChanged } from '../requests/api.js';
+import { cancelOrderRequest, openOrderRequest, orderPaid } from '../requests/api.js';
 
 const oldestHeldStart = () => instant(Date.now() - ORDER_HOLD_MS);
 
@@ -51,7 +51,7 @@ export async function placeOrder(tx, { viewer, today }, { itemId, apartmentId, d
 
 export async function markOrderPaid(tx, id, paymentId) {
   await changeOrder(tx, id, { status: 'paid', paymentId });
-  await orderChanged(tx, id);
+  await orderPaid(tx, id);
 }
 
 async function cancelOrder(tx, { id, status, paymentId, priceKop }) {

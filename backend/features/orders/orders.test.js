@@ -95,7 +95,8 @@ test('staff can confirm an order only once it is paid, and it is done with its r
   });
   const socket = await manager.socket();
   await payFor(resident, { orderId: order.id });
-  assert.equal((await socket.next('request.changed')).data.id, order.requestId);
+  const { data } = await socket.next('request.changed');
+  assert.deepEqual([data.id, data.kind], [order.requestId, 'paid']);
   await resident.refused('409 already_paid', 'POST', '/payments', { orderId: order.id });
 
   advanceClock(2 * DAY_MS);

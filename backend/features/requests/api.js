@@ -1,2 +1,2 @@
-export { cancelOrderRequest, openOrderRequest, orderChanged } from './lifecycle.js';
+export { cancelOrderRequest, openOrderRequest, orderPaid } from './lifecycle.js';
 export { requestChanged } from './steps.js';

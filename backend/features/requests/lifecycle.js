@@ -89,4 +89,5 @@ export async function cancelOrderRequest(tx, orderId) {
   if (request.status !== 'cancelled') await applyMove(tx, null, request, 'cancelled');
 }
 
-export const orderChanged = async (tx, orderId) => requestChanged(tx, await requestOfOrder(tx, orderId));
+export const orderPaid = async (tx, orderId) =>
+  requestChanged(tx, await requestOfOrder(tx, orderId), { kind: 'paid' });

@@ -68,6 +68,7 @@ export default {
   notify: {
     newRequest: 'New request from apartment {{number}}',
     newOrder: 'New order from apartment {{number}}',
+    orderPaid: 'Apartment {{number}} paid for its order',
     requestCancelled: 'Apartment {{number}} cancelled its request',
     orderCancelled: 'Apartment {{number}} cancelled its order',
   },

@@ -73,6 +73,7 @@ export default {
   notify: {
     newRequest: 'Новая заявка из квартиры {{number}}',
     newOrder: 'Новый заказ из квартиры {{number}}',
+    orderPaid: 'Квартира {{number}} оплатила заказ',
     requestCancelled: 'Квартира {{number}} отменила заявку',
     orderCancelled: 'Квартира {{number}} отменила заказ',
   },

@@ -13,6 +13,7 @@ export const notificationGroupOf = (requestId) => `request:${requestId}`;
 
 function staffTitle({ kind, status, actor, orderId }) {
   if (kind === 'opened') return status === 'new' && (orderId ? 'newOrder' : 'newRequest');
+  if (kind === 'paid') return status === 'new' && 'orderPaid';
   return status === 'cancelled' && actor === 'resident' && (orderId ? 'orderCancelled' : 'requestCancelled');
 }
 
@@ -26,7 +27,8 @@ function wordsFor(change, { user, apartments }) {
       body: dated,
       url: `/staff/requests/${id}`,
     };
-  if (kind === 'opened' || !apartments.some((apartment) => apartment.id === apartmentId)) return null;
+  if (['opened', 'paid'].includes(kind) || !apartments.some((apartment) => apartment.id === apartmentId))
+    return null;
   return {
     title: t(`steps.${kind === 'rescheduled' ? kind : status}`),
     body: aboutApartment(apartments, apartmentId, canReschedule(status) ? dated : description),
@@ -40,5 +42,8 @@ export function notifyOfStep(change, { me }) {
   const group = notificationGroupOf(change.id);
   const words = !change.byViewer && wordsFor(change, me);
   if (!words) return { withdraw: group };
-  return [{ withdraw: group }, { id: `${group}:${change.position}`, category: 'requests', ...words }];
+  return [
+    { withdraw: group },
+    { id: `${group}:${change.position ?? change.kind}`, category: 'requests', ...words },
+  ];
 }

@@ -36,7 +36,12 @@ test('a move by someone else replaces the request’s earlier notifications, and
 });
 
 test('one’s own step, a payment or rating, and a flatmate’s new request raise nothing', () => {
-  for (const fields of [{ byViewer: true }, { kind: null }, { kind: 'opened', status: 'new' }])
+  for (const fields of [
+    { byViewer: true },
+    { kind: null },
+    { kind: 'paid', status: 'new' },
+    { kind: 'opened', status: 'new' },
+  ])
     expect(raised(step(fields), resident)).toEqual([]);
 });
 
@@ -67,5 +72,11 @@ test('an owner of two is told which apartment it is about', () => {
   ];
   expect(raised(step({ status: 'done' }), { me: { ...resident.me, apartments } })).toMatchObject([
     { body: 'Apt. 12 · The tap drips' },
+  ]);
+});
+
+test('staff hear when an order is paid, since only then can they confirm it', () => {
+  expect(raised(step({ kind: 'paid', status: 'new', position: null }), dispatcher)).toMatchObject([
+    { id: 'request:r1:paid', title: 'Apartment 12 paid for its order' },
   ]);
 });

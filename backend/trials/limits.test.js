@@ -10,8 +10,17 @@ import { fileForm } from '../testing/client.js';
 import { setClock } from '../testing/clock.js';
 import { postAs } from '../testing/news.js';
 import { plainImage } from '../testing/photos.js';
+import { startBuildingProcess } from '../testing/server-process.js';
 import { blankImage, paddedTo } from './support/large-files.js';
-import { MEGABYTE } from './support/memory.js';
+import { MEGABYTE, capMemory } from './support/memory.js';
+
+async function startCappedBuilding(t) {
+  const building = await startBuildingProcess();
+  t.after(building.close);
+  if (!capMemory(building.process().pid, 512))
+    t.diagnostic('No prlimit here, so the server has no memory cap.');
+  return building;
+}
 
 // The figures are written out here, so that a change to a limit has to be made twice.
 function assertNames(error, limit, wording = String(limit)) {
@@ -36,7 +45,7 @@ async function announce({ url, manager }, path, type, length) {
 }
 
 test('a file or a JSON body past its size is refused, and a far larger one before it is sent', async (t) => {
-  const building = await startBuilding(t);
+  const building = await startCappedBuilding(t);
   const { manager } = building;
   const photo = await plainImage().jpeg().toBuffer();
   await manager.upload('/media', paddedTo(15 * MEGABYTE, photo));
@@ -58,7 +67,7 @@ test('a file or a JSON body past its size is refused, and a far larger one befor
 });
 
 test('a photo with too many pixels, or too long a side, is refused from its header', async (t) => {
-  const { manager } = await startBuilding(t);
+  const { manager } = await startCappedBuilding(t);
   // A JPEG's frame header is rewritten, so there are no such pixels to decode.
   async function claiming(width, height, image, frameMarker = 0xc0) {
     const bytes = await image.toBuffer();
@@ -83,7 +92,7 @@ test('a photo with too many pixels, or too long a side, is refused from its head
 });
 
 test('texts are taken up to their limits, counted in characters, and refused past them', async (t) => {
-  const { manager, addResident } = await startBuilding(t);
+  const { manager, addResident } = await startCappedBuilding(t);
   const resident = await addResident();
   const letters = (count) => 'я'.repeat(count);
   await postAs(manager, letters(200), { body: letters(10_000) });
@@ -101,7 +110,7 @@ test('texts are taken up to their limits, counted in characters, and refused pas
 });
 
 test('a socket frame is taken up to 64 KB, and a longer one closes the socket with the reason', async (t) => {
-  const { manager } = await startBuilding(t);
+  const { manager } = await startCappedBuilding(t);
   const socket = await manager.socket();
   const ping = (length) => socket.raw.send('{"type":"ping"}'.padEnd(length));
   ping(64 * 1024);

@@ -15,7 +15,6 @@ const toolsHash = hashOf(...TOOLS.map((file) => readFileSync(file)));
 exports.createTransformer = ({ platform }) => {
   let babel;
   const compile = (...input) =>
-    // eslint-disable-next-line import/no-extraneous-dependencies -- jest brings the version that matches it
     (babel ??= require('babel-jest').createTransformer({
       configFile: CONFIG_FILE,
       // Metro handles import() by itself; jest needs it turned into require().

@@ -38,7 +38,8 @@ export async function webApp(app) {
       ),
   });
   app.setNotFoundHandler((request, reply) => {
-    const isScreen = request.method === 'GET' && !LOOKS_LIKE_A_FILE.test(request.url.split('?')[0]);
+    const isScreen =
+      ['GET', 'HEAD'].includes(request.method) && !LOOKS_LIKE_A_FILE.test(request.url.split('?')[0]);
     if (!isScreen) return sendError(notFound(), request, reply);
     return reply.code(200).sendFile('index.html');
   });

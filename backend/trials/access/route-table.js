@@ -2,7 +2,7 @@ import { HOUR_MS } from '@ras/rules/durations';
 import { instant } from '../../platform/time.js';
 import { fileForm } from '../../testing/client.js';
 import { advanceClock } from '../../testing/clock.js';
-import { issueBill, orderBody } from '../../testing/money.js';
+import { orderBody } from '../../testing/money.js';
 import { plainImage, uploadPhoto } from '../../testing/photos.js';
 import { addRequest, requestBody } from '../../testing/requests.js';
 import { codeFor } from '../../testing/sms-inbox.js';
@@ -116,15 +116,7 @@ const meterRows = ({ home, people, make, earlier, withId }) => ({
   'POST /readings/reminders': [STAFF, () => advanceClock(HOUR_MS)],
 });
 
-function moneyRows({ building, home, people, make, earlier }) {
-  // A payment page shows what it is for to whoever has its address, so these are a further apartment's.
-  async function pageToken() {
-    const payer = await building.addResident();
-    const { url } = await payer.post('/payments', {
-      billId: (await issueBill(building, payer.apartment)).id,
-    });
-    return new URL(url).pathname.split('/').at(-1);
-  }
+function moneyRows({ home, people, make, earlier }) {
   return {
     'GET /apartments/:id/bills': [APARTMENT, of(home)],
     'GET /apartments/:id/balance': [APARTMENT, of(home)],
@@ -135,10 +127,10 @@ function moneyRows({ building, home, people, make, earlier }) {
     'GET /payments/return': [ANYONE],
     // Only the provider can make one, whoever is signed in.
     'POST /payments/confirmations': [[], sending({ status: 'succeeded' })],
-    'GET /stand-in/:token': [ANYONE, async () => ({ token: await pageToken() })],
+    'GET /stand-in/:token': [ANYONE, async () => ({ token: await make.pageToken() })],
     'POST /stand-in/:token': [
       ANYONE,
-      async () => ({ token: await pageToken(), body: { outcome: 'succeeded' } }),
+      async () => ({ token: await make.pageToken(), body: { outcome: 'succeeded' } }),
     ],
     'GET /refunds': [MANAGER],
     'POST /refunds/:id/returned': [MANAGER, onNew(make.refund)],

@@ -13,6 +13,8 @@ import { uploadPhoto } from '../../testing/photos.js';
 import { addRequest, addSlot, finishRequest } from '../../testing/requests.js';
 import { APARTMENT, HOUSEHOLD, MANAGER, STAFF, WITNESSES } from './callers.js';
 
+export const pageTokenOf = ({ url }) => new URL(url).pathname.split('/').at(-1);
+
 /** Each call makes a new thing in the resident's apartment, for steps that use one up. */
 export function makersFor(building, { resident, manager }) {
   let made = 0;
@@ -27,6 +29,12 @@ export function makersFor(building, { resident, manager }) {
     order: async (buyer = resident, fields) =>
       buyer.post('/orders', orderBody(buyer, await make.item(), fields)),
     payment: async (payer = resident) => payer.post('/payments', { billId: (await make.bill()).id }),
+    // A payment page shows what it is for to whoever has its address, so these are a further apartment's.
+    async pageToken() {
+      const payer = await building.addResident();
+      const billId = (await issueBill(building, payer.apartment)).id;
+      return pageTokenOf(await payer.post('/payments', { billId }));
+    },
     async refund() {
       const order = await make.order();
       await payFor(resident, { orderId: order.id });

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
 export const MEGABYTE = 1024 * 1024;
@@ -30,3 +31,7 @@ export async function peakMegabytesDuring(pid, work) {
   await work().finally(() => clearInterval(sampler));
   return Math.round(Math.max(peak, megabytesOf(pid, 'VmHWM')));
 }
+
+/** Makes that process's allocations fail past the cap. Gives whether it could. */
+export const capMemory = (pid, megabytes) =>
+  spawnSync('prlimit', [`--pid=${pid}`, `--data=${megabytes * MEGABYTE}`]).status === 0;

@@ -10,6 +10,7 @@ async function createPeople({ schema }) {
     .addColumn('createdAt', 'text', required)
     .addColumn('firstLinkedAt', 'text')
     .execute();
+  await schema.createIndex('usersByRole').on('users').column('role').execute();
   await schema
     .createTable('apartments')
     .addColumn('id', 'text', primaryKey)

@@ -163,3 +163,11 @@ test('the typed value and photo survive a restart, and a later photo makes no se
     .poll(async () => (await meter.readings()).map(({ photoKey }) => Boolean(photoKey)))
     .toEqual([true]);
 });
+
+test('an owner of two sees whose meter the form is for', async ({ building, openApp }) => {
+  const { resident } = await addHousehold(building);
+  await building.link(await building.addApartment({ number: '15' }), resident.phone);
+  const page = await openApp(resident, { path: '/meters' });
+  await meterCard(page, 'Cold water').click();
+  await expect(page.getByText(/^Apt\. 1 · /)).toBeVisible();
+});

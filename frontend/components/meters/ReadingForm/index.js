@@ -14,6 +14,7 @@ import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
+import { useApartment } from '@/hooks/useApartment';
 import { useCramped } from '@/hooks/useCramped';
 import { errorText, formatDate } from '@/services/format';
 import { needsValue } from '@/services/meters/standing';
@@ -73,13 +74,15 @@ export default function ReadingForm({ standing, home }) {
     next ? router.setParams({ id: next.meter.id, after: meter.id }) : router.dismissTo('/meters');
   const form = useReadingForm(standing, home.standings, goOn);
   const before = isOpen ? meter.previous : meter.last;
+  const { apartment, apartments } = useApartment();
+  const whose = apartments.length > 1 && t('apartmentShort', apartment);
   const count =
     home.standings.length > 1 && t('position', { number: position + 1, total: home.standings.length });
 
   return (
     <Screen
       title={meterName(meter, home.meters)}
-      subtitle={[count, meterPlace(meter)].filter(Boolean).join(' · ')}
+      subtitle={[whose, count, meterPlace(meter)].filter(Boolean).join(' · ')}
       footer={
         <Button
           label={t(next && isOpen ? 'sendAndNext' : 'send')}

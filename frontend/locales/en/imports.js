@@ -70,6 +70,7 @@ export default {
   previewTitle: 'Check before importing',
   previewText: 'Nothing is stored yet.',
   doneWithProblems: 'Some rows were left out, for the reasons below.',
+  onlyProblems: 'Nothing can be imported yet. First fix the errors listed below.',
   nothingNew: 'There is nothing new to import in this file.',
   refusedTitle: 'The file was not imported',
   interruptedTitle: 'The import did not finish',

@@ -69,3 +69,17 @@ test('a file over the limit is refused without being sent', async () => {
   expect(screen.getByText(/The file is over 10 MB/)).toBeOnTheScreen();
   expect(sent).toEqual([]);
 });
+
+test('a file whose every row is bad is not called a file with nothing new', async () => {
+  const errors = [{ line: 2, code: 'missing_value', column: 'apartment' }];
+  server.routes['POST /imports/register'] = () => ({
+    ...REPORT,
+    imported: 0,
+    newApartments: 0,
+    errors,
+    errorCount: 1,
+  });
+  await choose(300);
+  expect(screen.getByText(/First fix the errors/)).toBeOnTheScreen();
+  expect(screen.queryByText(/nothing new/)).toBeNull();
+});

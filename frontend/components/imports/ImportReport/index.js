@@ -18,7 +18,8 @@ function Verdict({ kind, report, isDone }) {
   if (isDone) return <Notice tone="brand" title={t(`${kind}.done`)} text={t(`${kind}.doneText`)} />;
   if (report.imported > 0 || report.changed > 0)
     return <Notice title={t('previewTitle')} text={t('previewText')} />;
-  return <Notice tone={report.errorCount > 0 ? 'warning' : 'info'} text={t('nothingNew')} />;
+  if (report.errorCount > 0) return <Notice tone="warning" text={t('onlyProblems')} />;
+  return <Notice text={t('nothingNew')} />;
 }
 
 /** What a file holds: the preview before it is confirmed, and the result after. */

@@ -172,3 +172,19 @@ test('a late reading stops showing as refused once staff have taken it', async (
   await expect(meterCard(page, 'Cold water')).toContainText('125.000');
   expect((await meter.listed()).lastValue).toBe('125.000');
 });
+
+test('a reading for a meter that was taken out of use meanwhile is shown until the resident has seen it', async ({
+  building,
+  openApp,
+}) => {
+  const { resident, meter } = await addHousehold(building);
+  const page = await openInCloset(openApp, resident);
+  await enterReading(page, '125.5');
+  await expect(shown(page, UNSENT)).toBeVisible();
+  await building.manager.delete(meter.path);
+  await page.network.goOnline();
+
+  await expect(page.getByRole('alert')).toContainText(/125\.5 was not accepted.*no longer in use/);
+  await page.getByRole('button', { name: 'Understood' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+});

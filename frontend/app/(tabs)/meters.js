@@ -1,6 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import MeterCard from '@/components/meters/MeterCard';
+import StrandedReadings from '@/components/meters/StrandedReadings';
 import WindowCard from '@/components/meters/WindowCard';
 import Chips from '@/components/ui/Chips';
 import EmptyState from '@/components/ui/EmptyState';
@@ -41,6 +42,7 @@ function ApartmentMeters({ apartment, apartments, select }) {
       {options.length > 1 && (
         <Chips label={t('whichApartment')} options={options} value={apartment.id} onChange={select} />
       )}
+      {query.data && <StrandedReadings apartmentId={apartment.id} meters={query.data.meters} />}
       <QueryState query={query}>{(home) => <MeterList home={home} />}</QueryState>
     </Screen>
   );

@@ -36,10 +36,8 @@ function scheduleReminders() {
   PushService.replaceReminders('meters', planReminders(homes, outboxItems(), serverNow()));
 }
 
-function isMeterGone({ apartmentId, meterId }) {
-  if (getMe()?.apartments.every(({ id }) => id !== apartmentId)) return true;
-  return queryClient.getQueryData(metersQuery(apartmentId).queryKey)?.items.every(({ id }) => id !== meterId);
-}
+// Unlinking clears an apartment from the phone.
+const isUnlinked = ({ apartmentId }) => getMe()?.apartments.every(({ id }) => id !== apartmentId);
 
 /** Whether staff have taken or declined a late reading, or the month has had another value since. */
 function isLateSettled(item) {
@@ -57,7 +55,7 @@ function isLateSettled(item) {
 
 function followChange() {
   scheduleReminders();
-  const isOver = (item) => item.state === 'refused' && (isMeterGone(item.payload) || isLateSettled(item));
+  const isOver = (item) => item.state === 'refused' && (isUnlinked(item.payload) || isLateSettled(item));
   discardItems(READING_KIND, isOver).catch(reportCrash);
 }
 

@@ -121,12 +121,12 @@ test('a photo file that is gone is said so, and the value still arrives', async 
 test.each([
   ['stays while its meter is listed', () => {}, 1],
   [
-    'goes with a retired meter',
+    'stays when its meter is retired',
     () => {
       server.routes['GET /apartments/flat-1/meters'] = () => ({ items: [], windows: [] });
       emitEvent('meters.changed', { apartmentId: 'flat-1', meterId: 'cold' });
     },
-    0,
+    1,
   ],
   [
     'goes with a lost apartment',

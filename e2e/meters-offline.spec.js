@@ -38,6 +38,7 @@ test('five are queued and one is refused: four arrive, and one shows its reason 
   await expect(page.getByText(/3 of 5 · Kitchen/)).toBeVisible();
   await enterReading(page, '312');
   await enterEach(page, { 'Electricity, day': '23600', 'Electricity, night': '8170' });
+  await expect(page).toHaveURL(/\/meters$/);
   await page.reload();
   await expect(shown(page, UNSENT)).toHaveCount(5);
 

@@ -3,6 +3,7 @@ import { chromiumLaunchOptions } from './scripts/setup/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '**/*.spec.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

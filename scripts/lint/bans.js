@@ -42,7 +42,7 @@ const WHOLE_LIBRARIES = [
   {
     name: 'react-i18next',
     importNames: ['Trans', 'IcuTrans'],
-    message: 'metro.config.js leaves it out of the web app.',
+    message: 'metro.config.js leaves it out of the bundles.',
   },
   { name: 'date-fns', message: 'Import by path, as in date-fns/format: the root adds 1.1 MB.' },
   { name: 'date-fns/locale', message: 'Import one locale, as in date-fns/locale/ru.' },

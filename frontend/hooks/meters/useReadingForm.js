@@ -23,7 +23,13 @@ function useEntry(standing) {
   };
   const current = (stored) => (stored?.period === meter.period ? stored : given);
   const change = (fields) => setDraft((stored) => ({ ...current(stored), ...fields }));
-  return { ...current(draft), change, clear };
+  const setPhotos = (photos) => change({ photos });
+  return { ...current(draft), change, setPhotos, clear };
+}
+
+// Kept out of the hook, which the React Compiler would skip for a loop inside `try`.
+async function saveInTurn(entries, userId) {
+  for (const [standing, value, photo] of entries) await saveReading(standing, { value, photo }, userId);
 }
 
 export function useReadingForm(standing, standings, onSaved) {
@@ -48,7 +54,7 @@ export function useReadingForm(standing, standings, onSaved) {
     setAsking(false);
     setFailure(null);
     try {
-      for (const [target, value, name] of entries) await saveReading(target, { value, photo: name }, userId);
+      await saveInTurn(entries, userId);
     } catch (error) {
       setFailure(error);
       return false;
@@ -98,7 +104,7 @@ export function useReadingForm(standing, standings, onSaved) {
       entry.change({ text });
       if (form.errors.text) form.setErrors({});
     },
-    setPhotos: (photos) => entry.change({ photos }),
+    setPhotos: entry.setPhotos,
     check,
     error: form.errors.text,
     failure,

@@ -23,11 +23,11 @@ await ensureWebBuild();
 const { withContext } = await import('../backend/testing/data.js');
 const { makeSampleBuilding, openMeterWindow } = await import('./setup/sample-building.js');
 
-// The sample's history ends on the day it is made, so a new month gets a new sample.
+// The sample's history ends on the day it is made, so a new day gets a new sample.
 const sources = ['backend/demo', 'backend/platform/database/migrations'].flatMap((folder) =>
   filesIn(join(ROOT, folder)),
 );
-const inputs = fingerprint(sources, new Date().toISOString().slice(0, 7));
+const inputs = fingerprint(sources, new Date().toDateString());
 if (existsSync(MADE_FROM) && readFileSync(MADE_FROM, 'utf8') === inputs) {
   await withContext(process.env, openMeterWindow);
 } else {

@@ -1,6 +1,6 @@
 export default {
   tabs: { index: 'Главная', news: 'Новости', meters: 'Счётчики', chat: 'Чат', staff: 'Работа' },
-  tabWithUnread: '{{tab}}, непрочитанных: {{unread}}',
+  tabWithUnread: '{{tab}}, {{unread}} не прочитано',
   profile: 'Профиль',
   connected: 'Связь есть',
   disconnected: 'Связи нет',

@@ -17,7 +17,7 @@ export const METER_LOOKS = {
 
 export const meterName = (meter, neighbours) => t(`types.${shownType(meter, neighbours)}`);
 export const meterPlace = ({ location, serial }) =>
-  [location, serial && t('serial', { serial })].filter(Boolean).join(' · ');
+  [location, serial && t('serial', { serial })].filter(Boolean).join(', ');
 export const unitOf = (meter) => t(isWater(meter.type) ? 'units.water' : 'units.electricity');
 
 /** A value from the API with the decimals that the meter's dial has, and more only where they aren't zeros. */

@@ -45,7 +45,7 @@ function OverDial({ meter, before }) {
   return (
     <View style={styles.before}>
       {!cramped && <TintedIcon name={icon} tone={tone} />}
-      <Text tone="neutral">
+      <Text variant={cramped ? 'small' : 'body'} tone="neutral">
         {t('previous', { value, date: formatDate(before.date).replace(' ', '\u00a0') })}
       </Text>
     </View>

@@ -19,7 +19,7 @@ export default function RatingPrompt({ request, quoted }) {
       <Text variant="subheading">{t('rate.prompt')}</Text>
       {quoted && (
         <Text variant="small" tone="secondary" numberOfLines={2}>
-          {[titleOf(request), detailsOf(request)].filter(Boolean).join(': ')}
+          {[titleOf(request), detailsOf(request)].filter(Boolean).join(' · ')}
         </Text>
       )}
       <StarInput value={0} onChange={start} />

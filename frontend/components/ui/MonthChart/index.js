@@ -2,6 +2,7 @@ import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Button from '@/components/ui/Button';
+import LoadingState from '@/components/ui/LoadingState';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { formatMonth } from '@/services/format';
@@ -43,7 +44,7 @@ export default function MonthChart({ label, months, formatValue, tone = 'brand' 
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <View style={[styles.bars, { height: HEIGHT + 1 }]}>
-          <Suspense>
+          <Suspense fallback={<LoadingState />}>
             {width > 0 && (
               <Bars {...{ values, tone, width }} chosen={months.indexOf(chosen)} height={HEIGHT} />
             )}

@@ -25,10 +25,18 @@ export default function MessageList({ thread, asStaff, intro, empty }) {
   const now = useNow();
 
   const ownNewest = bubbles[0]?.senderId === userId && bubbles[0].key;
+  const isEmpty = bubbles.length === 0;
   useEffect(() => {
     if (ownNewest) list.current.scrollToOffset({ offset: 0 });
   }, [ownNewest]);
+  useEffect(() => {
+    if (!isEmpty) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [isEmpty]);
 
+  // At large text the introduction is taller than the screen, and must be read from its start.
+  const showIntro = (_, height) => {
+    if (intro && isEmpty) list.current?.scrollToOffset({ offset: height, animated: false });
+  };
   const loadEarlier = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
 
   function renderBubble({ item, index }) {
@@ -63,10 +71,11 @@ export default function MessageList({ thread, asStaff, intro, empty }) {
       ListFooterComponent={
         <View style={styles.beginning}>
           {beginning}
-          {(bubbles.length === 0 || !query.data) && <QueryState query={query}>{() => empty}</QueryState>}
+          {(isEmpty || !query.data) && <QueryState query={query}>{() => empty}</QueryState>}
         </View>
       }
-      ListFooterComponentStyle={bubbles.length === 0 && styles.fill}
+      ListFooterComponentStyle={isEmpty && styles.fill}
+      onContentSizeChange={showIntro}
       onEndReached={loadEarlier}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -gutter }}

@@ -26,11 +26,11 @@ export default function Banner({
       <Tappable onPress={open} style={styles.message}>
         {!cramped && <TintedIcon name={icon} tone={urgent ? 'danger' : 'brand'} />}
         <View style={styles.words}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={cramped ? 4 : 2}>
             {title}
           </Text>
           {body ? (
-            <Text variant="small" tone="neutral" numberOfLines={2}>
+            <Text variant="small" tone="neutral" numberOfLines={cramped ? 1 : 2}>
               {body}
             </Text>
           ) : null}

@@ -23,7 +23,7 @@ export default function OfflineStrip() {
   return (
     <View role="status" style={styles.strip}>
       <Icon name="cloud-offline-outline" size={16} tone="warning" />
-      <Text variant="small" tone="warning">
+      <Text variant="barSubtitle" tone="warning">
         {updatedAt ? <Since updatedAt={updatedAt} /> : t('offline')}
       </Text>
     </View>

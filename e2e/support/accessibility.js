@@ -3,7 +3,7 @@ import axe from 'axe-core';
 
 /** Fails on any serious or critical fault that axe-core finds on the page as it is now. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   // A fade that is still running would read as low contrast, so the page gets time to settle.
   await expect(async () => {
     const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));

@@ -125,7 +125,7 @@ test('five wrong codes lock the phone for 15 minutes, with a timer', async ({ bu
   await expect(codeInput(page)).toBeHidden();
 
   await page.reload();
-  await page.getByLabel('Phone number').fill(phone);
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(phone);
   await page.keyboard.press('Enter');
   await expect(timer).toBeVisible();
   await expect(page.getByRole('button', { name: 'Get the code' })).toBeDisabled();

@@ -253,3 +253,28 @@ test('A signs out with a request in flight and B signs in: nothing of A appears,
   await expect(page).toHaveURL(/\/app\/news$/);
   expect(await storedText(page)).not.toContain('Only for Anna');
 });
+
+test('a feed that is covered by a post or another tab keeps its place and draws no more rows', async ({
+  building,
+  openApp,
+}) => {
+  const resident = await building.addResident();
+  for (let number = 1; number <= 120; number++) await postAs(building.manager, `Post ${number}`);
+  const page = await openApp(resident, { path: '/news' });
+  await inStep(page);
+  await expect(rowsOf(page).first()).toBeVisible();
+  await scrollFeed(page, 3000);
+  await expect.poll(() => drawnTitles(page)).not.toContain('Post 120');
+  const row = rowsOf(page).filter({ hasText: (await drawnTitles(page))[4] });
+  await row.click({ trial: true });
+  const place = await scrollFeed(page, 0);
+
+  await row.click();
+  await expect(page).toHaveURL(/news\/.+/);
+  await expect.poll(() => unreadOf(resident)).toBe(119);
+  await page.goBack();
+  await page.getByRole('tab', { name: /^Home/ }).click();
+  await page.getByRole('tab', { name: /News/ }).click();
+  expect(await page.getByTestId('post-row').count()).toBeLessThan(30);
+  expect(await scrollFeed(page, 0)).toBe(place);
+});

@@ -26,6 +26,11 @@
         display: flex;
         flex: 1;
       }
+      /* A covered screen keeps its layout. Without one, a list finds every row 0 high and draws them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden !important;
+      }
       #splash {
         position: fixed;
         inset: 0;

@@ -1,30 +1,21 @@
 import { parseReading } from '@ras/rules/reading';
-import { checkReading } from '@ras/rules/reading-hints';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { object, string } from 'yup';
 import { useDraft } from '@/hooks/useDraft';
-import { useToday } from '@/hooks/useToday';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { dialText, refusalText } from '@/services/meters/words';
-import { lastEntry, metersAsEntered, saveReading } from '@/services/meters/readings';
+import { lastEntry, saveReading } from '@/services/meters/readings';
+import { refusalText } from '@/services/meters/words';
 import { usePreparingPhoto } from '@/stores/photos';
 import { useSession } from '@/stores/session';
+import { useTypedReadingOnRequest } from './useTypedReading';
 
-/** The typed text and photo, kept across restarts, and otherwise what was last given in this period. */
-function useEntry(standing) {
-  const { meter } = standing;
-  const [draft, setDraft, clear] = useDraft(`reading:${meter.id}`, null);
-  const { value, photo } = lastEntry(standing);
-  const given = {
-    period: meter.period,
-    text: value ? dialText(value, meter) : '',
-    photos: photo ? [photo] : [],
-  };
-  const current = (stored) => (stored?.period === meter.period ? stored : given);
-  const change = (fields) => setDraft((stored) => ({ ...current(stored), ...fields }));
-  const setPhotos = (photos) => change({ photos });
-  return { ...current(draft), change, setPhotos, clear };
+/** The chosen photo, kept across restarts, and otherwise the unsent one of this period. */
+function usePhoto(standing, key) {
+  const { period } = standing.meter;
+  const [draft, setDraft, clear] = useDraft(key, null);
+  const name = draft?.period === period ? draft.name : lastEntry(standing).photo;
+  return { name, choose: ([chosen]) => setDraft({ period, name: chosen ?? null }), clear };
 }
 
 // Kept out of the hook, which the React Compiler would skip for a loop inside `try`.
@@ -33,25 +24,18 @@ async function saveInTurn(entries, userId) {
 }
 
 export function useReadingForm(standing, standings, onSaved) {
-  const today = useToday();
   const { meter } = standing;
   const userId = useSession((session) => session.userId);
-  const entry = useEntry(standing);
-  const pickerId = `reading:${meter.id}`;
+  const typed = useTypedReadingOnRequest(standing, standings);
+  const pickerId = `reading-photo:${meter.id}`;
+  const photo = usePhoto(standing, pickerId);
   const isPreparing = usePreparingPhoto(pickerId);
-  const [isAsking, setAsking] = useState(false);
+  const [questioned, setQuestioned] = useState(null);
   const [failure, setFailure] = useState(null);
-
-  const neighbours = metersAsEntered(standings);
-  const checkOf = (text) => checkReading({ text, date: today, meter, neighbours });
-  const check = checkOf(entry.text);
-  const [hint] = check.warnings;
-  const other = standings.find((each) => each.meter.id === hint?.otherMeterId);
-  const photo = entry.photos[0] ?? null;
 
   /** Takes `[standing, value, photo]` for each meter. Says whether all are safely on the phone. */
   async function save(...entries) {
-    setAsking(false);
+    setQuestioned(null);
     setFailure(null);
     try {
       await saveInTurn(entries, userId);
@@ -60,58 +44,67 @@ export function useReadingForm(standing, standings, onSaved) {
       return false;
     }
     hapticSuccess();
-    entry.clear();
+    typed.clear();
+    photo.clear();
     return true;
   }
 
-  const keepTyped = async () => (await save([standing, check.value, photo])) && onSaved();
+  const send = async (value) => (await save([standing, value, photo.name])) && onSaved();
 
   const form = useFormik({
-    initialValues: { text: entry.text },
+    initialValues: { text: '' },
     validateOnChange: false,
     validationSchema: object({
       text: string().test((text, { createError }) => {
-        const { refusal } = checkOf(text);
+        const { refusal } = typed.checkOf(text);
         return !refusal || createError({ message: () => refusalText({ code: refusal }, meter) });
       }),
     }),
-    onSubmit: async () => (hint ? setAsking(true) : keepTyped()),
+    async onSubmit({ text }) {
+      const check = typed.checkOf(text);
+      if (check.warnings.length > 0) setQuestioned(check);
+      else await send(check.value);
+    },
   });
 
   async function submit() {
     if (isPreparing || form.isSubmitting) return;
-    await form.setValues({ text: entry.text }, false);
+    const text = typed.text();
+    const check = typed.checkOf(text);
+    await form.setValues({ text }, false);
     await form.submitForm();
     if (!check.refusal) return;
     hapticError();
-    setAsking(Boolean(hint));
+    if (check.warnings.length > 0) setQuestioned(check);
   }
 
-  /** A value that belongs to another meter goes there with its photo; in a swap, that meter's comes here. */
-  async function takeSuggestion() {
-    const suggested = parseReading(hint.suggestion);
-    const entries = other ? [[other, check.value, photo]] : [];
-    if (hint.suggestion) entries.push([standing, suggested, other ? lastEntry(other).photo : photo]);
-    if (!(await save(...entries))) return;
-    if (hint.suggestion) onSaved();
-    else form.resetForm();
+  function questionOn(check) {
+    const [hint] = check.warnings;
+    const other = standings.find((each) => each.meter.id === hint.otherMeterId);
+
+    // A value that belongs to another meter goes there with its photo; in a swap, that meter's comes here.
+    async function takeSuggestion() {
+      const entries = other ? [[other, check.value, photo.name]] : [];
+      const photoHere = other ? lastEntry(other).photo : photo.name;
+      if (hint.suggestion) entries.push([standing, parseReading(hint.suggestion), photoHere]);
+      if (!(await save(...entries))) return;
+      if (hint.suggestion) onSaved();
+      else form.resetForm();
+    }
+
+    return { check, hint, other: other?.meter, takeSuggestion, keepTyped: () => send(check.value) };
   }
 
   return {
-    text: entry.text,
-    photos: entry.photos,
-    setText(text) {
-      entry.change({ text });
-      if (form.errors.text) form.setErrors({});
-    },
-    setPhotos: entry.setPhotos,
-    check,
+    photos: photo.name ? [photo.name] : [],
+    setPhotos: photo.choose,
+    pickerId,
     error: form.errors.text,
+    clearError: () => form.errors.text && form.setErrors({}),
     failure,
     busy: isPreparing || form.isSubmitting,
-    pickerId,
     submit,
-    question: isAsking && hint && { hint, other: other?.meter, takeSuggestion, keepTyped },
-    closeQuestion: () => setAsking(false),
+    question: questioned && questionOn(questioned),
+    closeQuestion: () => setQuestioned(null),
   };
 }

@@ -8,9 +8,9 @@ import { decimalMark } from '@/services/format';
 import { amountText, dialText, meterName, refusalText } from '@/services/meters/words';
 
 /** Asks about a value that looks like a slip. The resident can keep theirs whenever the rules allow it. */
-export default function HintSheet({ question, check, meter, meters, onClose }) {
+export default function HintSheet({ question, meter, meters, onClose }) {
   const { t } = useTranslation('meters');
-  const { hint, other, takeSuggestion, keepTyped } = question;
+  const { check, hint, other, takeSuggestion, keepTyped } = question;
   const typed = formatShort(check.value, decimalMark());
   const words = {
     typed,

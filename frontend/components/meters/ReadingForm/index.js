@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import DialInput from '@/components/meters/DialInput';
 import HintSheet from '@/components/meters/HintSheet';
 import ReadingNotice from '@/components/meters/ReadingNotice';
 import StandingPill from '@/components/meters/StandingPill';
@@ -18,16 +17,9 @@ import { useApartment } from '@/hooks/useApartment';
 import { useCramped } from '@/hooks/useCramped';
 import { errorText, formatDate } from '@/services/format';
 import { needsValue } from '@/services/meters/standing';
-import {
-  amountText,
-  dialText,
-  METER_LOOKS,
-  meterName,
-  meterPlace,
-  unitOf,
-  windowText,
-} from '@/services/meters/words';
+import { dialText, METER_LOOKS, meterName, meterPlace, unitOf, windowText } from '@/services/meters/words';
 import styles from './styles';
+import TypedDial from './TypedDial';
 
 /** One meter's form looks much like the next, so it says what became of the one just left. */
 function JustLeft({ home }) {
@@ -49,18 +41,6 @@ function OverDial({ meter, before }) {
         {t('previous', { value, date: formatDate(before.date).replace(' ', '\u00a0') })}
       </Text>
     </View>
-  );
-}
-
-function UnderDial({ form, meter }) {
-  const { t } = useTranslation('meters');
-  const { use, refusal, warnings } = form.check;
-  if (form.error) return <Notice tone="danger" text={form.error} />;
-  if (refusal) return <Text tone="secondary">{t('dial.help')}</Text>;
-  return (
-    <Text role="status" variant="subheading" tone={warnings.length > 0 ? 'warning' : 'brand'}>
-      {t(warnings.length > 0 ? 'useNowUnusual' : 'useNow', { use: amountText(use, meter) })}
-    </Text>
   );
 }
 
@@ -97,15 +77,7 @@ export default function ReadingForm({ standing, home }) {
       <ReadingNotice standing={standing} home={home} />
       <Stack gap="ms">
         <OverDial meter={meter} before={before} />
-        <DialInput
-          meter={meter}
-          value={isOpen ? form.text : ''}
-          onChange={form.setText}
-          onSubmit={form.submit}
-          invalid={Boolean(form.error)}
-          disabled={!isOpen}
-        />
-        {isOpen && <UnderDial form={form} meter={meter} />}
+        <TypedDial standing={standing} standings={home.standings} form={form} isOpen={isOpen} />
       </Stack>
       {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}
       {isOpen && <PhotoPicker id={form.pickerId} zoomable value={form.photos} onChange={form.setPhotos} />}
@@ -122,13 +94,7 @@ export default function ReadingForm({ standing, home }) {
         {isOpen && next && <Button variant="ghost" label={t('skip')} onPress={goOn} />}
       </Stack>
       {form.question && (
-        <HintSheet
-          question={form.question}
-          check={form.check}
-          meter={meter}
-          meters={home.meters}
-          onClose={form.closeQuestion}
-        />
+        <HintSheet question={form.question} meter={meter} meters={home.meters} onClose={form.closeQuestion} />
       )}
     </Screen>
   );

@@ -68,6 +68,9 @@ test('a pin that ends at 18:00 Moscow time ends then on a phone in Vladivostok, 
   await postAs(building.manager, 'Newer');
   const page = await openApp(await building.addResident(), { path: '/news', timezoneId: 'Asia/Vladivostok' });
   await inStep(page);
+  // An answer that came while the clock was being replaced would give the app a wrong offset.
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.network.goOffline();
   await page.clock.install();
   await restartOffline(page, '/news');
   await expectTitles(page, ['Pin', 'Newer']);

@@ -75,12 +75,10 @@ async function storeMessage(tx, viewer, thread, { clientId, text = '', photoKey,
     .insertInto('chatThreads')
     .values({ id: thread.threadId, ...latest, unreadByStaff: fromResident })
     .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet((eb) => ({
-          ...latest,
-          unreadByStaff: eb('chatThreads.unreadByStaff', '+', fromResident),
-        })),
+      conflict.column('id').doUpdateSet((eb) => ({
+        ...latest,
+        unreadByStaff: eb('chatThreads.unreadByStaff', '+', fromResident),
+      })),
     )
     .execute();
   await publish(tx, audienceOf(thread), 'message', { id });

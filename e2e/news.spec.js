@@ -274,7 +274,7 @@ test('a feed that is covered by a post or another tab keeps its place and draws 
   await expect.poll(() => unreadOf(resident)).toBe(119);
   await page.goBack();
   await page.getByRole('tab', { name: /^Home/ }).click();
-  await page.getByRole('tab', { name: /News/ }).click();
+  await page.getByRole('tab', { name: /^News/ }).click();
   expect(await page.getByTestId('post-row').count()).toBeLessThan(30);
   expect(await scrollFeed(page, 0)).toBe(place);
 });

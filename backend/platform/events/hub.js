@@ -2,6 +2,7 @@ import { isStaff } from '@ras/rules/roles';
 import { createTurns } from '@ras/rules/turns';
 import { changesViewer } from '../access/viewers.js';
 import { to } from './audiences.js';
+import { toWire } from './wire.js';
 
 /**
  * Hands new events to the open sockets. Joins and deliveries take turns, so a subscriber gets every
@@ -47,8 +48,7 @@ export function createHub({ feed, viewers, delivery, log }) {
     for (const subscriber of audience) {
       const data = subscriber.viewer && dataFor(subscriber.viewer);
       if (!data) continue;
-      if (!frames.has(data))
-        frames.set(data, Buffer.from(JSON.stringify({ seq: event.seq, type: event.type, data })));
+      if (!frames.has(data)) frames.set(data, toWire({ seq: event.seq, type: event.type, data }));
       subscriber.take(frames.get(data));
     }
   }

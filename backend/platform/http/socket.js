@@ -87,7 +87,7 @@ export function serveSocket(app, context, { frames, usualLimiter }) {
 
   app.get('/ws', { websocket: true, compress: false }, (socket, request) => {
     nameFrameLimit(socket);
-    const subscriber = new Subscriber(socket);
+    const subscriber = new Subscriber(socket, request.socket);
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
     let turn = null;
     let waiting = 0;

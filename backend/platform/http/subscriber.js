@@ -1,20 +1,24 @@
+import { toWire } from '../events/wire.js';
+
 export const CLOSE = { tooLarge: 1009, tryAgain: 1013, malformed: 4400, badToken: 4401 };
 
 // An app that stops reading is dropped at this backlog, and catches up by its cursor later.
 const MOST_UNSENT_BYTES = 1024 * 1024;
 const CATCH_UP_PAGE = 25;
-const AS_TEXT = { binary: false };
 
 /** The sending side of one socket: past events first, then `ready`, then the hub's. */
 export class Subscriber {
   token = '';
   viewer = null;
   #socket;
+  #stream;
   #held = [];
   #heldBytes = 0;
 
-  constructor(socket) {
+  /** `stream` is the connection under `socket`. With compression off, `ws` queues nothing that it could overtake. */
+  constructor(socket, stream) {
     this.#socket = socket;
+    this.#stream = stream;
   }
 
   isOpen() {
@@ -31,11 +35,11 @@ export class Subscriber {
 
   #write(frame) {
     if (this.#socket.bufferedAmount > MOST_UNSENT_BYTES) this.drop();
-    else this.#socket.send(frame, AS_TEXT);
+    else if (this.isOpen()) this.#stream.write(frame);
   }
 
   send(message) {
-    this.#write(JSON.stringify(message));
+    this.#write(toWire(message));
   }
 
   /** Takes a new event's frame from the hub. */

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay, loadAsync } from 'expo-font';
 
 const USUAL_FONT_SIZE = 16;
@@ -12,6 +13,8 @@ export const prepareAppearance = () =>
   loadAsync({
     'GolosText-Regular': swapped(require('@/assets/fonts/GolosText-Regular.ttf')),
     'GolosText-SemiBold': swapped(require('@/assets/fonts/GolosText-SemiBold.ttf')),
+    // Left to itself, the first icon would load this and leave a failure unhandled.
+    ...Ionicons.font,
   }).catch(() => {});
 
 export const hideSplash = () => document.getElementById('splash')?.remove();

@@ -18,10 +18,10 @@ const frame = (channels) => blankImage(WIDTH, HEIGHT, channels);
 /** Each is as large as its kind may be. The first three are one of each format. */
 export const LARGEST_PHOTOS = {
   'progressive JPEG': () => frame().jpeg({ progressive: true }),
-  'interlaced PNG': () => frame(4).png({ progressive: true, ...FAST_PNG }),
+  'turned PNG': () => frame(4).withMetadata({ orientation: 6 }).png(FAST_PNG),
   WebP: () => frame(4).webp({ effort: 0 }),
   'turned JPEG': () => frame().withMetadata({ orientation: 6 }).jpeg(),
-  'turned PNG': () => frame(4).withMetadata({ orientation: 6 }).png(FAST_PNG),
+  'interlaced PNG': () => frame(4).png({ progressive: true, ...FAST_PNG }),
   'interlaced 16-bit PNG': () =>
     blankImage(6600, 5000)
       .toColourspace('rgb16')

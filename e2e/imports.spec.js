@@ -29,7 +29,7 @@ test('acceptance check 3: a valid bill reaches the resident, and a row with a wr
   await expect(page.getByText(/Apartment 31.*550\.00.*520\.00/)).toBeVisible();
   await expect(home.getByText(/2,700\.00/).first()).toBeVisible();
   await press(home, /^Bills/);
-  await expect(home.getByRole('button', { name: /January 2027.*2,700\.00/ })).toBeVisible();
+  await expect(home.getByRole('button', { name: /^January 2027.*2,700\.00/ })).toBeVisible();
   expect((await building.manager.get(`/apartments/${other.id}/bills`)).items).toEqual([]);
 });
 

@@ -15,7 +15,7 @@ const FORBIDDEN = {
     '../../server.js',
     '../../testing/clock.js',
     '../../../frontend/services/portable/backoff.js',
-    'ws',
+    'fast-check',
   ],
   'backend/features/meters/new.js': ['./board-routes.js'],
   'backend/features/meters/export/new.js': ['../board-routes.js', '../../bills/store.js'],

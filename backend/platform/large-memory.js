@@ -1,8 +1,8 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 
-const inTurn = createTurns();
+const inTurn = createMutex();
 
 function collectGarbage() {
   setFlagsFromString('--expose-gc');

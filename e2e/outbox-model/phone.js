@@ -1,6 +1,6 @@
-import { readingKind } from '../../frontend/services/portable/reading-kind.js';
-import { noAnswer, refusal } from '../../frontend/services/portable/request-error.js';
-import { createDevice, startOutbox } from '../../frontend/services/portable/testing/outbox-rig.js';
+import { readingKind } from '../../frontend/services/delivery/reading-kind.js';
+import { noAnswer, refusal } from '../../frontend/services/delivery/request-error.js';
+import { createDevice, startOutbox } from '../../frontend/services/delivery/testing/outbox-rig.js';
 import { fileForm } from '../../backend/testing/client.js';
 
 const FAULT_RATE = 0.12;

@@ -1,7 +1,7 @@
 import { useSession } from '@/stores/session';
 import { removeDrafts } from './drafts';
 import { http } from './http';
-import { outboxPrefix } from './portable/outbox/records';
+import { outboxPrefix } from './delivery/outbox/records';
 import { beginSession, endSession } from './session';
 import { removeUnder } from './storage';
 

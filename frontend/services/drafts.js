@@ -1,4 +1,4 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { useDrafts } from '@/stores/drafts';
 import { storageWithRoom } from './cache/persistence';
 import { reportCrash } from './device/crash-reports';
@@ -6,7 +6,7 @@ import { entriesUnder, removeUnder } from './storage';
 
 export const DRAFT_ROOT = 'draft:';
 
-const inTurn = createTurns();
+const inTurn = createMutex();
 const unwritten = new Map();
 
 const prefixOf = (userId) => `${DRAFT_ROOT}${userId}:`;

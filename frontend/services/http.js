@@ -4,7 +4,7 @@ import { setOnline } from '@/stores/connection';
 import { isCurrentToken, useSession } from '@/stores/session';
 import { noteServerTime } from './clock';
 import { SERVER_URL } from './device/server';
-import { noAnswer, refusal, RequestError } from './portable/request-error';
+import { noAnswer, refusal, RequestError } from './delivery/request-error';
 
 export { RequestError };
 

@@ -1,4 +1,4 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { SIGNED_OUT, useSession } from '@/stores/session';
 import { putCached } from './cache';
 import { openCache, saveCache, setCursor, wipeCache } from './cache/persistence';
@@ -9,7 +9,7 @@ import { onRefusedToken } from './http';
 import { meQuery } from './me';
 import { restorePreferences } from './preferences';
 
-const inTurn = createTurns();
+const inTurn = createMutex();
 
 const loadUserData = (userId) =>
   Promise.all([openCache(userId), restorePreferences(userId), restoreDrafts(userId)]);

@@ -35,10 +35,10 @@ export async function launch({ features, state = 'active' } = {}) {
     ...require('@/stores/session'),
   };
   if (features)
-    jest.doMock('@/services/sync', () => ({
-      features: [require('@/services/sync/building').default, ...features(app)],
+    jest.doMock('@/services/runtime/features', () => ({
+      features: [require('@/services/building/sync').default, ...features(app)],
     }));
-  else jest.dontMock('@/services/sync');
+  else jest.dontMock('@/services/runtime/features');
   jest.doMock('expo-router/entry', () => ({}));
   require('../index');
   app.startApp = require('@/services/runtime').startApp;

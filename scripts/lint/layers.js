@@ -43,9 +43,9 @@ export const layers = {
       message: 'Only services call the server.',
     },
     {
-      target: 'frontend/services/portable',
+      target: 'frontend/services/delivery',
       from: 'frontend',
-      except: ['services/portable', 'node_modules'],
+      except: ['services/delivery', 'node_modules'],
       message: 'This folder also runs in plain Node, so it imports only itself and rules.',
     },
     {

@@ -14,7 +14,7 @@ const FORBIDDEN = {
     './index.js',
     '../../server.js',
     '../../testing/clock.js',
-    '../../../frontend/services/portable/backoff.js',
+    '../../../frontend/services/delivery/backoff.js',
     'fast-check',
   ],
   'backend/features/meters/new.js': ['./board-routes.js'],
@@ -27,7 +27,7 @@ const FORBIDDEN = {
     '@react-native-community/datetimepicker',
   ],
   'frontend/services/new.js': ['@/hooks/useMe', '@/components/ui/Text', 'expo-secure-store', 'lru-cache'],
-  'frontend/services/portable/new.js': ['../http.js', '../../stores/session.js'],
+  'frontend/services/delivery/new.js': ['../http.js', '../../stores/session.js'],
   'frontend/stores/new.js': ['@/services/me', '@/hooks/useMe'],
   'frontend/styles/new.js': ['@/components/ui/Text', '@/services/me'],
 };

@@ -1,5 +1,5 @@
 import { isPinned, searchFor, searchableText } from '@ras/rules/news';
-import { remembering } from '@ras/rules/remembering';
+import { memoize } from '@ras/rules/support/memoize';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { isAddressed } from './board.js';
 import { timelessFields } from './store.js';
@@ -7,7 +7,7 @@ import { timelessFields } from './store.js';
 const CURSOR = ['integer', 'integer', 'integer', 'string'];
 const BEFORE_ALL = '9';
 
-const perPost = (derive) => remembering(derive, new WeakMap());
+const perPost = (derive) => memoize(derive, new WeakMap());
 const searchable = perPost(searchableText);
 const openJson = perPost((post) => Buffer.from(JSON.stringify(timelessFields(post)).slice(0, -1)));
 const ENDINGS = [false, true].map((pinned) =>

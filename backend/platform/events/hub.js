@@ -1,5 +1,5 @@
 import { isStaff } from '@ras/rules/roles';
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { changesViewer } from '../access/viewers.js';
 import { to } from './audiences.js';
 import { toWire } from './wire.js';
@@ -11,7 +11,7 @@ import { toWire } from './wire.js';
 export function createHub({ feed, viewers, delivery, log }) {
   const byTopic = new Map();
   let position = feed.head();
-  const inTurn = createTurns();
+  const inTurn = createMutex();
 
   const subscribersOf = (topic) => byTopic.get(topic) ?? [];
   const topicsOf = ({ viewer }) => [

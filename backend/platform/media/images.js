@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { MINUTE_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { inLargeMemoryTurn } from '../large-memory.js';
 import { Refusal } from '../refusal.js';
 import { fullJpeg, readHeader, thumbJpeg } from './jpeg.js';
@@ -13,7 +13,7 @@ const DECODER = fileURLToPath(new URL('./decoding-process.js', import.meta.url))
 const SMALL_PIXELS = 3_000_000;
 const MOST_DECODED_BYTES = 4 * LIMITS.photoPixels;
 
-const inSmallPhotoTurn = createTurns();
+const inSmallPhotoTurn = createMutex();
 
 const notAPhoto = () => new Refusal(415, 'not_a_photo', 'A photo must be a whole JPEG, PNG or WebP file.');
 

@@ -3,7 +3,7 @@ import { useNow } from '@/hooks/useNow';
 import { useOutbox } from '@/hooks/useOutbox';
 import { apartmentStanding } from '@/services/meters/standing';
 import { metersQuery } from '@/services/meters';
-import { READING_KIND } from '@/services/portable/reading-kind';
+import { READING_KIND } from '@/services/delivery/reading-kind';
 
 /** The query of an apartment's meters, whose `data` is where each stands with the outbox taken in. */
 export function useMeters(apartmentId) {

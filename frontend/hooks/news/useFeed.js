@@ -1,12 +1,12 @@
 import { LIMITS } from '@ras/rules/limits';
 import { inFeedOrder, isPinned, searchableText, searchFor } from '@ras/rules/news';
-import { remembering } from '@ras/rules/remembering';
+import { memoize } from '@ras/rules/support/memoize';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
 import { listItems } from '@/services/cache';
 import { foundPostsQuery, olderPostsQuery, recentPostsQuery } from '@/services/news';
 
-const textOf = remembering(searchableText, new WeakMap());
+const textOf = memoize(searchableText, new WeakMap());
 const pagesOf = (...queries) => queries.flatMap((query) => query.data?.pages ?? []);
 
 /** An old post that has lost its pin waits unseen until the pages before it have loaded. */

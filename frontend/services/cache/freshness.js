@@ -1,4 +1,4 @@
-import { isTemporary } from '../portable/request-error';
+import { isTemporary } from '../delivery/request-error';
 import { queryClient } from './client';
 
 const COALESCE_MS = 150;

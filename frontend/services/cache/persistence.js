@@ -1,4 +1,4 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { useConnection } from '@/stores/connection';
 import { newId } from '../device/ids';
 import { storage } from '../device/storage';
@@ -13,7 +13,7 @@ const ROOT = 'cache:';
 const SAVE_DELAY_MS = 300;
 
 const queryCache = queryClient.getQueryCache();
-const inTurn = createTurns();
+const inTurn = createMutex();
 
 // Each query has a row. The checkpoint, written after the rows, holds the event cursor and the stamps of
 // the rows that were fresh at that cursor. A row that it doesn't vouch for, because of a kill, a failed

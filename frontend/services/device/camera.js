@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { RequestError } from '../portable/request-error';
+import { RequestError } from '../delivery/request-error';
 
 const IMAGES = { mediaTypes: ['images'] };
 

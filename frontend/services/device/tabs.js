@@ -1,8 +1,8 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 
 // A phone runs one copy of the app, which its background task shares.
 const queues = {};
 
-export const exclusive = (name, task) => (queues[name] ??= createTurns())(task);
+export const exclusive = (name, task) => (queues[name] ??= createMutex())(task);
 
 export const onOtherTabWrite = () => () => {};

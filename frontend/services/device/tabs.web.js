@@ -1,7 +1,7 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 
 // A page served over plain HTTP has no locks, and there only this tab's tasks take turns.
-const inTurn = createTurns();
+const inTurn = createMutex();
 
 export const exclusive = (name, task) => navigator.locks?.request(name, task) ?? inTurn(task);
 

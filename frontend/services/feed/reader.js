@@ -1,4 +1,4 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { setOnline, useConnection } from '@/stores/connection';
 import { isCurrentToken } from '@/stores/session';
 import { refresh } from '../cache';
@@ -19,7 +19,7 @@ export function markLevelWithServer() {
 
 /** Hands each event to the features once, whichever way it came, and then moves the cursor. */
 export function createEventReader({ token, userId }, features) {
-  const inTurn = createTurns();
+  const inTurn = createMutex();
 
   function handle(feature, { seq, type, data }) {
     try {

@@ -1,7 +1,7 @@
 import { formatReading, parseReading } from '@ras/rules/reading';
 import { holdsValue } from './standing';
 import { discardItem, enqueue } from '../outbox';
-import { READING_KIND } from '../portable/reading-kind';
+import { READING_KIND } from '../delivery/reading-kind';
 
 /** The item with this period's value that has yet to be accepted, if any. */
 const openItem = ({ meter, unsent }) =>

@@ -1,6 +1,6 @@
 import { meterInPeriod } from '@ras/rules/meter';
 import { windowAt } from '@ras/rules/reading-window';
-import { isLate } from '../portable/reading-kind';
+import { isLate } from '../delivery/reading-kind';
 
 export const holdsValue = (item) => item.step === 'value';
 

@@ -3,7 +3,7 @@ import { formatPhone } from '@ras/rules/phone';
 import { formatReading, formatShort, isWater, parseReading } from '@ras/rules/reading';
 import { decimalMark, errorText, formatMonth, formatOrdinal } from '../format';
 import i18n from '../i18n';
-import { RequestError } from '../portable/request-error';
+import { RequestError } from '../delivery/request-error';
 
 const t = (key, values) => i18n.t(key, { ns: 'meters', ...values });
 

@@ -5,13 +5,13 @@ import { serverNow } from '../clock';
 import { newId } from '../device/ids';
 import { photoExists } from '../device/photo-files';
 import { exclusive, onOtherTabWrite } from '../device/tabs';
-import { createOutbox } from '../portable/outbox/outbox';
-import { outboxPrefix } from '../portable/outbox/records';
-import { RequestError } from '../portable/request-error';
+import { createOutbox } from '../delivery/outbox/outbox';
+import { outboxPrefix } from '../delivery/outbox/records';
+import { RequestError } from '../delivery/request-error';
 import { createTransport } from './transport';
 
-export { markStep } from '../portable/outbox/mark-step';
-export { hasPhoto, uploadStep } from '../portable/outbox/upload-step';
+export { markStep } from '../delivery/outbox/mark-step';
+export { hasPhoto, uploadStep } from '../delivery/outbox/upload-step';
 
 const clock = {
   now: serverNow,

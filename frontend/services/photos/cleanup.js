@@ -1,7 +1,7 @@
 import { DAY_MS } from '@ras/rules/durations';
 import { listPhotos, removePhoto } from '../device/photo-files';
 import { DRAFT_ROOT } from '../drafts';
-import { OUTBOX_ROOT } from '../portable/outbox/records';
+import { OUTBOX_ROOT } from '../delivery/outbox/records';
 import { entriesUnder } from '../storage';
 
 /** Removes the photos that no user's outbox or draft names. A recent one may be in a form that is open. */

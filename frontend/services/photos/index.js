@@ -2,7 +2,7 @@ import { isCurrentToken, useSession } from '@/stores/session';
 import { queryClient } from '../cache';
 import { keepImage, remoteImage } from '../device/image-cache';
 import { photoExists, photoUri } from '../device/photo-files';
-import { refusal } from '../portable/request-error';
+import { refusal } from '../delivery/request-error';
 
 export { uploadPhoto } from './upload';
 

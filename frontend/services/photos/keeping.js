@@ -1,7 +1,7 @@
 import { newId } from '../device/ids';
 import { encodeJpeg } from '../device/jpeg';
 import { keepPhoto } from '../device/photo-files';
-import { RequestError } from '../portable/request-error';
+import { RequestError } from '../delivery/request-error';
 
 const MOST_BYTES = 400_000;
 // Quality gives way before size does, since a dial's digits need the pixels.

@@ -1,7 +1,7 @@
 import { useSession } from '@/stores/session';
 import { photoAsPart, photoExists } from '../device/photo-files';
 import { postFile } from '../http';
-import { uploadKeptPhoto } from '../portable/outbox/upload-step';
+import { uploadKeptPhoto } from '../delivery/outbox/upload-step';
 
 export async function postPhoto(name, token) {
   return (await postFile('/media', await photoAsPart(name), { token })).key;

@@ -1,4 +1,4 @@
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { usePush } from '@/stores/push';
 import { useSession } from '@/stores/session';
 import { serverNow, toPhoneTime } from '../clock';
@@ -9,7 +9,7 @@ import { channelAt, covers, isMuted } from './policy';
 // iOS keeps 64 pending notifications in all.
 const MOST_PER_GROUP = 12;
 
-const inTurn = createTurns();
+const inTurn = createMutex();
 const wanted = new Map();
 const applied = new Map();
 

@@ -12,8 +12,8 @@ import { drainOutbox, loadOutbox, openOutbox, outboxItems } from '../outbox';
 import { readPermission } from '../push';
 import { applyReminders } from '../push/reminders';
 import { keepPushCurrent } from '../push/upkeep';
-import { features } from '../sync';
 import { followAccess } from './access';
+import { features } from './features';
 import { createRefetcher } from './refetcher';
 
 // The first screen gets the network and the processor to itself for this long.

@@ -1,7 +1,7 @@
 import { apartmentKey } from '@ras/rules/apartment';
 import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
-import { remembering } from '@ras/rules/remembering';
+import { memoize } from '@ras/rules/support/memoize';
 import { parseMonth } from '@ras/rules/written-date';
 import { readTable } from '../../../platform/tables/index.js';
 import { TableRefusal } from '../../../platform/tables/refusal.js';
@@ -47,10 +47,10 @@ class BillRows {
     this.problems = problems;
     this.amounts = amountReader(table);
     this.drafts = billDrafts(problems);
-    this.apartmentOf = remembering((text) => known.get(apartmentKey(withoutZeroFraction(text))));
-    this.categoryOf = remembering(parseCategory);
-    this.monthIn = remembering((text) => parseMonth(withoutZeroFraction(text)));
-    this.namesTotals = remembering(isTotalsWord);
+    this.apartmentOf = memoize((text) => known.get(apartmentKey(withoutZeroFraction(text))));
+    this.categoryOf = memoize(parseCategory);
+    this.monthIn = memoize((text) => parseMonth(withoutZeroFraction(text)));
+    this.namesTotals = memoize(isTotalsWord);
   }
 
   take(row) {

@@ -4,7 +4,7 @@ import Contacts from '@/components/ui/Contacts';
 import Notice from '@/components/ui/Notice';
 import { useOutbox } from '@/hooks/useOutbox';
 import { dialText } from '@/services/meters/words';
-import { isLate, READING_KIND } from '@/services/portable/reading-kind';
+import { isLate, READING_KIND } from '@/services/delivery/reading-kind';
 import { confirm } from '@/stores/feedback';
 import { photoText, unsentText } from './words';
 

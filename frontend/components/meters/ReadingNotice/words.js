@@ -1,7 +1,7 @@
 import { errorText } from '@/services/format';
 import { deadlineOf } from '@/services/meters/standing';
 import { dayText, monthText, refusalText } from '@/services/meters/words';
-import { isLate } from '@/services/portable/reading-kind';
+import { isLate } from '@/services/delivery/reading-kind';
 
 /** What became of a value that is still on the phone. */
 export function unsentText(t, { meter, unsent }, { windows, now }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Notice from '@/components/ui/Notice';
 import { useOutbox } from '@/hooks/useOutbox';
 import { dialText } from '@/services/meters/words';
-import { READING_KIND } from '@/services/portable/reading-kind';
+import { READING_KIND } from '@/services/delivery/reading-kind';
 
 /** Refused readings whose meter was taken out of use, and so has no card to show them on. */
 export default function StrandedReadings({ apartmentId, meters }) {

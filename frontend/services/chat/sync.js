@@ -1,8 +1,8 @@
 import { isStaff } from '@ras/rules/roles';
 import { listItems, queryClient, refresh } from '../cache';
-import { notificationIdOf, notificationOf } from '../chat/notifications';
-import { discardMessages, messageKind, readMarkKind } from '../chat/sending';
-import { inboxQuery, isOwnThread, messagesKey, messagesQuery, showMessage } from '../chat/threads';
+import { notificationIdOf, notificationOf } from './notifications';
+import { discardMessages, messageKind, readMarkKind } from './sending';
+import { inboxQuery, isOwnThread, messagesKey, messagesQuery, showMessage } from './threads';
 import { reportCrash } from '../device/crash-reports';
 import { prefetchPhotos } from '../photos';
 

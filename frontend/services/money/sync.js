@@ -1,10 +1,10 @@
 import { isPayable } from '@ras/rules/bill';
-import { balanceQuery, billsQuery, refreshBills } from '../money/bills';
+import { balanceQuery, billsQuery, refreshBills } from './bills';
 import { queryClient } from '../cache';
 import { formatDate, formatMoney, formatMonth } from '../format';
 import i18n from '../i18n';
-import { refreshCatalog } from '../money/orders';
-import { refreshRefunds } from '../money/payments';
+import { refreshCatalog } from './orders';
+import { refreshRefunds } from './payments';
 import { aboutApartment } from '../push/words';
 
 function billNotification(bill, { me }) {

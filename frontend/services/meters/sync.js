@@ -4,12 +4,12 @@ import { serverNow } from '../clock';
 import { reportCrash } from '../device/crash-reports';
 import i18n from '../i18n';
 import { getMe, onMeChange } from '../me';
-import { meterNotice, planReminders } from '../meters/reminders';
-import { holdsValue } from '../meters/standing';
-import { dayText, monthText } from '../meters/words';
-import { meterHistoryQuery, metersQuery, refreshBoard, refreshMeters, withReading } from '../meters';
+import { meterNotice, planReminders } from './reminders';
+import { holdsValue } from './standing';
+import { dayText, monthText } from './words';
+import { meterHistoryQuery, metersQuery, refreshBoard, refreshMeters, withReading } from './index';
 import { discardItems, outboxItems } from '../outbox';
-import { isLate, READING_KIND, readingKind } from '../portable/reading-kind';
+import { isLate, READING_KIND, readingKind } from '../delivery/reading-kind';
 import { PushService } from '../push';
 
 // The item is about to leave the outbox, and the meter must not look unsent until the next refetch.

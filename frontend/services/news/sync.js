@@ -1,7 +1,7 @@
 import { isStaff } from '@ras/rules/roles';
 import { queryClient, refresh } from '../cache';
 import i18n from '../i18n';
-import { forgetPost, keepPost, listedPosts, prefetchPosts, refreshStaffViews } from '../news';
+import { forgetPost, keepPost, listedPosts, prefetchPosts, refreshStaffViews } from './index';
 import {
   keepCountCurrent,
   noteRead,
@@ -11,8 +11,8 @@ import {
   readMarkKind,
   unreadNow,
   unreadQuery,
-} from '../news/unread';
-import { excerptOf, postUrl, updateHeadline } from '../news/words';
+} from './unread';
+import { excerptOf, postUrl, updateHeadline } from './words';
 
 // More than a tray shows apart; a longer backlog is one summary.
 const TRAY_SIZE = 20;

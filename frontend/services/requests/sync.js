@@ -1,6 +1,6 @@
 import { queryClient, refresh } from '../cache';
-import { currentRequestsQuery, refreshRequest, refreshSlots, requestQuery, requestsQuery } from '../requests';
-import { notifyOfStep } from '../requests/notifications';
+import { currentRequestsQuery, refreshRequest, refreshSlots, requestQuery, requestsQuery } from './index';
+import { notifyOfStep } from './notifications';
 
 async function prefetchApartment({ id }) {
   const { items } = await queryClient.fetchQuery(currentRequestsQuery(id));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createTurns } from '@ras/rules/turns';
+import { createMutex } from '@ras/rules/support/mutex';
 import { createOutbox } from '../outbox/outbox.js';
 
 /** What outlives a restart: storage, photo files and the lock that tabs share. */
@@ -10,7 +10,7 @@ export function createDevice() {
     setItem: async (key, text) => void rows.set(key, text),
     removeItem: async (key) => void rows.delete(key),
   };
-  return { rows, storage, photos: new Set(), lock: createTurns() };
+  return { rows, storage, photos: new Set(), lock: createMutex() };
 }
 
 /** Timers fire only when the test says so. */

@@ -1,15 +1,15 @@
+import { FEATURES } from './features/index.js';
 import { nightlyBackup } from './platform/backup/automatic.js';
 import { openContext } from './platform/context.js';
 import { buildApp } from './platform/http/app.js';
 import { closeGently, listen } from './platform/http/listening.js';
 import { createJobs } from './platform/jobs.js';
-import { importFolder } from './platform/modules.js';
 import { openSms } from './platform/sms/index.js';
 
 async function startFeatures(context) {
   const features = [];
-  for (const { name, module } of await importFolder(new URL('./features/', import.meta.url), 'index.js')) {
-    const feature = { name, ...(await module.default(context)) };
+  for (const [name, start] of Object.entries(FEATURES)) {
+    const feature = { name, ...(await start(context)) };
     for (const [type, presenter] of Object.entries(feature.events ?? {}))
       context.presenters.set(type, presenter);
     for (const [kind, rule] of Object.entries(feature.photos ?? {})) context.photoRules.set(kind, rule);

@@ -6,6 +6,7 @@ import { createWriteQueue } from './database/write-queue.js';
 import { createDelivery } from './events/delivery.js';
 import { followFeed } from './events/feed.js';
 import { openPhotoStore } from './media/store.js';
+import { once } from './once.js';
 import { cachedSettings } from './settings.js';
 
 /** Opens and migrates the data, and gives what every feature and command works with. */
@@ -26,6 +27,9 @@ export async function openContext(config, log) {
     database,
     db,
     write: queue.write,
+    /** A write that the request's `clientId`, if it has one, makes safe to repeat. */
+    writeOnce: ({ viewer, body }, purpose, work) =>
+      queue.write((tx) => once(tx, { viewer, clientId: body.clientId, purpose }, () => work(tx))),
     feed,
     settings: cachedSettings(db, feed),
     presenters: new Map(),

@@ -27,6 +27,7 @@ function firstAnswer(receipt, purpose) {
  * A returned Refusal is remembered too; a thrown one stores nothing, so the caller may try again.
  */
 export async function once(tx, { viewer, clientId, purpose }, work) {
+  if (!clientId) return work();
   const key = { userId: viewer.id, clientId: clientId.toLowerCase() };
   const [receipt] = await findReceipt(tx, key);
   if (receipt) return firstAnswer(receipt, purpose);
@@ -34,6 +35,14 @@ export async function once(tx, { viewer, clientId, purpose }, work) {
   const status = answer instanceof Refusal ? answer.status : 200;
   await keepReceipt(tx, { ...key, purpose, status, answer: JSON.stringify(answer) });
   return answer;
+}
+
+/** Says whether something was stored under this `clientId`. If not, nothing ever will be, however late it comes. */
+export async function closeAttempt(tx, viewer, clientId) {
+  const key = { userId: viewer.id, clientId: clientId.toLowerCase() };
+  const [receipt] = await findReceipt(tx, key);
+  if (!receipt) await keepReceipt(tx, { ...key, purpose: 'closed attempt', status: 409, answer: '{}' });
+  return { stored: receipt?.status === 200 };
 }
 
 export const forgetAnswers = (tx, userId) => tx.deleteFrom('receipts').where('userId', '=', userId).execute();

@@ -4,6 +4,7 @@ import { readConfig } from '../platform/config.js';
 import { createLog } from '../platform/log.js';
 import { startServer } from '../server.js';
 import { setClock } from './clock.js';
+import { watchAnswers } from './declared-answers.js';
 import { emptyData } from './empty-data.js';
 import { MANAGER_PHONE, arrangePeople } from './people.js';
 import { codeFor, inbox } from './sms-inbox.js';
@@ -30,6 +31,7 @@ export async function startBuilding(t, { now = '2027-01-20T09:00:00Z', env: ownE
     await server.stop();
     await data.remove();
   });
+  await watchAnswers(server.url);
   await server.context.write((tx) => setRole(tx, MANAGER_PHONE, 'manager'));
 
   return {

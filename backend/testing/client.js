@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { assertAsDeclared } from './declared-answers.js';
 import { openSocket } from './socket.js';
 
 export function fileForm(bytes, name = 'file') {
@@ -20,11 +21,9 @@ export function clientFor(url, token) {
       body: isJson ? JSON.stringify(body) : body,
     });
     const answersJson = response.headers.get('content-type')?.includes('application/json');
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: answersJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
-    };
+    const answer = answersJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    if (answersJson && response.status === 200) assertAsDeclared(method, new URL(path, url), answer);
+    return { status: response.status, headers: response.headers, body: answer };
   }
 
   const succeeding = (method) => async (path, body) => {

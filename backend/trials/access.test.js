@@ -4,9 +4,8 @@ import { uploadPhoto } from '../testing/photos.js';
 import { addRequest, finishRequest } from '../testing/requests.js';
 import { openSocket } from '../testing/socket.js';
 import { ANYONE, APARTMENT, MANAGER, MEMBERS, SIGNED_IN, STAFF, WITNESSES } from './access/callers.js';
-import { eventTable } from './access/event-table.js';
-import { ENDS_THE_SESSION, routeTable } from './access/route-table.js';
 import { startScene } from './access/scene.js';
+import { ENDS_THE_SESSION, eventTable, routeTable } from './access/tables/index.js';
 import { callRoute, publishedRoutes } from './support/routes.js';
 
 const sorted = (names) => [...new Set(names)].sort();

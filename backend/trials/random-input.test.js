@@ -7,7 +7,7 @@ import { fileForm } from '../testing/client.js';
 import { advanceClock } from '../testing/clock.js';
 import { plainImage } from '../testing/photos.js';
 import { openSocket } from '../testing/socket.js';
-import { ENDS_THE_SESSION, routeTable } from './access/route-table.js';
+import { ENDS_THE_SESSION, routeTable } from './access/tables/index.js';
 import { startScene } from './access/scene.js';
 import { changed, changesTo, fieldsOf, junk } from './support/random-input.js';
 import { callRoute, publishedRoutes } from './support/routes.js';

@@ -8,9 +8,13 @@ const SERVER_ORDER = 'Imports run one way: route → feature logic → platform 
 
 const inApp = (...folders) => folders.map((folder) => `frontend/${folder}`);
 
-const featureZones = readdirSync(join(basePath, 'backend/features')).flatMap((feature) => [
+const features = readdirSync(join(basePath, 'backend/features'), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+const featureZones = features.flatMap((feature) => [
   {
-    target: `backend/features/!(${feature})/**`,
+    target: `backend/features/!(${feature})/**/*`,
     from: `backend/features/${feature}`,
     except: ['api.js'],
     message: 'A feature reaches another only through its api.js.',

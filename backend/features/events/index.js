@@ -1,6 +1,7 @@
 import { scope } from '../../platform/access/rules.js';
 import { dropOldEvents } from '../../platform/events/log.js';
-import { paging, seq } from '../../platform/http/schemas.js';
+import { anyObject, page, string } from '../../platform/http/answers.js';
+import { flag, object, paging, seq } from '../../platform/http/schemas.js';
 
 export default function events({ feed, delivery, write }) {
   async function listEvents({ viewer, query }) {
@@ -18,6 +19,7 @@ export default function events({ feed, delivery, write }) {
         role: 'user',
         scope: scope.self,
         query: { ...paging(100), 'cursor?': seq, 'after?': seq },
+        returns: page(object({ seq, type: string, data: anyObject }), { seq, reset: flag }),
         handler: listEvents,
       },
     },

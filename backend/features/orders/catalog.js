@@ -3,12 +3,25 @@ import { foldText } from '@ras/rules/text';
 import { findRow } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
+import { string, whole } from '../../platform/http/answers.js';
+import { flag, object } from '../../platform/http/schemas.js';
 import { selectPage } from '../../platform/paging.js';
 import { notFound } from '../../platform/refusal.js';
+import { refuseIfMovedOn, versionOf } from '../../platform/versions.js';
 
 const SORTED_LETTERS = 60;
 
-const presentItem = ({ id, title, priceKop, active }) => ({ id, title, priceKop, active: Boolean(active) });
+export const catalogItem = object({
+  id: string,
+  title: string,
+  priceKop: whole,
+  active: flag,
+  version: string,
+});
+
+function presentItem({ id, title, priceKop, active }) {
+  return { id, title, priceKop, active: Boolean(active), version: versionOf(title, priceKop, active) };
+}
 
 export async function listCatalog(db, query, { withHidden }) {
   const all = db.selectFrom('catalogItems').selectAll();
@@ -31,8 +44,9 @@ async function saveItem(tx, { id, title, priceKop, active }) {
 
 export const addCatalogItem = (tx, fields) => saveItem(tx, { active: true, ...fields, id: randomUUID() });
 
-export async function changeCatalogItem(tx, id, changes) {
+export async function changeCatalogItem(tx, id, { version, ...changes }) {
   const item = await findRow(tx, 'catalogItems', id);
   if (!item) throw notFound();
+  refuseIfMovedOn(version, presentItem(item).version);
   return saveItem(tx, { ...item, ...changes });
 }

@@ -2,10 +2,22 @@ import { LIMITS } from '@ras/rules/limits';
 import { PRICE_KOP } from '@ras/rules/order';
 import { isManager } from '@ras/rules/roles';
 import { scope } from '../../platform/access/rules.js';
-import { date, filledText, flag, id, integer, paging, text, uuid } from '../../platform/http/schemas.js';
+import { page } from '../../platform/http/answers.js';
+import {
+  date,
+  editing,
+  filledText,
+  flag,
+  id,
+  integer,
+  paging,
+  repeatable,
+  text,
+  uuid,
+} from '../../platform/http/schemas.js';
 import { once } from '../../platform/once.js';
 import { dateIn } from '../../platform/time.js';
-import { addCatalogItem, changeCatalogItem, listCatalog } from './catalog.js';
+import { addCatalogItem, catalogItem, changeCatalogItem, listCatalog } from './catalog.js';
 import {
   cancelOrdersPastHold,
   describeOrders,
@@ -18,12 +30,13 @@ import {
 const title = filledText(LIMITS.name);
 const priceKop = integer(PRICE_KOP.least, PRICE_KOP.most);
 
-const catalogRoutes = ({ db, write }) => ({
+const catalogRoutes = ({ db, writeOnce }) => ({
   'GET /catalog': {
     summary: 'Extra services by title; a manager may ask for `all`, the hidden ones too',
     role: 'member',
     scope: scope.building,
     query: { ...paging(100), 'all?': flag },
+    returns: page(catalogItem),
     handler: ({ viewer, query }) =>
       listCatalog(db, query, { withHidden: query.all && isManager(viewer.role) }),
   },
@@ -31,15 +44,18 @@ const catalogRoutes = ({ db, write }) => ({
     summary: 'Add an extra service',
     role: 'manager',
     scope: scope.building,
-    body: { title, priceKop, 'active?': flag },
-    handler: ({ body }) => write((tx) => addCatalogItem(tx, body)),
+    body: { ...repeatable, title, priceKop, 'active?': flag },
+    returns: catalogItem,
+    handler: (request) => writeOnce(request, 'catalogue item', (tx) => addCatalogItem(tx, request.body)),
   },
   'PATCH /catalog/:id': {
     summary: 'Change or hide an extra service; orders keep their title and price',
     role: 'manager',
     scope: scope.building,
-    body: { 'title?': title, 'priceKop?': priceKop, 'active?': flag },
-    handler: ({ params, body }) => write((tx) => changeCatalogItem(tx, params.id, body)),
+    body: { ...editing, 'title?': title, 'priceKop?': priceKop, 'active?': flag },
+    returns: catalogItem,
+    handler: (request) =>
+      writeOnce(request, 'catalogue edit', (tx) => changeCatalogItem(tx, request.params.id, request.body)),
   },
 });
 

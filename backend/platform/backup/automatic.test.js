@@ -8,7 +8,8 @@ import { setClock } from '../../testing/clock.js';
 import { contentsOf, scratchData, withContext, withDatabase } from '../../testing/data.js';
 import { ras } from '../../testing/server-process.js';
 import { readConfig } from '../config.js';
-import { applyMigrations, createMigrationsTable, knownMigrations } from '../database/migrate.js';
+import { applyMigrations, createMigrationsTable } from '../database/migrate.js';
+import { MIGRATIONS } from '../database/migrations/index.js';
 import { createLog } from '../log.js';
 import { restoreFrom } from './commands.js';
 
@@ -23,7 +24,7 @@ async function restoredTables(t, env, name) {
 /** Data as a release with only the first migration left it. */
 async function olderData(t) {
   const env = await scratchData(t);
-  const [first] = await knownMigrations();
+  const [first] = MIGRATIONS;
   await withDatabase(env, ({ transaction }) =>
     transaction(async (tx) => {
       await createMigrationsTable(tx);

@@ -2,12 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sqliteFile } from '../database/index.js';
-import {
-  applyMigrations,
-  createMigrationsTable,
-  knownMigrations,
-  splitMigrations,
-} from '../database/migrate.js';
+import { applyMigrations, createMigrationsTable, splitMigrations } from '../database/migrate.js';
 import { insertMany } from '../database/queries.js';
 import { restartEvents } from '../events/log.js';
 import { flushFolder } from '../folders.js';
@@ -36,7 +31,7 @@ export async function checkBackup(file) {
   return {
     file,
     createdAt: manifest.createdAt,
-    ...splitMigrations(await knownMigrations(), manifest.migrations),
+    ...splitMigrations(manifest.migrations),
   };
 }
 

@@ -1,24 +1,22 @@
-import { importFolder } from '../modules.js';
 import { OperatorError } from '../operator-error.js';
 import { instant } from '../time.js';
-
-export const knownMigrations = () => importFolder(new URL('./migrations/', import.meta.url));
+import { MIGRATIONS } from './migrations/index.js';
 
 export async function appliedMigrations(db) {
   return (await db.selectFrom('migrations').select('name').execute()).map((row) => row.name);
 }
 
 /** Parts the known migrations into those that some data has had and those that it lacks. */
-export function splitMigrations(known, applied) {
-  const unknown = applied.filter((name) => !known.some((migration) => migration.name === name));
+export function splitMigrations(applied) {
+  const unknown = applied.filter((name) => !MIGRATIONS.some((migration) => migration.name === name));
   if (unknown.length > 0) {
     throw new OperatorError(
       `This data comes from a newer release (it has ${unknown.join(', ')}). Install that release or a later one.`,
     );
   }
   return {
-    had: known.filter(({ name }) => applied.includes(name)),
-    missing: known.filter(({ name }) => !applied.includes(name)),
+    had: MIGRATIONS.filter(({ name }) => applied.includes(name)),
+    missing: MIGRATIONS.filter(({ name }) => !applied.includes(name)),
   };
 }
 
@@ -31,8 +29,8 @@ export const createMigrationsTable = (tx) =>
     .execute();
 
 export async function applyMigrations(tx, migrations) {
-  for (const { name, module } of migrations) {
-    await module.up(tx);
+  for (const { name, up } of migrations) {
+    await up(tx);
     await tx.insertInto('migrations').values({ name, appliedAt: instant() }).execute();
   }
 }
@@ -42,10 +40,9 @@ export async function applyMigrations(tx, migrations) {
  * `beforeUpgrade` runs first if there is data to change, while nobody else can write.
  */
 export async function migrate(database, beforeUpgrade) {
-  const known = await knownMigrations();
   await database.transaction(async (tx) => {
     await createMigrationsTable(tx);
-    const { had, missing } = splitMigrations(known, await appliedMigrations(tx));
+    const { had, missing } = splitMigrations(await appliedMigrations(tx));
     if (had.length > 0 && missing.length > 0) await beforeUpgrade();
     await applyMigrations(tx, missing);
   });

@@ -57,16 +57,16 @@ export async function openPostgres(connectionString, log) {
   const connection = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
   const noteLoss = (err) => log.warn({ err }, 'lost a database connection');
 
-  function kyselyOverPool(max) {
-    const pool = new pg.Pool({ ...connection, max });
+  function kyselyOverPool(options) {
+    const pool = new pg.Pool({ ...connection, ...options });
     pool.on('error', noteLoss);
     // The query in flight reports the same error; unheard here, it would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     return new Kysely({ dialect: new PostgresDialect({ pool }) });
   }
 
-  const reader = kyselyOverPool(8);
-  const writer = kyselyOverPool(1);
+  const reader = kyselyOverPool({ max: 8, options: '-c default_transaction_read_only=on' });
+  const writer = kyselyOverPool({ max: 1 });
   await checkEncoding(reader).catch((error) => reader.destroy().then(() => Promise.reject(error)));
   let asked = 0;
   let listener;

@@ -2,7 +2,6 @@ import { isStaff } from '@ras/rules/roles';
 import { createMutex } from '@ras/rules/support/mutex';
 import { changesViewer } from '../access/viewers.js';
 import { to } from './audiences.js';
-import { toWire } from './wire.js';
 
 /**
  * Hands new events to the open sockets. Joins and deliveries take turns, so a subscriber gets every
@@ -48,7 +47,8 @@ export function createHub({ feed, viewers, delivery, log }) {
     for (const subscriber of audience) {
       const data = subscriber.viewer && dataFor(subscriber.viewer);
       if (!data) continue;
-      if (!frames.has(data)) frames.set(data, toWire({ seq: event.seq, type: event.type, data }));
+      if (!frames.has(data))
+        frames.set(data, Buffer.from(JSON.stringify({ seq: event.seq, type: event.type, data })));
       subscriber.take(frames.get(data));
     }
   }

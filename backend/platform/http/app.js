@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -9,9 +8,11 @@ import { LIMITS } from '@ras/rules/limits';
 import Fastify, { LogController } from 'fastify';
 import { scope } from '../access/rules.js';
 import { notFound } from '../refusal.js';
+import { anyObject, compileSerializer, string } from './answers.js';
 import { sendError } from './errors.js';
 import { registerRateLimits } from './rate-limits.js';
 import { routeBuilder } from './routes.js';
+import { object } from './schemas.js';
 import { serveSocket, socketOptions } from './socket.js';
 import { compileValidator, schemaRefusal } from './validation.js';
 import { webApp } from './web-app.js';
@@ -26,12 +27,14 @@ const ownRoutes = (app) => ({
     summary: 'Answers 200 once the server is ready',
     role: 'anyone',
     scope: scope.building,
+    returns: object({ status: string }),
     handler: () => ({ status: 'ok' }),
   },
   'GET /openapi.json': {
     summary: 'This document',
     role: 'anyone',
     scope: scope.building,
+    returns: anyObject,
     handler: () => app.swagger(),
   },
 });
@@ -39,13 +42,6 @@ const ownRoutes = (app) => ({
 // Each kind of route gets its own Fastify scope, so that its plugins cost the others nothing.
 const KINDS = {
   json: () => {},
-  /** A GET that holds nothing private enough to keep out of a browser's cache; answers 304 when unchanged. */
-  revalidated: async (scoped) => {
-    scoped.addHook('preHandler', async (_request, reply) => {
-      reply.header('cache-control', 'private, no-cache');
-    });
-    await scoped.register(etag, { weak: true });
-  },
   /** Takes an HTML form as well as JSON. */
   form: (scoped) => scoped.register(formbody),
   /** Gets the body as a Buffer, for checking a signature. */
@@ -75,6 +71,7 @@ function createFastify({ config, log }) {
   );
   for (const field of ['viewer', 'row', 'uploadPath']) app.decorateRequest(field, null);
   app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   return app;

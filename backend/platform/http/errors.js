@@ -1,5 +1,6 @@
 import { LIMITS } from '@ras/rules/limits';
 import { Refusal, malformed, notFound } from '../refusal.js';
+import { stampAnswer } from './answers.js';
 
 // A full disk, a busy file, or PostgreSQL out of reach, out of room or shutting down.
 const STORAGE_CODES = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ENOSPC|EDQUOT|ECONN|EPIPE|08|53|57P)/;
@@ -29,6 +30,6 @@ export function toRefusal(error, log, route) {
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error, request.log, request.routeOptions?.url);
   if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
-  reply.code(refusal.status).type('application/json; charset=utf-8').header('cache-control', 'no-store');
-  return reply.send({ error: refusal.toJSON() });
+  stampAnswer(reply).code(refusal.status).type('application/json; charset=utf-8');
+  return reply.send(JSON.stringify({ error: refusal }));
 }

@@ -1,4 +1,5 @@
 import { checkRole, isKnownRole } from '../access/rules.js';
+import { failure, stampAnswer } from './answers.js';
 import { object } from './schemas.js';
 import { receiveUpload } from './uploads.js';
 import { refuseNul } from './validation.js';
@@ -9,7 +10,7 @@ const UPLOAD_BODY = {
 
 export const bearerToken = (request) => /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
-function schemaOf({ summary, role, scope, query, body }, feature) {
+function schemaOf({ summary, role, scope, query, body, returns }, feature) {
   return {
     summary,
     tags: [feature],
@@ -17,6 +18,7 @@ function schemaOf({ summary, role, scope, query, body }, feature) {
     security: role === 'anyone' ? [] : [{ bearer: [] }],
     ...(query && { querystring: object(query) }),
     ...(body && { body: object(body) }),
+    ...(returns && { response: { 200: returns, default: failure } }),
   };
 }
 
@@ -38,8 +40,7 @@ export function routeBuilder({ db, feed, viewers }, { limiterOf, usualLimiter })
 
       // Runs before the body is read, so a stranger's upload costs nothing.
       async onRequest(request, reply) {
-        reply.header('x-server-time', Date.now());
-        reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+        stampAnswer(reply);
         await feed.settle();
         if (role !== 'anyone') request.viewer = await viewers.byToken(bearerToken(request));
         await limit(request);

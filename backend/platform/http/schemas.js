@@ -16,7 +16,11 @@ export const filledText = (maxLength) => ({ type: 'string', maxLength, pattern: 
 export const integer = (minimum, maximum) => ({ type: 'integer', minimum, maximum });
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const listOf = (items, maxItems) => ({ type: 'array', items, maxItems });
-export const orNull = (schema) => ({ ...schema, nullable: true });
+export const orNull = (schema) => ({
+  ...schema,
+  nullable: true,
+  ...(schema.enum && { enum: [...new Set([...schema.enum, null])] }),
+});
 
 export const flag = { type: 'boolean' };
 export const id = text(64);
@@ -29,6 +33,9 @@ export const dateTime = {
   format: 'date-time',
   pattern: '^(19|2\\d)\\d\\d-\\d\\d-\\d\\dT\\d\\d:\\d\\d:[0-5]\\d(\\.\\d+)?(Z|[+-]\\d\\d:\\d\\d)$',
 };
+/** What a form sends beside its fields: see `writeOnce` and `refuseIfMovedOn`. */
+export const repeatable = { 'clientId?': uuid };
+export const editing = { ...repeatable, 'version?': text(64) };
 export const seq = integer(0, Number.MAX_SAFE_INTEGER);
 
 /** The query of a list; spread it beside the list's own filters. */

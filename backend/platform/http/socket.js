@@ -2,6 +2,7 @@ import { LIMITS } from '@ras/rules/limits';
 import { checkRole, isKnownRole } from '../access/rules.js';
 import { createHub } from '../events/hub.js';
 import { malformed } from '../refusal.js';
+import { serializerOf } from './answers.js';
 import { toRefusal } from './errors.js';
 import { object, orNull, seq, text } from './schemas.js';
 import { CLOSE, Subscriber } from './subscriber.js';
@@ -19,17 +20,18 @@ function parseFrame(bytes) {
   }
 }
 
-// `ws` closes on a frame past the limit before anything else can, and gives no reason.
-function nameFrameLimit(socket) {
-  const close = socket.close.bind(socket);
-  socket.close = (code, reason) =>
-    close(code, code === CLOSE.tooLarge ? `A frame may be at most ${LIMITS.frameBytes / 1024} KB.` : reason);
-}
-
 function frameHandlers(frames) {
-  const compile = ([type, { role, body, handler }]) => {
+  const compile = ([type, { role, body, returns, handler }]) => {
     if (!isKnownRole(role)) throw new Error(`The frame "${type}" must declare its role.`);
-    return [type, { role, check: checkerOf(object(body)), handler }];
+    return [
+      type,
+      {
+        role,
+        check: checkerOf(object(body)),
+        toJson: returns ? serializerOf(returns) : JSON.stringify,
+        handler,
+      },
+    ];
   };
   return new Map(frames.map(compile));
 }
@@ -74,11 +76,8 @@ export function serveSocket(app, context, { frames, usualLimiter }) {
       if (!known) throw malformed('The frame is not JSON of a type that this server takes.');
       checkRole(request.viewer, known.role);
       known.check(frame);
-      subscriber.send({
-        type: 'ack',
-        clientId,
-        data: await known.handler({ viewer: request.viewer, body: frame }),
-      });
+      const result = await known.handler({ viewer: request.viewer, body: frame });
+      subscriber.send({ type: 'ack', clientId, data: JSON.parse(known.toJson(result)) });
     } catch (error) {
       const refusal = toRefusal(error, log, '/ws');
       subscriber.send({ type: 'error', clientId, status: refusal.status, error: refusal });
@@ -86,8 +85,7 @@ export function serveSocket(app, context, { frames, usualLimiter }) {
   }
 
   app.get('/ws', { websocket: true, compress: false }, (socket, request) => {
-    nameFrameLimit(socket);
-    const subscriber = new Subscriber(socket, request.socket);
+    const subscriber = new Subscriber(socket);
     const helloTimer = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
     let turn = null;
     let waiting = 0;

@@ -1,6 +1,4 @@
-import { toWire } from '../events/wire.js';
-
-export const CLOSE = { tooLarge: 1009, tryAgain: 1013, malformed: 4400, badToken: 4401 };
+export const CLOSE = { tryAgain: 1013, malformed: 4400, badToken: 4401 };
 
 // An app that stops reading is dropped at this backlog, and catches up by its cursor later.
 const MOST_UNSENT_BYTES = 1024 * 1024;
@@ -11,14 +9,11 @@ export class Subscriber {
   token = '';
   viewer = null;
   #socket;
-  #stream;
   #held = [];
   #heldBytes = 0;
 
-  /** `stream` is the connection under `socket`. With compression off, `ws` queues nothing that it could overtake. */
-  constructor(socket, stream) {
+  constructor(socket) {
     this.#socket = socket;
-    this.#stream = stream;
   }
 
   isOpen() {
@@ -35,11 +30,11 @@ export class Subscriber {
 
   #write(frame) {
     if (this.#socket.bufferedAmount > MOST_UNSENT_BYTES) this.drop();
-    else if (this.isOpen()) this.#stream.write(frame);
+    else if (this.isOpen()) this.#socket.send(frame, { binary: false });
   }
 
   send(message) {
-    this.#write(toWire(message));
+    this.#write(JSON.stringify(message));
   }
 
   /** Takes a new event's frame from the hub. */

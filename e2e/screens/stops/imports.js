@@ -1,0 +1,3 @@
+export default {
+  manager: [{ route: '(staff)/staff/import-bills' }, { route: '(staff)/staff/import-register' }],
+};

@@ -1,0 +1,15 @@
+export default {
+  resident: [
+    { route: '(resident)/bills/index' },
+    { route: '(resident)/bills/[id]', id: (records) => records.bill.id },
+    { route: '(resident)/pay', query: ({ bill, declined }) => `billId=${bill.id}&paymentId=${declined.id}` },
+    { route: '(resident)/expenses' },
+    { route: '(resident)/extras/index' },
+    { route: '(resident)/extras/[id]', id: (records) => records.item.id },
+  ],
+  manager: [
+    { route: '(staff)/staff/catalog' },
+    { route: '(staff)/staff/catalog', press: 'moneyStaff:catalog.add' },
+    { route: '(staff)/staff/refunds' },
+  ],
+};

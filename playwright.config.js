@@ -6,8 +6,8 @@ export default defineConfig({
   testMatch: '**/*.spec.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only the second time is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  retries: 0,
+  failOnFlakyTests: true,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

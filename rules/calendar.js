@@ -27,6 +27,20 @@ export function dayOfMonth(date, day) {
   return wanted < last ? wanted : last;
 }
 
+// A meter may have stood for decades, and its next verification may be sixteen years away.
+const PLAUSIBLE_YEARS = { back: 40, ahead: 20 };
+
+/** The range outside which a typed date can only be a slip. */
+export const plausibleDates = (today) => ({
+  first: addMonths(today, -12 * PLAUSIBLE_YEARS.back),
+  last: addMonths(today, 12 * PLAUSIBLE_YEARS.ahead),
+});
+
+export function isPlausibleDate(text, today) {
+  const { first, last } = plausibleDates(today);
+  return isDate(text) && text >= first && text <= last;
+}
+
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** The seven dates of the date's week, from Monday. */

@@ -1,6 +1,10 @@
+import { createContext, use, useMemo } from 'react';
 import { saveDraft } from '@/services/drafts';
 import { useDrafts } from '@/stores/drafts';
 import { useSession } from '@/stores/session';
+
+/** Holds a function that hears of each draft that a screen reads, so that a screen which fails can offer to drop them. */
+export const DraftWatcher = createContext(null);
 
 export const draftOf = (key) => useDrafts.getState()[key];
 
@@ -15,7 +19,10 @@ export function useSetDraft(key, initial) {
 
 /** Like `useState`, but kept for this user across restarts. Gives `[draft, setDraft, clearDraft]`. */
 export function useDraft(key, initial) {
-  const draft = useDrafts((drafts) => drafts[key]);
+  const watch = use(DraftWatcher);
+  // Told while drawing, since a screen that fails runs no effects.
+  const watched = useMemo(() => watch?.(key) ?? key, [watch, key]);
+  const draft = useDrafts((drafts) => drafts[watched]);
   const setDraft = useSetDraft(key, initial);
   return [draft ?? initial, setDraft, () => setDraft(undefined)];
 }

@@ -10,7 +10,7 @@ import {
   toDate,
   toInstant,
 } from './format';
-import i18n, { i18nReady } from './i18n';
+import i18n, { startLanguage } from './i18n';
 
 const NOW = Date.parse('2027-01-20T09:00:00Z');
 const setOffset = (utcOffsetMinutes) => queryClient.setQueryData(['settings'], { utcOffsetMinutes });
@@ -18,7 +18,7 @@ const setOffset = (utcOffsetMinutes) => queryClient.setQueryData(['settings'], {
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   setOffset(180);
-  await i18nReady;
+  await startLanguage();
   await i18n.changeLanguage('en');
 });
 

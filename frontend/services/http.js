@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import axios from 'axios';
-import { setOnline } from '@/stores/connection';
+import { setOnline, setOutdated } from '@/stores/connection';
 import { isCurrentToken, useSession } from '@/stores/session';
 import { noteServerTime } from './clock';
+import { errorOf, needsNewerApp, serverTimeOf } from './delivery/answers';
 import { SERVER_URL } from './device/server';
 import { noAnswer, refusal, RequestError } from './delivery/request-error';
 
@@ -35,24 +36,18 @@ function attachSession(config) {
   return config;
 }
 
-function errorOf({ status, data }) {
-  if (data?.error?.code) return refusal(status, data.error);
-  return refusal(status, { code: status === 413 ? 'too_large' : 'unexpected' });
-}
-
 function acceptResponse(response) {
-  const { config, headers, status, data } = response;
-  const serverTime = Number(headers['x-server-time']);
-  // A Wi-Fi sign-in page or a proxy answers in place of the server, and that settles nothing.
-  const isJson = !isDownload(config) && typeof data === 'object';
-  const isFromServer = serverTime > 0 || isJson || status === 413;
-  setOnline(isFromServer);
-  if (!isFromServer) throw noAnswer();
+  const { config, status } = response;
+  const serverTime = serverTimeOf(response);
+  const error = errorOf(response);
+  setOnline(serverTime !== null || status === 413);
+  if (serverTime) setOutdated(needsNewerApp(response));
+  if (error?.offline) throw error;
   // A download may come from the browser's cache, with the time at which it was first sent.
-  if (serverTime > 0 && !isDownload(config)) noteServerTime(serverTime, config.askedAt);
+  if (serverTime && !isDownload(config)) noteServerTime(serverTime, config.askedAt);
   if (config.token && !isCurrentToken(config.token)) throw sessionEnded(status);
   if (status === 401) reportRefusedToken(config.token);
-  if (status >= 400) throw errorOf(response);
+  if (error) throw error;
   return response;
 }
 

@@ -32,10 +32,13 @@ const started = i18n.init({
   showSupportNotice: false,
 });
 
+let ready;
+
 /** Settles once the strings of the chosen language are at hand. */
-export const i18nReady = Promise.all([readJson(KEY).catch(() => null), started]).then(([chosen]) =>
-  isSpoken(chosen) ? i18n.changeLanguage(chosen) : undefined,
-);
+export const startLanguage = () =>
+  (ready ??= Promise.all([readJson(KEY).catch(() => null), started]).then(([chosen]) =>
+    isSpoken(chosen) ? i18n.changeLanguage(chosen) : undefined,
+  ));
 
 export async function chooseLanguage(language) {
   // Without storage the choice lasts until the app closes, which is no reason to refuse it.

@@ -1,4 +1,4 @@
-import { keptOffline, PRIORITY, queryClient } from './cache';
+import { isBelow, keptOffline, PRIORITY, queryClient, refresh } from './cache';
 import { getJson } from './http';
 
 export const meQuery = {
@@ -7,7 +7,15 @@ export const meQuery = {
   ...keptOffline(PRIORITY.essential),
 };
 
-export const settingsQuery = { queryKey: ['settings'], queryFn: () => getJson('/settings') };
+export const isMeQuery = isBelow(meQuery.queryKey);
+export const refreshMe = () => refresh(meQuery.queryKey);
+
+// It is nobody's own, so it outlives a sign-out.
+export const settingsQuery = {
+  queryKey: ['settings'],
+  queryFn: () => getJson('/settings'),
+  meta: { isPublic: true },
+};
 
 export const getMe = () => queryClient.getQueryData(meQuery.queryKey);
 
@@ -15,7 +23,7 @@ export const getMe = () => queryClient.getQueryData(meQuery.queryKey);
 export function onMeChange(listener) {
   let known = getMe();
   return queryClient.getQueryCache().subscribe(({ query }) => {
-    if (query.queryKey[0] !== 'me') return;
+    if (!isMeQuery(query)) return;
     const previous = known;
     known = getMe();
     if (known && known !== previous) listener(known, previous);

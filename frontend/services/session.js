@@ -5,7 +5,6 @@ import { openCache, saveCache, setCursor, wipeCache } from './cache/persistence'
 import { restoreClock } from './clock';
 import { clearCredentials, loadCredentials, saveCredentials } from './device/credentials';
 import { restoreDrafts } from './drafts';
-import { onRefusedToken } from './http';
 import { meQuery } from './me';
 import { restorePreferences } from './preferences';
 
@@ -44,5 +43,3 @@ export function endSession() {
   useSession.setState(SIGNED_OUT);
   return Promise.all([wipeCache(), inTurn(clearCredentials)]);
 }
-
-onRefusedToken(endSession);

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { holdTaps } from './taps';
 
 const SHORTEST_SHOWING_MS = 4 * SECOND_MS;
 const READING_MS_A_LETTER = 60;
@@ -29,8 +30,10 @@ export const raiseBanner = (banner) =>
 /** Asks a question, and gives true for its confirming button. A newer question answers the older with false. */
 export function confirm(question) {
   useFeedback.getState().dialog?.answer(false);
+  holdTaps();
   return new Promise((resolve) => {
     const answer = (confirmed) => {
+      holdTaps();
       dismiss('dialog');
       resolve(confirmed);
     };

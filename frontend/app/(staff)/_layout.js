@@ -5,7 +5,15 @@ import { isManagersPath } from '@/components/home/StaffMenu/sections';
 import { memberScreenLayout } from '@/components/navigation/MemberScreen';
 import { useMe } from '@/hooks/useMe';
 
-const STAFF_NAMESPACES = ['building', 'imports', 'metersStaff', 'moneyStaff', 'newsStaff', 'requestsStaff'];
+const STAFF_NAMESPACES = [
+  'building',
+  'imports',
+  'metersStaff',
+  'moneyStaff',
+  'newsStaff',
+  'requestsStaff',
+  'status',
+];
 
 export default function StaffLayout() {
   // Waits for the staff's strings, which a browser fetches only now.

@@ -7,12 +7,12 @@ import DateField from '@/components/ui/DateField';
 import MonthChart from '@/components/ui/MonthChart';
 import QueryState from '@/components/ui/QueryState';
 import Text from '@/components/ui/Text';
-import i18n, { i18nReady } from '@/services/i18n';
+import i18n, { startLanguage } from '@/services/i18n';
 import { confirm } from '@/stores/feedback';
 import { nativeFaults } from '@/testing/native-faults';
 
 jest.useFakeTimers();
-beforeAll(() => i18nReady.then(() => i18n.changeLanguage('en')));
+beforeAll(() => startLanguage().then(() => i18n.changeLanguage('en')));
 
 test('a question asked over a sheet is drawn once, and gives its answer', async () => {
   render(

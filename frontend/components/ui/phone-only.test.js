@@ -7,7 +7,7 @@ import FormScroll from '@/components/ui/FormScroll';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import i18n, { i18nReady } from '@/services/i18n';
+import i18n, { startLanguage } from '@/services/i18n';
 import { pass } from '@/testing/app';
 import { nativeFaults } from '@/testing/native-faults';
 
@@ -16,7 +16,7 @@ import { nativeFaults } from '@/testing/native-faults';
 const IS_IOS = Platform.OS === 'ios';
 
 jest.useFakeTimers();
-beforeAll(() => i18nReady.then(() => i18n.changeLanguage('ru')));
+beforeAll(() => startLanguage().then(() => i18n.changeLanguage('ru')));
 
 function keyboard(change, screenY) {
   const event = `keyboard${IS_IOS ? 'Will' : 'Did'}${change}`;

@@ -3,7 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import webViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { signOut, signInWithCode } from '@/services/auth';
-import { chooseLanguage, i18nReady } from '@/services/i18n';
+import { chooseLanguage, startLanguage } from '@/services/i18n';
 import { pass } from '@/testing/app';
 import { setAppState } from '@/testing/phone';
 import { addAccount, server } from '@/testing/server';
@@ -62,7 +62,7 @@ function createPayment({ body }) {
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
-  await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
+  await Promise.all([startLanguage().then(() => chooseLanguage('en')), pass(100)]);
   payments = [];
   addAccount(PHONE, { settings: { utcOffsetMinutes: 180, paymentsEnabled: true } });
   server.routes['POST /payments'] = createPayment;

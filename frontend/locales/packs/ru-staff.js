@@ -4,5 +4,6 @@ import metersStaff from '../ru/metersStaff';
 import moneyStaff from '../ru/moneyStaff';
 import newsStaff from '../ru/newsStaff';
 import requestsStaff from '../ru/requestsStaff';
+import status from '../ru/status';
 
-export default { building, imports, metersStaff, moneyStaff, newsStaff, requestsStaff };
+export default { building, imports, metersStaff, moneyStaff, newsStaff, requestsStaff, status };

@@ -1,3 +1,4 @@
+import { matchQuery } from '@tanstack/react-query';
 import { isTemporary } from '../delivery/request-error';
 import { queryClient } from './client';
 
@@ -63,6 +64,14 @@ export function putCached(options, data) {
   queryClient.setQueryData(options.queryKey, data);
 }
 
+/** Calls `listener()` whenever a query below `queryKey` gets data. Gives the function that stops it. */
+export const onCached = (queryKey, listener) =>
+  queryCache.subscribe(({ action, query }) => {
+    if (action?.type === 'success' && matchQuery({ queryKey }, query)) listener();
+  });
+
+export const isBelow = (queryKey) => (query) => matchQuery({ queryKey }, query);
+
 function afterSuccess(query, { manual }) {
   if (manual && isFetching(query)) return markOutdated(query);
   const isWholeFetch = !manual && !query.state.fetchMeta?.fetchMore;
@@ -72,9 +81,10 @@ function afterSuccess(query, { manual }) {
   if (!manual) refetchSoon();
 }
 
-queryCache.subscribe(({ type, query, action }) => {
-  if (type !== 'updated') return;
-  if (action.type === 'invalidate') outdated.add(query);
-  if (action.type === 'fetch') changedMidFetch.delete(query);
-  if (action.type === 'success') afterSuccess(query, action);
-});
+export const followFreshness = () =>
+  queryCache.subscribe(({ type, query, action }) => {
+    if (type !== 'updated') return;
+    if (action.type === 'invalidate') outdated.add(query);
+    if (action.type === 'fetch') changedMidFetch.delete(query);
+    if (action.type === 'success') afterSuccess(query, action);
+  });

@@ -1,3 +1,3 @@
 export { isWithdrawn, keptOffline, PRIORITY, queryClient } from './client';
-export { putCached, refresh, updateCached } from './freshness';
+export { isBelow, onCached, putCached, refresh, updateCached } from './freshness';
 export { changeItems, listItems, pagedList } from './lists';

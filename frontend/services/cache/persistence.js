@@ -81,9 +81,10 @@ function saveSoon() {
   if (open) timer ??= setTimeout(saveCache, SAVE_DELAY_MS);
 }
 
-queryCache.subscribe(({ type, query }) => {
-  if ((type === 'updated' || type === 'removed') && query.meta?.priority) saveSoon();
-});
+export const followCache = () =>
+  queryCache.subscribe(({ type, query }) => {
+    if ((type === 'updated' || type === 'removed') && query.meta?.priority) saveSoon();
+  });
 
 /** The `seq` of the last event that the cache reflects, or null when there is none. */
 export const getCursor = () => open?.cursor ?? null;
@@ -126,7 +127,7 @@ export function openCache(userId) {
 
 export function wipeCache() {
   open = null;
-  queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'settings' });
+  queryClient.removeQueries({ predicate: (query) => !query.meta?.isPublic });
   queryClient.getMutationCache().clear();
   useConnection.setState({ updatedAt: null });
   return inTurn(() => removeUnder(ROOT));

@@ -49,3 +49,10 @@ export function keepReleaseCurrent() {
   }
   setTimeout(() => register().catch(() => {}), REGISTER_DELAY_MS);
 }
+
+export async function loadNewestRelease() {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.update().catch(() => {});
+  // A worker that is still installing reloads the page when it takes over.
+  if (!registration?.installing) window.location.reload();
+}

@@ -6,7 +6,7 @@ import { getCursor, setCursor } from '../cache/persistence';
 import { serverNow } from '../clock';
 import { reportCrash } from '../device/crash-reports';
 import { http } from '../http';
-import { i18nReady } from '../i18n';
+import { startLanguage } from '../i18n';
 import { getMe } from '../me';
 import { deliver } from '../push/delivery';
 
@@ -36,7 +36,7 @@ export function createEventReader({ token, userId }, features) {
   }
 
   async function apply({ events, seq, reset }) {
-    await i18nReady;
+    await startLanguage();
     if (!isCurrentToken(token)) return;
     const cursor = reset ? null : getCursor();
     if (cursor === null) refresh(EVERYTHING);

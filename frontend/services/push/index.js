@@ -1,12 +1,12 @@
 import { usePush } from '@/stores/push';
 import * as device from '../device/notifications';
-import i18n, { i18nReady } from '../i18n';
+import i18n, { startLanguage } from '../i18n';
 import { changePreferences } from '../preferences';
 import { dismiss, onMessage } from './delivery';
 import { replaceReminders } from './reminders';
 
 async function createChannels() {
-  await i18nReady;
+  await startLanguage();
   await device.createChannels((channel) => i18n.t(`push:channels.${channel}`));
 }
 

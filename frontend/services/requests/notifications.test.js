@@ -1,4 +1,4 @@
-import i18n, { i18nReady } from '@/services/i18n';
+import i18n, { startLanguage } from '@/services/i18n';
 import { notifyOfStep } from './notifications';
 
 const resident = { me: { user: { role: 'resident' }, apartments: [{ id: 'home' }] } };
@@ -18,7 +18,7 @@ const step = (fields) => ({
 const raised = (change, context) => [notifyOfStep(change, context)].flat().filter(({ id }) => id);
 
 beforeAll(async () => {
-  await i18nReady;
+  await startLanguage();
   await i18n.changeLanguage('en');
 });
 

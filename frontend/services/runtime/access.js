@@ -3,7 +3,7 @@ import { queryClient, refresh } from '../cache';
 import { saveCache } from '../cache/persistence';
 import { reportCrash } from '../device/crash-reports';
 import { clearImageCache } from '../device/image-cache';
-import { onMeChange } from '../me';
+import { isMeQuery, onMeChange } from '../me';
 import { forgetNotifications } from '../push/delivery';
 
 const linksOf = (me) => me.apartments.map(({ id, entrance, linkedAt }) => `${id} ${entrance} ${linkedAt}`);
@@ -12,7 +12,7 @@ const hasMoreAccess = (me, other) =>
   ROLES.indexOf(me.user.role) > ROLES.indexOf(other.user.role) ||
   linksOf(me).some((link) => !linksOf(other).includes(link));
 
-const isNotMe = (query) => query.queryKey[0] !== 'me';
+const isNotMe = (query) => !isMeQuery(query);
 
 // News, photos and threads don't name the link that gave them, so all of it goes and the rest comes back.
 function forgetWhatWasSeen() {

@@ -1,13 +1,17 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { SIGNED_OUT, useSession } from '@/stores/session';
-import { cancelBackgroundWork } from '../device/background';
+import { followFreshness } from '../cache/freshness';
+import { followCache } from '../cache/persistence';
+import { cancelBackgroundWork, defineBackgroundWork } from '../device/background';
 import { reportCrash } from '../device/crash-reports';
 import { isForeground } from '../device/foreground';
 import { clearImageCache } from '../device/image-cache';
 import { draftsWritten } from '../drafts';
+import { onRefusedToken } from '../http';
+import { startLanguage } from '../i18n';
 import { removeUnusedPhotos } from '../photos/cleanup';
 import { clearPush } from '../push/upkeep';
-import { restoreSession } from '../session';
+import { endSession, restoreSession } from '../session';
 import { startSessionSync } from './session-sync';
 
 const KEYCHAIN_TRIES = 3;
@@ -21,14 +25,14 @@ function clearPhone() {
   return Promise.allSettled([clearPush(), clearImageCache(), cancelBackgroundWork(), photos]);
 }
 
-useSession.subscribe((session, previous) => {
+function followSession(session, previous) {
   if (session.status === previous.status && session.token === previous.token) return;
   clearTimeout(cleanup);
   sync?.stop();
   sync = session.status === 'signedIn' ? startSessionSync(session) : null;
   if (sync) cleanup = setTimeout(() => removeUnusedPhotos().catch(reportCrash), CLEANUP_DELAY_MS);
   if (session.status === 'signedOut') clearPhone();
-});
+}
 
 /**
  * A keychain that can't be read is usually a locked phone, so the session stays loading until the app is
@@ -47,7 +51,17 @@ export async function startApp(triesLeft = KEYCHAIN_TRIES) {
   }
 }
 
-export async function syncInBackground() {
+async function syncInBackground() {
   await restoreSession();
   await sync?.syncOnce();
+}
+
+/** Connects the services to each other. The entry file calls it, since a background task draws no screen. */
+export function startRuntime() {
+  startLanguage();
+  followFreshness();
+  followCache();
+  onRefusedToken(endSession);
+  useSession.subscribe(followSession);
+  defineBackgroundWork(syncInBackground);
 }

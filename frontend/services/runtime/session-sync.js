@@ -7,7 +7,7 @@ import { reportCrash } from '../device/crash-reports';
 import { isForeground, onForegroundChange, RUNS_IN_BACKGROUND } from '../device/foreground';
 import { onNetworkChange } from '../device/network';
 import { createFeed } from '../feed';
-import { i18nReady } from '../i18n';
+import { startLanguage } from '../i18n';
 import { drainOutbox, loadOutbox, openOutbox, outboxItems } from '../outbox';
 import { readPermission } from '../push';
 import { applyReminders } from '../push/reminders';
@@ -80,7 +80,7 @@ export function startSessionSync(session) {
     followAccess(),
   ];
 
-  const started = Promise.allSettled([loadOutbox(), readPermission(), i18nReady]).then(() => {
+  const started = Promise.allSettled([loadOutbox(), readPermission(), startLanguage()]).then(() => {
     if (!stopped) stops.push(...features.flatMap((feature) => feature.watch?.() ?? []));
   });
   scheduleBackgroundWork().catch(reportCrash);

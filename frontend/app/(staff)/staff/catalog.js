@@ -8,30 +8,33 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import StatusPill from '@/components/ui/StatusPill';
 import { useWholeCatalog } from '@/hooks/money/useCatalog';
+import { listItems } from '@/services/cache';
 import { formatMoney } from '@/services/format';
 
 export default function Catalog() {
   const { t } = useTranslation('moneyStaff');
-  const [edited, setEdited] = useState(null);
+  const catalog = useWholeCatalog();
+  const [opened, setOpened] = useState(null);
+  const edited = opened && (listItems(catalog.data).find(({ id }) => id === opened.id) ?? opened);
   return (
     <Screen
       title={t('catalog.title')}
       scroll={false}
-      footer={<Button icon="add" label={t('catalog.add')} onPress={() => setEdited({})} />}
+      footer={<Button icon="add" label={t('catalog.add')} onPress={() => setOpened({})} />}
     >
       <PagedList
-        query={useWholeCatalog()}
+        query={catalog}
         empty={<EmptyState icon="sparkles" title={t('catalog.empty')} text={t('catalog.emptyText')} />}
         renderItem={({ item }) => (
           <ListRow
             title={item.title}
             subtitle={formatMoney(item.priceKop)}
             trailing={item.active ? null : <StatusPill label={t('catalog.hidden')} />}
-            onPress={() => setEdited(item)}
+            onPress={() => setOpened(item)}
           />
         )}
       />
-      {edited && <CatalogItemSheet item={edited} onDone={() => setEdited(null)} />}
+      {edited && <CatalogItemSheet item={edited} onDone={() => setOpened(null)} />}
     </Screen>
   );
 }

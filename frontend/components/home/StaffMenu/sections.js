@@ -6,12 +6,24 @@ const STAFF_SECTIONS = [
     tone: 'brand',
     screens: { inbox: 'chatbubbles', requests: 'construct', slots: 'calendar', readings: 'speedometer' },
   },
-  { name: 'residents', tone: 'info', managersOnly: true, screens: { news: 'megaphone', ratings: 'star' } },
+  {
+    name: 'residents',
+    tone: 'info',
+    managersOnly: true,
+    screens: { news: 'megaphone', invite: 'qr-code', ratings: 'star' },
+  },
   {
     name: 'money',
     tone: 'warning',
     managersOnly: true,
-    screens: { 'import-bills': 'receipt', catalog: 'sparkles', refunds: 'arrow-undo' },
+    screens: {
+      'import-bills': 'receipt',
+      'import-payments': 'card',
+      debts: 'wallet',
+      bank: 'cash',
+      catalog: 'sparkles',
+      refunds: 'arrow-undo',
+    },
   },
   {
     name: 'building',
@@ -20,6 +32,7 @@ const STAFF_SECTIONS = [
     screens: {
       apartments: 'business',
       'import-register': 'document-attach',
+      'import-readings': 'documents',
       roles: 'people',
       settings: 'settings',
     },

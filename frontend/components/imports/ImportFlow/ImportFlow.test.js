@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { signOut, signInWithCode } from '@/services/auth';
-import { chooseLanguage, i18nReady } from '@/services/i18n';
+import { chooseLanguage, startLanguage } from '@/services/i18n';
 import { pass } from '@/testing/app';
 import { folderUri, phone } from '@/testing/phone';
 import { addAccount, server } from '@/testing/server';
@@ -37,7 +37,7 @@ let sent;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
+  await Promise.all([startLanguage().then(() => chooseLanguage('en')), pass(100)]);
   addAccount('+79120000001');
   await signInWithCode('+79120000001', '000000');
   sent = [];

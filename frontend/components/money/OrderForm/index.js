@@ -11,7 +11,7 @@ import Text from '@/components/ui/Text';
 import { usePaymentsEnabled } from '@/hooks/money/useBills';
 import { useOrderForm } from '@/hooks/money/useOrderForm';
 import { useToday } from '@/hooks/useToday';
-import { formatMoney } from '@/services/format';
+import { formatMoney, errorText } from '@/services/format';
 import { useConnection } from '@/stores/connection';
 
 const openPayment = (order) => router.replace({ pathname: '/pay', params: { orderId: order.id } });
@@ -31,7 +31,7 @@ function Fields({ item, apartment }) {
         onChange={(date) => form.setFieldValue('date', date)}
       />
       <FormField form={form} name="comment" label={t('order.comment')} limit={LIMITS.comment} multiline />
-      {form.status ? <Notice tone="danger" text={form.status} /> : null}
+      {form.status ? <Notice tone="danger" text={errorText(form.status)} /> : null}
       <Text variant="small" tone="secondary">
         {t(online ? 'order.terms' : 'order.offline')}
       </Text>

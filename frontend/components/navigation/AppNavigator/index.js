@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
+import UpdateNeeded from '@/components/navigation/UpdateNeeded';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import { useAccess } from '@/hooks/useAccess';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useMe } from '@/hooks/useMe';
 import { hideSplash } from '@/services/device/appearance';
-import { i18nReady } from '@/services/i18n';
+import { startLanguage } from '@/services/i18n';
+import { useConnection } from '@/stores/connection';
 import ReturnToLink from './ReturnToLink';
 
 function AccountLoading() {
@@ -21,17 +23,19 @@ function AccountLoading() {
 export default function AppNavigator() {
   useAppRuntime();
   const access = useAccess();
+  const isOutdated = useConnection((connection) => connection.isOutdated);
   const [hasStrings, setHasStrings] = useState(false);
   const ready = hasStrings && access !== 'loading';
   const admitted = access === 'resident' || access === 'staff';
 
   useEffect(() => {
-    i18nReady.finally(() => setHasStrings(true));
+    startLanguage().finally(() => setHasStrings(true));
   }, []);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
 
+  if (ready && isOutdated) return <UpdateNeeded />;
   return (
     <>
       {ready && access === 'unknown' && <AccountLoading />}

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { hideSplash } from '@/services/device/appearance';
 import { reportCrash } from '@/services/device/crash-reports';
 import styles from './styles';
 
-export default function CrashScreen({ error, retry }) {
+export default function CrashScreen({ error, retry, onDiscard }) {
   const { t } = useTranslation('home');
   useEffect(() => {
     hideSplash();
@@ -24,6 +25,9 @@ export default function CrashScreen({ error, retry }) {
         text={t('crash.text')}
         action={{ label: t('retry'), onPress: restart }}
       />
+      {onDiscard && (
+        <Button variant="danger" label={t('crash.discard')} onPress={onDiscard} style={styles.discard} />
+      )}
     </ScrollView>
   );
 }

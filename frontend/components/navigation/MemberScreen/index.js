@@ -1,6 +1,6 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '@/hooks/useAccess';
+import ScreenGuard from './ScreenGuard';
 
 /**
  * Stands around every screen behind sign-in. Formatters read the language outside React, where memoised
@@ -10,7 +10,7 @@ function MemberScreen({ children }) {
   const { i18n } = useTranslation();
   const access = useAccess();
   if (access !== 'resident' && access !== 'staff') return null;
-  return <Fragment key={i18n.language}>{children}</Fragment>;
+  return <ScreenGuard key={i18n.language}>{children}</ScreenGuard>;
 }
 
 export const memberScreenLayout = ({ children }) => <MemberScreen>{children}</MemberScreen>;

@@ -8,7 +8,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { signOut, signInWithCode } from '@/services/auth';
 import { queryClient } from '@/services/cache';
 import { saveDraft } from '@/services/drafts';
-import { chooseLanguage, i18nReady } from '@/services/i18n';
+import { chooseLanguage, startLanguage } from '@/services/i18n';
 import { useSession } from '@/stores/session';
 import { pass } from '@/testing/app';
 import { phone, setAppState } from '@/testing/phone';
@@ -45,7 +45,7 @@ const photoCount = () => screen.queryAllByRole('button', { name: /^Remove photo/
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  await Promise.all([i18nReady.then(() => chooseLanguage('en')), pass(100)]);
+  await Promise.all([startLanguage().then(() => chooseLanguage('en')), pass(100)]);
   addAccount('+79120000001');
   await signInWithCode('+79120000001', '000000');
 });

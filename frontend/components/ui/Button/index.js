@@ -4,6 +4,7 @@ import Icon from '@/components/ui/Icon';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
+import { useTapsHeld } from '@/stores/taps';
 import { colors, gradients, tones } from '@/styles/theme';
 import styles from './styles';
 
@@ -28,11 +29,13 @@ export default function Button({
 }) {
   const color = INKS[variant];
   const cramped = useCramped();
+  const held = useTapsHeld();
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      held={held}
       onPress={() => onPress()}
       style={[styles.button, compact && styles.compact, half && styles.half, styles[variant], style]}
       {...rest}

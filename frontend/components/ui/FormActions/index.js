@@ -4,26 +4,69 @@ import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
+import { errorText } from '@/services/format';
+import Choice from './Choice';
 import styles from './styles';
 
-/** The end of a `useServerForm` form: why saving failed, and the buttons. */
-export default function FormActions({ form, label }) {
+/**
+ * The end of a `useServerForm` form: why sending failed, and the button or the choice that takes its place.
+ * `labels` may reword `amend`, `anew` and `anyway`.
+ */
+export default function FormActions({ form, label, labels = {}, disabled, onSubmit = form.submitForm }) {
   const { t } = useTranslation();
-  const problem = form.status ?? (form.submitCount > 0 && !form.isValid && t('edits.checkFields'));
+  const { status, storedEarlier, movedOn, isSubmitting } = form;
+  const problem = status
+    ? errorText(status, form.namespace)
+    : form.submitCount > 0 && !form.isValid && t('edits.checkFields');
+  const way = (name, onPress, isOff) => ({
+    label: labels[name] ?? t(`edits.${name}`),
+    onPress,
+    disabled: isOff || isSubmitting,
+  });
+
   return (
     <Stack gap="sm">
       {problem ? <Notice tone="danger" text={problem} /> : null}
-      <View style={styles.row}>
-        <Button
-          label={label ?? t('save')}
-          busy={form.isSubmitting}
-          onPress={form.submitForm}
-          style={styles.submit}
+      {storedEarlier ? (
+        <Choice
+          title={t('edits.storedTitle')}
+          text={t('edits.storedText')}
+          lines={storedEarlier.lines}
+          ways={[
+            way('amend', storedEarlier.amend, disabled),
+            way('keep', storedEarlier.keep),
+            way('anew', storedEarlier.sendAnew, disabled),
+          ]}
         />
-        {form.isEdited && (
-          <IconButton icon="arrow-undo-outline" label={t('edits.discard')} onPress={form.discard} />
-        )}
-      </View>
+      ) : movedOn ? (
+        <Choice
+          title={t('edits.movedTitle')}
+          text={t(movedOn.lines.length > 0 ? 'edits.movedNow' : 'edits.movedText')}
+          lines={movedOn.lines}
+          ways={[
+            way('anyway', movedOn.sendAnyway, disabled || movedOn.isLoading),
+            way('discard', movedOn.dismiss),
+          ]}
+        />
+      ) : (
+        <View style={styles.row}>
+          <Button
+            label={label ?? t('save')}
+            busy={isSubmitting}
+            disabled={disabled}
+            onPress={onSubmit}
+            style={styles.submit}
+          />
+          {form.isEdited && (
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('edits.discard')}
+              disabled={isSubmitting}
+              onPress={form.discard}
+            />
+          )}
+        </View>
+      )}
     </Stack>
   );
 }

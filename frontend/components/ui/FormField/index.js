@@ -1,6 +1,6 @@
 import Field from '@/components/ui/Field';
 
-/** A Field bound to one value of `form`, the result of useFormik. */
+/** A Field bound to one value of `form`, the result of useServerForm. */
 export default function FormField({ form, name, ...field }) {
   const { value, touched, error } = form.getFieldMeta(name);
   return (

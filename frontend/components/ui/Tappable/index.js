@@ -1,11 +1,12 @@
 import { Pressable } from 'react-native';
 import styles from './styles';
 
-export default function Tappable({ role = 'button', disabled, style, ...rest }) {
+/** One that is `held` takes no taps, but looks as usual. */
+export default function Tappable({ role = 'button', disabled, held, style, ...rest }) {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      disabled={disabled || held}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

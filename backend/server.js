@@ -28,6 +28,7 @@ export async function startServer(config, log) {
     const app = await buildApp(context, features);
     const jobs = createJobs(
       [
+        context.clock.job,
         ...features.flatMap((feature) => feature.jobs ?? []),
         ...(config.backups ? [await nightlyBackup(context)] : []),
       ],

@@ -58,6 +58,7 @@ export function readConfig(env) {
     dailyCodes: wholeNumber(env, 'RAS_SMS_DAILY_CODES', { fallback: 1000, least: 1, most: 1_000_000 }),
     payments: env.RAS_PAYMENTS || null,
     rateLimits: onOrOff(env, 'RAS_RATE_LIMITS'),
+    clockGuard: onOrOff(env, 'RAS_CLOCK_GUARD'),
     backups: onOrOff(env, 'RAS_BACKUPS'),
     backupDir: path.resolve(env.RAS_BACKUP_DIR || path.join(dataDir, 'backups')),
     backupsKept: wholeNumber(env, 'RAS_BACKUPS_KEPT', { fallback: 7, least: 1, most: 1000 }),

@@ -1,5 +1,6 @@
 import { createViewers } from './access/viewers.js';
 import { backUpBeforeUpgrade } from './backup/automatic.js';
+import { createClockGuard } from './clock-guard.js';
 import { openDatabase } from './database/index.js';
 import { migrate } from './database/migrate.js';
 import { createWriteQueue } from './database/write-queue.js';
@@ -49,6 +50,7 @@ export async function openContext(config, log) {
       await database.close();
     },
   };
+  context.clock = createClockGuard(context);
   context.viewers = createViewers(context);
   context.delivery = createDelivery(context);
   context.photos = await openPhotoStore(context);

@@ -22,6 +22,8 @@ export async function startBuilding(t, { now = '2027-01-20T09:00:00Z', env: ownE
     PORT: '0',
     RAS_SMS: fileURLToPath(new URL('./sms-inbox.js', import.meta.url)),
     RAS_RATE_LIMITS: 'off',
+    // A test that moves the clock means that the time has really passed.
+    RAS_CLOCK_GUARD: 'off',
     ...ownEnv,
   };
   const start = () => startServer(readConfig(env), createLog('error'));

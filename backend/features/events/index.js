@@ -23,6 +23,6 @@ export default function events({ feed, delivery, write }) {
         handler: listEvents,
       },
     },
-    jobs: [{ name: 'drop old events', every: '17 * * * *', run: () => write(dropOldEvents) }],
+    jobs: [{ name: 'drop old events', every: '17 * * * *', purges: true, run: () => write(dropOldEvents) }],
   };
 }

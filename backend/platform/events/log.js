@@ -61,6 +61,16 @@ const selectEdge = (edge) => {
 export const oldestSeq = selectEdge('min');
 export const newestSeq = selectEdge('max');
 
+export async function newestEventAt(db) {
+  const event = await db
+    .selectFrom('events')
+    .select('createdAt')
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return event && Date.parse(event.createdAt);
+}
+
 /** The newest event always stays, since the next is numbered from it. */
 export async function dropOldEvents(tx) {
   const oldestKept = await tx

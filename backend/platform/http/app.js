@@ -27,6 +27,8 @@ const ownRoutes = (app) => ({
     summary: 'Answers 200 once the server is ready',
     role: 'anyone',
     scope: scope.building,
+    // Every outbox asks before it sends, with no token, and neighbours share an address.
+    rate: false,
     returns: object({ status: string }),
     handler: () => ({ status: 'ok' }),
   },

@@ -29,6 +29,7 @@ export function routeBuilder({ db, feed, viewers }, { limiterOf, usualLimiter })
     if (!isKnownRole(role) || !scope?.name) throw new Error(`${name} must declare its role and its scope.`);
     const [method, url] = name.split(' ');
     const limit = rate ? limiterOf(rate) : usualLimiter;
+    const isLimited = rate !== false;
 
     return {
       method,
@@ -43,7 +44,7 @@ export function routeBuilder({ db, feed, viewers }, { limiterOf, usualLimiter })
         stampAnswer(reply);
         await feed.settle();
         if (role !== 'anyone') request.viewer = await viewers.byToken(bearerToken(request));
-        await limit(request);
+        if (isLimited) await limit(request);
         checkRole(request.viewer, role);
       },
 

@@ -1,5 +1,5 @@
-// Spaces, brackets, dashes, dots, and the direction marks that contact books paste around a number.
-const DECORATION = /[\s().\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e]/g;
+// Spaces, brackets, dashes, dots, and the invisible marks that contact books paste around and inside a number.
+const DECORATION = /[\s().\-\u2010-\u2015\u2212\p{Cf}]|\ufe0e|\ufe0f/gu;
 const RUSSIAN_NUMBER = /^(?:\+?7|8)(\d{10})$|^(9\d{9})$/;
 
 /** Gives `+7XXXXXXXXXX` for any usual spelling of a Russian number, else null. */
@@ -7,6 +7,13 @@ export function parsePhone(text) {
   const match = RUSSIAN_NUMBER.exec(text.replace(DECORATION, ''));
   return match && `+7${match[1] ?? match[2]}`;
 }
+
+/** Other +7 numbers are landlines, toll lines or Kazakhstan's; 954 is satellite phones. */
+export const isRussianMobile = (phone) => /^\+79(?!54)/.test(phone);
+
+/** A full number as from `parsePhone`, or a short one such as 112. */
+export const parseEmergencyPhone = (text) =>
+  parsePhone(text) ?? /^\d{2,5}$/.exec(text.replace(DECORATION, ''))?.[0] ?? null;
 
 export const formatPhone = (phone) => phone.replace(/^\+7(\d{3})(\d{3})(\d\d)(\d\d)$/, '+7 $1 $2-$3-$4');
 

@@ -5,6 +5,7 @@ const SETTINGS_CHANGED = 'settings.changed';
 const FIELDS = [
   'associationName',
   'contactText',
+  'emergencyPhone',
   'privacyUrl',
   'timeZone',
   'meterWindowStart',

@@ -5,7 +5,7 @@ import { startSession } from '../../platform/access/viewers.js';
 import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { instant } from '../../platform/time.js';
-import { userWithPhone } from '../building/api.js';
+import { noteSignIn, userWithPhone } from '../building/api.js';
 import { checkCodeQuotas } from './code-quota.js';
 import { checkLock, clearWrongCodes, countWrongCode } from './lockout.js';
 
@@ -67,7 +67,9 @@ export async function redeemCode(tx, phone, code) {
   }
   await setState(tx, live.id, 'spent');
   await clearWrongCodes(tx, phone);
-  return startSession(tx, (await userWithPhone(tx, phone)).id);
+  const user = await userWithPhone(tx, phone);
+  await noteSignIn(tx, user);
+  return startSession(tx, user.id);
 }
 
 export async function dropStaleSignIns(tx) {

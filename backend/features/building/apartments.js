@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { apartmentKey, apartmentSortKey, parseApartmentNumber, parseArea } from '@ras/rules/apartment';
+import {
+  accountKey,
+  apartmentKey,
+  apartmentSortKey,
+  parseApartmentNumber,
+  parseArea,
+} from '@ras/rules/apartment';
 import { groupBy } from '@ras/rules/lists';
 import { parsePhone } from '@ras/rules/phone';
 import { accessChanged } from '../../platform/access/viewers.js';
@@ -35,6 +41,28 @@ export async function apartmentsByKey(db, keys) {
   const all = db.selectFrom('apartments').selectAll().orderBy('sortKey');
   const rows = await (keys ? all.where('numberKey', 'in', keys) : all).execute();
   return new Map(rows.map((row) => [row.numberKey, row]));
+}
+
+/** Maps the `accountKey` of each personal account to the rows that have it: one, unless the office has repeated it. */
+export async function apartmentsByAccount(db) {
+  const rows = await db.selectFrom('apartments').selectAll().where('accountNo', '!=', '').execute();
+  return Map.groupBy(rows, (row) => accountKey(row.accountNo));
+}
+
+/** Sets fields of `[{ id, entrance?, areaM2?, accountNo? }]`, already checked. Takes a few thousand. */
+export async function updateApartments(tx, apartments) {
+  if (apartments.length === 0) return;
+  for (const { id, ...fields } of apartments)
+    await tx.updateTable('apartments').set(fields).where('id', '=', id).execute();
+  const ids = apartments.map(({ id }) => id);
+  const residents = await activeLinks(tx)
+    .select('userId')
+    .distinct()
+    .where('apartmentId', 'in', ids)
+    .where('hasSignedIn', '=', 1)
+    .execute();
+  for (const { userId } of residents) await accessChanged(tx, userId);
+  await buildingChanged(tx);
 }
 
 async function checkedNumber(tx, text, ownId) {

@@ -1,4 +1,13 @@
 export { describeViewer } from './account.js';
-export { addApartments, apartmentsByKey } from './apartments.js';
-export { activeLinks, addLinks, newLinksAmong } from './links.js';
-export { isKnownPhone, phoneOrRefuse, setRole, userWithPhone } from './users.js';
+export { addApartments, apartmentsByAccount, apartmentsByKey, updateApartments } from './apartments.js';
+export {
+  activeLinks,
+  addLinks,
+  apartmentsWithApp,
+  endLinks,
+  linkResident,
+  linksOfApartments,
+  newLinksAmong,
+  updateLinks,
+} from './links.js';
+export { isKnownPhone, noteSignIn, phoneOrRefuse, setRole, userWithPhone } from './users.js';

@@ -52,6 +52,7 @@ const settingsRoutes = (context) => ({
     body: {
       'associationName?': text(LIMITS.name),
       'contactText?': text(LIMITS.contactText),
+      'emergencyPhone?': text(40),
       'privacyUrl?': text(LIMITS.link),
       'timeZone?': text(64),
       'meterWindowStart?': integer(1, 31),
@@ -134,7 +135,8 @@ const apartmentRoutes = ({ db, write }) => ({
     summary: 'Remove a link; the API, photos and open sockets are cut at once',
     role: 'manager',
     scope: scope.row('apartments'),
-    handler: ({ row, params }) => write((tx) => unlinkResident(tx, row.id, params.userId)),
+    handler: ({ row, params }) =>
+      write((tx) => unlinkResident(tx, { apartmentId: row.id, userId: params.userId })),
   },
 });
 

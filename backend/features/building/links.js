@@ -2,74 +2,110 @@ import { distinctBy } from '@ras/rules/lists';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { insertMany } from '../../platform/database/queries.js';
 import { notFound } from '../../platform/refusal.js';
-import { digest } from '../../platform/secrets.js';
 import { instant } from '../../platform/time.js';
 import { buildingChanged, newUser, noteFirstLink, userWithPhone } from './users.js';
 
-const fingerprintOf = ({ apartmentId, phone }) => digest(`${apartmentId}:${phone}`);
+const keyOf = ({ apartmentId, phone }) => `${apartmentId}:${phone}`;
 
-const newResidency = (userId, link) => ({
+const newResidency = (userId, { apartmentId, kind, name = '' }) => ({
   userId,
-  apartmentId: link.apartmentId,
-  kind: link.kind,
+  apartmentId,
+  kind,
+  name,
   active: 1,
   linkedAt: instant(),
-  fingerprint: fingerprintOf(link),
 });
 
-/** Linking again changes only the kind; a link that was removed starts anew. */
+const only = (query, { apartmentId, userId }) =>
+  query.where('userId', '=', userId).where('apartmentId', '=', apartmentId);
+
+/** A query over the active links, with each one's user and apartment, for other features to narrow. */
+export const activeLinks = (db) =>
+  db
+    .selectFrom('residencies')
+    .innerJoin('users', 'users.id', 'residencies.userId')
+    .innerJoin('apartments', 'apartments.id', 'residencies.apartmentId')
+    .where('residencies.active', '=', 1);
+
+/** A subquery of the apartments that have the app: someone who is linked to them now has signed in. */
+export const apartmentsWithApp = (db) =>
+  activeLinks(db).select('residencies.apartmentId').where('users.hasSignedIn', '=', 1).distinct();
+
+/** The links of up to a few thousand apartments, the ended ones too (`active` 0), but none of a deleted account. */
+export async function linksOfApartments(db, apartmentIds) {
+  if (apartmentIds.length === 0) return [];
+  return db
+    .selectFrom('residencies')
+    .innerJoin('users', 'users.id', 'residencies.userId')
+    .select([
+      'apartmentId',
+      'userId',
+      'phone',
+      'kind',
+      'residencies.name',
+      'active',
+      'linkedAt',
+      'hasSignedIn',
+    ])
+    .where('apartmentId', 'in', apartmentIds)
+    .where('phone', 'is not', null)
+    .orderBy('linkedAt')
+    .orderBy('phone')
+    .execute();
+}
+
+/** Linking again changes only the kind, and the name if one is given. A link that was ended starts anew. */
 export async function linkResident(tx, link) {
   const user = await userWithPhone(tx, link.phone);
   const residency = newResidency(user.id, link);
-  const { kind, linkedAt } = await tx
-    .insertInto('residencies')
-    .values(residency)
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'apartmentId']).doUpdateSet((eb) => ({
-        kind: link.kind,
-        active: 1,
-        linkedAt: eb
-          .case()
-          .when('residencies.active', '=', 1)
-          .then(eb.ref('residencies.linkedAt'))
-          .else(residency.linkedAt)
-          .end(),
-      })),
-    )
-    .returning(['kind', 'linkedAt'])
-    .executeTakeFirst();
+  const stored = await only(tx.selectFrom('residencies').selectAll(), residency).executeTakeFirst();
+  if (stored?.active) residency.linkedAt = stored.linkedAt;
+  residency.name ||= stored?.name ?? '';
+  await (
+    stored
+      ? only(tx.updateTable('residencies').set(residency), residency)
+      : tx.insertInto('residencies').values(residency)
+  ).execute();
   await noteFirstLink(tx, [user.id]);
   await accessChanged(tx, user.id);
   await buildingChanged(tx);
-  return { userId: user.id, apartmentId: link.apartmentId, phone: link.phone, kind, linkedAt };
+  const { apartmentId, kind, name, linkedAt } = residency;
+  return { userId: user.id, apartmentId, phone: link.phone, kind, name, linkedAt };
 }
 
-export async function unlinkResident(tx, apartmentId, userId) {
-  const removed = await tx
-    .updateTable('residencies')
-    .set({ active: 0 })
-    .where('userId', '=', userId)
-    .where('apartmentId', '=', apartmentId)
-    .returning('userId')
-    .executeTakeFirst();
-  if (!removed) throw notFound();
-  await accessChanged(tx, userId);
-  await buildingChanged(tx);
+/** Sets fields of `[{ apartmentId, userId, name?, kind? }]`. */
+export async function updateLinks(tx, links) {
+  for (const { apartmentId, userId, ...fields } of links) {
+    await only(tx.updateTable('residencies').set(fields), { apartmentId, userId }).execute();
+    if (fields.kind) await accessChanged(tx, userId);
+  }
+  if (links.length > 0) await buildingChanged(tx);
 }
 
-/** Those of `[{ apartmentId, phone, kind }]` that have never existed, each once. Takes a few thousand. */
+/** Ends `[{ apartmentId, userId }]`, which cuts their access at once. */
+export async function endLinks(tx, links) {
+  for (const link of links) {
+    await only(tx.updateTable('residencies').set({ active: 0 }), link).execute();
+    await accessChanged(tx, link.userId);
+  }
+  if (links.length > 0) await buildingChanged(tx);
+}
+
+export async function unlinkResident(tx, link) {
+  if (!(await only(tx.selectFrom('residencies').select('active'), link).executeTakeFirst())) throw notFound();
+  await endLinks(tx, [link]);
+}
+
+/** Those of `[{ apartmentId, phone }]` that have never existed, each once. Takes a few thousand. */
 export async function newLinksAmong(db, links) {
-  if (links.length === 0) return [];
-  const rows = await db
-    .selectFrom('residencies')
-    .select('fingerprint')
-    .where('apartmentId', 'in', [...new Set(links.map((link) => link.apartmentId))])
-    .execute();
-  const known = rows.map((row) => row.fingerprint);
-  return distinctBy(links, fingerprintOf, known);
+  const known = await linksOfApartments(db, [...new Set(links.map((link) => link.apartmentId))]);
+  return distinctBy(links, keyOf, known.map(keyOf));
 }
 
-/** For a register: adds the links that are new, never changes one or brings one back, and gives those added. */
+/**
+ * For a register: adds those of `[{ apartmentId, phone, kind, name? }]` that are new, never changes one or brings
+ * one back, and gives those added.
+ */
 export async function addLinks(tx, links) {
   const added = await newLinksAmong(tx, links);
   if (added.length === 0) return added;
@@ -89,11 +125,3 @@ export async function addLinks(tx, links) {
   await buildingChanged(tx);
   return added;
 }
-
-/** A query over the active links, with each one's user and apartment, for other features to narrow. */
-export const activeLinks = (db) =>
-  db
-    .selectFrom('residencies')
-    .innerJoin('users', 'users.id', 'residencies.userId')
-    .innerJoin('apartments', 'apartments.id', 'residencies.apartmentId')
-    .where('residencies.active', '=', 1);

@@ -47,6 +47,12 @@ export const noteFirstLink = (tx, userIds) =>
     .where('firstLinkedAt', 'is', null)
     .execute();
 
+export async function noteSignIn(tx, user) {
+  if (user.hasSignedIn) return;
+  await tx.updateTable('users').set({ hasSignedIn: 1 }).where('id', '=', user.id).execute();
+  if (user.firstLinkedAt) await buildingChanged(tx);
+}
+
 export async function keepOneManager(tx, leavingId) {
   const managers = await tx.selectFrom('users').select('id').where('role', '=', 'manager').limit(2).execute();
   if (managers.length === 1 && managers[0].id === leavingId) {

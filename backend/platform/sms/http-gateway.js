@@ -12,10 +12,23 @@ const fill = (template, { escape }, { phone, text }) =>
 
 // After any other failure, such as a timeout or a 502, the text may still arrive.
 const SURELY_NOT_SENT =
-  /^(refused|http_([34]..|503)|ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|UND_ERR_CONNECT_TIMEOUT)$/;
+  /^(http_([34]..|503)|ECONNREFUSED|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|UND_ERR_CONNECT_TIMEOUT)$/;
 
-const failure = (code) =>
-  Object.assign(new Error(`The SMS gateway failed: ${code}`), { code, notSent: SURELY_NOT_SENT.test(code) });
+const failure = (code, answer) =>
+  Object.assign(new Error(`The SMS gateway failed: ${code}`), {
+    code,
+    answer,
+    notSent: SURELY_NOT_SENT.test(code),
+  });
+
+/** The text that every good answer holds. Many gateways answer 200 to a text that they refuse. */
+function successText({ RAS_SMS_SUCCESS }) {
+  if (RAS_SMS_SUCCESS?.trim()) return RAS_SMS_SUCCESS === 'any' ? '' : RAS_SMS_SUCCESS;
+  throw new SettingError(
+    'RAS_SMS_SUCCESS',
+    'must be a text that only the gateway\'s good answers hold, such as sms_id, or "any" if it never refuses with status 200. Check it with `ras send-test-text PHONE`.',
+  );
+}
 
 function readSettings(env) {
   const address = url(env, 'RAS_SMS_URL', ['https:', 'http:']);
@@ -36,12 +49,12 @@ function readSettings(env) {
     throw new SettingError('RAS_SMS_BODY', 'starts like JSON, but is not valid JSON.');
   }
   const seconds = wholeNumber(env, 'RAS_SMS_TIMEOUT_SECONDS', { fallback: 10, least: 1, most: 60 });
-  return { address, body, format, timeoutMs: seconds * SECOND_MS };
+  return { address, body, format, timeoutMs: seconds * SECOND_MS, success: successText(env) };
 }
 
 /** Sends each text with one HTTP request, shaped by the RAS_SMS_* settings. */
 export default function httpGateway({ env }) {
-  const { address, body, format, timeoutMs } = readSettings(env);
+  const { address, body, format, timeoutMs, success } = readSettings(env);
   const headers = {
     ...(body && { 'content-type': format.type }),
     ...(env.RAS_SMS_AUTHORIZATION && { authorization: env.RAS_SMS_AUTHORIZATION }),
@@ -63,9 +76,9 @@ export default function httpGateway({ env }) {
       const { response, answer } = await call(message).catch((error) => {
         throw failure(error.name === 'TimeoutError' ? 'timeout' : (error.cause?.code ?? 'unreachable'));
       });
-      if (!response.ok) throw failure(`http_${response.status}`);
-      // Many gateways answer 200 to a text that they refuse.
-      if (!answer.includes(env.RAS_SMS_SUCCESS ?? '')) throw failure('refused');
+      if (!response.ok) throw failure(`http_${response.status}`, answer);
+      if (!answer.includes(success)) throw failure('refused', answer);
+      return answer;
     },
   };
 }

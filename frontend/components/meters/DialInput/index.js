@@ -1,3 +1,4 @@
+import { dialOf, textOfDial, typeInDial } from '@ras/rules/dial';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -7,15 +8,6 @@ import { decimalMark } from '@/services/format';
 import { colors, dial, textGrowth } from '@/styles/theme';
 import styles from './styles';
 
-const MARK = /[.,]/;
-
-function split(text) {
-  const at = text.search(MARK);
-  return at < 0 ? [text, ''] : [text.slice(0, at), text.slice(at + 1)];
-}
-
-const join = (whole, decimals) => (decimals ? whole + decimalMark() + decimals : whole);
-
 /** One value in two boxes, as on the meter. A comma or a dot moves on to the red digits. */
 export default function DialInput({ meter, value, onChange, onSubmit, invalid, disabled }) {
   const { t } = useTranslation('meters');
@@ -23,14 +15,14 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
   const decimalsBox = useRef(null);
   const [focused, setFocused] = useState(null);
   const returnKey = useReturnKey('next');
-  const [whole, decimals] = split(value);
+  const isGuessed = useRef(false);
+  const { whole, decimals } = dialOf(value);
 
-  function changeWhole(typed) {
-    const [before, after] = split(typed);
-    onChange(join(before, after || decimals));
-    // With its leading zeros typed, a full row of black digits can only be followed by red ones.
-    const isFull = typed.startsWith('0') && typed.length === meter.wholeDigits && typed.length > whole.length;
-    if (MARK.test(typed) || (isFull && meter.decimalDigits > 0)) decimalsBox.current.focus();
+  function type(name, typed) {
+    const next = typeInDial({ whole, decimals, isGuessed: isGuessed.current }, name, typed, meter);
+    isGuessed.current = next.isGuessed;
+    onChange(textOfDial(next, decimalMark()));
+    if (next.box !== name) decimalsBox.current.focus();
   }
 
   const box = (name) => ({
@@ -62,7 +54,7 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
           autoFocus={!disabled}
           value={whole}
           placeholder={'0'.repeat(meter.wholeDigits)}
-          onChangeText={changeWhole}
+          onChangeText={(typed) => type('whole', typed)}
         />
       </View>
       <Text aria-hidden variant="title" style={styles.mark}>
@@ -74,7 +66,7 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
           ref={decimalsBox}
           value={decimals}
           placeholder={'0'.repeat(meter.decimalDigits)}
-          onChangeText={(typed) => onChange(join(whole, typed.replace(/^[.,]/, '')))}
+          onChangeText={(typed) => type('decimals', typed)}
           onKeyPress={(event) => {
             if (event.nativeEvent.key !== 'Backspace' || decimals) return;
             event.preventDefault();

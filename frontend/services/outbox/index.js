@@ -59,6 +59,7 @@ export async function enqueue(item) {
 
 export const retryItem = (id) => outbox?.retry(id);
 export const discardItem = (id) => outbox?.discard(id);
+export const dropItemPhoto = (id) => outbox?.dropPhoto(id);
 export const loadOutbox = async () => outbox?.reload();
 export const drainOutbox = async () => outbox?.drain();
 export const outboxItems = () => useOutboxStore.getState().items;

@@ -5,6 +5,7 @@ const stepsFrom = (kind, item, index) => kind.steps.slice(index).filter((step) =
 
 export const firstStep = (kind, item) => stepsFrom(kind, item, 0)[0];
 export const currentStep = (kind, item) => kind.steps[stepIndex(kind, item)];
+export const stepToResume = (kind, item) => stepsFrom(kind, item, stepIndex(kind, item))[0];
 export const nextStep = (kind, item) => stepsFrom(kind, item, stepIndex(kind, item) + 1)[0];
 
 const holdsLane = (kind, item) =>

@@ -1,11 +1,13 @@
 import { isTemporary } from '../request-error.js';
-import { currentStep, firstStep, isSuperseded, itemsToStart, nextStep } from './order.js';
+import { currentStep, firstStep, isSuperseded, itemsToStart, nextStep, stepToResume } from './order.js';
 import { createRecords } from './records.js';
 import { createWaits } from './waits.js';
 
 const SERVER = Symbol('the wait that holds every item');
 
 const reasonOf = ({ status = null, code = 'unexpected', details = {} }) => ({ status, code, details });
+
+const isServersFault = (error) => error.status >= 500 || error.status === 429 || Boolean(error.serverIsDown);
 
 /** One user's outbox. `transport` must be bound to that user's token. See docs/app-data.md. */
 export function createOutbox({ userId, kinds, storage, lock, transport, files, clock, newId, onChange }) {
@@ -14,13 +16,14 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
   const running = new Map();
   let reachable = false;
   let stopped = false;
+  let serverFailed = false;
 
   function stateOf(item) {
     if (item.error) return 'refused';
     return reachable && running.has(item.id) ? 'sending' : 'queued';
   }
 
-  const list = () => records.all().map((item) => ({ ...item, state: stateOf(item) }));
+  const list = () => records.all().map((item) => ({ ...item, state: stateOf(item), serverFailed }));
 
   function advance() {
     if (stopped) return;
@@ -36,10 +39,15 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     onChange?.(list());
   }
 
-  // An item is marked as attempted only once the server answers, so edits made offline still collapse.
-  async function reachServer(verify) {
+  function waitAfter(key, error) {
+    serverFailed = isServersFault(error);
+    if (!stopped) waits.start(key, error);
+  }
+
+  // No item is marked as attempted while the server is out of reach, so edits made offline still collapse.
+  async function reachServer() {
     try {
-      await transport.reach({ verify });
+      await transport.reach();
       if (!reachable && !stopped) {
         reachable = true;
         onChange?.(list());
@@ -47,21 +55,22 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
       waits.forget(SERVER);
     } catch (error) {
       reachable = false;
-      if (!stopped) waits.start(SERVER, error);
+      waitAfter(SERVER, error);
     }
     return reachable;
   }
 
-  async function attempt({ id, kind, attempted }) {
-    if (!(await reachServer(!attempted && Boolean(kinds[kind].supersedes)))) return;
+  async function attempt({ id }) {
+    if (!(await reachServer())) return;
     try {
       const item = await records.edit((editor) => claim(editor, id));
       if (item && !stopped) await runStep(item);
       waits.forget(id);
+      serverFailed = false;
     } catch (error) {
       if (error.offline) reachable = false;
       if (error.status === 401) stop();
-      if (!stopped) waits.start(id, error);
+      waitAfter(id, error);
     }
   }
 
@@ -76,14 +85,16 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     let settle;
     try {
       const result = await currentStep(kind, item).run(item, { transport, files });
-      settle = (editor) => completeStep(editor, kind, { ...item, progress: { ...item.progress, ...result } });
+      settle = (editor, kept) =>
+        completeStep(editor, kind, { ...kept, progress: { ...kept.progress, ...result } });
     } catch (error) {
       if (isTemporary(error)) throw error;
-      settle = (editor) => refuse(editor, kind, { ...item, error: reasonOf(error) });
+      settle = (editor, kept) => refuse(editor, kind, { ...kept, error: reasonOf(error) });
     }
     await records.edit((editor) => {
-      // Meanwhile the user may have discarded it, or another tab may have finished the step.
-      if (!stopped && editor.find(item.id)?.step === item.step) return settle(editor);
+      // Meanwhile the user may have discarded it or its photo, or another tab may have finished the step.
+      const kept = editor.find(item.id);
+      if (!stopped && kept?.step === item.step) return settle(editor, kept);
     });
   }
 
@@ -130,6 +141,16 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     });
   }
 
+  /** The item goes on as if it never had a photo. */
+  function dropPhoto(id) {
+    return editAndSend(({ find, put, remove }) => {
+      if (!find(id)) return undefined;
+      const item = { ...find(id), photo: null };
+      const step = stepToResume(kinds[item.kind], item)?.name;
+      return step ? put({ ...item, step, error: step === item.step ? item.error : null }) : remove(id);
+    });
+  }
+
   /** Tries everything now, and resolves when each item is sent, refused or waiting again. */
   async function drain() {
     waits.cutAll();
@@ -146,6 +167,7 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     list,
     add,
     retry,
+    dropPhoto,
     discard: (id) => editAndSend(({ remove }) => remove(id)),
     reload: () => records.edit().then(advance),
     drain,

@@ -148,6 +148,29 @@ test('a failing server is tried less and less often, and the item is never dropp
   assert.deepEqual(states(outbox), ['125 queued']);
 });
 
+test('a waiting item says whether it is the server that fails, or the connection', async () => {
+  const { server, outbox } = setUp();
+  server.faults[125] = failWith(refusal(503, { code: 'internal' }));
+  await add(outbox, 'cold', 125);
+  assert.equal(outbox.list()[0].serverFailed, true);
+  server.online = false;
+  await outbox.drain();
+  assert.equal(outbox.list()[0].serverFailed, false);
+});
+
+for (const [when, during, calls] of [
+  ['its value is on its way', 125, ['value 125']],
+  ['it is being uploaded', 'dial', ['value 125', 'upload dial']],
+]) {
+  test(`a photo that is removed while ${when} is never attached`, async () => {
+    const { device, server, outbox } = setUp();
+    device.photos.add('dial');
+    server.faults[during] = () => outbox.dropPhoto(outbox.list()[0].id);
+    await add(outbox, 'cold', 125, 'dial');
+    assert.deepEqual([server.calls, device.rows.size], [calls, 0]);
+  });
+}
+
 test('waits as long as a 429 asks', async () => {
   const { server, outbox } = setUp();
   server.faults[125] = failWith(refusal(429, { code: 'too_often', retryAfterSeconds: 45 }));

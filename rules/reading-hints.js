@@ -1,16 +1,12 @@
+import { useAt } from './meter.js';
+import { METER_KINDS } from './meter-kinds.js';
 import { possibleMeanings, runningTotal } from './reading-slips.js';
-import { UNIT, formatReading, parseReading, rangeRefusal } from './reading.js';
+import { UNIT, formatReading, parseReading, parseUse, rangeRefusal } from './reading.js';
 import { usualUse } from './usual-use.js';
 
 // A meter here is an item of `GET /apartments/:id/meters`. Only these fields are read: `id`, `type`,
-// `wholeDigits`, `decimalDigits`, `previous: { value, date }`, `usage: [{ use, days }]`, `current: { value }`.
-
-const TWIN_TYPE = {
-  cold_water: 'hot_water',
-  hot_water: 'cold_water',
-  electricity_day: 'electricity_night',
-  electricity_night: 'electricity_day',
-};
+// `unit`, `wholeDigits`, `decimalDigits`, `previous: { value, date }`, `useBefore`,
+// `usage: [{ use, days, date }]` and `current: { value }`.
 
 const SWAPPED_METERS_WEIGHT = 40;
 const BUSY_ROLLOVER_SCORE = 5;
@@ -32,7 +28,10 @@ function fitTo(meter, date) {
 
 function swappedMeters({ value, date, meter, neighbours }, fit) {
   return neighbours
-    .filter(({ id, type }) => id !== meter.id && (type === TWIN_TYPE[meter.type] || type === meter.type))
+    .filter(
+      ({ id, type }) =>
+        id !== meter.id && [meter.type, ...METER_KINDS[meter.type].confusedWith].includes(type),
+    )
     .map((other) => {
       const theirs = parseReading(other.current?.value);
       const fitThere = fitTo(other, date);
@@ -68,20 +67,35 @@ function forcedRollover(value, previous, meter, date) {
   return offered ? [{ code: 'rollover', value: total, score: BUSY_ROLLOVER_SCORE }] : [];
 }
 
+// 64 after 64.250 is the same dial, read without its last digits.
+const isPreviousCutShort = (value, previous) =>
+  value < previous && [10, 100, UNIT].some((step) => value === previous - (previous % step));
+
+/** Whether the value would be in order had the previous one been a slip or an estimate. */
+function mayBeTrue(value, previous, meter, date) {
+  const lastUse = parseUse(meter.usage.at(-1)?.use ?? '0') + parseUse(meter.useBefore ?? '0');
+  return value < previous && previous - value <= Math.max(lastUse, usualUse(meter, date).expected);
+}
+
 /**
  * The question to ask about `value` (thousandths) read on `date`, as the API's `warnings`: none, or one
  * `{ code, suggestion?, otherMeterId? }`. A suggestion always passes the range rules. `neighbours` are
  * the apartment's meters.
  */
 export function readingHints({ value, date, meter, neighbours = [] }) {
+  if (!METER_KINDS[meter.type]) return [];
   const fit = fitTo(meter, date);
   if (fit(value) > 0) return [];
 
   const previous = parseReading(meter.previous.value);
+  if (isPreviousCutShort(value, previous))
+    return [{ code: 'no_change', suggestion: formatReading(previous) }];
+  // Any higher value that we offered would be invented, and billed.
+  const meanings = mayBeTrue(value, previous, meter, date) ? [] : possibleMeanings(value, previous, meter);
   const rollover = forcedRollover(value, previous, meter, date);
   const best =
     mostConvincing([
-      ...possibleMeanings(value, previous, meter).map((one) => ({
+      ...meanings.map((one) => ({
         ...one,
         score: one.weight * fit(one.value),
       })),
@@ -106,7 +120,7 @@ export function checkReading({ text, date, meter, neighbours }) {
   const previous = parseReading(meter.previous.value);
   return {
     value,
-    use: value - previous,
+    use: useAt(meter, value),
     refusal: rangeRefusal(value, previous),
     warnings: readingHints({ value, date, meter, neighbours }),
   };

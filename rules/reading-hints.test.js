@@ -22,8 +22,8 @@ const hints = (...given) => check(...given).warnings;
 const WATER = [4, 5, 4.5, 3.8, 4.2, 4.6];
 const POWER = { type: 'electricity_day', uses: [190, 210, 180, 200, 220, 205] };
 
-test('120.500 then 125.000 raises nothing, whatever the type and however long ago', () => {
-  for (const type of METER_TYPES) {
+test('120.500 then 125.000 raises nothing on water, electricity or gas, however long ago', () => {
+  for (const type of METER_TYPES.filter((one) => one !== 'heat')) {
     for (const daysAgo of GAPS) {
       const expected = { value: 125_000, use: 4500, refusal: null, warnings: [] };
       assert.deepEqual(check('125.000', meterAt('120.500', { type, daysAgo })), expected);

@@ -1,4 +1,5 @@
-import { MAX_DECIMAL_DIGITS, UNIT, isWater } from './reading.js';
+import { usualDial } from './meter-kinds.js';
+import { UNIT } from './reading.js';
 
 // Each function undoes one kind of slip. It gives what may have been meant, with a weight that says
 // how often people make that very slip.
@@ -10,9 +11,9 @@ const COMMON_DIAL_LENGTHS = [4, 5, 6];
 const splice = (text, at, count, insert = '') => text.slice(0, at) + insert + text.slice(at + count);
 const places = (text) => [...text].map((_, at) => at);
 
-function movedSeparator(value, { type, decimalDigits }) {
+function movedSeparator(value, { type, unit, decimalDigits }) {
   const typedWhole = value % UNIT === 0;
-  const isDials = (shift) => shift === decimalDigits || (isWater(type) && shift === MAX_DECIMAL_DIGITS);
+  const isDials = (shift) => shift === decimalDigits || shift === usualDial(type, unit).decimalDigits;
   return [1, 2, 3].flatMap((shift) => [
     {
       code: typedWhole ? 'missing_separator' : 'misplaced_separator',

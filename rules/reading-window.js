@@ -2,6 +2,9 @@ import { addDays, addMonths, dayOfMonth, monthOf } from './calendar.js';
 
 // `days` is `{ meterWindowStart, meterWindowEnd }`, as the settings hold them.
 
+const monthNumber = (period) => Number(period.slice(0, 4)) * 12 + Number(period.slice(5, 7));
+export const monthsBetween = (from, to) => monthNumber(to) - monthNumber(from);
+
 /** The first and last day, both included, on which a period's readings are taken. */
 export function windowOf(period, { meterWindowStart, meterWindowEnd }) {
   const nextMonth = addMonths(period, 1);

@@ -5,7 +5,7 @@ export const MAX_RISE = 10_000 * UNIT;
 export const MAX_WHOLE_DIGITS = 9;
 export const MAX_DECIMAL_DIGITS = 3;
 
-export const METER_TYPES = ['cold_water', 'hot_water', 'electricity_day', 'electricity_night'];
+export { METER_TYPES } from './meter-kinds.js';
 
 export const isWater = (type) => type === 'cold_water' || type === 'hot_water';
 

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+const THREAD = new URL('./write-thread.js', import.meta.url);
+
+export const TABLE_TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+export const TABLE_FORMATS = Object.keys(TABLE_TYPES);
+
+/**
+ * A table as the bytes of a `csv` or `xlsx` file, written in a thread of its own. A column is
+ * `{ heading, kind, width }`, and a row is a list of cells, with null for an empty one. The kinds are `text`,
+ * `whole`, `date` (2027-01-15), `kopecks` and `thousandths`.
+ */
+export async function writeTable(format, { sheet, columns, rows }) {
+  const worker = new Worker(THREAD, { workerData: { format, sheet, columns, rows }, execArgv: [] });
+  const [bytes] = await once(worker, 'message');
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+/** A route's answer with the table as a download. `name` is plain ASCII, without the extension. */
+export async function sendTable(reply, { name, format }, table) {
+  const content = await writeTable(format, table);
+  reply.type(TABLE_TYPES[format]).header('content-disposition', `attachment; filename="${name}.${format}"`);
+  return content;
+}

@@ -38,7 +38,8 @@ const OPTIONS = {
   'endsAt?': orNull(dateTime),
 };
 
-export function managerRoutes({ db, write }, { board, postScope }) {
+export function managerRoutes(context, { board, postScope }) {
+  const { db, write } = context;
   const manager = { role: 'manager', scope: scope.building };
 
   const writeOnce =
@@ -106,7 +107,7 @@ export function managerRoutes({ db, write }, { board, postScope }) {
       role: 'manager',
       scope: postScope,
       summary: 'A post with the apartments that have not read it, and its texts',
-      handler: async ({ row }) => ({ post: presentToManager(row), ...(await describeReach(db, row)) }),
+      handler: async ({ row }) => ({ post: presentToManager(row), ...(await describeReach(context, row)) }),
     },
   };
 }

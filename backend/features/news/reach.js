@@ -1,4 +1,5 @@
 import { groupBy } from '@ras/rules/lists';
+import { describeTexts } from '../../platform/texts/queue.js';
 import { activeLinks } from '../building/api.js';
 import { hasMarked } from './reads.js';
 
@@ -45,9 +46,8 @@ async function unreadApartments(db, post) {
   return apartments.map((apartment) => ({ ...apartment, phones: phonesOf(apartment) }));
 }
 
-export async function describeReach(db, post) {
-  const texts = (comparison) =>
-    db.selectFrom('urgentTexts').where('postId', '=', post.id).where('outcome', comparison, 'sent');
+export async function describeReach(context, post) {
+  const { db } = context;
   const { textsDueAt } = await db
     .selectFrom('posts')
     .select('textsDueAt')
@@ -56,10 +56,6 @@ export async function describeReach(db, post) {
   return {
     ...(await countReach(db, post)),
     unread: post.edition ? await unreadApartments(db, post) : [],
-    texts: {
-      dueAt: textsDueAt,
-      sent: await countDistinct(texts('='), 'userId'),
-      failed: await countDistinct(texts('!='), 'userId'),
-    },
+    texts: { dueAt: textsDueAt, ...(await describeTexts(context, { kind: 'post', subject: post.id })) },
   };
 }

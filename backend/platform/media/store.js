@@ -10,6 +10,11 @@ const UNATTACHED_KEPT_MS = 30 * DAY_MS;
 
 export const photoFolder = (dataDir) => path.join(dataDir, 'photos');
 export const photoFileName = (key, size) => (size === 'thumb' ? `${key}.thumb.jpg` : `${key}.jpg`);
+export const documentFileName = (key) => `${key}.pdf`;
+
+/** The files in the photo folder that a row of `media` stands for. Only a document has a name. */
+export const mediaFileNames = ({ id, name }) =>
+  name ? [documentFileName(id)] : [photoFileName(id), photoFileName(id, 'thumb')];
 
 export async function openPhotoStore({ config, write }) {
   const folder = photoFolder(config.dataDir);

@@ -1,9 +1,11 @@
 import * as DocumentPicker from 'expo-document-picker';
 
-/** Gives `{ name, size, file }`, where `file` is ready for `postFile`, or null if the user gave up. */
-export async function pickDocument() {
-  // Phones give CSV files many different types, so none is filtered out.
-  const { assets } = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
+/**
+ * Gives `{ name, size, file }`, where `file` is ready for `postFile`, or null if the user gave up.
+ * Phones give tables many different types, so leave `type` out for those.
+ */
+export async function pickDocument({ type } = {}) {
+  const { assets } = await DocumentPicker.getDocumentAsync({ type, copyToCacheDirectory: true });
   if (!assets) return null;
   const [{ uri, name, size, mimeType }] = assets;
   // On Android a part with no type fails as a network error.

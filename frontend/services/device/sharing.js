@@ -1,15 +1,45 @@
+import { SECOND_MS } from '@ras/rules/durations';
 import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
+// Without it expo-print lays a page out as US Letter.
 const A4_POINTS = { width: 595, height: 842 };
+const GRANT_READING = 1;
 
-/** Hands a file to the system's share sheet. `content` is text, a Uint8Array or an ArrayBuffer. */
-export async function saveFile({ name, mimeType, content }) {
-  const file = new File(Paths.cache, name);
+/** On iOS a share never settles if the user picks a target and then cancels. A failure to open comes at once. */
+const handOver = (opening) =>
+  Promise.race([opening, new Promise((resolve) => setTimeout(resolve, SECOND_MS))]);
+
+function cachedFile({ name, content }) {
+  // The name becomes part of a URI.
+  const file = new File(Paths.cache, name.replace(/[/\\:*?"<>|#%[\]]/g, '_'));
   file.create({ overwrite: true });
   file.write(typeof content === 'string' ? content : new Uint8Array(content));
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return file;
+}
+
+const share = (file, mimeType) => shareAsync(file.uri, { mimeType, dialogTitle: file.name });
+
+/** Hands a file to the system's share sheet. `content` is text, a Uint8Array or an ArrayBuffer. */
+export async function saveFile({ mimeType, ...source }) {
+  await handOver(share(cachedFile(source), mimeType));
+}
+
+/** Shows a file in the app that reads its type. Android's share sheet lists neither calendars nor most viewers. */
+export async function openFile({ mimeType, ...source }) {
+  if (Platform.OS !== 'android') return saveFile({ mimeType, ...source });
+  const file = cachedFile(source);
+  const intent = { data: file.contentUri, type: mimeType, flags: GRANT_READING };
+  await handOver(startActivityAsync('android.intent.action.VIEW', intent).catch(() => share(file, mimeType)));
+}
+
+/** Gives `copied` when the text went to the clipboard for want of a share sheet, which a phone always has. */
+export async function shareText(text) {
+  await handOver(Share.share({ message: text }));
+  return { copied: false };
 }
 
 /** Shares a page as a PDF. */
@@ -20,7 +50,7 @@ export async function shareHtml({ name, html }) {
 
 export async function printHtml(html) {
   try {
-    await printAsync({ html });
+    await printAsync({ html, ...A4_POINTS });
   } catch (error) {
     // iOS rejects when the print window is closed without printing.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;

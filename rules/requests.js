@@ -17,12 +17,19 @@ const MOVES = {
   cancelled: [],
 };
 
-export const nextStatuses = (status) => MOVES[status];
-export const canReschedule = (status) => MOVES[status].includes('cancelled');
+// A status from a newer server offers no move.
+export const nextStatuses = (status) => MOVES[status] ?? [];
+export const canReschedule = (status) => nextStatuses(status).includes('cancelled');
 
-export const hasVisitStarted = (slot, nowMs) => Boolean(slot) && Date.parse(slot.start) <= nowMs;
+const hasBegun = (slot, nowMs) => Boolean(slot) && Date.parse(slot.start) <= nowMs;
+
+/** Nobody confirmed the visit before its time came. It needs another time before it can be confirmed. */
+export const isMissed = ({ status, slot }, nowMs) => status === 'new' && hasBegun(slot, nowMs);
 export const residentCanCancel = ({ status, slot }, nowMs) =>
-  MOVES[status].includes('cancelled') && !hasVisitStarted(slot, nowMs);
+  status === 'new' || (status === 'scheduled' && !hasBegun(slot, nowMs));
+
+/** Slots that only touch, as 09:00–11:00 and 11:00–13:00, do not overlap. */
+export const overlaps = (one, other) => one.start < other.end && other.start < one.end;
 
 export const isSlotTooSoon = (slot, nowMs) => Date.parse(slot.start) - nowMs <= BOOKING_NOTICE_MS;
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, weekOf } from './calendar.js';
-import { visitTimes } from './requests.js';
+import { isMissed, nextStatuses, overlaps, residentCanCancel, visitTimes } from './requests.js';
 
 test('a working day is cut into whole visits, and a remainder is left out', () => {
   assert.deepEqual(visitTimes({ from: '08:30', until: '13:00', minutes: 120 }), [
@@ -31,4 +31,40 @@ test('a week runs from Monday and holds its date', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('two slots overlap exactly when they share a minute', () => {
+  const span = fc
+    .tuple(fc.nat(20), fc.integer({ min: 1, max: 8 }))
+    .map(([start, length]) => ({ start, end: start + length }));
+  const holds = ({ start, end }, minute) => start <= minute && minute < end;
+  const minutes = [...Array(30).keys()];
+  fc.assert(
+    fc.property(span, span, (one, other) => {
+      const isShared = minutes.some((minute) => holds(one, minute) && holds(other, minute));
+      assert.equal(overlaps(one, other), isShared);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('once its time has come, an unconfirmed visit is missed and only a confirmed one is past cancelling', () => {
+  const slot = { start: '2027-01-21T07:00:00.000Z' };
+  const at = (status, ms) =>
+    [isMissed, residentCanCancel].map((rule) => rule({ status, slot }, Date.parse(slot.start) + ms));
+  assert.deepEqual(
+    [at('new', -1), at('new', 0)],
+    [
+      [false, true],
+      [true, true],
+    ],
+  );
+  assert.deepEqual(
+    [at('scheduled', -1), at('scheduled', 0)],
+    [
+      [false, true],
+      [false, false],
+    ],
+  );
+  assert.deepEqual([at('on_hold', -1), nextStatuses('on_hold')], [[false, false], []]);
 });

@@ -1,9 +1,9 @@
+import { setBlocked } from '../../platform/allowance.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { PHOTO_KIND } from './messages.js';
 
-/** Removes the personal thread. What the user wrote in an apartment's thread stays, with no phone behind it. */
-export async function forgetUser(tx, userId) {
+export async function removePersonalThread(tx, userId, audience) {
   const personal = tx.selectFrom('chatMessages').select('id').where('threadId', '=', userId);
   await tx
     .deleteFrom('attachments')
@@ -12,6 +12,13 @@ export async function forgetUser(tx, userId) {
     .execute();
   await tx.deleteFrom('chatMessages').where('threadId', '=', userId).execute();
   await tx.deleteFrom('chatThreads').where('id', '=', userId).execute();
+  await tx.deleteFrom('chatReadMarks').where('threadId', '=', userId).execute();
+  await publish(tx, audience, 'chat.forgotten', { threadUserId: userId });
+}
+
+/** What the user wrote in an apartment's thread stays, with no phone behind it. */
+export async function forgetUser(tx, userId) {
+  await removePersonalThread(tx, userId, to.staff);
   await tx.deleteFrom('chatReadMarks').where('userId', '=', userId).execute();
-  await publish(tx, to.staff, 'chat.forgotten', { threadUserId: userId });
+  await setBlocked(tx, userId, false);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@ras/rules/roles';
 import { sql } from 'kysely';
+import { spendAllowance } from '../../platform/allowance.js';
 import { prepared } from '../../platform/database/queries.js';
 import { publish } from '../../platform/events/log.js';
 import { attachPhotos } from '../../platform/media/attachments.js';
@@ -29,28 +30,30 @@ export async function visibleMessage(db, viewer, id) {
 }
 
 /** Only staff learn the sender's phone. */
-function present(viewer, { threadId, apartmentId, fromStaff, senderPhone, ...message }) {
+export function presentMessage(viewer, message) {
+  const { id, ordinal, apartmentNumber, senderId, text, photoKey, sentAt, readAt, clientId } = message;
   return {
-    ...message,
-    ...addressOf({ threadId, apartmentId }),
-    fromStaff: fromStaff === 1,
-    ...(isStaff(viewer.role) && { senderPhone }),
+    ...{ id, ordinal, apartmentNumber, senderId, text, photoKey, sentAt, readAt, clientId },
+    ...addressOf(message),
+    fromStaff: message.fromStaff === 1,
+    ...(isStaff(viewer.role) && { senderPhone: message.senderPhone }),
   };
 }
 
 export async function presentMessageEvent(db, id) {
   const message = await findMessage(db, id);
-  return (viewer) => message && maySeeMessage(viewer, message) && present(viewer, message);
+  return (viewer) => message && maySeeMessage(viewer, message) && presentMessage(viewer, message);
 }
 
 export async function listMessages(db, { viewer, query }, threadId, since = '') {
   const thread = selectMessages(db).where('threadId', '=', threadId).where('sentAt', '>=', since);
   const page = await selectPage(thread, query, { ordinal: 'integer' }, 'desc');
-  return { ...page, items: page.items.map((message) => present(viewer, message)) };
+  return { ...page, items: page.items.map((message) => presentMessage(viewer, message)) };
 }
 
 async function storeMessage(tx, viewer, thread, { clientId, text = '', photoKey, asStaff }) {
   if (!text.trim() && !photoKey) throw new Refusal(422, 'empty_message', 'A message needs text or a photo.');
+  await spendAllowance(tx, viewer, 'messages');
   const id = randomUUID();
   const fromStaff = Number(actsAsStaff(viewer, thread, asStaff));
   if (photoKey) await attachPhotos(tx, viewer, { kind: PHOTO_KIND, subjectId: id }, [photoKey]);
@@ -94,5 +97,5 @@ export async function sendMessage(tx, viewer, fields) {
   const message = await findMessage(tx, id);
   if (!message) throw notFound();
   // A repeat gets the first answer, and nobody had read the message then.
-  return present(viewer, { ...message, readAt: null });
+  return presentMessage(viewer, { ...message, readAt: null });
 }

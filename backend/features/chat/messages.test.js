@@ -91,8 +91,8 @@ test('a personal thread is between its owner and staff, and outlives the link', 
 
   assert.deepEqual(await textsAt(newcomer, '/me/messages'), ['Привязали', 'Я из первой']);
   assert.deepEqual((await newcomer.get('/me')).chats, [
-    { apartmentId: owner.apartment.id, threadUserId: null, unread: 0 },
-    { apartmentId: null, threadUserId: newcomer.id, unread: 1 },
+    { apartmentId: owner.apartment.id, threadUserId: null, unread: 0, empty: true },
+    { apartmentId: null, threadUserId: newcomer.id, unread: 1, empty: false },
   ]);
   assert.equal((await dispatcher.request('GET', `/media/${photoKey}`)).status, 200);
   assert.deepEqual((await dispatcher.get(`/users/${newcomer.id}`)).apartments, [

@@ -13,14 +13,15 @@ const selectUnread = prepared((db, { userId, threadId, since }) => {
     .select('ordinal')
     .where('userId', '=', userId)
     .where('threadId', '=', threadId);
-  const unread = db
-    .selectFrom('chatMessages')
+  const visible = db.selectFrom('chatMessages').where('threadId', '=', threadId).where('sentAt', '>=', since);
+  const unread = visible
     .select(db.fn.countAll().as('count'))
-    .where('threadId', '=', threadId)
     .where('ordinal', '>', (eb) => eb.fn.coalesce(mark, eb.lit(0)))
-    .where('sentAt', '>=', since)
     .where('senderId', '!=', userId);
-  return db.selectFrom('chatThreads').select(unread.as('unread')).where('id', '=', threadId);
+  return db
+    .selectFrom('chatThreads')
+    .select([unread.as('unread'), visible.select('ordinal').orderBy('ordinal', 'desc').limit(1).as('newest')])
+    .where('id', '=', threadId);
 });
 
 const selectUnreadByStaff = prepared((db) =>
@@ -35,7 +36,8 @@ export async function describeUnread(db, viewer) {
   const chats = [];
   for (const thread of threads) {
     const [row] = await selectUnread(db, { ...thread, userId: viewer.id, since: ownSince(viewer, thread) });
-    if (row || thread.apartmentId) chats.push({ ...addressOf(thread), unread: row?.unread ?? 0 });
+    const chat = { ...addressOf(thread), unread: row?.unread ?? 0, empty: !row?.newest };
+    if (row || thread.apartmentId) chats.push(chat);
   }
   return {
     chats,

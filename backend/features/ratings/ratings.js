@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ras/rules/durations';
 import { GENERAL_RATING_GAP_MS, STARS } from '@ras/rules/requests';
+import { sql } from 'kysely';
 import { visibleRow } from '../../platform/access/rules.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { selectPage } from '../../platform/paging.js';
 import { Refusal, forbidden } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { requestChanged } from '../requests/api.js';
+import { isRatedBy, requestChanged } from '../requests/api.js';
 
 const RECENT_MS = 30 * DAY_MS;
+
+// A stamp in the future, left by a wrong clock, is not recent.
+const withinLast = (ms) => (eb) =>
+  eb.and([eb('createdAt', '>', instant(Date.now() - ms)), eb('createdAt', '<=', instant())]);
 
 /** When the user may next rate the association as a whole, or null if they may now. */
 export async function nextGeneralRatingAt(db, userId) {
@@ -18,7 +23,7 @@ export async function nextGeneralRatingAt(db, userId) {
     .select('createdAt')
     .where('userId', '=', userId)
     .where('requestId', 'is', null)
-    .where('createdAt', '>', instant(Date.now() - GENERAL_RATING_GAP_MS))
+    .where(withinLast(GENERAL_RATING_GAP_MS))
     .executeTakeFirst();
   return last ? instant(Date.parse(last.createdAt) + GENERAL_RATING_GAP_MS) : null;
 }
@@ -31,7 +36,7 @@ async function checkGeneral(tx, viewer) {
 
 async function checkRequest(tx, viewer, requestId) {
   const request = await visibleRow(tx, viewer, 'requests', requestId, { since: 'createdAt' });
-  if (request.userId !== viewer.id) throw forbidden('Only the author of a request can rate it.');
+  if (!isRatedBy(viewer, request)) throw forbidden('Only the author of a request can rate it.');
   if (request.status !== 'done')
     throw new Refusal(422, 'request_not_done', 'A request can be rated once it is done.');
   if (await tx.selectFrom('ratings').select('id').where('requestId', '=', requestId).executeTakeFirst()) {
@@ -51,7 +56,11 @@ export async function addRating(tx, viewer, { stars, comment = '', requestId = n
     comment: comment.trim(),
     createdAt: instant(),
   };
-  await tx.insertInto('ratings').values(rating).execute();
+  const ordinal = sql`(select coalesce(max(ordinal), 0) + 1 from ratings)`;
+  await tx
+    .insertInto('ratings')
+    .values({ ...rating, ordinal })
+    .execute();
   await publish(tx, to.userAndStaff(viewer.id), 'ratings.changed');
   return rating;
 }
@@ -71,18 +80,20 @@ export async function summarise(db) {
   const all = db.selectFrom('ratings');
   return {
     all: await tally(all),
-    last30Days: await tally(all.where('createdAt', '>', instant(Date.now() - RECENT_MS))),
+    last30Days: await tally(all.where(withinLast(RECENT_MS))),
     general: await tally(all.where('requestId', 'is', null)),
     requests: await tally(all.where('requestId', 'is not', null)),
   };
 }
 
-export function listRatings(db, position) {
+/** A rating of the association is unnamed. */
+export async function listRatings(db, position) {
   const ratings = db
     .selectFrom('ratings')
     .leftJoin('requests', 'requests.id', 'ratings.requestId')
     .leftJoin('apartments', 'apartments.id', 'requests.apartmentId')
     .selectAll('ratings')
     .select(['requests.category', 'apartments.number as apartmentNumber']);
-  return selectPage(ratings, position, { 'ratings.createdAt': 'string', 'ratings.id': 'string' }, 'desc');
+  const { items, next } = await selectPage(ratings, position, { ordinal: 'integer' }, 'desc');
+  return { items: items.map((rating) => ({ ...rating, userId: rating.requestId && rating.userId })), next };
 }

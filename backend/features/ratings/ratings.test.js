@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@ras/rules/durations';
 import { startBuilding } from '../../testing/building.js';
-import { advanceClock } from '../../testing/clock.js';
+import { advanceClock, setClock } from '../../testing/clock.js';
 import { addRequest, finishRequest } from '../../testing/requests.js';
 
 test('only its author rates a request, once it is done, and once', async (t) => {
@@ -39,4 +39,31 @@ test('a general rating is taken once in 30 days, and the manager sees the summar
   assert.deepEqual(summary.all, { count: 2, average: 3.5, byStars: [0, 1, 0, 0, 1] });
   assert.deepEqual([summary.last30Days.average, summary.requests.average], [5, null]);
   assert.equal((await manager.get('/ratings')).items[1].comment, 'Долго чинили лифт');
+});
+
+test('nothing that a manager is given names who rated the association', async (t) => {
+  const { manager, addResident } = await startBuilding(t);
+  const resident = await addResident();
+  const socket = await manager.socket();
+  await resident.post('/ratings', { stars: 1, comment: 'Плохо' });
+  const told = [
+    await socket.next('ratings.changed'),
+    await manager.get(`/events?after=${socket.ready.seq}`),
+    await manager.get('/ratings'),
+  ];
+  assert.equal(told[2].items[0].comment, 'Плохо');
+  assert.equal(JSON.stringify(told).includes(resident.id), false);
+});
+
+test('a rating stamped in the future neither blocks the next nor heads the list', async (t) => {
+  const { manager, addResident } = await startBuilding(t);
+  const resident = await addResident();
+  setClock('2027-02-10T09:00:00Z');
+  await resident.post('/ratings', { stars: 1 });
+  setClock('2027-01-21T09:00:00Z');
+  await resident.post('/ratings', { stars: 5 });
+  assert.deepEqual(
+    (await manager.get('/ratings')).items.map(({ stars }) => stars),
+    [5, 1],
+  );
 });

@@ -2,34 +2,82 @@ import { LIMITS } from '@ras/rules/limits';
 import { REQUEST_CATEGORIES, REQUEST_STATUSES } from '@ras/rules/requests';
 import { canSee, scope } from '../../platform/access/rules.js';
 import { findRow } from '../../platform/database/queries.js';
-import { filledText, flag, id, listOf, oneOf, orNull, paging, uuid } from '../../platform/http/schemas.js';
-import { once } from '../../platform/once.js';
-import { moveRequest, openRequest, rescheduleRequest } from './lifecycle.js';
+import { many, mapOf, page, whole } from '../../platform/http/answers.js';
+import {
+  editing,
+  filledText,
+  flag,
+  id,
+  listOf,
+  object,
+  oneOf,
+  orNull,
+  paging,
+  text,
+  uuid,
+} from '../../platform/http/schemas.js';
+import { listedRequest, wholeRequest } from './answers.js';
+import { markEmergency, moveRequest, rescheduleRequest } from './lifecycle.js';
+import { listBoard, listForApartment, openNumbersOf } from './lists.js';
+import { openRequest } from './opening.js';
+import { withAllPhones } from './phones.js';
 import { slotRoutes } from './slot-routes.js';
-import { describeRequest, listBoard, listForApartment, outlineRequest } from './views.js';
+import { describeRequest, outlineRequest } from './views.js';
 
 const ownRequest = scope.row('requests', { since: 'createdAt' });
 const maySee = (viewer, request) => canSee(viewer, request.apartmentId, request.createdAt);
 
-function requestRoutes(context) {
-  const { db, write } = context;
-  const describeAfter = async (tx, viewer, change) => describeRequest(context, tx, viewer, (await change).id);
+const readingRoutes = (context) => ({
+  'GET /requests': {
+    summary: 'The board: requests of one status, or with `q` those of a request or apartment number',
+    role: 'staff',
+    scope: scope.building,
+    query: {
+      ...paging(),
+      'status?': { ...oneOf(REQUEST_STATUSES), default: 'new' },
+      'q?': text(LIMITS.apartmentNumber),
+    },
+    returns: page(listedRequest, { counts: mapOf(whole) }),
+    handler: ({ viewer, query }) => listBoard(context, viewer, query),
+  },
+  'GET /apartments/:id/requests': {
+    summary: 'Requests and orders, newest first; `current` keeps the open ones and those awaiting a rating',
+    role: 'member',
+    scope: scope.row('apartments'),
+    query: { ...paging(), 'current?': flag },
+    returns: page(listedRequest),
+    handler: ({ viewer, row, query }) => listForApartment(context, viewer, row.id, query),
+  },
+  'GET /me/open-requests': {
+    summary: 'The numbers of the open requests that the caller made as a resident',
+    role: 'user',
+    scope: scope.self,
+    returns: object({ numbers: many(whole) }),
+    handler: async ({ viewer }) => ({ numbers: await openNumbersOf(context.db, viewer.id) }),
+  },
+  'GET /requests/:id': {
+    summary: 'One request with its history',
+    role: 'member',
+    scope: ownRequest,
+    returns: wholeRequest,
+    handler: async ({ viewer, row }) =>
+      withAllPhones(context.db, viewer, await describeRequest(context, context.db, viewer, row.id)),
+  },
+});
+
+function changingRoutes(context) {
+  const answering = (purpose, change) => ({
+    returns: wholeRequest,
+    async handler(request) {
+      const { viewer, body, row } = request;
+      const described = await context.writeOnce(request, purpose, async (tx) =>
+        describeRequest(context, tx, viewer, (await change(tx, { ...body, viewer, id: row.id })).id),
+      );
+      return withAllPhones(context.db, viewer, described);
+    },
+  });
 
   return {
-    'GET /requests': {
-      summary: 'The board: requests of one status, with the count of each status',
-      role: 'staff',
-      scope: scope.building,
-      query: { ...paging(), 'status?': { ...oneOf(REQUEST_STATUSES), default: 'new' } },
-      handler: ({ viewer, query }) => listBoard(context, viewer, query),
-    },
-    'GET /apartments/:id/requests': {
-      summary: 'Requests and orders, newest first; `current` keeps the open ones and those awaiting a rating',
-      role: 'member',
-      scope: scope.row('apartments'),
-      query: { ...paging(), 'current?': flag },
-      handler: ({ viewer, row, query }) => listForApartment(context, viewer, row.id, query),
-    },
     'POST /requests': {
       summary: 'Ask for a tradesperson, booking the slot if one is named',
       role: 'member',
@@ -41,35 +89,35 @@ function requestRoutes(context) {
         description: filledText(LIMITS.requestDescription),
         'slotId?': orNull(id),
         'photoKeys?': listOf(id, LIMITS.requestPhotos),
+        'emergency?': { ...flag, description: 'For staff' },
+        'messageId?': { ...orNull(id), description: 'For staff: a chat message whose photo is added' },
+        'asStaff?': {
+          ...flag,
+          description: "For staff in their own apartment: open it on the office's part",
+        },
       },
-      handler: ({ viewer, body }) =>
-        write((tx) =>
-          once(tx, { viewer, clientId: body.clientId, purpose: 'request' }, () =>
-            describeAfter(tx, viewer, openRequest(tx, viewer, body)),
-          ),
-        ),
-    },
-    'GET /requests/:id': {
-      summary: 'One request with its history',
-      role: 'member',
-      scope: ownRequest,
-      handler: ({ viewer, row }) => describeRequest(context, db, viewer, row.id),
+      ...answering('request', openRequest),
     },
     'POST /requests/:id/status': {
-      summary: 'Move a request on; a resident can only cancel, before the visit starts',
+      summary: 'Move a request on; a resident can only cancel, before a confirmed visit starts',
       role: 'member',
       scope: ownRequest,
-      body: { status: oneOf(REQUEST_STATUSES) },
-      handler: ({ viewer, row, body }) =>
-        write((tx) => describeAfter(tx, viewer, moveRequest(context, tx, { viewer, id: row.id, ...body }))),
+      body: { ...editing, status: oneOf(REQUEST_STATUSES) },
+      ...answering('move of a request', (tx, move) => moveRequest(context, tx, move)),
     },
     'PUT /requests/:id/slot': {
       summary: 'Reschedule a request to another slot, or to none',
       role: 'staff',
       scope: ownRequest,
-      body: { slotId: orNull(id) },
-      handler: ({ viewer, row, body }) =>
-        write((tx) => describeAfter(tx, viewer, rescheduleRequest(tx, { viewer, id: row.id, ...body }))),
+      body: { ...editing, slotId: orNull(id) },
+      ...answering('new visit time', rescheduleRequest),
+    },
+    'PUT /requests/:id/emergency': {
+      summary: 'Mark a request as an emergency, which puts it first on the board, or take the mark off',
+      role: 'staff',
+      scope: ownRequest,
+      body: { emergency: flag },
+      ...answering('emergency mark', markEmergency),
     },
   };
 }
@@ -82,7 +130,7 @@ export default function requests(context) {
   }
 
   return {
-    routes: { ...requestRoutes(context), ...slotRoutes(context) },
+    routes: { ...readingRoutes(context), ...changingRoutes(context), ...slotRoutes(context) },
     events: { 'request.changed': presentChange },
     photos: {
       request: async (viewer, requestId) => maySee(viewer, await findRow(context.db, 'requests', requestId)),

@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { canReschedule, hasVisitStarted, nextStatuses } from '@ras/rules/requests';
+import { canReschedule, isMissed, nextStatuses, residentCanCancel } from '@ras/rules/requests';
 import { isStaff } from '@ras/rules/roles';
 import { findRow } from '../../platform/database/queries.js';
-import { attachPhotos } from '../../platform/media/attachments.js';
 import { Refusal, forbidden } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
 import { bookSlot, freeSlot } from './slots.js';
 import { recordStep, requestChanged } from './steps.js';
+import { versionOfRequest } from './views.js';
 
 const notAllowed = (request, what) =>
   new Refusal(409, 'move_not_allowed', `A request that is ${request.status} cannot be ${what}.`);
@@ -19,27 +19,9 @@ const update = (tx, id, changes) =>
     .returningAll()
     .executeTakeFirst();
 
-export async function openRequest(tx, viewer, fields) {
-  const { apartmentId, category, description, slotId = null, orderId = null } = fields;
-  const photoKeys = [...new Set(fields.photoKeys)];
-  const slot = slotId === null ? null : await bookSlot(tx, slotId, category);
-  const createdAt = instant();
-  const request = {
-    id: randomUUID(),
-    apartmentId,
-    userId: viewer.id,
-    category,
-    description: description.trim(),
-    photoKeys: JSON.stringify(photoKeys),
-    slotId,
-    status: 'new',
-    orderId,
-    createdAt,
-    changedAt: createdAt,
-  };
-  await tx.insertInto('requests').values(request).execute();
-  await attachPhotos(tx, viewer, { kind: 'request', subjectId: request.id }, photoKeys);
-  await recordStep(tx, { viewer, kind: 'opened', request, slot });
+async function requestAt(tx, id, version) {
+  const request = await findRow(tx, 'requests', id);
+  refuseIfMovedOn(version, versionOfRequest(request));
   return request;
 }
 
@@ -50,25 +32,28 @@ async function applyMove(tx, viewer, before, status) {
   return request;
 }
 
-export async function moveRequest(context, tx, { viewer, id, status }) {
+export async function moveRequest(context, tx, { viewer, id, version, status }) {
   const byResident = !isStaff(viewer.role);
   if (byResident && status !== 'cancelled') throw forbidden('A resident can only cancel a request.');
-  const request = await findRow(tx, 'requests', id);
+  const request = await requestAt(tx, id, version);
   if (!nextStatuses(request.status).includes(status)) throw notAllowed(request, status);
-  if (
-    byResident &&
-    request.slotId &&
-    hasVisitStarted(await findRow(tx, 'slots', request.slotId), Date.now())
-  ) {
+  const visit = {
+    status: request.status,
+    slot: request.slotId && (await findRow(tx, 'slots', request.slotId)),
+  };
+  if (byResident && !residentCanCancel(visit, Date.now())) {
     throw new Refusal(409, 'visit_started', 'The visit time has come. Write to the dispatcher instead.');
+  }
+  if (status === 'scheduled' && isMissed(visit, Date.now())) {
+    throw new Refusal(409, 'visit_missed', 'The visit time has passed. Reschedule the request first.');
   }
   if (request.orderId) await context.runHooks('moveOrder', tx, request.orderId, status);
   return applyMove(tx, viewer, request, status);
 }
 
 /** Swaps the slot. If the new one can't be had, the whole write is undone and the old one stays. */
-export async function rescheduleRequest(tx, { viewer, id, slotId }) {
-  const before = await findRow(tx, 'requests', id);
+export async function rescheduleRequest(tx, { viewer, id, version, slotId }) {
+  const before = await requestAt(tx, id, version);
   if (!canReschedule(before.status)) throw notAllowed(before, 'rescheduled');
   if (before.slotId === slotId) return before;
   const slot = slotId === null ? null : await bookSlot(tx, slotId, before.category);
@@ -78,8 +63,16 @@ export async function rescheduleRequest(tx, { viewer, id, slotId }) {
   return request;
 }
 
-export const openOrderRequest = (tx, { viewer, apartmentId, orderId, title, comment }) =>
-  openRequest(tx, viewer, { apartmentId, orderId, category: 'other', description: comment || title });
+export async function markEmergency(tx, { id, emergency }) {
+  const request = await tx
+    .updateTable('requests')
+    .set({ routine: Number(!emergency) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  await requestChanged(tx, request);
+  return request;
+}
 
 const requestOfOrder = (tx, orderId) =>
   tx.selectFrom('requests').selectAll().where('orderId', '=', orderId).executeTakeFirstOrThrow();

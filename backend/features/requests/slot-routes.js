@@ -1,53 +1,110 @@
 import { REQUEST_CATEGORIES, SLOT_CAPACITY_LIMIT } from '@ras/rules/requests';
 import { scope } from '../../platform/access/rules.js';
-import { date, dateTime, integer, listOf, object, oneOf, paging } from '../../platform/http/schemas.js';
-import { createSeries, createSlot, listBookable, listWeek, removeSlot } from './slots.js';
+import { findRow } from '../../platform/database/queries.js';
+import { many, nothing, page, whole } from '../../platform/http/answers.js';
+import {
+  date,
+  dateTime,
+  editing,
+  integer,
+  listOf,
+  object,
+  oneOf,
+  paging,
+  repeatable,
+} from '../../platform/http/schemas.js';
+import { listedRequest, slot, slotFields } from './answers.js';
+import { listInSlot } from './lists.js';
+import {
+  changeCapacity,
+  createSeries,
+  createSlot,
+  listBookable,
+  listWeek,
+  presentSlot,
+  removeSlot,
+} from './slots.js';
 
 const category = oneOf(REQUEST_CATEGORIES);
 const capacity = integer(1, SLOT_CAPACITY_LIMIT);
 const clockTime = { type: 'string', pattern: '^([01]\\d|2[0-3]):[0-5]\\d$' };
 
-export const slotRoutes = ({ db, write, settings }) => ({
+const readingRoutes = (context) => ({
   'GET /slots': {
     summary: 'Slots that can be booked now, soonest first',
     role: 'member',
     scope: scope.building,
     query: { ...paging(100), 'category?': category },
-    handler: ({ query }) => listBookable(db, query),
+    returns: page(slot),
+    handler: ({ query }) => listBookable(context.db, query),
   },
   'GET /slots/week': {
     summary: 'Every slot of the seven days from a date, full ones too',
     role: 'staff',
     scope: scope.building,
     query: { ...paging(100), from: date },
-    handler: async ({ query }) => listWeek(db, (await settings()).timeZone, query),
+    returns: page(slot),
+    handler: async ({ query }) => listWeek(context.db, (await context.settings()).timeZone, query),
   },
+  'GET /slots/:id': {
+    summary: 'A slot with the requests that hold its places',
+    role: 'staff',
+    scope: scope.custom('building', (db, { params }) => findRow(db, 'slots', params.id)),
+    returns: object({ ...slotFields, requests: many(listedRequest) }),
+    handler: async ({ viewer, row }) => ({
+      ...presentSlot(row),
+      requests: await listInSlot(context, viewer, row),
+    }),
+  },
+});
+
+const changingRoutes = ({ write, writeOnce, settings }) => ({
   'POST /slots': {
-    summary: 'Add a slot',
+    summary: 'Add a slot, even beside another, as for a second tradesperson',
     role: 'staff',
     scope: scope.building,
-    body: { start: dateTime, end: dateTime, category, capacity },
-    handler: ({ body }) => write((tx) => createSlot(tx, body)),
+    body: { ...repeatable, start: dateTime, end: dateTime, category, capacity },
+    returns: slot,
+    handler: (request) => writeOnce(request, 'slot', (tx) => createSlot(tx, request.body)),
   },
   'POST /slots/series': {
-    summary: "Add each time, in the building's zone, on each date for each category; a repeat adds nothing",
+    summary:
+      "Add each time, in the building's zone, on each date for each category, skipping past and overlapping ones",
     role: 'staff',
     scope: scope.building,
     body: {
+      ...repeatable,
       dates: listOf(date, 31),
       times: listOf(object({ from: clockTime, until: clockTime }), 48),
       categories: listOf(category, REQUEST_CATEGORIES.length),
       capacity,
     },
-    async handler({ body }) {
+    returns: object({
+      created: whole,
+      skipped: whole,
+      overlapping: { ...whole, description: 'Of the skipped' },
+    }),
+    async handler(request) {
       const { timeZone } = await settings();
-      return write((tx) => createSeries(tx, timeZone, body));
+      return writeOnce(request, 'series of slots', (tx) => createSeries(tx, timeZone, request.body));
     },
+  },
+  'PATCH /slots/:id': {
+    summary: "Change a slot's number of places, to no fewer than are booked",
+    role: 'staff',
+    scope: scope.building,
+    body: { ...editing, capacity },
+    returns: slot,
+    handler: (request) =>
+      writeOnce(request, 'change of a slot', (tx) => changeCapacity(tx, request.params.id, request.body)),
   },
   'DELETE /slots/:id': {
     summary: 'Remove a slot that nobody has booked',
     role: 'staff',
     scope: scope.building,
+    returns: nothing,
     handler: ({ params }) => write((tx) => removeSlot(tx, params.id)),
   },
 });
+
+export const slotRoutes = (context) => ({ ...readingRoutes(context), ...changingRoutes(context) });

@@ -13,13 +13,13 @@ export const requestChanged = (tx, request, step) =>
   publish(tx, to.apartment(request.apartmentId), 'request.changed', { id: request.id, ...step });
 
 /** Records who opened, moved or rescheduled a request, given as it now stands. No viewer means a job. */
-export async function recordStep(tx, { viewer, kind, request, slot }) {
+export async function recordStep(tx, { viewer, actor = actorOf(viewer), kind, request, slot }) {
   const { position } = await tx
     .selectFrom('requestSteps')
     .select(({ fn }) => fn.countAll().as('position'))
     .where('requestId', '=', request.id)
     .executeTakeFirst();
-  const step = { position, kind, userId: viewer?.id ?? null, actor: actorOf(viewer) };
+  const step = { position, kind, userId: viewer?.id ?? null, actor };
   await tx
     .insertInto('requestSteps')
     .values({

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@ras/rules/durations';
 import { instant } from '../../../platform/time.js';
 import { addRequest, requestBody } from '../../../testing/requests.js';
-import { APARTMENT, MANAGER, MEMBERS, STAFF, WITNESSES } from '../callers.js';
+import { APARTMENT, MANAGER, MEMBERS, SIGNED_IN, STAFF, WITNESSES } from '../callers.js';
 import { of, onNew, sending } from '../calls.js';
 
 export function routes({ home, people: { resident }, make, earlier }) {
@@ -14,6 +14,10 @@ export function routes({ home, people: { resident }, make, earlier }) {
     'GET /requests/:id': [WITNESSES, of(earlier.request)],
     'POST /requests/:id/status': [APARTMENT, onNew(newRequest, () => ({ status: 'cancelled' }))],
     'PUT /requests/:id/slot': [STAFF, onNew(newRequest, async () => ({ slotId: (await make.slot()).id }))],
+    'PUT /requests/:id/emergency': [STAFF, onNew(newRequest, () => ({ emergency: true }))],
+    'GET /me/open-requests': [SIGNED_IN],
+    'GET /slots/:id': [STAFF, onNew(make.slot)],
+    'PATCH /slots/:id': [STAFF, onNew(make.slot, () => ({ capacity: 3 }))],
     'GET /slots': [MEMBERS],
     'GET /slots/week': [STAFF, () => ({ query: { from: '2027-01-18' } })],
     'POST /slots': [

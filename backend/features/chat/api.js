@@ -1,0 +1,1 @@
+export { visibleMessage } from './messages.js';

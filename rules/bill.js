@@ -1,12 +1,23 @@
+import { addDays, addMonths, dayOfMonth } from './calendar.js';
+
 export const BILL_CATEGORIES = ['maintenance', 'electricity', 'water', 'heating', 'other'];
 
-export const isPayable = (bill) => !bill.paidAt && bill.totalKop > 0;
-
-/** With no payment provider nobody here learns what was paid, so nothing is called overdue. */
-export function billStatus(bill, { today, paymentsEnabled }) {
-  if (bill.paidAt) return 'paid';
-  return paymentsEnabled && isPayable(bill) && today > bill.dueDate ? 'overdue' : 'issued';
-}
+const USUAL_DUE_DAY = 15;
+const DAYS_TO_PAY_A_LATE_BILL = 10;
 
 /** An apartment has one bill a month. */
 export const billKey = ({ apartmentId, month }) => `${apartmentId} ${month}`;
+
+export function usualDueDate(month, today) {
+  const usual = dayOfMonth(addMonths(month, 1), USUAL_DUE_DAY);
+  return usual < today ? addDays(today, DAYS_TO_PAY_A_LATE_BILL) : usual;
+}
+
+/** The day up to which the accountant is taken to have counted payments in a month's stated debt. */
+export function defaultStatedOn(month, today) {
+  const lastDay = dayOfMonth(month, 31);
+  return lastDay < today ? lastDay : today;
+}
+
+export const isPayable = (bill) => bill.restKop > 0;
+export const billStatus = (bill) => bill.status;

@@ -1,3 +1,4 @@
+import { addDays } from './calendar.js';
 import { DAY_MS } from './durations.js';
 
 /** An order that is still unpaid after this long is cancelled. */
@@ -6,4 +7,7 @@ export const ORDER_HOLD_MS = DAY_MS;
 /** One ruble, the least that card payments take, to a million. */
 export const PRICE_KOP = { least: 100, most: 100_000_000 };
 
+const DAYS_AHEAD = 366;
+
+export const lastOrderDate = (today) => addDays(today, DAYS_AHEAD);
 export const isOrderDate = (date, today) => date >= today;

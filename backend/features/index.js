@@ -10,8 +10,10 @@ import requests from './requests/index.js';
 import orders from './orders/index.js';
 import bills from './bills/index.js';
 import payments from './payments/index.js';
+import checkout from './checkout/index.js';
 import ratings from './ratings/index.js';
 import imports from './imports/index.js';
+import status from './status/index.js';
 
 export const FEATURES = {
   attempts,
@@ -26,6 +28,8 @@ export const FEATURES = {
   orders,
   bills,
   payments,
+  checkout,
   ratings,
   imports,
+  status,
 };

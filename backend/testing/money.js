@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { storeBills } from '../features/bills/api.js';
+import { loadBankPayments, loadBills, startLoad } from '../features/bills/api.js';
+import { dateIn } from '../platform/time.js';
 
 export const STAND_IN = { RAS_PAYMENTS: 'stand-in' };
 
@@ -8,19 +9,46 @@ const LINES = [
   { category: 'water', label: 'Холодная вода', amountKop: 110_971 },
 ];
 
+export const BANK = {
+  name: 'ТСЖ «Примерное»',
+  inn: '7700000009',
+  kpp: '770001001',
+  account: '40703810900000000001',
+  bankName: 'АО «Пробный банк»',
+  bic: '044525999',
+  corrAccount: '30101810600000000999',
+};
+
+/** Hands rows to `loader` as the import of one file does. Gives the load's `id` and each row's result. */
+async function loadFile(building, loader, rows, { dryRun, fileName = 'file.csv', ...options } = {}) {
+  const { write, settings } = building.context();
+  const load = startLoad({ fileName, dryRun });
+  const today = dateIn((await settings()).timeZone);
+  return { id: load.id, results: await write((tx) => loader(tx, rows, { load, today, ...options })) };
+}
+
+export const loadBillFile = (building, bills, options) => loadFile(building, loadBills, bills, options);
+export const loadRegister = (building, payments, options) =>
+  loadFile(building, loadBankPayments, payments, options);
+
 /** December's bill for 4,609.71 ₽, due on 25 January, unless `fields` say otherwise. Gives it if it was stored. */
-export async function issueBill(building, apartment, { lines = LINES, ...fields } = {}) {
-  const totalKop = lines.reduce((sum, line) => sum + line.amountKop, 0);
+export async function issueBill(building, apartment, { mode, ...fields } = {}) {
   const bill = {
     apartmentId: apartment.id,
     month: '2026-12-01',
     dueDate: '2027-01-25',
-    totalKop,
-    lines,
+    lines: LINES,
     ...fields,
   };
-  const { created, replaced } = await building.context().write((tx) => storeBills(tx, [bill]));
-  return created[0] ?? replaced[0];
+  const { id } = await loadBillFile(building, [bill], { mode });
+  const stored = await building
+    .context()
+    .db.selectFrom('bills')
+    .selectAll()
+    .where('apartmentId', '=', apartment.id)
+    .where('loadId', '=', id)
+    .executeTakeFirst();
+  return stored && { ...stored, lines: bill.lines };
 }
 
 export const oneLine = (amountKop, category = 'other') => [{ category, label: '', amountKop }];

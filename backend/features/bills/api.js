@@ -1,2 +1,8 @@
-export { lineRows } from './lines.js';
-export { findBills, markBillPaid, storeBills } from './store.js';
+export { billChanges } from './answers.js';
+export { PAYMENTS_A_BATCH, loadBankPayments } from './bank-payments.js';
+export { settledBill, visibleBill } from './ledger.js';
+export { BILLS_A_BATCH, loadBills } from './loading.js';
+export { startLoad } from './loads.js';
+export { creditPayment, recordOwnerChange } from './store.js';
+export { startTracking } from './tracking.js';
+export { findBills, storeBills } from './whole-months.js';

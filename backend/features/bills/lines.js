@@ -1,6 +1,14 @@
 import { groupBy } from '@ras/rules/lists';
 
-const lineOf = ({ category, label, amountKop }) => ({ category, label, amountKop });
+export const lineOf = ({ category, label, amountKop, volume, unit, tariff, part }) => ({
+  category,
+  label: label ?? '',
+  amountKop,
+  volume: volume ?? null,
+  unit: unit ?? null,
+  tariff: tariff ?? null,
+  part: part ?? 0,
+});
 
 /** Gives the bills with their `lines`, in the order of the imported file. */
 export async function withLines(db, bills) {
@@ -25,3 +33,41 @@ export const lineRows = (bills) =>
   bills.flatMap(({ id: billId, lines }) =>
     lines.map((line, position) => ({ billId, position, ...lineOf(line) })),
   );
+
+const isSameService = (stored, line) =>
+  stored.label && line.label ? stored.label === line.label : stored.category === line.category;
+
+// What a file leaves out makes no difference.
+const isSameCharge = (stored, line) =>
+  stored.amountKop === line.amountKop &&
+  ['volume', 'unit', 'tariff'].every((field) => line[field] === null || line[field] === stored[field]);
+
+const PAIRINGS = [
+  (stored, line) => stored.label === line.label && isSameService(stored, line) && isSameCharge(stored, line),
+  (stored, line) => isSameService(stored, line) && isSameCharge(stored, line),
+  isSameService,
+];
+
+/** What putting `lines` in place of `storedLines` would change, in whatever order either stands. */
+export function lineChanges(storedLines, lines) {
+  const unpaired = new Set(storedLines);
+  const pairs = new Map();
+  for (const fits of PAIRINGS) {
+    for (const line of lines.filter((one) => !pairs.has(one))) {
+      const stored = unpaired.values().find((one) => fits(one, line));
+      if (unpaired.delete(stored)) pairs.set(line, stored);
+    }
+  }
+  const change = ({ category, label }, from, to) => ({
+    category,
+    label,
+    fromKop: from?.amountKop ?? null,
+    toKop: to?.amountKop ?? null,
+  });
+  return [
+    ...lines
+      .filter((line) => !pairs.has(line) || !isSameCharge(pairs.get(line), line))
+      .map((line) => change(line, pairs.get(line), line)),
+    ...[...unpaired].map((stored) => change(stored, stored, null)),
+  ];
+}

@@ -1,98 +1,105 @@
-import { randomUUID } from 'node:crypto';
-import { billKey } from '@ras/rules/bill';
-import { insertMany } from '../../platform/database/queries.js';
+import { accountKey } from '@ras/rules/apartment';
+import { buyerPaysFrom } from '@ras/rules/owners';
+import { findRow, insertMany } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
+import { Refusal } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { billsBeingPaid } from '../payments/api.js';
-import { lineRows, withLines } from './lines.js';
+import { billsBeingPaid, cancelPending } from '../payments/api.js';
+import { openLedger, settledBill } from './ledger.js';
+import { lineRows } from './lines.js';
 
-const BILLS_A_QUERY = 5000;
+export const accountsChanged = (tx) => publish(tx, to.staff, 'accounts.changed');
 
-async function selectBills(db, { apartmentIds, months }) {
-  if (apartmentIds.length === 0 || months.length === 0) return [];
-  const beingPaid = await billsBeingPaid(db);
-  const rows = await db
-    .selectFrom('bills')
-    .selectAll()
-    .where('apartmentId', 'in', [...new Set(apartmentIds)])
-    .where('month', 'in', [...new Set(months)])
-    .execute();
-  return rows.map((bill) => ({
-    ...bill,
-    status: bill.paidAt ? 'paid' : 'issued',
-    paymentPending: beingPaid.has(bill.id),
-  }));
-}
-
-/** The stored bills of those apartments and months, with their lines. An overdue one counts as `issued`. */
-export async function findBills(db, among) {
-  const bills = await selectBills(db, among);
-  const found = [];
-  for (let start = 0; start < bills.length; start += BILLS_A_QUERY) {
-    found.push(...(await withLines(db, bills.slice(start, start + BILLS_A_QUERY))));
+export async function balancesChanged(tx, apartmentIds) {
+  for (const apartmentId of new Set(apartmentIds.filter(Boolean))) {
+    await publish(tx, to.residentsOf(apartmentId), 'balance.changed', { apartmentId });
   }
-  return found;
+  await accountsChanged(tx);
 }
 
-async function replaceBill(tx, { id, totalKop, dueDate }, issuedAt) {
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** Stores whole bills, each in place of the one with its id if there is one. */
+export async function saveBills(tx, bills) {
+  if (bills.length === 0) return;
+  const rows = bills.map(({ lines, ...row }) => row);
+  const taken = (eb) =>
+    Object.fromEntries(Object.keys(rows[0]).map((column) => [column, eb.ref(`excluded.${column}`)]));
   await tx
-    .updateTable('bills')
-    .set((eb) => ({ totalKop, dueDate, issuedAt, revision: eb('revision', '+', 1) }))
-    .where('id', '=', id)
+    .insertInto('bills')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(taken))
     .execute();
-  await tx.deleteFrom('billLines').where('billId', '=', id).execute();
+  await tx.deleteFrom('billLines').where('billId', 'in', idsOf(bills)).execute();
+  await insertMany(tx, 'billLines', lineRows(bills));
 }
 
-// A file with years of history tells each apartment of its newest bill only.
-async function announce(tx, bills) {
-  const newest = new Map();
-  for (const bill of bills) {
-    if (bill.month > (newest.get(bill.apartmentId)?.month ?? '')) newest.set(bill.apartmentId, bill);
+/** What was paid for these bills stays on their accounts. */
+export async function removeBills(tx, ids) {
+  if (ids.length === 0) return;
+  await cancelPending(tx, 'billId', 'in', ids);
+  await tx.updateTable('payments').set({ billId: null }).where('billId', 'in', ids).execute();
+  for (const table of ['loadedBills', 'billLines']) {
+    await tx.deleteFrom(table).where('billId', 'in', ids).execute();
   }
-  for (const { id, apartmentId } of newest.values()) {
-    await publish(tx, to.residentsOf(apartmentId), 'bill.issued', { id });
+  await tx.deleteFrom('bills').where('id', 'in', ids).execute();
+}
+
+/** Credit that was on the account before a bill came is no payment of that bill. */
+export const hasPayment = (bill, { owners }) =>
+  bill.paidBy.some(({ confirmedAt }) => confirmedAt >= bill.issuedAt) ||
+  owners.some(({ payments }) => payments.some(({ month }) => month === bill.month));
+
+export async function withdrawBill(tx, row, revision) {
+  const bill = await settledBill(tx, row);
+  if (revision !== undefined && revision !== bill.revision) {
+    throw new Refusal(409, 'moved_on', 'This has changed since you opened it.');
+  }
+  if (hasPayment(bill, await openLedger(tx, bill.apartmentId))) {
+    throw new Refusal(409, 'bill_has_payment', 'A bill that has a payment cannot be withdrawn.');
+  }
+  if ((await billsBeingPaid(tx)).has(bill.id)) {
+    throw new Refusal(409, 'payment_pending', 'A payment for this bill is under way.');
+  }
+  await removeBills(tx, [bill.id]);
+  await balancesChanged(tx, [bill.apartmentId]);
+}
+
+/** Puts an online payment on its apartment's account. */
+export async function creditPayment(tx, { id, apartmentId, billId }) {
+  await tx.updateTable('payments').set({ creditedAt: instant() }).where('id', '=', id).execute();
+  await balancesChanged(tx, [apartmentId]);
+  if (billId && (await settledBill(tx, { id: billId, apartmentId })).status === 'paid') {
+    await publish(tx, to.residentsOf(apartmentId), 'bill.paid', { id: billId, apartmentId });
   }
 }
 
 /**
- * Stores `{ apartmentId, month, dueDate, totalKop, lines, replacesId? }`, and gives those really stored.
- * An existing bill stays, unless `replacesId` names it and it is unpaid with no payment pending.
+ * Call it while the apartment still has the seller's account. A change from the same month or an earlier one
+ * corrects those after it.
  */
-export async function storeBills(tx, bills) {
-  const stored = await selectBills(tx, {
-    apartmentIds: bills.map((bill) => bill.apartmentId),
-    months: bills.map((bill) => bill.month),
-  });
-  const existing = new Map(stored.map((bill) => [billKey(bill), bill]));
-  const created = [];
-  const replaced = [];
-  for (const bill of bills) {
-    const old = existing.get(billKey(bill));
-    if (!old) created.push({ ...bill, id: randomUUID() });
-    else if (old.id === bill.replacesId && !old.paidAt && !old.paymentPending) {
-      replaced.push({ ...bill, id: old.id });
-    }
-  }
-
-  const issuedAt = instant();
-  const rowOf = ({ id, apartmentId, month, totalKop, dueDate }) => ({
-    id,
-    apartmentId,
-    month,
-    totalKop,
-    dueDate,
-    issuedAt,
-    revision: 0,
-  });
-  await insertMany(tx, 'bills', created.map(rowOf));
-  for (const bill of replaced) await replaceBill(tx, bill, issuedAt);
-  await insertMany(tx, 'billLines', lineRows([...created, ...replaced]));
-  await announce(tx, [...created, ...replaced]);
-  return { created, replaced };
-}
-
-export async function markBillPaid(tx, { id, apartmentId }) {
-  await tx.updateTable('bills').set({ paidAt: instant() }).where('id', '=', id).execute();
-  await publish(tx, to.residentsOf(apartmentId), 'bill.paid', { id, apartmentId });
+export async function recordOwnerChange(tx, apartmentId, { fromMonth, accountNo, today }) {
+  const apartment = await findRow(tx, 'apartments', apartmentId);
+  const corrected = await tx
+    .deleteFrom('ownerChanges')
+    .where('apartmentId', '=', apartmentId)
+    .where('fromMonth', '>=', fromMonth)
+    .returningAll()
+    .execute();
+  const [first] = corrected.sort((a, b) => a.fromMonth.localeCompare(b.fromMonth));
+  const formerAccountNo = first?.formerAccountNo ?? apartment.accountNo;
+  const formerKey = accountKey(formerAccountNo);
+  await tx
+    .insertInto('ownerChanges')
+    .values({
+      apartmentId,
+      fromMonth,
+      paysFrom: buyerPaysFrom(fromMonth, today),
+      formerAccountNo,
+      formerAccountKey:
+        formerKey && formerKey !== accountKey(accountNo ?? apartment.accountNo) ? formerKey : null,
+    })
+    .execute();
+  await balancesChanged(tx, [apartmentId]);
 }

@@ -1,2 +1,11 @@
-export { addCatalogItem } from './catalog.js';
-export { isPastHold, markOrderPaid } from './orders.js';
+export {
+  addOrder,
+  cancelOrder,
+  changeOrder,
+  describeOrder,
+  describeOrders,
+  isPastHold,
+  moveOrder,
+  orderAnswer,
+  ordersPastHold,
+} from './orders.js';

@@ -3,29 +3,9 @@ import { PRICE_KOP } from '@ras/rules/order';
 import { isManager } from '@ras/rules/roles';
 import { scope } from '../../platform/access/rules.js';
 import { page } from '../../platform/http/answers.js';
-import {
-  date,
-  editing,
-  filledText,
-  flag,
-  id,
-  integer,
-  paging,
-  repeatable,
-  text,
-  uuid,
-} from '../../platform/http/schemas.js';
-import { once } from '../../platform/once.js';
-import { dateIn } from '../../platform/time.js';
+import { editing, filledText, flag, integer, paging, repeatable } from '../../platform/http/schemas.js';
 import { addCatalogItem, catalogItem, changeCatalogItem, listCatalog } from './catalog.js';
-import {
-  cancelOrdersPastHold,
-  describeOrders,
-  moveOrder,
-  ordersPastHold,
-  placeOrder,
-  presentOrder,
-} from './orders.js';
+import { describeOrder, describeOrders, moveOrder, orderAnswer } from './orders.js';
 
 const title = filledText(LIMITS.name);
 const priceKop = integer(PRICE_KOP.least, PRICE_KOP.most);
@@ -59,37 +39,18 @@ const catalogRoutes = ({ db, writeOnce }) => ({
   },
 });
 
-const orderRoutes = ({ write, settings }) => ({
-  'POST /orders': {
-    summary: 'Order an extra service, which also opens its request',
-    role: 'member',
-    scope: scope.bodyApartment,
-    body: { clientId: uuid, itemId: id, apartmentId: id, date, 'comment?': text(LIMITS.comment) },
-    async handler({ viewer, body }) {
-      const today = dateIn((await settings()).timeZone);
-      const repeat = { viewer, clientId: body.clientId, purpose: 'service order' };
-      return write((tx) => once(tx, repeat, () => placeOrder(tx, { viewer, today }, body)));
-    },
-  },
-  'GET /orders/:id': {
-    summary: 'One order. It is cancelled through its request',
-    role: 'member',
-    scope: scope.row('orders', { since: 'createdAt' }),
-    handler: ({ row }) => presentOrder(row),
-  },
-});
-
 export default function orders(context) {
-  async function cancelUnpaid() {
-    if ((await ordersPastHold(context.db)).length === 0) return;
-    // An order may have been paid while the server was down.
-    await context.runHooks('settlePayments');
-    await context.write(cancelOrdersPastHold);
-  }
-
   return {
-    routes: { ...catalogRoutes(context), ...orderRoutes(context) },
-    jobs: [{ name: 'cancel unpaid orders', every: '* * * * *', run: cancelUnpaid }],
+    routes: {
+      ...catalogRoutes(context),
+      'GET /orders/:id': {
+        summary: 'One order. It is cancelled through its request',
+        role: 'member',
+        scope: scope.row('orders', { since: 'createdAt' }),
+        returns: orderAnswer,
+        handler: ({ row }) => describeOrder(context.db, row.id),
+      },
+    },
     hooks: { moveOrder, describeOrders },
   };
 }

@@ -30,7 +30,9 @@ test('a manager keeps the catalogue, and residents see its active items by title
   await manager.post('/catalog', { title: 'вывоз мебели', priceKop: 200_000 });
   assert.deepEqual(await titles(resident), ['вывоз мебели', 'Мытьё окон']);
 
-  assert.deepEqual(await manager.patch(`/catalog/${item.id}`, { active: false }), { ...item, active: false });
+  const hidden = await manager.patch(`/catalog/${item.id}`, { active: false });
+  assert.deepEqual(hidden, { ...item, active: false, version: hidden.version });
+  assert.notEqual(hidden.version, item.version);
   assert.deepEqual(await titles(resident, '?all=true'), ['вывоз мебели']);
   assert.deepEqual(await titles(manager, '?all=true'), ['вывоз мебели', 'Мытьё окон']);
   await resident.refused('422 item_withdrawn', 'POST', '/orders', orderBody(resident, item));

@@ -1,2 +1,3 @@
-export { billsBeingPaid, cancelPending } from './pending.js';
-export { addRefund } from './refunds.js';
+export { describePayment, paymentAnswer } from './describe.js';
+export { billsBeingPaid, blockingPayments, cancelPending, cancelStalePayments } from './pending.js';
+export { addRefund, ownRefund, refundsOwed } from './refunds.js';

@@ -1,23 +1,30 @@
-import { oldestHeldStart } from './pending.js';
-import { refundOf } from './refunds.js';
+import { moment, string, whole } from '../../platform/http/answers.js';
+import { object, orNull } from '../../platform/http/schemas.js';
+import { isStale } from './pending.js';
+import { ownRefund, refundsOwed } from './refunds.js';
+
+export const paymentAnswer = object({
+  id: string,
+  apartmentId: string,
+  billId: orNull(string),
+  orderId: orNull(string),
+  userId: string,
+  amountKop: whole,
+  status: string,
+  providerRef: orNull(string),
+  url: orNull(string),
+  createdAt: moment,
+  confirmedAt: orNull(moment),
+  refund: orNull(ownRefund),
+});
 
 /** Only the payer gets the page's address. `refund` is set when the money paid for nothing and must go back. */
 export async function describePayment(db, viewer, payment) {
-  const { id, apartmentId, billId, orderId, userId, amountKop, providerRef, createdAt, confirmedAt } =
-    payment;
-  const isStale = payment.status === 'pending' && createdAt <= oldestHeldStart();
+  const [refund = null] = payment.confirmedAt ? await refundsOwed(db, 'id', [payment.id]) : [];
   return {
-    id,
-    apartmentId,
-    billId,
-    orderId,
-    userId,
-    amountKop,
-    status: isStale ? 'cancelled' : payment.status,
-    providerRef,
-    url: userId === viewer.id ? payment.url : null,
-    createdAt,
-    confirmedAt,
-    refund: (confirmedAt && (await refundOf(db, id))) ?? null,
+    ...payment,
+    status: isStale(payment) ? 'cancelled' : payment.status,
+    url: payment.userId === viewer.id ? payment.url : null,
+    refund,
   };
 }

@@ -1,11 +1,23 @@
 import { PAYMENT_HOLD_MS } from '@ras/rules/payment';
 import { instant } from '../../platform/time.js';
 
-export const oldestHeldStart = () => instant(Date.now() - PAYMENT_HOLD_MS);
+// A start in the future comes from a clock that was wrong, and holds nothing.
+const heldStarts = () => [instant(Date.now() - PAYMENT_HOLD_MS), instant(Date.now() + PAYMENT_HOLD_MS)];
+
+export function isStale({ status, createdAt }) {
+  const [first, last] = heldStarts();
+  return status === 'pending' && (createdAt <= first || createdAt > last);
+}
 
 /** The payments that still block another. The clock decides, whether or not the job has run. */
-export const blockingPayments = (db) =>
-  db.selectFrom('payments').where('status', '=', 'pending').where('createdAt', '>', oldestHeldStart());
+export function blockingPayments(db) {
+  const [first, last] = heldStarts();
+  return db
+    .selectFrom('payments')
+    .where('status', '=', 'pending')
+    .where('createdAt', '>', first)
+    .where('createdAt', '<=', last);
+}
 
 export async function billsBeingPaid(db) {
   const rows = await blockingPayments(db).select('billId').execute();
@@ -20,3 +32,5 @@ export const cancelPending = (tx, column, comparison, value) =>
     .where('status', '=', 'pending')
     .where(column, comparison, value)
     .execute();
+
+export const cancelStalePayments = (tx) => cancelPending(tx, 'createdAt', '<=', heldStarts()[0]);

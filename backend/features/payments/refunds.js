@@ -1,11 +1,37 @@
 import { randomUUID } from 'node:crypto';
+import { findRow } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
+import { moment, string, whole } from '../../platform/http/answers.js';
+import { object, orNull } from '../../platform/http/schemas.js';
 import { selectPage } from '../../platform/paging.js';
 import { notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 
-const refundsChanged = (tx) => publish(tx, to.staff, 'refunds.changed');
+const refundFields = { id: string, amountKop: whole, reason: string, returnedAt: orNull(moment) };
+
+/** A refund as its payer sees it. */
+export const ownRefund = object(refundFields);
+
+export const refundAnswer = object({
+  ...refundFields,
+  paymentId: string,
+  createdAt: moment,
+  returnedBy: orNull(string),
+  apartmentId: string,
+  apartmentNumber: string,
+  phone: orNull(string),
+  providerRef: orNull(string),
+  billId: orNull(string),
+  billMonth: orNull(string),
+  orderId: orNull(string),
+  orderTitle: orNull(string),
+});
+
+async function refundsChanged(tx, paymentId) {
+  const { apartmentId } = await findRow(tx, 'payments', paymentId);
+  await publish(tx, to.apartment(apartmentId), 'refunds.changed');
+}
 
 export async function addRefund(tx, { paymentId, amountKop, reason }) {
   const added = await tx
@@ -14,16 +40,19 @@ export async function addRefund(tx, { paymentId, amountKop, reason }) {
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (added) await refundsChanged(tx);
+  if (added) await refundsChanged(tx, paymentId);
 }
 
-export const refundOf = (db, paymentId) =>
+/** The refunds, returned or not, of the payments whose `column` holds one of `values`. Oldest first. */
+export const refundsOwed = (db, column, values) =>
   db
     .selectFrom('refunds')
-    .select(['amountKop', 'reason', 'returnedAt'])
-    .where('paymentId', '=', paymentId)
-    .orderBy('createdAt')
-    .executeTakeFirst();
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .selectAll('refunds')
+    .select(['payments.orderId', 'payments.createdAt as startedAt'])
+    .where(`payments.${column}`, 'in', values)
+    .orderBy('refunds.createdAt')
+    .execute();
 
 const describedRefunds = (db) =>
   db
@@ -31,17 +60,16 @@ const describedRefunds = (db) =>
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
     .innerJoin('apartments', 'apartments.id', 'payments.apartmentId')
     .innerJoin('users', 'users.id', 'payments.userId')
-    .leftJoin('bills', 'bills.id', 'payments.billId')
     .leftJoin('orders', 'orders.id', 'payments.orderId')
     .selectAll('refunds')
     .select([
       'payments.apartmentId',
       'payments.billId',
+      'payments.billMonth',
       'payments.orderId',
       'payments.providerRef',
       'apartments.number as apartmentNumber',
       'users.phone',
-      'bills.month as billMonth',
       'orders.title as orderTitle',
     ]);
 
@@ -53,6 +81,13 @@ export const listRefunds = (db, query) =>
     'desc',
   );
 
+export const countRefundsDue = (db) =>
+  db
+    .selectFrom('refunds')
+    .select(({ fn }) => fn.countAll().as('refundsDue'))
+    .where('returnedAt', 'is', null)
+    .executeTakeFirst();
+
 export async function markReturned(tx, viewer, id) {
   await tx
     .updateTable('refunds')
@@ -62,6 +97,6 @@ export async function markReturned(tx, viewer, id) {
     .execute();
   const refund = await describedRefunds(tx).where('refunds.id', '=', id).executeTakeFirst();
   if (!refund) throw notFound();
-  await refundsChanged(tx);
+  await refundsChanged(tx, refund.paymentId);
   return refund;
 }

@@ -18,6 +18,8 @@ export function providerContract(name, setUp, publicUrl = 'https://dom.example')
           paymentId,
           amountKop: AMOUNT_KOP,
           description: 'Счёт за 01.2027, кв. 12А, «проверка» & <test>',
+          kind: 'bill',
+          accountNo: '000013',
           language: 'ru',
           phone: '+73000000000',
           returnUrl: new URL('/payments/return', publicUrl).href,

@@ -53,10 +53,9 @@ export function guarded(provider, patienceMs = PATIENCE_MS) {
       const confirmation = await call('verifyConfirmation', request);
       if (!confirmation) return null;
       const { paymentId, reply = 'OK' } = confirmation;
-      expect(
-        isText(paymentId) && typeof reply === 'string',
-        'a confirmation its paymentId, and any reply as a string',
-      );
+      expect(typeof reply === 'string', 'any reply as a string');
+      if (confirmation.unrelated === true) return { reply };
+      expect(isText(paymentId), 'a confirmation its paymentId');
       return { paymentId, reply, ...checkedOutcome(confirmation) };
     },
 

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { PAYMENT_HOLD_MS } from '@ras/rules/payment';
+import { paymentPurpose } from '@ras/rules/payment-code';
 import { findRow } from '../../platform/database/queries.js';
-import { Refusal, secondsUntil } from '../../platform/refusal.js';
+import { Refusal, forbidden, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { blockingPayments, cancelPending } from '../payments/api.js';
 import { changePayment, recordOutcome } from './outcomes.js';
-import { cancelPending, blockingPayments } from './pending.js';
-import { describePurchase, subjectOf } from './subjects.js';
+import { subjectOf } from './subjects.js';
 
+const LONGEST_DESCRIPTION = 128;
 const UNDER_WAY = 'Another payment for this is under way.';
 
 // The payments whose page this process is still waiting for.
@@ -23,10 +25,16 @@ function blockedBy(pending, viewer) {
   });
 }
 
-async function reserve(tx, viewer, id, { language, ...named }) {
+async function reserve(tx, viewer, id, { language, amountKop: shownKop, ...named }) {
   const subject = subjectOf(named);
   const row = await subject.load(tx, viewer, subject.id);
-  const price = subject.priced(row);
+  if (!viewer.links.has(row.apartmentId)) throw forbidden("Only the apartment's residents may pay for it.");
+  const price = await subject.priced(tx, row);
+  if (shownKop !== undefined && shownKop !== price.amountKop) {
+    throw new Refusal(409, 'amount_changed', 'The amount to pay has changed.', {
+      amountKop: price.amountKop,
+    });
+  }
   const pending = await blockingPayments(tx)
     .selectAll()
     .where(subject.column, '=', row.id)
@@ -44,8 +52,17 @@ async function reserve(tx, viewer, id, { language, ...named }) {
     ...price,
   };
   await tx.insertInto('payments').values(payment).execute();
-  const description = await describePurchase(tx, subject, row, language);
-  return { paymentId: payment.id, amountKop: price.amountKop, description };
+  const apartment = await findRow(tx, 'apartments', row.apartmentId);
+  return {
+    paymentId: payment.id,
+    amountKop: price.amountKop,
+    kind: subject.kind,
+    accountNo: apartment.accountNo,
+    description: paymentPurpose(subject.title(row, language), apartment, {
+      language,
+      longest: LONGEST_DESCRIPTION,
+    }),
+  };
 }
 
 /** The payment is reserved before the provider is called, so that of two payers only one gets a page. */

@@ -2,7 +2,6 @@ import { DAY_MS, MINUTE_MS } from '@ras/rules/durations';
 import { PAYMENT_HOLD_MS } from '@ras/rules/payment';
 import { instant } from '../../platform/time.js';
 import { changePayment, recordOutcome } from './outcomes.js';
-import { cancelPending, oldestHeldStart } from './pending.js';
 
 const AT_ONCE = 20;
 const ASK_FOR_MS = 7 * DAY_MS;
@@ -10,7 +9,7 @@ const ASK_AFTER_FAILURE_FOR_MS = 30 * DAY_MS;
 
 // Every minute while the payer waits, then ever more rarely, since an abandoned page may stay open.
 function nextAskAt({ createdAt }, keepAskingMs) {
-  const ageMs = Date.now() - Date.parse(createdAt);
+  const ageMs = Math.abs(Date.now() - Date.parse(createdAt));
   if (ageMs > keepAskingMs) return null;
   return instant(Date.now() + (ageMs < PAYMENT_HOLD_MS ? MINUTE_MS / 2 : Math.min(ageMs, DAY_MS)));
 }
@@ -42,7 +41,8 @@ export async function recoverConfirmations(context) {
   const due = context.db
     .selectFrom('payments')
     .selectAll()
-    .where('askAt', '<=', instant())
+    // No wait is set longer than a day, so a later time comes from a clock that was wrong.
+    .where((eb) => eb('askAt', '<=', instant()).or('askAt', '>', instant(Date.now() + 2 * DAY_MS)))
     .orderBy('askAt')
     .limit(AT_ONCE);
   let answers;
@@ -50,5 +50,3 @@ export async function recoverConfirmations(context) {
     answers = await Promise.all((await due.execute()).map((payment) => askAbout(context, payment)));
   } while (answers.length === AT_ONCE && answers.includes(true));
 }
-
-export const cancelStalePayments = (tx) => cancelPending(tx, 'createdAt', '<=', oldestHeldStart());

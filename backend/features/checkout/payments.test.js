@@ -118,7 +118,7 @@ test('a late success pays the bill, and a second one is a refund due until the m
 test('a success after a decline, on a bill that has since changed, is a refund due', async (t) => {
   const { building, manager, resident, bill, decide, statusOf, billStatus } = await start(t);
   const payment = await payFor(resident, { billId: bill.id }, 'failed');
-  await issueBill(building, resident.apartment, { replacesId: bill.id, lines: oneLine(500_000) });
+  await issueBill(building, resident.apartment, { mode: 'replace', lines: oneLine(500_000) });
   await decide(payment, 'succeeded');
   assert.deepEqual([await statusOf(payment), await billStatus()], ['succeeded', 'issued']);
   assert.deepEqual(await refundsDue(manager), [

@@ -1,9 +1,8 @@
 import { findRow } from '../../platform/database/queries.js';
 import { notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { cancelPending } from './pending.js';
-import { addRefund } from './refunds.js';
-import { subjectOf } from './subjects.js';
+import { addRefund, cancelPending } from '../payments/api.js';
+import { SUBJECTS } from './subjects.js';
 
 export const changePayment = (tx, id, changes) =>
   tx.updateTable('payments').set(changes).where('id', '=', id).execute();
@@ -24,9 +23,9 @@ async function recordSuccess(tx, payment, amountKop) {
   if (amountKop !== payment.amountKop) return refund('wrong_amount');
   if (wasReceived) return;
 
-  const subject = subjectOf(payment);
+  const subject = SUBJECTS[payment.orderId ? 'order' : 'bill'];
   const reason = await subject.settle(tx, payment);
-  await (reason ? refund(reason) : cancelPending(tx, subject.column, '=', subject.id));
+  await (reason ? refund(reason) : cancelPending(tx, subject.column, '=', payment[subject.column]));
 }
 
 /** Records the provider's word on a payment. It may come late, twice or out of order; a success is final. */
@@ -40,6 +39,6 @@ export async function recordOutcome(tx, { paymentId, status, amountKop }) {
 /** Records a provider's request if it is genuine, and gives what it said, else null. */
 export async function takeConfirmation({ write, provider }, request) {
   const confirmation = await provider.verifyConfirmation(request);
-  if (confirmation) await write((tx) => recordOutcome(tx, confirmation));
+  if (confirmation?.paymentId) await write((tx) => recordOutcome(tx, confirmation));
   return confirmation;
 }

@@ -1,0 +1,93 @@
+import { sumOf } from './lists.js';
+
+/** The `trackedFrom` that comes before any bill. */
+export const ALL_MONTHS = '1900-01-01';
+
+const ascending = (keyOf) => (a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
+
+/** A debt stated during a day, at `statedAt`, can't hold that day's bank payments, which are reported overnight. */
+function isAfterStatement({ paidOn, paidAt }, { statedOn, statedAt }) {
+  if (paidOn !== statedOn) return paidOn > statedOn;
+  return Boolean(statedAt) && (!paidAt || paidAt > statedAt);
+}
+
+function cover(entry, amountKop, payment) {
+  const takenKop = Math.min(amountKop, entry.restKop);
+  entry.restKop -= takenKop;
+  entry.paidKop += takenKop;
+  if (takenKop > 0 && payment) entry.paidBy.push(payment);
+  return takenKop;
+}
+
+/** Gives what is left when every bill is covered. */
+function coverOldestFirst(entries, sums) {
+  let oldest = 0;
+  let creditKop = 0;
+  for (const sum of sums) {
+    let { amountKop } = sum;
+    while (amountKop > 0 && oldest < entries.length) {
+      amountKop -= cover(entries[oldest], amountKop, sum.payment);
+      if (entries[oldest].restKop === 0) oldest += 1;
+    }
+    creditKop += amountKop;
+  }
+  return creditKop;
+}
+
+function statusOf({ bill, owedKop, restKop, history }, { isTracked, today }) {
+  if (restKop === 0) return bill.totalKop > 0 || owedKop > 0 ? 'paid' : 'issued';
+  return isTracked && !history && today > bill.dueDate ? 'overdue' : 'issued';
+}
+
+/**
+ * One owner's balance, and where each of their bills stands. It depends on the facts alone, never on the order in
+ * which they were learnt.
+ *
+ * A bill is `{ month, totalKop, dueDate, carriedKop, statedOn, statedAt }`, where `carriedKop` is the debt that the
+ * accountant states beside the month's charges, or null. A payment is `{ id, amountKop, paidOn, paidAt, month }`, with
+ * `month` if it names a bill and `paidAt` if its instant is known. `trackedFrom` is null while payments are not tracked.
+ */
+export function settleAccount({ bills, payments, trackedFrom, today }) {
+  const isTracked = trackedFrom !== null;
+  const start = trackedFrom ?? ALL_MONTHS;
+  const sorted = [...bills].sort(ascending(({ month }) => month));
+  const stated = sorted.findLast(({ month, carriedKop }) => carriedKop !== null && month >= start);
+  const counts = (payment) =>
+    stated ? isAfterStatement(payment, stated) : payment.paidOn >= start || payment.month >= start;
+
+  const entries = sorted.map((bill) => {
+    const owedKop = bill.totalKop + (bill === stated ? bill.carriedKop : 0);
+    const history = bill.month < (stated?.month ?? start);
+    return { bill, owedKop, history, restKop: Math.max(owedKop, 0), paidKop: 0, paidBy: [] };
+  });
+  const current = entries.filter(({ history }) => !history);
+  const byMonth = new Map(entries.map((entry) => [entry.bill.month, entry]));
+
+  const unnamed = current.map(({ owedKop }) => ({ amountKop: Math.max(-owedKop, 0) }));
+  for (const payment of [...payments].sort(ascending(({ paidOn, id }) => `${paidOn} ${id}`))) {
+    const named = byMonth.get(payment.month);
+    const takenKop =
+      named && (named.history || counts(payment)) ? cover(named, payment.amountKop, payment) : 0;
+    // A stated debt holds the earlier bills, so what is paid for one of them lowers that debt.
+    const spentKop = stated && named?.history ? 0 : takenKop;
+    if (counts(payment)) unnamed.push({ amountKop: payment.amountKop - spentKop, payment });
+  }
+  const creditKop = coverOldestFirst(current, unnamed);
+
+  const settled = entries.map((entry) => ({
+    ...entry.bill,
+    status: statusOf(entry, { isTracked, today }),
+    history: entry.history,
+    restKop: entry.history ? 0 : entry.restKop,
+    paidKop: entry.paidKop,
+    paidBy: entry.paidBy,
+  }));
+  const overdue = settled.filter(({ status }) => status === 'overdue');
+  return {
+    bills: settled,
+    dueKop: isTracked ? sumOf(settled, 'restKop') : null,
+    overdueKop: sumOf(overdue, 'restKop'),
+    creditKop,
+    statedOn: stated?.statedOn ?? null,
+  };
+}

@@ -54,7 +54,7 @@ export function lineChanges(storedLines, lines) {
   const pairs = new Map();
   for (const fits of PAIRINGS) {
     for (const line of lines.filter((one) => !pairs.has(one))) {
-      const stored = unpaired.values().find((one) => fits(one, line));
+      const stored = [...unpaired].find((one) => fits(one, line));
       if (unpaired.delete(stored)) pairs.set(line, stored);
     }
   }

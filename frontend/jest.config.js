@@ -1,3 +1,6 @@
+// The sample buildings' zone. Elsewhere, times name it.
+process.env.TZ = 'Europe/Moscow';
+
 const UNTRANSPILED = [
   'react-native',
   '@react-native',

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { textScale } from '@/services/device/appearance';
+import { useTextScale } from './useTextScale';
 
 const ROOM_FOR_TWO_COLUMNS = 280;
 
 /** True when the text is so large for the screen that things must stand one under another. */
 export function useCramped() {
-  const window = useWindowDimensions();
-  return window.width / textScale(window) < ROOM_FOR_TWO_COLUMNS;
+  return useWindowDimensions().width / useTextScale() < ROOM_FOR_TWO_COLUMNS;
 }

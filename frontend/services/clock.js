@@ -14,10 +14,10 @@ export const useClock = create(() => ({ offset: 0 }));
 export const serverNow = () => Date.now() + useClock.getState().offset;
 export const toPhoneTime = (serverTime) => serverTime - useClock.getState().offset;
 
-export function buildingOffsetMinutes() {
-  const settings = queryClient.getQueryData(['me'])?.settings ?? queryClient.getQueryData(['settings']);
-  return settings?.utcOffsetMinutes ?? MOSCOW_OFFSET_MINUTES;
-}
+export const buildingSettings = () =>
+  queryClient.getQueryData(['me'])?.settings ?? queryClient.getQueryData(['settings']);
+
+export const buildingOffsetMinutes = () => buildingSettings()?.utcOffsetMinutes ?? MOSCOW_OFFSET_MINUTES;
 
 /** The server read its clock at some moment between `askedAt`, by the phone's clock, and now. */
 export function noteServerTime(serverTime, askedAt) {

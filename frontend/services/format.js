@@ -4,7 +4,7 @@ import { formatRubles } from '@ras/rules/money';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
-import { buildingOffsetMinutes, serverNow } from './clock';
+import { buildingOffsetMinutes, buildingSettings, serverNow } from './clock';
 import i18n from './i18n';
 
 // A `value` here is a calendar date (`2027-01-15`) or an instant (an ISO string or epoch milliseconds).
@@ -19,6 +19,7 @@ const wallClock = (instant) => new Date(new Date(instant).getTime() + offsetMs()
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 export const toDate = (value) => (CALENDAR_DATE.test(value) ? value : wallClock(value).slice(0, 10));
+export const toTime = (instant) => wallClock(instant).slice(11, 16);
 export const today = () => toDate(serverNow());
 export const toInstant = (date, time = '00:00') =>
   new Date(Date.parse(`${date}T${time}Z`) - offsetMs()).toISOString();
@@ -41,9 +42,18 @@ export function formatDate(
 
 export const formatMonth = (value, { year = true } = {}) =>
   capitalised(formatAs(value, year ? 'LLLL y' : 'LLLL'));
-export const formatTime = (instant) => wallClock(instant).slice(11, 16);
+
+/** Names the building's zone, for a phone that lives in another. */
+function zoneNote() {
+  if (-new Date().getTimezoneOffset() === buildingOffsetMinutes()) return '';
+  return ` (${buildingSettings()?.timeZoneName?.[i18n.language] ?? i18n.t('time.inBuilding')})`;
+}
+
+export const zoneHint = () => (zoneNote() ? i18n.t('time.byBuilding') + zoneNote() : undefined);
+
+export const formatTime = (instant) => toTime(instant) + zoneNote();
 export const formatDateTime = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
-export const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
+export const formatTimeRange = (start, end) => `${toTime(start)}–${formatTime(end)}`;
 
 /** `Today`, `Yesterday`, `Tomorrow`, or the date. Pass `now` from useNow to have it turn at midnight. */
 export function formatDay(value, { now = serverNow(), ...options } = {}) {
@@ -56,7 +66,7 @@ export function formatDay(value, { now = serverNow(), ...options } = {}) {
 
 /** `Tomorrow, 09:00–11:00`. */
 export function formatRange(start, end, now) {
-  if (toDate(start) !== toDate(end)) return `${formatDateTime(start)} – ${formatDateTime(end)}`;
+  if (toDate(start) !== toDate(end)) return `${formatDate(start)}, ${toTime(start)} – ${formatDateTime(end)}`;
   return `${formatDay(start, { weekday: true, now })}, ${formatTimeRange(start, end)}`;
 }
 
@@ -88,7 +98,7 @@ export const formatMoney = (kopecks) => formatRubles(kopecks, i18n.language);
  * filled in, else a sentence for its HTTP status.
  */
 export function errorText(error, namespace = 'common') {
-  if (error.offline) return i18n.t('failures.offline');
+  if (error.offline) return i18n.t(error.serverIsDown ? 'failures.server' : 'failures.offline');
   const { retryAfterSeconds } = error.details ?? {};
   const replace = { ...error.details, wait: retryAfterSeconds && formatWait(retryAfterSeconds) };
   const key = `errors.${error.code}`;

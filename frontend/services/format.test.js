@@ -30,6 +30,20 @@ test('an instant is read on the building’s clock, and a calendar date is never
   expect(formatDate('2026-12-31')).toBe('31 December 2026');
 });
 
+test('a time names the building’s zone only on a phone in another', () => {
+  const visit = ['2027-01-21T06:00:00Z', '2027-01-21T08:00:00Z'];
+  expect(formatRange(...visit)).toBe('Tomorrow, 09:00–11:00');
+  queryClient.setQueryData(['settings'], { utcOffsetMinutes: 300, timeZoneName: { en: 'Yekaterinburg' } });
+  expect(formatRange(...visit)).toBe('Tomorrow, 11:00–13:00 (Yekaterinburg)');
+  expect(formatDateTime(visit[0])).toBe('21 January, 11:00 (Yekaterinburg)');
+});
+
+test('each kind of premises has its own name', async () => {
+  await i18n.changeLanguage('ru');
+  const names = ['12а', 'м/м 12', 'клад. 3'].map((number) => i18n.t('apartment', { number }));
+  expect(names).toEqual(['Квартира 12а', 'Машино-место 12', 'Кладовая 3']);
+});
+
 test('Russian months are declined beside a day and plain on their own', async () => {
   await i18n.changeLanguage('ru');
   expect(formatDate('2027-03-08')).toBe('8 марта');

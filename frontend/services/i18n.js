@@ -1,3 +1,4 @@
+import { premisesOf } from '@ras/rules/apartment';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { loadNamespace, resources } from '@/locales';
@@ -31,6 +32,14 @@ const started = i18n.init({
   interpolation: { escapeValue: false },
   showSupportNotice: false,
 });
+
+// A stored number tells its kind, as `м/м 12` does.
+for (const length of ['long', 'short']) {
+  i18n.services.formatter.add(`${length}Premises`, (stored, lng) => {
+    const { kind, number } = premisesOf(String(stored ?? ''));
+    return `${i18n.getResource(lng, 'common', `premises.${kind}.${length}`)} ${number}`;
+  });
+}
 
 let ready;
 

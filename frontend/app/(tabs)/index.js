@@ -7,6 +7,8 @@ import HomeMoney from '@/components/money/HomeMoney';
 import HomeNews from '@/components/news/HomeNews';
 import HomeOutages from '@/components/news/HomeOutages';
 import HomeRequests from '@/components/requests/HomeRequests';
+import EmergencyCall from '@/components/ui/EmergencyCall';
+import InstallHint from '@/components/ui/InstallHint';
 import Screen from '@/components/ui/Screen';
 import { useApartment } from '@/hooks/useApartment';
 
@@ -16,12 +18,15 @@ export default function Home() {
   if (!apartment) return <Redirect href="/staff" />;
   return (
     <Screen header={<ApartmentHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <EmergencyCall />
       <HomeOutages apartment={apartment} />
       <HomeMoney apartment={apartment} />
+      <ServiceTiles screens={['requests', 'bills']} />
       <HomeMeters apartment={apartment} />
       <HomeNews apartment={apartment} />
       <HomeRequests apartment={apartment} />
-      <ServiceTiles />
+      <ServiceTiles screens={['expenses', 'extras', 'rate']} />
+      <InstallHint />
     </Screen>
   );
 }

@@ -19,7 +19,14 @@ export default function Staff() {
       onRefresh={refetch}
     >
       {isManager(role) && <SetUpHint />}
-      <StaffMenu role={role} counts={{ inbox: me?.unreadInbox }} />
+      <StaffMenu
+        role={role}
+        counts={{
+          inbox: me?.unreadInbox,
+          refunds: me?.refundsDue,
+          'unmatched-payments': me?.unmatchedPayments,
+        }}
+      />
     </Screen>
   );
 }

@@ -26,7 +26,10 @@ test('a question asked over a sheet is drawn once, and gives its answer', async 
     answer = confirm({ title: 'Remove it?', confirmLabel: 'Remove' });
   });
   expect(nativeFaults(screen.toJSON())).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTime(600));
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+  await act(() => jest.advanceTimersByTime(600));
   await expect(answer).resolves.toBe(true);
   expect(screen.queryByText('Remove it?')).toBeNull();
 });

@@ -19,12 +19,19 @@ export function useNotificationBanner() {
 
   useEffect(
     () =>
-      PushService.onMessage(({ category, title, body, url, urgent, members }) => {
+      PushService.onMessage(({ id, quoted, category, title, body, url, urgent, members }) => {
         const isAlreadyOnScreen = !members && url === pathname;
         if (!isForeground() || isAlreadyOnScreen) return;
         const destination = { url, userId: useSession.getState().userId };
         const icon = urgent ? 'warning' : (ICONS[category] ?? 'notifications');
-        raiseBanner({ title, body, icon, urgent, onPress: () => usePush.setState({ destination }) });
+        raiseBanner({
+          about: quoted ?? id,
+          title,
+          body,
+          icon,
+          urgent,
+          onPress: () => usePush.setState({ destination }),
+        });
       }),
     [pathname],
   );

@@ -6,7 +6,6 @@ export default {
   disconnected: 'Not connected',
   switchApartment: 'Switch apartment',
   yourApartments: 'Your apartments',
-  services: 'Services',
   tiles: {
     bills: { title: 'Bills', text: 'View and pay' },
     expenses: { title: 'Expenses', text: 'The last 12 months' },
@@ -31,6 +30,8 @@ export default {
     'import-bills': { title: 'Import bills', text: 'Issue a month from CSV or Excel' },
     'import-payments': { title: 'Import payments', text: 'The bank’s register of payments' },
     'import-readings': { title: 'Import readings', text: 'From a table or a round sheet' },
+    'unmatched-payments': { title: 'Unmatched payments', text: 'Say whose they are' },
+    'loaded-files': { title: 'Loaded files', text: 'Take back a mistaken import' },
     debts: { title: 'Who owes', text: 'Balances by apartment' },
     bank: { title: 'Bank details and tracking', text: 'For paying by QR code' },
     invite: { title: 'Invite residents', text: 'The poster, and who has not signed in' },

@@ -6,7 +6,6 @@ export default {
   disconnected: 'Связи нет',
   switchApartment: 'Выбрать другую квартиру',
   yourApartments: 'Ваши квартиры',
-  services: 'Разделы',
   tiles: {
     bills: { title: 'Счета', text: 'Суммы и оплата' },
     expenses: { title: 'Расходы', text: 'За 12 месяцев' },
@@ -31,6 +30,8 @@ export default {
     'import-bills': { title: 'Загрузка счетов', text: 'Начисления за месяц из CSV или Excel' },
     'import-payments': { title: 'Загрузка оплат', text: 'Реестр платежей из банка' },
     'import-readings': { title: 'Загрузка показаний', text: 'Из таблицы или обходного листа' },
+    'unmatched-payments': { title: 'Платежи без квартиры', text: 'Указать, чьи они' },
+    'loaded-files': { title: 'Загруженные файлы', text: 'Отменить ошибочную загрузку' },
     debts: { title: 'Задолженность', text: 'Кто и сколько должен' },
     bank: { title: 'Реквизиты и учёт оплат', text: 'Для оплаты по QR-коду' },
     invite: { title: 'Пригласить жителей', text: 'Плакат и кто ещё не вошёл' },

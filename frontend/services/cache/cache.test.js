@@ -38,7 +38,11 @@ test('a refetch fails, the app restarts twice and a month passes: the data is th
   app = await launch({ features });
   expect(cachedPosts(app)).toEqual(['first']);
   await pass();
-  expect(app.useConnection.getState()).toEqual({ online: false, updatedAt: expect.any(Number) });
+  expect(app.useConnection.getState()).toEqual({
+    online: false,
+    isOutdated: false,
+    updatedAt: expect.any(Number),
+  });
 });
 
 test('a resume or a restart with nothing new makes no request', async () => {

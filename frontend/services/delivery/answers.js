@@ -11,7 +11,7 @@ export function errorOf(answer) {
   const { status, data } = answer;
   // The web server in front refuses an oversized body itself, and would do so every time.
   if (status === 413) return refusal(status, data?.error?.code ? data.error : { code: 'too_large' });
-  if (!serverTimeOf(answer)) return noAnswer();
+  if (!serverTimeOf(answer)) return Object.assign(noAnswer(), { serverIsDown: status >= 500 });
   // An outdated app may misread any answer, so none settles anything and the outbox waits for the update.
   if (needsNewerApp(answer)) return new RequestError({ code: 'update_needed', offline: true });
   if (status < 400) return null;

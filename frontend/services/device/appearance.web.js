@@ -1,20 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { FontDisplay, loadAsync } from 'expo-font';
+import { combinedScale } from '@/stores/text-size';
 
 const USUAL_FONT_SIZE = 16;
+const root = document.documentElement;
+// Read once: asking for a style while drawing makes the browser lay the page out.
+const browserScale = parseFloat(getComputedStyle(root).fontSize) / USUAL_FONT_SIZE;
 
-export const textScale = () =>
-  parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+export const textScale = (_window, chosen) => combinedScale(browserScale, chosen);
 
-const swapped = (uri) => ({ uri, display: FontDisplay.SWAP });
+/** Text is sized in rem. */
+export function applyTextSize(chosen) {
+  root.style.fontSize = `${textScale(null, chosen) * USUAL_FONT_SIZE}px`;
+}
 
-// Text shows in the system's font meanwhile, and stays so if the files can't be fetched.
-export const prepareAppearance = () =>
-  loadAsync({
-    'GolosText-Regular': swapped(require('@/assets/fonts/GolosText-Regular.ttf')),
-    'GolosText-SemiBold': swapped(require('@/assets/fonts/GolosText-SemiBold.ttf')),
-    // Left to itself, the first icon would load this and leave a failure unhandled.
-    ...Ionicons.font,
-  }).catch(() => {});
+/** The page itself names the fonts. */
+export function prepareAppearance() {}
 
 export const hideSplash = () => document.getElementById('splash')?.remove();

@@ -1,3 +1,4 @@
+import { dismiss as dismissFeedback, useFeedback } from '@/stores/feedback';
 import { useSession } from '@/stores/session';
 import { storageWithRoom } from '../cache/persistence';
 import { serverNow } from '../clock';
@@ -27,6 +28,7 @@ async function changeLedger(userId, change) {
 }
 
 async function withdraw(id, userId) {
+  if (covers(id, useFeedback.getState().banner?.about ?? '')) dismissFeedback('banner');
   for (const shown of await device.listPresented()) {
     if (covers(id, shown.id)) await device.dismiss(shown.id);
     if (shown.id !== SUMMARY_ID) continue;

@@ -2,10 +2,12 @@ import { SECOND_MS } from '@ras/rules/durations';
 import { SIGNED_OUT, useSession } from '@/stores/session';
 import { followFreshness } from '../cache/freshness';
 import { followCache } from '../cache/persistence';
+import { keepContacts } from '../contacts';
 import { cancelBackgroundWork, defineBackgroundWork } from '../device/background';
 import { reportCrash } from '../device/crash-reports';
 import { isForeground } from '../device/foreground';
 import { clearImageCache } from '../device/image-cache';
+import { keepStorage, prepareInstall } from '../device/install';
 import { draftsWritten } from '../drafts';
 import { onRefusedToken } from '../http';
 import { startLanguage } from '../i18n';
@@ -17,6 +19,7 @@ import { startSessionSync } from './session-sync';
 const KEYCHAIN_TRIES = 3;
 const CLEANUP_DELAY_MS = 10 * SECOND_MS;
 
+let isStarted = false;
 let sync = null;
 let cleanup = null;
 
@@ -31,6 +34,7 @@ function followSession(session, previous) {
   sync?.stop();
   sync = session.status === 'signedIn' ? startSessionSync(session) : null;
   if (sync) cleanup = setTimeout(() => removeUnusedPhotos().catch(reportCrash), CLEANUP_DELAY_MS);
+  if (sync) keepStorage();
   if (session.status === 'signedOut') clearPhone();
 }
 
@@ -39,6 +43,7 @@ function followSession(session, previous) {
  * opened. If it fails even then, the user is offered sign-in, and the token and the outbox are left alone.
  */
 export async function startApp(triesLeft = KEYCHAIN_TRIES) {
+  startRuntime();
   try {
     await restoreSession();
   } catch (error) {
@@ -58,7 +63,11 @@ async function syncInBackground() {
 
 /** Connects the services to each other. The entry file calls it, since a background task draws no screen. */
 export function startRuntime() {
+  if (isStarted) return;
+  isStarted = true;
   startLanguage();
+  prepareInstall();
+  keepContacts();
   followFreshness();
   followCache();
   onRefusedToken(endSession);

@@ -1,33 +1,29 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import SectionHeading from '@/components/ui/SectionHeading';
 import Stack from '@/components/ui/Stack';
 import Tile from '@/components/ui/Tile';
 
-const TILES = [
-  { screen: 'bills', icon: 'receipt', tone: 'brand' },
-  { screen: 'expenses', icon: 'bar-chart', tone: 'info' },
-  { screen: 'requests', icon: 'construct', tone: 'warning' },
-  { screen: 'extras', icon: 'sparkles', tone: 'brand' },
-  { screen: 'rate', icon: 'star', tone: 'warning' },
-];
+const LOOKS = {
+  bills: { icon: 'receipt', tone: 'brand' },
+  expenses: { icon: 'bar-chart', tone: 'info' },
+  requests: { icon: 'construct', tone: 'warning' },
+  extras: { icon: 'sparkles', tone: 'brand' },
+  rate: { icon: 'star', tone: 'warning' },
+};
 
-export default function ServiceTiles() {
+export default function ServiceTiles({ screens }) {
   const { t } = useTranslation('home');
   return (
-    <>
-      <SectionHeading title={t('services')} />
-      <Stack row gap="ms">
-        {TILES.map(({ screen, ...look }) => (
-          <Tile
-            key={screen}
-            {...look}
-            title={t(`tiles.${screen}.title`)}
-            subtitle={t(`tiles.${screen}.text`)}
-            onPress={() => router.push(`/${screen}`)}
-          />
-        ))}
-      </Stack>
-    </>
+    <Stack row gap="ms">
+      {screens.map((screen) => (
+        <Tile
+          key={screen}
+          {...LOOKS[screen]}
+          title={t(`tiles.${screen}.title`)}
+          subtitle={t(`tiles.${screen}.text`)}
+          onPress={() => router.push(`/${screen}`)}
+        />
+      ))}
+    </Stack>
   );
 }

@@ -19,7 +19,9 @@ const STAFF_SECTIONS = [
     screens: {
       'import-bills': 'receipt',
       'import-payments': 'card',
+      'unmatched-payments': 'help-circle',
       debts: 'wallet',
+      'loaded-files': 'folder-open',
       bank: 'cash',
       catalog: 'sparkles',
       refunds: 'arrow-undo',

@@ -8,6 +8,7 @@ import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useMe } from '@/hooks/useMe';
 import { hideSplash } from '@/services/device/appearance';
 import { startLanguage } from '@/services/i18n';
+import { restoreTextSize } from '@/services/text-size';
 import { useConnection } from '@/stores/connection';
 import ReturnToLink from './ReturnToLink';
 
@@ -29,7 +30,7 @@ export default function AppNavigator() {
   const admitted = access === 'resident' || access === 'staff';
 
   useEffect(() => {
-    startLanguage().finally(() => setHasStrings(true));
+    Promise.allSettled([startLanguage(), restoreTextSize()]).then(() => setHasStrings(true));
   }, []);
   useEffect(() => {
     if (ready) hideSplash();

@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import FieldFrame from '@/components/ui/FieldFrame';
+import { useEnlargedText } from '@/hooks/useEnlargedText';
 import { useToday } from '@/hooks/useToday';
 import DateTimeInput from '@/services/device/DateTimeInput';
-import { formatDate } from '@/services/format';
+import { formatDate, zoneHint } from '@/services/format';
 import styles from './styles';
 
 /**
@@ -26,6 +27,7 @@ export default function DateField({
 }) {
   const { t, i18n } = useTranslation();
   const today = useToday();
+  const enlarged = useEnlargedText('body');
   const [slip, setSlip] = useState('');
   const isDate = mode === 'date';
   const isSlip = (text) => Boolean(isDate && text && !isPlausibleDate(text, today));
@@ -48,7 +50,11 @@ export default function DateField({
   // A browser draws an icon of its own.
   const icon = Platform.OS !== 'web' && (isDate ? 'calendar-outline' : 'time-outline');
   return (
-    <FieldFrame {...{ icon, label, hint, disabled, style }} error={problem ?? error}>
+    <FieldFrame
+      {...{ icon, label, disabled, style }}
+      hint={hint ?? (isDate ? undefined : zoneHint())}
+      error={problem ?? error}
+    >
       <DateTimeInput
         {...{ label, mode, min, max, disabled }}
         value={problem && Platform.OS !== 'web' ? '' : typed}
@@ -56,7 +62,7 @@ export default function DateField({
         text={shown || t(isDate ? 'chooseDate' : 'chooseTime')}
         suggested={isDate ? (range.min ?? today) : '09:00'}
         language={i18n.language}
-        style={styles.input}
+        style={[styles.input, enlarged]}
       />
     </FieldFrame>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 import FieldFrame from '@/components/ui/FieldFrame';
 import Text from '@/components/ui/Text';
+import { useEnlargedText } from '@/hooks/useEnlargedText';
 import { useReturnKey } from '@/hooks/useReturnKey';
 import { colors } from '@/styles/theme';
 import styles from './styles';
@@ -24,6 +25,7 @@ export default function Field({
 }) {
   const [focused, setFocused] = useState(false);
   const returnKey = useReturnKey(input.enterKeyHint);
+  const enlarged = useEnlargedText('body');
   const length = input.value?.length ?? 0;
   const counter = limit && (
     <Text variant="small" tone={length > limit ? 'danger' : 'secondary'} style={styles.counter}>
@@ -49,7 +51,12 @@ export default function Field({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          input.multiline ? enlarged : enlarged && { fontSize: enlarged.fontSize },
+          inputStyle,
+        ]}
         {...returnKey}
         {...input}
       />

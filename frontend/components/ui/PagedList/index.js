@@ -33,7 +33,8 @@ export default function PagedList({ query, items, header, empty = null, ...list 
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
         ListFooterComponent={footer}
-        onEndReached={loadMore}
+        // After a failure the list stays at its end, and would ask again at once.
+        onEndReached={footer ? undefined : loadMore}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

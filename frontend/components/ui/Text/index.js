@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCramped } from '@/hooks/useCramped';
+import { useEnlargedText } from '@/hooks/useEnlargedText';
 import { colors, textGrowth, tones, typography } from '@/styles/theme';
 import { hasLongWord, withSoftHyphens } from './hyphens';
 import styles from './styles';
@@ -28,13 +29,21 @@ function SpokenText(props) {
 
 export default function Text({ variant = 'body', tone, center, style, ...rest }) {
   const level = HEADING_LEVELS[variant];
+  const enlarged = useEnlargedText(variant);
   const Element = ['alert', 'status'].includes(rest.role) ? SpokenText : Words;
   return (
     <Element
       role={level && 'heading'}
       aria-level={level}
       maxFontSizeMultiplier={textGrowth[variant]}
-      style={[styles.text, typography[variant], { color: colorOf(tone) }, center && styles.center, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        enlarged,
+        { color: colorOf(tone) },
+        center && styles.center,
+        style,
+      ]}
       {...rest}
     />
   );

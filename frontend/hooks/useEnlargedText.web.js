@@ -1,0 +1,2 @@
+/** In a browser the root font size does it. */
+export const useEnlargedText = () => null;

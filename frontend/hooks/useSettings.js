@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useKeptContacts } from '@/services/contacts';
 import { settingsQuery } from '@/services/me';
 import { useSession } from '@/stores/session';
 import { useMe } from './useMe';
@@ -8,5 +9,6 @@ export function useSettings() {
   const signedOut = useSession((session) => session.status === 'signedOut');
   const { data: me } = useMe();
   const { data: publicSettings } = useQuery({ ...settingsQuery, enabled: signedOut });
-  return me?.settings ?? publicSettings;
+  const keptContacts = useKeptContacts();
+  return me?.settings ?? publicSettings ?? (signedOut ? keptContacts : undefined);
 }

@@ -1,21 +1,24 @@
-import { onCached, queryClient } from './cache';
+import { create } from 'zustand';
+import { onCached } from './cache';
 import { buildingSettings } from './clock';
 import { meQuery, settingsQuery } from './me';
 import { readJson, writeJson } from './storage';
 
 const KEY = 'contacts';
 
+export const useKeptContacts = create(() => undefined);
+
 function keep() {
   const { associationName, contactText, emergencyPhone } = buildingSettings() ?? {};
-  writeJson(KEY, { associationName, contactText, emergencyPhone }).catch(() => {});
+  const contacts = { associationName, contactText, emergencyPhone };
+  if (JSON.stringify(contacts) === JSON.stringify(useKeptContacts.getState())) return;
+  useKeptContacts.setState(contacts, true);
+  writeJson(KEY, contacts).catch(() => {});
 }
 
 /** The cache belongs to an account, but Phone entry must offer the emergency number with no signal too. */
 export async function keepContacts() {
-  const kept = await readJson(KEY).catch(() => null);
-  if (kept && !queryClient.getQueryData(settingsQuery.queryKey)) {
-    queryClient.setQueryData(settingsQuery.queryKey, kept, { updatedAt: 1 });
-  }
   for (const { queryKey } of [meQuery, settingsQuery]) onCached(queryKey, keep);
-  if (buildingSettings()) keep();
+  const kept = await readJson(KEY).catch(() => null);
+  if (kept && !useKeptContacts.getState()) useKeptContacts.setState(kept, true);
 }

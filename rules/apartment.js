@@ -79,6 +79,9 @@ export const apartmentKey = (number) =>
     .replace(/ /g, '')
     .replace(/a/g, 'а');
 
+/** What the keys of all premises of a kind start with. */
+export const keyStartOf = (kind) => KINDS[kind].mark.trim();
+
 /** Sorts as people count, with apartments first: 2, 12, 12а, 100, м/м 3. */
 export const apartmentSortKey = (number) =>
   apartmentKey(number).replace(/\d+/g, (digits) => digits.padStart(8, '0'));

@@ -1,5 +1,6 @@
 import { to } from './events/audiences.js';
 import { publish } from './events/log.js';
+import { versionOf } from './versions.js';
 
 const SETTINGS_CHANGED = 'settings.changed';
 const FIELDS = [
@@ -10,9 +11,13 @@ const FIELDS = [
   'timeZone',
   'meterWindowStart',
   'meterWindowEnd',
+  'bank',
 ];
 
-export const readSettings = (db) => db.selectFrom('settings').select(FIELDS).executeTakeFirstOrThrow();
+export async function readSettings(db) {
+  const row = await db.selectFrom('settings').select(FIELDS).executeTakeFirstOrThrow();
+  return { ...row, bank: JSON.parse(row.bank), version: versionOf(row) };
+}
 
 export const cachedSettings = (db, feed) => feed.cached([SETTINGS_CHANGED], () => readSettings(db));
 

@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@ras/rules/durations';
 import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
 import { codeFor } from '../../testing/sms-inbox.js';
+import { operatorCode } from './api.js';
 
 const phone = '+79123456789';
 const wrongCode = () => (codeFor(phone) === '000000' ? '111111' : '000000');
@@ -11,7 +12,11 @@ const wrongCode = () => (codeFor(phone) === '000000' ? '111111' : '000000');
 test('any spelling of a phone signs in to one account, and a code works once', async (t) => {
   const { anonymous } = await startBuilding(t);
   const ids = new Set();
-  for (const spelling of ['+7 (912) 345-67-89', '8 912 345 67 89', '79123456789']) {
+  for (const spelling of [
+    '+7 (912) 345-67-89',
+    '8 912 345 67 89',
+    '\u2066+7\u00a0912\u2060 345\u201167\u201189\u2069',
+  ]) {
     await anonymous.post('/auth/code', { phone: spelling });
     const attempt = { phone: spelling, code: codeFor(phone) };
     const { user, role, me } = await anonymous.post('/auth/verify', attempt);
@@ -23,7 +28,7 @@ test('any spelling of a phone signs in to one account, and a code works once', a
   await anonymous.refused('400 invalid_phone', 'POST', '/auth/code', { phone: '+7912345678' });
 });
 
-test('a resend waits 60 seconds and ends the earlier code; a code expires after 5 minutes', async (t) => {
+test('a resend waits 60 seconds; any code works once, and for 5 minutes', async (t) => {
   const { anonymous } = await startBuilding(t);
   await anonymous.post('/auth/code', { phone });
   const first = codeFor(phone);
@@ -33,6 +38,7 @@ test('a resend waits 60 seconds and ends the earlier code; a code expires after 
   assert.ok(retryAfterSeconds > 0 && retryAfterSeconds <= 60);
   advanceClock(MINUTE_MS);
   await anonymous.post('/auth/code', { phone });
+  await anonymous.post('/auth/verify', { phone, code: first });
   await anonymous.refused('400 wrong_code', 'POST', '/auth/verify', { phone, code: first });
   advanceClock(5 * MINUTE_MS);
   await anonymous.refused('400 code_expired', 'POST', '/auth/verify', { phone, code: codeFor(phone) });
@@ -118,4 +124,61 @@ test('codes are limited per phone and per day, and strangers leave half the day 
   await addResident();
   advanceClock(DAY_MS);
   await signIn(phone);
+});
+
+test("someone who asks ten times for the manager's number blocks only their own address", async (t) => {
+  const env = { RAS_RATE_LIMITS: 'on', RAS_TRUST_PROXY: 'loopback' };
+  const { url, manager } = await startBuilding(t, { env });
+  async function askFrom(address) {
+    advanceClock(MINUTE_MS);
+    const headers = { 'content-type': 'application/json', 'x-forwarded-for': address };
+    const body = JSON.stringify({ phone: manager.phone });
+    return (await fetch(`${url}/auth/code`, { method: 'POST', headers, body })).status;
+  }
+  for (let asked = 0; asked < 10; asked++) assert.equal(await askFrom('192.0.2.1'), 200);
+  assert.deepEqual([await askFrom('192.0.2.1'), await askFrom('192.0.2.2')], [429, 200]);
+
+  // With the manager's own first code, that makes 12 of the 30 that one phone gets in a day.
+  for (let asked = 12; asked < 30; asked++) assert.equal(await askFrom(`192.0.2.${asked}`), 200);
+  assert.equal(await askFrom('192.0.2.200'), 429);
+});
+
+test("the operator's code lifts a lock, sends no text, starts no wait and works once", async (t) => {
+  const { anonymous, inbox, context } = await startBuilding(t);
+  for (let tried = 0; tried < 5; tried++)
+    await anonymous.request('POST', '/auth/verify', { phone, code: '0' });
+  await anonymous.refused('423 locked', 'POST', '/auth/code', { phone });
+  const code = await context().write((tx) => operatorCode(tx, phone));
+  assert.ok(inbox.texts.every((text) => text.phone !== phone));
+  await anonymous.post('/auth/code', { phone });
+  assert.equal((await anonymous.post('/auth/verify', { phone, code })).user.phone, phone);
+  await anonymous.refused('400 wrong_code', 'POST', '/auth/verify', { phone, code });
+});
+
+test('a toll, landline, satellite or foreign number is texted only once the association knows it', async (t) => {
+  const { anonymous, inbox, addResident } = await startBuilding(t);
+  const textsBefore = inbox.texts.length;
+  for (const other of ['+78091234567', '+74951234567', '+79541234567', '+77011234567']) {
+    await anonymous.refused('422 not_mobile', 'POST', '/auth/code', { phone: other });
+  }
+  assert.equal(inbox.texts.length, textsBefore);
+  assert.equal((await addResident(undefined, { phone: '+77011234567' })).phone, '+77011234567');
+});
+
+test('a clock months ahead signs nobody out, and its codes and locks count for nothing afterwards', async (t) => {
+  const env = { RAS_CLOCK_GUARD: 'on', RAS_RATE_LIMITS: 'on', RAS_BACKUPS: 'off' };
+  const { anonymous, manager, signIn, restart } = await startBuilding(t, { env });
+  const absent = await signIn();
+  await restart(() => advanceClock(420 * DAY_MS));
+  await manager.get('/me');
+  for (let sent = 0; sent < 9; sent++) await signIn(phone);
+  await anonymous.post('/auth/code', { phone });
+  const fromTheFuture = codeFor(phone);
+  for (let tried = 0; tried < 5; tried++)
+    await anonymous.request('POST', '/auth/verify', { phone, code: '0' });
+
+  await restart(() => advanceClock(-420 * DAY_MS));
+  await anonymous.refused('400 wrong_code', 'POST', '/auth/verify', { phone, code: fromTheFuture });
+  assert.equal((await signIn(phone)).phone, phone);
+  for (const person of [manager, absent]) assert.equal((await person.get('/me')).user.id, person.id);
 });

@@ -1,13 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@ras/rules/durations';
 import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { isKnownPhone } from '../building/api.js';
+import { knownPhones } from '../building/api.js';
 
-const PER_PHONE_A_DAY = 10;
-// A whole meeting may sign in from one Wi-Fi network.
-const PER_ADDRESS_AN_HOUR = 100;
+const PER_PHONE_AND_ADDRESS_A_DAY = 10;
+// Higher, so that someone who asks for another's number doesn't keep its owner out.
+const PER_PHONE_A_DAY = 30;
+const STRANGERS_PER_ADDRESS_AN_HOUR = 100;
 
-async function checkQuota(codes, { limit, periodMs, wording }) {
+async function checkQuota(codes, limit, periodMs, wording) {
   const { count, oldest } = await codes
     .select(({ fn }) => [fn.countAll().as('count'), fn.min('sentAt').as('oldest')])
     .where('sentAt', '>', instant(Date.now() - periodMs))
@@ -15,25 +16,29 @@ async function checkQuota(codes, { limit, periodMs, wording }) {
   if (count < limit) return;
   throw new Refusal(429, 'too_many_codes', `At most ${limit} sign-in codes are sent ${wording}.`, {
     limit,
-    retryAfterSeconds: secondsUntil(Date.parse(oldest ?? instant()) + periodMs),
+    retryAfterSeconds: secondsUntil(Date.parse(oldest) + periodMs),
   });
 }
 
-/** Each text costs the association money, and anyone can ask for one. */
-export async function checkCodeQuotas(tx, { phone, addressHash, dailyCodes }) {
-  const asked = tx.selectFrom('signInCodes');
+/** Each text costs the association money, and anyone can ask for one. `asked` is a query over the codes asked for. */
+export async function checkCodeQuotas(tx, asked, { phone, addressHash, isKnown, dailyCodes }) {
   const sent = asked.where('state', '!=', 'failed');
-  await checkQuota(sent.where('phone', '=', phone), {
-    limit: PER_PHONE_A_DAY,
-    periodMs: DAY_MS,
-    wording: 'to one phone in a day',
-  });
-  await checkQuota(asked.where('addressHash', '=', addressHash), {
-    limit: PER_ADDRESS_AN_HOUR,
-    periodMs: HOUR_MS,
-    wording: 'for one network address in an hour',
-  });
+  const toPhone = sent.where('phone', '=', phone);
+  await checkQuota(
+    toPhone.where('addressHash', '=', addressHash),
+    PER_PHONE_AND_ADDRESS_A_DAY,
+    DAY_MS,
+    'to one phone for one network address in a day',
+  );
+  await checkQuota(toPhone, PER_PHONE_A_DAY, DAY_MS, 'to one phone in a day');
+  if (!isKnown) {
+    await checkQuota(
+      asked.where('addressHash', '=', addressHash).where('phone', 'not in', knownPhones(tx)),
+      STRANGERS_PER_ADDRESS_AN_HOUR,
+      HOUR_MS,
+      'to unknown phones for one network address in an hour',
+    );
+  }
   // Strangers can use up only half of the day's codes, so they can't keep residents out.
-  const limit = (await isKnownPhone(tx, phone)) ? dailyCodes : Math.ceil(dailyCodes / 2);
-  await checkQuota(sent, { limit, periodMs: DAY_MS, wording: 'in a day' });
+  await checkQuota(sent, isKnown ? dailyCodes : Math.ceil(dailyCodes / 2), DAY_MS, 'in a day');
 }

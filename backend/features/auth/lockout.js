@@ -1,11 +1,13 @@
 import { SIGN_IN } from '@ras/rules/sign-in';
 import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { latestBelievable } from './stamps.js';
 
 /** Refuses a locked phone, and otherwise gives its count of wrong attempts. */
 export async function checkLock(tx, phone) {
   const row = await tx.selectFrom('wrongCodes').selectAll().where('phone', '=', phone).executeTakeFirst();
-  if (!row || row.attempts < SIGN_IN.wrongAttempts) return row?.attempts ?? 0;
+  if (!row || row.lastAt > latestBelievable()) return 0;
+  if (row.attempts < SIGN_IN.wrongAttempts) return row.attempts;
   const lockedUntil = Date.parse(row.lastAt) + SIGN_IN.lockMs;
   if (lockedUntil <= Date.now()) return 0;
   throw new Refusal(

@@ -13,14 +13,23 @@ export async function describeViewer(context, viewer) {
   return Object.assign(own, ...(await context.runHooks('describeViewer', viewer)));
 }
 
+/** Other people's remembered answers may name the phone, as when a manager linked it. */
+function blankInAnswers(tx, phone) {
+  return tx
+    .updateTable('receipts')
+    .set((eb) => ({ answer: eb.fn('replace', ['answer', eb.val(phone), eb.val('')]) }))
+    .where('answer', 'like', `%${phone}%`)
+    .execute();
+}
+
 /** The user's row stays without its phone, so that bills, payments and readings keep their history. */
 export async function deleteAccount(context, tx, { id, phone }) {
   await keepOneManager(tx, id);
-  await context.runHooks('deleteAccount', tx, id);
+  await context.runHooks('deleteAccount', tx, id, phone);
   await tx.updateTable('users').set({ phone: null, role: 'resident' }).where('id', '=', id).execute();
-  await tx.updateTable('residencies').set({ active: 0 }).where('userId', '=', id).execute();
-  await tx.updateTable('signInCodes').set({ phone: '', state: 'spent' }).where('phone', '=', phone).execute();
+  await tx.updateTable('residencies').set({ active: 0, name: '' }).where('userId', '=', id).execute();
   await forgetAnswers(tx, id);
+  await blankInAnswers(tx, phone);
   await endSessions(tx, id);
   await accessChanged(tx, id);
   await buildingChanged(tx);

@@ -6,14 +6,15 @@ import {
   parseApartmentNumber,
   parseArea,
 } from '@ras/rules/apartment';
-import { groupBy } from '@ras/rules/lists';
-import { parsePhone } from '@ras/rules/phone';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { findRow, insertMany } from '../../platform/database/queries.js';
-import { selectPage } from '../../platform/paging.js';
-import { Refusal } from '../../platform/refusal.js';
-import { activeLinks } from './links.js';
+import { Refusal, notFound } from '../../platform/refusal.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
+import { describeApartment, versionOfApartment } from './directory.js';
+import { activeLinks, endLinks, linkResident } from './links.js';
 import { buildingChanged } from './users.js';
+
+const STILL_REFERRED_TO = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
 
 const numberColumns = (number) => ({
   number,
@@ -98,73 +99,45 @@ async function checkedFields(tx, { number, areaM2, accountNo, ...rest }, ownId) 
   };
 }
 
-async function withResidents(db, apartments) {
-  if (apartments.length === 0) return [];
-
-  const links = await activeLinks(db)
-    .select(['apartmentId', 'userId', 'phone', 'kind', 'linkedAt'])
-    .where(
-      'apartmentId',
-      'in',
-      apartments.map(({ id }) => id),
-    )
-    .orderBy('linkedAt')
-    .orderBy('phone')
-    .execute();
-  const linksOf = groupBy(links, 'apartmentId');
-  return apartments.map(({ id, number, entrance, areaM2, accountNo }) => ({
-    id,
-    number,
-    entrance,
-    areaM2,
-    accountNo,
-    residents: (linksOf.get(id) ?? []).map(({ apartmentId, ...resident }) => resident),
-  }));
-}
-
-export const describeApartment = async (db, row) => (await withResidents(db, [row]))[0];
-
 export async function createApartment(tx, fields) {
   const [row] = await addApartments(tx, [await checkedFields(tx, fields)]);
   return describeApartment(tx, row);
 }
 
-export async function changeApartment(tx, id, fields) {
+export async function changeApartment(tx, id, { version, ...fields }) {
+  const row = await findRow(tx, 'apartments', id);
+  if (!row) throw notFound();
+  refuseIfMovedOn(version, versionOfApartment(row));
   const changes = await checkedFields(tx, fields, id);
-  if (Object.keys(changes).length > 0)
-    await tx.updateTable('apartments').set(changes).where('id', '=', id).execute();
-  const apartment = await describeApartment(tx, await findRow(tx, 'apartments', id));
-  for (const { userId } of apartment.residents) await accessChanged(tx, userId);
+  if (Object.keys(changes).length > 0) await updateApartments(tx, [{ id, ...changes }]);
+  return describeApartment(tx, { ...row, ...changes });
+}
+
+const endAllLinks = async (tx, id) =>
+  endLinks(
+    tx,
+    await activeLinks(tx).select(['apartmentId', 'userId']).where('apartmentId', '=', id).execute(),
+  );
+
+/** For a change of owner: ends every link, links the new owner afresh, and sets the account if one is given. */
+export async function replaceResidents(tx, apartmentId, { phone, name, accountNo }) {
+  await endAllLinks(tx, apartmentId);
+  if (accountNo !== undefined) await changeApartment(tx, apartmentId, { accountNo });
+  return linkResident(tx, { apartmentId, phone, name, kind: 'owner' });
+}
+
+/** Features drop what is only set-up, such as unread meters. Whatever else refers to the apartment is its history. */
+export async function deleteApartment(context, tx, id) {
+  await endAllLinks(tx, id);
+  await tx.deleteFrom('residencies').where('apartmentId', '=', id).execute();
+  await context.runHooks('deleteApartment', tx, id);
+  await tx
+    .deleteFrom('apartments')
+    .where('id', '=', id)
+    .execute()
+    .catch((error) => {
+      if (!STILL_REFERRED_TO.includes(error.code)) throw error;
+      throw new Refusal(409, 'has_history', 'An apartment with bills, readings, requests or messages stays.');
+    });
   await buildingChanged(tx);
-  return apartment;
 }
-
-function matching(db, search) {
-  const key = apartmentKey(search);
-  const livedInBy = activeLinks(db)
-    .select('apartmentId')
-    .where('phone', '=', parsePhone(search) ?? '');
-  return (eb) =>
-    eb.or([
-      eb(eb.fn('substr', ['numberKey', eb.lit(1), eb.lit(key.length)]), '=', key),
-      eb('accountNo', '=', search),
-      eb('id', 'in', livedInBy),
-    ]);
-}
-
-/** `q` finds by the start of the number, by the account, or by a resident's phone. */
-export async function listApartments(db, { q = '', ...position }) {
-  const all = db.selectFrom('apartments').selectAll();
-  const found = q.trim() ? all.where(matching(db, q.trim())) : all;
-  const page = await selectPage(found, position, { sortKey: 'string', id: 'string' });
-  return { ...page, items: await withResidents(db, page.items) };
-}
-
-export const listEntrances = (db) =>
-  db
-    .selectFrom('apartments')
-    .select(({ fn }) => ['entrance', fn.countAll().as('apartments')])
-    .where('entrance', 'is not', null)
-    .groupBy('entrance')
-    .orderBy('entrance')
-    .execute();

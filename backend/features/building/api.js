@@ -1,5 +1,12 @@
 export { describeViewer } from './account.js';
-export { addApartments, apartmentsByAccount, apartmentsByKey, updateApartments } from './apartments.js';
+export { userAnswer, viewerAnswer } from './answers.js';
+export {
+  addApartments,
+  apartmentsByAccount,
+  apartmentsByKey,
+  replaceResidents,
+  updateApartments,
+} from './apartments.js';
 export {
   activeLinks,
   addLinks,
@@ -10,4 +17,4 @@ export {
   newLinksAmong,
   updateLinks,
 } from './links.js';
-export { isKnownPhone, noteSignIn, phoneOrRefuse, setRole, userWithPhone } from './users.js';
+export { knownPhones, noteSignIn, phoneOrRefuse, setRole, typedPhone, userWithPhone } from './users.js';

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '@ras/rules/durations';
+import { digest } from '../../platform/secrets.js';
 import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
-import { addLinks } from './api.js';
 
 const numbersOf = (list) => list.items.map(({ number }) => number);
 
@@ -62,18 +63,89 @@ test('the last manager can be neither demoted nor deleted, and a role applies at
   );
 });
 
-test('a deleted account leaves no phone behind, and an old register does not link it again', async (t) => {
-  const { addResident, signIn, context } = await startBuilding(t);
-  const resident = await addResident();
+test('a deleted account leaves neither its phone, nor a hash of it, nor its name', async (t) => {
+  const { manager, anonymous, addApartment, signIn, newPhone, context } = await startBuilding(t);
+  const [apartment, phone] = [await addApartment(), newPhone()];
+  const link = { clientId: randomUUID(), phone, kind: 'owner', name: 'Иванова' };
+  await manager.post(`/apartments/${apartment.id}/residents`, link);
+  const resident = await signIn(phone);
+  await anonymous.refused('400 wrong_code', 'POST', '/auth/verify', { phone, code: '0' });
   await resident.delete('/me');
   await resident.refused('401 unauthorized', 'GET', '/me');
+
+  const traces = [phone.slice(2), digest(phone), digest(`${apartment.id}:${phone}`)];
+  const rowsOf = async (table) => JSON.stringify(await context().db.selectFrom(table).selectAll().execute());
   for (const { name } of await context().db.introspection.getTables()) {
-    const rows = await context().db.selectFrom(name).selectAll().execute();
-    assert.ok(!JSON.stringify(rows).includes(resident.phone), name);
+    const rows = await rowsOf(name);
+    assert.deepEqual(
+      traces.filter((trace) => rows.includes(trace)),
+      [],
+      name,
+    );
   }
-  const oldRow = { apartmentId: resident.apartment.id, phone: resident.phone, kind: 'owner' };
-  assert.deepEqual(await context().write((tx) => addLinks(tx, [oldRow])), []);
-  assert.notEqual((await signIn(resident.phone)).id, resident.id);
+  assert.ok(!(await rowsOf('residencies')).includes(link.name));
+  assert.equal((await manager.post(`/apartments/${apartment.id}/residents`, link)).phone, '');
+  const returned = await signIn(phone);
+  assert.notEqual(returned.id, resident.id);
+  assert.deepEqual((await returned.get('/me')).apartments, []);
+});
+
+test('a repeated form stores once, and an edit of what has moved on is refused', async (t) => {
+  const { manager, addResident, addStaff } = await startBuilding(t);
+  const added = { clientId: randomUUID(), number: '77' };
+  const apartment = await manager.post('/apartments', added);
+  assert.deepEqual(await manager.post('/apartments', added), apartment);
+
+  const resident = await addResident(apartment);
+  const [link] = (await manager.get(`/apartments/${apartment.id}`)).residents;
+  const { phone } = await addStaff();
+  const staff = (await manager.get('/staff')).items.find((person) => person.phone === phone);
+  const edits = [
+    ['PATCH', `/apartments/${apartment.id}`, apartment, { entrance: 1 }, { entrance: 2 }],
+    ['PATCH', `/apartments/${apartment.id}/residents/${resident.id}`, link, { name: 'А' }, { name: 'Б' }],
+    ['PATCH', '/settings', await manager.get('/settings'), { contactText: 'А' }, { contactText: 'Б' }],
+    ['PUT', '/staff', staff, { phone, role: 'manager' }, { phone, role: 'resident' }],
+  ];
+  for (const [method, url, { version }, first, second] of edits) {
+    const edit = { ...first, version, clientId: randomUUID() };
+    const answers = [await manager.request(method, url, edit), await manager.request(method, url, edit)];
+    assert.deepEqual(
+      answers.map(({ status }) => status),
+      [200, 200],
+      url,
+    );
+    const refusal = await manager.refused('409 moved_on', method, url, { ...second, version });
+    assert.equal(refusal.version, answers[0].body.version);
+  }
+});
+
+test('a link made while the clock ran months ahead hides nothing once it is back', async (t) => {
+  const { manager, addResident, link, newPhone, signIn, restart } = await startBuilding(t);
+  const { apartment } = await addResident();
+  const say = (text) =>
+    manager.post('/messages', { clientId: randomUUID(), apartmentId: apartment.id, text });
+  await say('Прежнему жильцу');
+  const phone = newPhone();
+  await restart(() => advanceClock(200 * DAY_MS));
+  await link(apartment, phone);
+  await restart(() => advanceClock(-199 * DAY_MS));
+  await say('Новому жильцу');
+  const { items } = await (await signIn(phone)).get(`/apartments/${apartment.id}/messages`);
+  assert.deepEqual(
+    items.map(({ text }) => text),
+    ['Новому жильцу'],
+  );
+});
+
+test('a clock that is slow moves no link', async (t) => {
+  const { addResident, restart } = await startBuilding(t);
+  advanceClock(3 * DAY_MS);
+  const resident = await addResident();
+  const { apartments } = await resident.get('/me');
+  for (const days of [2, 300]) {
+    await restart(() => advanceClock(-days * DAY_MS));
+    assert.deepEqual((await resident.get('/me')).apartments, apartments);
+  }
 });
 
 test('settings are public, checked, and changed at once', async (t) => {
@@ -86,4 +158,19 @@ test('settings are public, checked, and changed at once', async (t) => {
   await manager.patch('/settings', { timeZone: 'Asia/Vladivostok', contactText: 'Правление: каб. 1' });
   const changed = await anonymous.get('/settings');
   assert.deepEqual([changed.utcOffsetMinutes, changed.contactText], [600, 'Правление: каб. 1']);
+});
+
+test("the emergency number, the zone's name and the app's address need no sign-in", async (t) => {
+  const { anonymous, manager } = await startBuilding(t, { env: { RAS_PUBLIC_URL: 'https://dom.example' } });
+  await manager.refused('422 invalid_emergency_phone', 'PATCH', '/settings', { emergencyPhone: 'дежурный' });
+  for (const [typed, stored] of [
+    ['8 (495) 123-45-67', '+74951234567'],
+    ['112', '112'],
+    [' ', ''],
+  ]) {
+    await manager.patch('/settings', { emergencyPhone: typed });
+    assert.equal((await anonymous.get('/settings')).emergencyPhone, stored);
+  }
+  const { timeZoneName, appUrl } = await anonymous.get('/settings');
+  assert.deepEqual([timeZoneName, appUrl], [{ ru: 'Москва', en: 'Moscow' }, 'https://dom.example/app/']);
 });

@@ -1,23 +1,35 @@
 import { distinctBy } from '@ras/rules/lists';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { insertMany } from '../../platform/database/queries.js';
-import { notFound } from '../../platform/refusal.js';
+import { Refusal, notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { refuseIfMovedOn, versionOf } from '../../platform/versions.js';
 import { buildingChanged, newUser, noteFirstLink, userWithPhone } from './users.js';
 
 const keyOf = ({ apartmentId, phone }) => `${apartmentId}:${phone}`;
 
-const newResidency = (userId, { apartmentId, kind, name = '' }) => ({
+const newResidency = (userId, { apartmentId, kind, name = '', linkedAt = instant() }) => ({
   userId,
   apartmentId,
   kind,
-  name,
+  name: name.trim(),
   active: 1,
-  linkedAt: instant(),
+  linkedAt,
 });
 
 const only = (query, { apartmentId, userId }) =>
   query.where('userId', '=', userId).where('apartmentId', '=', apartmentId);
+
+export const presentLink = ({ apartmentId, userId, phone, name, kind, linkedAt, hasSignedIn }) => ({
+  apartmentId,
+  userId,
+  phone,
+  name,
+  kind,
+  linkedAt,
+  hasSignedIn: hasSignedIn === 1,
+  version: versionOf(phone, name, kind),
+});
 
 /** A query over the active links, with each one's user and apartment, for other features to narrow. */
 export const activeLinks = (db) =>
@@ -69,8 +81,7 @@ export async function linkResident(tx, link) {
   await noteFirstLink(tx, [user.id]);
   await accessChanged(tx, user.id);
   await buildingChanged(tx);
-  const { apartmentId, kind, name, linkedAt } = residency;
-  return { userId: user.id, apartmentId, phone: link.phone, kind, name, linkedAt };
+  return presentLink({ ...user, ...residency });
 }
 
 /** Sets fields of `[{ apartmentId, userId, name?, kind? }]`. */
@@ -94,6 +105,25 @@ export async function endLinks(tx, links) {
 export async function unlinkResident(tx, link) {
   if (!(await only(tx.selectFrom('residencies').select('active'), link).executeTakeFirst())) throw notFound();
   await endLinks(tx, [link]);
+}
+
+/** Another phone takes over the link with its start, since the person is the same. The old one loses access. */
+export async function changeLink(tx, { apartmentId, userId }, { version, ...changes }) {
+  const links = (await linksOfApartments(tx, [apartmentId])).filter((link) => link.active);
+  const stored = links.find((link) => link.userId === userId);
+  if (!stored) throw notFound();
+  refuseIfMovedOn(version, presentLink(stored).version);
+  const link = { ...stored, ...changes, name: (changes.name ?? stored.name).trim() };
+  if (link.phone === stored.phone) {
+    await updateLinks(tx, [{ apartmentId, userId, name: link.name, kind: link.kind }]);
+    return presentLink(link);
+  }
+  if (links.some(({ phone }) => phone === link.phone)) {
+    throw new Refusal(409, 'already_linked', 'That phone is linked to this apartment already.');
+  }
+  await updateLinks(tx, [{ apartmentId, userId, name: '' }]);
+  await endLinks(tx, [stored]);
+  return linkResident(tx, link);
 }
 
 /** Those of `[{ apartmentId, phone }]` that have never existed, each once. Takes a few thousand. */

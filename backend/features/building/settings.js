@@ -1,7 +1,10 @@
 import { parseEmergencyPhone } from '@ras/rules/phone';
 import { memoize } from '@ras/rules/support/memoize';
+import { storedBank } from '../../platform/payments/bank-details.js';
 import { Refusal } from '../../platform/refusal.js';
+import { changeSettings, readSettings } from '../../platform/settings.js';
 import { knownTimeZone, offsetMinutes } from '../../platform/time.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
 
 const zoneNameIn = (language, timeZone) =>
   new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'shortGeneric' })
@@ -14,9 +17,7 @@ const zoneNames = memoize((timeZone) => ({
   en: zoneNameIn('en', timeZone).replace(/ Time$/, ''),
 }));
 
-export async function describeSettings(context) {
-  const settings = await context.settings();
-  const { payments, publicUrl } = context.config;
+function presentSettings(settings, { payments, publicUrl }) {
   return {
     ...settings,
     utcOffsetMinutes: offsetMinutes(settings.timeZone),
@@ -25,6 +26,8 @@ export async function describeSettings(context) {
     paymentsEnabled: payments !== null,
   };
 }
+
+export const describeSettings = async ({ settings, config }) => presentSettings(await settings(), config);
 
 function checkedZone(name) {
   const timeZone = knownTimeZone(name);
@@ -38,13 +41,20 @@ function checkedEmergencyPhone(text) {
   throw new Refusal(422, 'invalid_emergency_phone', 'Give one number, such as +7 495 123-45-67 or 112.');
 }
 
-export function checkedSettings({ timeZone, emergencyPhone, ...changes }) {
+function checkedSettings({ timeZone, emergencyPhone, bank, ...changes }) {
   if (changes.privacyUrl && !/^https?:$/.test(URL.parse(changes.privacyUrl)?.protocol)) {
     throw new Refusal(422, 'invalid_link', 'The privacy notice link must start with https://.');
   }
   return {
     ...changes,
+    ...(bank !== undefined && { bank: storedBank(bank) }),
     ...(timeZone !== undefined && { timeZone: checkedZone(timeZone) }),
     ...(emergencyPhone !== undefined && { emergencyPhone: checkedEmergencyPhone(emergencyPhone) }),
   };
+}
+
+export async function editSettings({ config }, tx, { version, ...changes }) {
+  refuseIfMovedOn(version, (await readSettings(tx)).version);
+  await changeSettings(tx, checkedSettings(changes));
+  return presentSettings(await readSettings(tx), config);
 }

@@ -4,15 +4,26 @@ import { isStaff } from '@ras/rules/roles';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
+import { text } from '../../platform/http/schemas.js';
 import { Refusal } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { refuseIfMovedOn, versionOf } from '../../platform/versions.js';
 
 export const buildingChanged = (tx) => publish(tx, to.staff, 'building.changed');
 
 export const presentUser = ({ id, phone, role, createdAt }) => ({ id, phone, role, createdAt });
 
-export function phoneOrRefuse(text) {
-  const phone = parsePhone(text);
+export const presentStaff = (user) => ({
+  ...presentUser(user),
+  hasSignedIn: user.hasSignedIn === 1,
+  version: versionOf(user.role),
+});
+
+/** Leaves room for the invisible marks of a pasted number. */
+export const typedPhone = text(80);
+
+export function phoneOrRefuse(typed) {
+  const phone = parsePhone(typed);
   if (!phone)
     throw new Refusal(400, 'invalid_phone', 'A phone number has 11 digits, as in +7 912 345-67-89.');
   return phone;
@@ -21,8 +32,13 @@ export function phoneOrRefuse(text) {
 const findByPhone = (db, phone) =>
   db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
 
-/** Whether the association has ever linked this phone or made it staff. */
-export const isKnownPhone = async (db, phone) => Boolean((await findByPhone(db, phone))?.firstLinkedAt);
+/** A query for the phones that the association has ever linked or made staff. */
+export const knownPhones = (db) =>
+  db
+    .selectFrom('users')
+    .select('phone')
+    .where('firstLinkedAt', 'is not', null)
+    .where('phone', 'is not', null);
 
 export const newUser = (phone) => ({
   id: randomUUID(),
@@ -60,12 +76,13 @@ export async function keepOneManager(tx, leavingId) {
   }
 }
 
-export async function setRole(tx, phone, role) {
+export async function setRole(tx, phone, role, version) {
   const user = await userWithPhone(tx, phone);
+  refuseIfMovedOn(version, presentStaff(user).version);
   if (role !== 'manager') await keepOneManager(tx, user.id);
   await tx.updateTable('users').set({ role }).where('id', '=', user.id).execute();
   if (isStaff(role)) await noteFirstLink(tx, [user.id]);
   await accessChanged(tx, user.id);
   await buildingChanged(tx);
-  return presentUser({ ...user, role });
+  return presentStaff({ ...user, role });
 }

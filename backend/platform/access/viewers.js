@@ -62,7 +62,7 @@ async function loadAccount(db, userId) {
 }
 
 /** Turns a token into its viewer: the user with their role and active links, kept until those change. */
-export function createViewers({ db, write, feed, log }) {
+export function createViewers({ db, write, feed, log, clock }) {
   const accountOf = cachedByUser(feed, changesViewer, (userId) => loadAccount(db, userId));
 
   function noteUse(account, tokenHash) {
@@ -77,9 +77,11 @@ export function createViewers({ db, write, feed, log }) {
     if (!userId) return null;
     const account = await accountOf(userId);
     const tokenHash = digest(token);
-    const idleMs = Date.now() - account?.lastUse.get(tokenHash);
-    if (!(idleMs < SIGN_IN.sessionLifeMs)) return null;
-    if (idleMs > DAY_MS) noteUse(account, tokenHash);
+    if (!account?.lastUse.has(tokenHash)) return null;
+    const idleMs = Date.now() - account.lastUse.get(tokenHash);
+    // A refusal makes the app throw its token away, so a clock that has just jumped is not believed.
+    if (idleMs >= SIGN_IN.sessionLifeMs && !(await clock.hasJumped())) return null;
+    if (Math.abs(idleMs) > DAY_MS) noteUse(account, tokenHash);
     return account.viewer;
   }
 

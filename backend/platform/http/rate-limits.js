@@ -7,6 +7,9 @@ const PER_MINUTE = 600;
 // Staff open boards full of photos and answer the whole building.
 const STAFF_FACTOR = 5;
 
+/** For what each phone asks before it is signed in: on launch day they all do so from one Wi-Fi network. */
+export const WHOLE_BUILDING_RATE = { max: 2000, minutes: 1 };
+
 /** Gives `limiterOf({ max, minutes })`, whose result counts a request and throws past the limit. */
 export async function registerRateLimits(app, config) {
   if (!config.rateLimits) return () => () => {};

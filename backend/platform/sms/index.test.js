@@ -12,7 +12,7 @@ test("a module's failure is logged and passed on without its words, and is doubt
   const sms = await openSms(readConfig({ RAS_SMS }), { error: (fields) => logged.push(fields) });
   const message = { phone: '+79123456789', text: 'Нет воды' };
 
-  for (const fields of [{}, { code: 'no_credit', notSent: true }]) {
+  for (const fields of [{}, { code: 'no_credit', notSent: true }, { code: message.phone.slice(1) }]) {
     inbox.failure = Object.assign(new Error(`Could not reach ${message.phone}`), fields);
     await assert.rejects(sms.send(message), {
       message: 'The text could not be sent.',
@@ -20,7 +20,8 @@ test("a module's failure is logged and passed on without its words, and is doubt
     });
   }
   assert.deepEqual(logged, [
-    { code: 'Error', notSent: false },
-    { code: 'no_credit', notSent: true },
+    { code: 'Error', outcome: 'unknown', notSent: false },
+    { code: 'no_credit', outcome: 'unsent', notSent: true },
+    { code: 'error', outcome: 'unknown', notSent: false },
   ]);
 });

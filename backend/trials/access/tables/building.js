@@ -20,13 +20,23 @@ export const routes = ({ building, home, make }) => ({
   'GET /staff': [MANAGER],
   'PUT /staff': [MANAGER, () => ({ body: { phone: building.newPhone(), role: 'dispatcher' } })],
   'GET /entrances': [STAFF],
+  'GET /reach': [STAFF],
   'GET /apartments': [STAFF],
+  'DELETE /apartments/:id': [MANAGER, async () => ({ id: (await building.addApartment()).id })],
   'POST /apartments': [MANAGER, () => ({ body: { number: `${900 + make.number()}`, areaM2: 40 } })],
   'GET /apartments/:id': [STAFF, of(home)],
   'PATCH /apartments/:id': [MANAGER, () => ({ id: home.id, body: { areaM2: 61.5 } })],
   'POST /apartments/:id/residents': [
     MANAGER,
     () => ({ id: home.id, body: { phone: building.newPhone(), kind: 'tenant' } }),
+  ],
+  'PATCH /apartments/:id/residents/:userId': [
+    MANAGER,
+    async () => ({
+      id: home.id,
+      userId: (await building.link(home, building.newPhone())).userId,
+      body: { name: 'Анна' },
+    }),
   ],
   'DELETE /apartments/:id/residents/:userId': [
     MANAGER,

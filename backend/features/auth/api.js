@@ -1,0 +1,1 @@
+export { operatorCode } from './codes.js';

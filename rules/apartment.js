@@ -26,7 +26,7 @@ const spellings = PREMISES_KINDS.map((kind) => {
   return {
     kind,
     alone: new RegExp(`^${word}$`, 'i'),
-    before: new RegExp(`^${word}[ :-]*(.+)$`, 'i'),
+    before: new RegExp(`^${word}(?: ?[:-] |[:-]| )?(.+)$`, 'i'),
     after: new RegExp(`^(.+?)[ ,(]+${word}\\)?$`, 'i'),
   };
 });
@@ -38,12 +38,17 @@ const LONGEST_SPELLING = 80;
 export const premisesKindIn = (text) =>
   spellings.find(({ alone }) => alone.test(foldText(text)))?.kind ?? null;
 
-function splitKind(text) {
-  for (const { kind, before, after } of /^\d+$/.test(text) ? [] : spellings) {
-    const rest = (before.exec(text) ?? after.exec(text))?.[1];
-    if (rest) return { kind, rest };
+/** Takes off every word that names a kind, as in `нежилое помещение, офис 2`. The innermost one counts. */
+function splitKind(text, kindSoFar) {
+  const rest = text
+    .replace(/^[№ ,]+/, '')
+    .replace(ZEROS_BEFORE_A_DIGIT, '')
+    .trim();
+  for (const { kind, before, after } of /^\d+$/.test(rest) ? [] : spellings) {
+    const inner = (before.exec(rest) ?? after.exec(rest))?.[1];
+    if (inner) return splitKind(inner, kind);
   }
-  return { rest: text };
+  return { kind: kindSoFar, rest };
 }
 
 /**
@@ -53,11 +58,8 @@ function splitKind(text) {
 export function parseApartmentNumber(text, usualKind = 'apartment') {
   const written = text.trim().replace(/\s+/g, ' ');
   if (written.length > LONGEST_SPELLING) return null;
-  const { kind = usualKind, rest } = splitKind(written);
-  const number = rest
-    .replace(/^№ ?/, '')
-    .replace(ZEROS_BEFORE_A_DIGIT, '')
-    .replace(/(\d)[ -]+(?=\p{L}$)/u, '$1');
+  const { kind, rest } = splitKind(written, usualKind);
+  const number = rest.replace(/(\d)[ -]+(?=\p{L}$)/u, '$1');
   if (number.length > LIMITS.apartmentNumber) return null;
   if (/\d/.test(number)) return KINDS[kind].mark + number;
   if (kind === 'apartment' || !ROMAN.test(number)) return null;

@@ -49,7 +49,7 @@ export const apartmentAnswer = object({
   version: string,
 });
 
-export const reachAnswer = object({ apartments: whole, withApp: whole, withPhone: whole });
+export const reachAnswer = object({ apartments: whole, withApp: whole, withPhone: whole, textsSetUp: flag });
 
 // What other features add through the hook `describeViewer`.
 const counts = {

@@ -54,7 +54,7 @@ export const apartmentRoutes = (context) => ({
     role: 'staff',
     scope: scope.building,
     returns: reachAnswer,
-    handler: () => countReach(context.db),
+    handler: async () => ({ ...(await countReach(context.db)), textsSetUp: context.sms.isSetUp }),
   },
   'POST /apartments': {
     summary: 'Add an apartment or other premises',

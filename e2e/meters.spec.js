@@ -1,5 +1,8 @@
+import { readFile } from 'node:fs/promises';
+import { meterMaker } from '../backend/testing/meters.js';
+import { plainImage } from '../backend/testing/photos.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { shown } from './support/locators.js';
+import { button, doubleTap, press, shown } from './support/locators.js';
 import {
   FOUR_METERS,
   addHousehold,
@@ -71,43 +74,46 @@ test('one pass takes every meter, by comma or dot, and Home follows whoever send
   building,
   openApp,
 }) => {
-  const { resident, meters } = await addHousehold(building, FOUR_METERS);
+  const { resident, meters } = await addHousehold(building, [
+    ...FOUR_METERS,
+    { type: 'electricity_half_peak', lastValue: '4100' },
+    { type: 'heat', lastValue: '21.300' },
+  ]);
   const spouse = await building.addResident(resident.apartment);
   const page = await openApp(resident);
   await meters[1].send('66.1', {}, spouse);
-  await page.getByRole('button', { name: /Open until the 25th, 1 of 4 sent/ }).click();
+  await page.getByRole('button', { name: /Send by 25\sJanuary.*1 of 6/ }).click();
   await expect(meterCard(page, 'Hot water')).toContainText(spouse.phone.slice(-2));
 
   await page.getByRole('button', { name: 'Enter readings' }).click();
   await expect(dial(page)).toBeFocused();
   await page.keyboard.type('00124345');
   await expect(page.getByRole('status')).toHaveText(/Used: 3.845\sm³/);
-  await page.getByRole('button', { name: 'Send and next' }).click();
-  await enterEach(page, { 'Electricity, day': '23600,5', 'Electricity, night': '8170.5' });
+  await doubleTap(button(page, 'Send and next'));
+  await expect(page.getByRole('heading', { name: /Electricity, day\s\(T1\)/ })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await enterEach(page, { T1: '23610,4', T2: '8170.5', T3: '4180', Heating: '000022,4' });
   await expect(shown(page, 'All sent').last()).toBeVisible();
+  await expect(page.getByText(/^One meter, 3 tariffs/)).toBeVisible();
+  await expect(meterCard(page, 'Heating')).toContainText(/22\.400 Gcal/);
+
+  await meterCard(page, 'Electricity, day').click();
+  await dial(page).clear();
+  await page.keyboard.type('23600,7');
+  await page.keyboard.press('Enter');
+  await expect(meterCard(page, 'Electricity, day')).toContainText(/23600\.7 kWh.*Accepted/);
   expect((await Promise.all(meters.map(valuesOf))).flat()).toEqual([
     '124.345',
     '66.100',
-    '23600.500',
+    '23600.700',
+    '23610.400',
     '8170.500',
+    '4180.000',
+    '22.400',
   ]);
 });
 
-for (const { lastValue, typed, offered } of [
-  { lastValue: '5.200', typed: '7350', offered: '7.350' },
-  { lastValue: '99998', typed: '3', offered: '100003.000' },
-]) {
-  test(`after ${lastValue}, ${typed} offers ${offered} in one tap`, async ({ building, openApp }) => {
-    const { resident, meter } = await addHousehold(building, [{ lastValue }]);
-    const page = await openApp(resident, { path: meter.path });
-    await enterReading(page, typed);
-    await page.getByRole('button', { name: `Yes, send ${offered}` }).click();
-    await expect(meterCard(page, 'Cold water')).toContainText('Accepted');
-    expect(await valuesOf(meter)).toEqual([offered]);
-  });
-}
-
-test('a questioned value can be kept, and then corrected with its photo staying', async ({
+test('a questioned value can be kept, and then corrected with its photo staying until that is deleted', async ({
   building,
   openApp,
 }) => {
@@ -133,20 +139,40 @@ test('a questioned value can be kept, and then corrected with its photo staying'
   await expect(page.getByRole('img', { name: 'Use in each of the last 12 months' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Photo of the reading 125\.000/ })).toBeVisible();
   await expectAccessible(page);
+
+  await page.goBack();
+  await press(page, 'Delete the sent photo');
+  await press(page.getByRole('dialog'), 'Delete');
+  await expect(page.getByRole('button', { name: /The photo that was sent/ })).toBeHidden();
+  expect((await meter.listed()).current).toMatchObject({ value: '125.000', photoKey: null });
 });
 
-test('a value typed for the wrong meter goes to the right one', async ({ building, openApp }) => {
-  const { resident, meters } = await addHousehold(building, FOUR_METERS.slice(0, 2));
-  const page = await openApp(resident, { path: meters[0].path });
-  await enterReading(page, '66.480');
-  await page.getByRole('button', { name: /Yes, send it for “Hot water/ }).click();
-  await expect(dial(page)).toHaveValue('');
-  await enterReading(page, '124.1');
+test('when two values are swapped, each photo follows its value, whoever took it', async ({
+  building,
+  openApp,
+}) => {
+  const { resident, meters } = await addHousehold(building, [
+    { lastValue: '64' },
+    { type: 'hot_water', lastValue: '20' },
+  ]);
+  const [cold, hot] = meters;
+  const spouse = await building.addResident(resident.apartment);
+  const { key } = await spouse.upload('/media', await plainImage(80, 60).jpeg().toBuffer());
+  await hot.send('69.5', { photoKey: key }, spouse);
+  const page = await openApp(resident, { path: cold.path });
+  await choosePhoto(page);
+  await enterReading(page, '23.4');
+  await page.getByRole('button', { name: /^Swap: 69\.500 here/ }).click();
   await expect(shown(page, 'All sent')).toBeVisible();
-  expect(await Promise.all(meters.map(valuesOf))).toEqual([['124.100'], ['66.480']]);
+
+  await expect
+    .poll(async () => (await hot.listed()).current)
+    .toMatchObject({ value: '23.400', photoKey: expect.any(String) });
+  expect((await hot.listed()).current.photoKey).not.toBe(key);
+  expect((await cold.listed()).current).toMatchObject({ value: '69.500', photoKey: key });
 });
 
-test('the typed value and photo survive a restart, and a later photo makes no second reading', async ({
+test('a draft and its photo survive a restart beside the accepted value, and a later photo makes no second reading', async ({
   building,
   openApp,
 }) => {
@@ -157,6 +183,8 @@ test('the typed value and photo survive a restart, and a later photo makes no se
   await dial(page).fill('126');
   await page.reload();
   await expect(dial(page)).toHaveValue('126');
+  await expect(page.getByText(/^Accepted: 125\.000/)).toBeVisible();
+  await expect(shown(page, 'This number has not been sent yet.')).toBeVisible();
   await expect(page.getByRole('button', { name: /Remove/ })).toBeVisible();
   await enterReading(page, '125');
   await expect
@@ -164,10 +192,28 @@ test('the typed value and photo survive a restart, and a later photo makes no se
     .toEqual([true]);
 });
 
-test('an owner of two sees whose meter the form is for', async ({ building, openApp }) => {
-  const { resident } = await addHousehold(building);
-  await building.link(await building.addApartment({ number: '15' }), resident.phone);
-  const page = await openApp(resident, { path: '/meters' });
+test('an owner of two is led from the apartment that is done to the one that is due', async ({
+  building,
+  openApp,
+}) => {
+  const { resident, meter } = await addHousehold(building);
+  const apartment = await building.addApartment({ number: '15' });
+  await building.link(apartment, resident.phone);
+  await meterMaker(building.manager, resident)({ serial: 'B-15' }, { ...resident, apartment });
+  await meter.send('125');
+  const page = await openApp(resident);
+  await expect(shown(page, 'Apt. 1: all sent')).toBeVisible();
+  await page.getByRole('button', { name: /Apt\. 15: readings are due/ }).click();
   await meterCard(page, 'Cold water').click();
-  await expect(page.getByText(/^Apt\. 1 · /)).toBeVisible();
+  await expect(page.getByText(/^Apt\. 15 · /)).toBeVisible();
+});
+
+test('the calendar is given a monthly reminder for the opening day', async ({ building, openApp }) => {
+  const page = await openApp((await addHousehold(building)).resident, { path: '/meters' });
+  const download = page.waitForEvent('download');
+  await press(page, 'Remind me in my calendar');
+  const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
+  expect(lines).toEqual(
+    expect.arrayContaining(['DTSTART:20270215T090000Z', 'RRULE:FREQ=MONTHLY;BYMONTHDAY=15', 'BEGIN:VALARM']),
+  );
 });

@@ -1,5 +1,7 @@
+import { devicesOf } from '@ras/rules/meter';
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import CalendarReminder from '@/components/meters/CalendarReminder';
 import MeterCard from '@/components/meters/MeterCard';
 import StrandedReadings from '@/components/meters/StrandedReadings';
 import WindowCard from '@/components/meters/WindowCard';
@@ -26,9 +28,14 @@ function MeterList({ home }) {
   return (
     <>
       <WindowCard home={home} />
-      {home.standings.map((standing) => (
-        <MeterCard key={standing.meter.id} standing={standing} home={home} />
+      {devicesOf(home.meters).map((device) => (
+        <MeterCard
+          key={device[0].id}
+          standings={home.standings.filter(({ meter }) => device.includes(meter))}
+          home={home}
+        />
       ))}
+      <CalendarReminder home={home} />
     </>
   );
 }

@@ -1,110 +1,102 @@
-import { parseReading } from '@ras/rules/reading';
-import { useFormik } from 'formik';
+import { formatReading, parseReading } from '@ras/rules/reading';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
-import { useDraft } from '@/hooks/useDraft';
+import { useAction } from '@/hooks/useAction';
+import { useServerForm } from '@/hooks/useServerForm';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { lastEntry, saveReading } from '@/services/meters/readings';
-import { refusalText } from '@/services/meters/words';
-import { usePreparingPhoto } from '@/stores/photos';
+import { questionOn } from '@/services/meters/question';
+import { photoKeyToKeep, saveReading } from '@/services/meters/readings';
+import { dialText } from '@/services/meters/words';
 import { useSession } from '@/stores/session';
+import { holdTaps } from '@/stores/taps';
+import { useReadingPhoto } from './useReadingPhoto';
 import { useTypedReadingOnRequest } from './useTypedReading';
 
-/** The chosen photo, kept across restarts, and otherwise the unsent one of this period. */
-function usePhoto(standing, key) {
-  const { period } = standing.meter;
-  const [draft, setDraft, clear] = useDraft(key, null);
-  const name = draft?.period === period ? draft.name : lastEntry(standing).photo;
-  return { name, choose: ([chosen]) => setDraft({ period, name: chosen ?? null }), clear };
-}
-
-// Kept out of the hook, which the React Compiler would skip for a loop inside `try`.
-async function saveInTurn(entries, userId) {
-  for (const [standing, value, photo] of entries) await saveReading(standing, { value, photo }, userId);
-}
-
 export function useReadingForm(standing, standings, onSaved) {
+  const { t } = useTranslation('meters');
   const { meter } = standing;
   const userId = useSession((session) => session.userId);
   const typed = useTypedReadingOnRequest(standing, standings);
-  const pickerId = `reading-photo:${meter.id}`;
-  const photo = usePhoto(standing, pickerId);
-  const isPreparing = usePreparingPhoto(pickerId);
-  const [questioned, setQuestioned] = useState(null);
-  const [failure, setFailure] = useState(null);
+  const photo = useReadingPhoto(standing);
+  const photos = { photo: photo.name, photoKey: photoKeyToKeep(standing, standings, userId) };
+  const [questionedText, setQuestionedText] = useState(null);
+  const questionAbout = (text) => questionOn(typed.checkOf(text), standing, standings, photos);
+  const question = questionedText === null ? null : questionAbout(questionedText);
+  const previous = dialText(meter.previous.value, meter);
 
-  /** Takes `[standing, value, photo]` for each meter. Says whether all are safely on the phone. */
-  async function save(...entries) {
-    setQuestioned(null);
-    setFailure(null);
-    try {
-      await saveInTurn(entries, userId);
-    } catch (error) {
-      setFailure(error);
-      return false;
-    }
+  async function save(entries) {
+    for (const [each, entry] of entries) await saveReading(each, entry, userId);
     hapticSuccess();
+    holdTaps();
+    setQuestionedText(null);
     typed.clear();
     photo.clear();
-    return true;
+    if (entries.some(([each]) => each === standing)) onSaved();
   }
 
-  const send = async (value) => (await save([standing, value, photo.name])) && onSaved();
+  const saveHere = (entry) => save([[standing, { ...photos, ...entry }]]);
 
-  const form = useFormik({
-    initialValues: { text: '' },
-    validateOnChange: false,
-    validationSchema: object({
-      text: string().test((text, { createError }) => {
-        const { refusal } = typed.checkOf(text);
-        return !refusal || createError({ message: () => refusalText({ code: refusal }, meter) });
-      }),
+  // The dial keeps its own text, so that a key doesn't draw the whole form. It is fetched when checked.
+  const text = string()
+    .default(typed.text)
+    .test((value, { createError }) => {
+      const { refusal } = typed.checkOf(value);
+      return !refusal || createError({ message: refusal });
+    });
+  const form = useServerForm({
+    direct: true,
+    saved: {},
+    schema: object({ text }),
+    submit: (values) => saveHere({ value: parseReading(values.text) }),
+  });
+  const refusal = form.errorOf('text');
+  const clearRefusal = () => refusal && form.setErrors({});
+
+  const takeOffer = useAction({ run: () => save(question.entries).then(() => form.setErrors({})) });
+  const sendUnchanged = useAction({
+    question: () => ({
+      title: t('question.unchanged.title', { suggested: previous }),
+      confirmLabel: t('question.unchanged.yes', { suggested: previous }),
     }),
-    async onSubmit({ text }) {
-      const check = typed.checkOf(text);
-      if (check.warnings.length > 0) setQuestioned(check);
-      else await send(check.value);
-    },
+    run: () => saveHere({ value: parseReading(meter.previous.value) }),
+  });
+  const dispute = useAction({
+    question: (value) => ({
+      title: t('dispute.title', { value: dialText(formatReading(value), meter) }),
+      message: t(photos.photo || photos.photoKey ? 'dispute.withPhoto' : 'dispute.withoutPhoto', {
+        previous,
+      }),
+      confirmLabel: t('dispute.yes'),
+      cancelLabel: t('back'),
+    }),
+    run: (value) => saveHere({ value, disputed: true }),
   });
 
-  async function submit() {
-    if (isPreparing || form.isSubmitting) return;
-    const text = typed.text();
-    const check = typed.checkOf(text);
-    await form.setValues({ text }, false);
-    await form.submitForm();
-    if (!check.refusal) return;
-    hapticError();
-    if (check.warnings.length > 0) setQuestioned(check);
-  }
-
-  function questionOn(check) {
-    const [hint] = check.warnings;
-    const other = standings.find((each) => each.meter.id === hint.otherMeterId);
-
-    // A value that belongs to another meter goes there with its photo; in a swap, that meter's comes here.
-    async function takeSuggestion() {
-      const entries = other ? [[other, check.value, photo.name]] : [];
-      const photoHere = other ? lastEntry(other).photo : photo.name;
-      if (hint.suggestion) entries.push([standing, parseReading(hint.suggestion), photoHere]);
-      if (!(await save(...entries))) return;
-      if (hint.suggestion) onSaved();
-      else form.resetForm();
+  function submit() {
+    if (photo.isPreparing) return;
+    const check = typed.checkOf(typed.text());
+    const isQuestioned = check.warnings.length > 0;
+    if (check.refusal) hapticError();
+    if (isQuestioned) {
+      holdTaps();
+      setQuestionedText(typed.text());
     }
-
-    return { check, hint, other: other?.meter, takeSuggestion, keepTyped: () => send(check.value) };
+    if (check.refusal || !isQuestioned) form.submitForm();
   }
 
   return {
-    photos: photo.name ? [photo.name] : [],
-    setPhotos: photo.choose,
-    pickerId,
-    error: form.errors.text,
-    clearError: () => form.errors.text && form.setErrors({}),
-    failure,
-    busy: isPreparing || form.isSubmitting,
+    photo,
+    refusal,
+    clearRefusal,
+    failure: form.status,
+    busy: photo.isPreparing || form.isSubmitting,
     submit,
-    question: questioned && questionOn(questioned),
-    closeQuestion: () => setQuestioned(null),
+    sendUnchanged: sendUnchanged.start,
+    dispute: dispute.start,
+    question,
+    takeOffer: takeOffer.start,
+    keepTyped: form.submitForm,
+    closeQuestion: () => setQuestionedText(null),
   };
 }

@@ -6,33 +6,29 @@ import { dialText } from '@/services/meters/words';
 
 const keyOf = ({ meter }) => `reading:${meter.id}`;
 
-/** What was typed in this period, and otherwise what was last given in it. */
+/** What was typed for this dial in this period, and otherwise what was last given for it. */
 function textOf(standing, draft) {
-  if (draft?.period === standing.meter.period) return draft.text;
+  const { period, generation } = standing.meter;
+  if (draft?.period === period && (draft.generation ?? generation) === generation) return draft.text;
   const { value } = lastEntry(standing);
   return value ? dialText(value, standing.meter) : '';
 }
 
-function useCheck({ meter }, standings) {
-  const date = useToday();
-  const neighbours = metersAsEntered(standings);
-  return (text) => checkReading({ text, date, meter, neighbours });
-}
-
-/** The dial's text, kept across restarts, and what the rules make of it. It changes with each key. */
-export function useTypedReading(standing, standings) {
+/** The dial's text, kept across restarts. It changes with each key. */
+export function useTypedReading(standing) {
   const [draft, setDraft] = useDraft(keyOf(standing), null);
-  const text = textOf(standing, draft);
-  const check = useCheck(standing, standings)(text);
-  return { text, check, setText: (typed) => setDraft({ period: standing.meter.period, text: typed }) };
+  const { period, generation } = standing.meter;
+  return { text: textOf(standing, draft), setText: (text) => setDraft({ period, generation, text }) };
 }
 
-/** The same on request, so that the rest of the form isn't drawn again with each key. */
+/** The same on request, with what the rules make of it, so that the rest of the form isn't drawn with each key. */
 export function useTypedReadingOnRequest(standing, standings) {
   const setDraft = useSetDraft(keyOf(standing));
+  const date = useToday();
   return {
     text: () => textOf(standing, draftOf(keyOf(standing))),
-    checkOf: useCheck(standing, standings),
+    checkOf: (text) =>
+      checkReading({ text, date, meter: standing.meter, neighbours: metersAsEntered(standings) }),
     clear: () => setDraft(undefined),
   };
 }

@@ -3,14 +3,23 @@ import { refusal } from './request-error.js';
 
 export const READING_KIND = 'reading';
 
-export const isLate = (item) => item.progress.reading?.status === 'rejected';
+export const holdsValue = (item) => item.step === 'value';
 
-async function sendValue({ id, payload: { meterId, value, period, generation, photoKey } }, { transport }) {
-  const body = { clientId: id, value, period, generation, photoKey };
+/** The refusals that a resident may answer with "my number is right". */
+export const canBeDisputed = (code) => code === 'below_last' || code === 'above_limit';
+
+/** Whether the server stored the value without counting it, which the resident has to be told. */
+export const isSetAside = ({ progress: { reading } }) =>
+  reading?.status === 'rejected' && !canBeDisputed(reading.rejectReason);
+
+async function sendValue({ id, createdAt, payload }, { transport }) {
+  const { meterId, value, period, generation, photoKey, disputed } = payload;
+  const enteredAt = new Date(createdAt).toISOString();
+  const body = { clientId: id, value, period, generation, photoKey, disputed, enteredAt };
   try {
     return { reading: await transport.request('POST', `/meters/${meterId}/readings`, body) };
   } catch (error) {
-    // A late reading is stored all the same, and its photo should follow it.
+    // A late, disputed or superseded reading is stored all the same, and its photo should follow it.
     if (error.details?.reading) return { reading: error.details.reading };
     throw error;
   }
@@ -21,8 +30,8 @@ async function attachPhoto({ payload, progress: { reading, photoKey } }, { trans
 }
 
 /**
- * How the outbox sends a reading. The payload is `{ apartmentId, meterId, value, period, generation }`,
- * with `photoKey` to keep an earlier photo, or `readingId` when only a photo is being added.
+ * How the outbox sends a reading. The payload is `{ apartmentId, meterId, value, period, generation }`, with
+ * `disputed`, `photoKey` to keep an earlier photo, or `readingId` when only a photo is being added.
  */
 export const readingKind = {
   steps: [
@@ -30,10 +39,10 @@ export const readingKind = {
     uploadStep({ trailing: true }),
     { name: 'attach', trailing: true, when: hasPhoto, run: attachPhoto },
     {
-      // Leaves a late reading on the phone as refused, until the resident has seen why.
+      // Leaves the reading on the phone as refused, until the resident has seen why. Stored items name this step.
       name: 'late',
       trailing: true,
-      when: isLate,
+      when: isSetAside,
       run: ({ progress }) => Promise.reject(refusal(422, { code: progress.reading.rejectReason })),
     },
   ],

@@ -1,19 +1,27 @@
 import { formatReading, parseReading } from '@ras/rules/reading';
-import { holdsValue } from './standing';
-import { discardItem, enqueue } from '../outbox';
-import { READING_KIND } from '../delivery/reading-kind';
+import { holdsValue, READING_KIND } from '../delivery/reading-kind';
+import { sendJson } from '../http';
+import { discardItem, dropItemPhoto, enqueue, outboxItems } from '../outbox';
+import { refreshMeters } from './index';
 
-/** The item with this period's value that has yet to be accepted, if any. */
-const openItem = ({ meter, unsent }) =>
-  unsent && holdsValue(unsent) && unsent.payload.period === meter.period ? unsent : null;
+const isForDial = ({ payload }, { period, generation }) =>
+  payload.period === period && payload.generation === generation;
 
-/** What the resident last gave for a meter in this period: `{ value, photo }`, either of which may be null. */
-export function lastEntry(standing) {
-  const item = openItem(standing);
-  if (item) return { value: item.payload.value, photo: item.photo };
-  const { meter, photoItem } = standing;
-  const isOnItsWay = photoItem && photoItem.state !== 'refused' && photoItem.payload.period === meter.period;
-  return { value: meter.current?.value ?? null, photo: isOnItsWay ? photoItem.photo : null };
+/**
+ * What was last given for a meter in this period, as `{ value, photo, photoKey, isRefused }`. `photo` names a
+ * file that is still on the phone, and `photoKey` one that the server has.
+ */
+export function lastEntry({ meter, unsent, photoItem }) {
+  if (unsent && holdsValue(unsent) && isForDial(unsent, meter)) {
+    const { payload, photo, state } = unsent;
+    return { value: payload.value, photo, photoKey: payload.photoKey, isRefused: state === 'refused' };
+  }
+  const isOnItsWay = photoItem && photoItem.state !== 'refused' && isForDial(photoItem, meter);
+  return {
+    value: meter.current?.value ?? null,
+    photo: isOnItsWay ? photoItem.photo : null,
+    photoKey: meter.current?.photoKey ?? undefined,
+  };
 }
 
 /** The meters as the hints should see them, with unsent values in place of accepted ones. */
@@ -23,20 +31,44 @@ export const metersAsEntered = (standings) =>
     return { ...standing.meter, current: value && { value } };
   });
 
+export const isSentBy = ({ current }, userId) => Boolean(current?.readingId) && current.userId === userId;
+
+/** A corrected typo is still the reading that the sender's earlier photo shows, unless that went to another meter. */
+export function photoKeyToKeep(standing, standings, userId) {
+  const { photoKey } = lastEntry(standing);
+  const isOthers = photoKey === standing.meter.current?.photoKey && !isSentBy(standing.meter, userId);
+  const hasMoved = standings.some((other) => other !== standing && lastEntry(other).photoKey === photoKey);
+  return isOthers || hasMoved ? undefined : photoKey;
+}
+
 /** Saves a value (thousandths) and its photo in the outbox. Whatever the server has already is not sent again. */
-export async function saveReading(standing, { value, photo }, userId) {
+export async function saveReading(standing, { value, photo = null, photoKey, disputed }, userId) {
   const { meter, state, unsent, photoItem } = standing;
   const before = lastEntry(standing);
-  const isSameValue = state !== 'refused' && parseReading(before.value) === value;
-  if (isSameValue && (photo ?? null) === before.photo) return;
+  const isSameValue = !before.isRefused && parseReading(before.value) === value;
 
-  const own = meter.current?.readingId && meter.current.userId === userId ? meter.current : null;
-  const { apartmentId, id: meterId, period, generation } = meter;
-  const payload = { apartmentId, meterId, period, generation, value: formatReading(value) };
-  if (isSameValue && state === 'accepted' && photo && own) payload.readingId = own.readingId;
-  // A corrected typo is still the reading that the earlier photo shows.
-  else if (!photo && own?.photoKey) payload.photoKey = own.photoKey;
-  await enqueue({ kind: READING_KIND, lane: meterId, payload, photo });
-
+  if (!isSameValue || photo !== before.photo || disputed) {
+    const { apartmentId, id: meterId, period, generation } = meter;
+    const payload = { apartmentId, meterId, period, generation, value: formatReading(value), disputed };
+    if (!photo) payload.photoKey = photoKey;
+    else if (isSameValue && state === 'accepted' && isSentBy(meter, userId))
+      payload.readingId = meter.current.readingId;
+    await enqueue({ kind: READING_KIND, lane: meterId, payload, photo });
+  }
   for (const item of [unsent, photoItem]) if (item?.state === 'refused') await discardItem(item.id);
+}
+
+/** Deletes a value from the phone. Gives false if it has reached the server meanwhile. */
+export async function withdrawReading(id) {
+  const isStillHere = outboxItems().some((item) => item.id === id && holdsValue(item));
+  if (isStillHere) await discardItem(id);
+  return isStillHere;
+}
+
+export const dropUnsentPhoto = ({ unsent, photoItem }, name) =>
+  Promise.all([unsent, photoItem].filter((item) => item?.photo === name).map(({ id }) => dropItemPhoto(id)));
+
+export async function removeSentPhoto({ id, apartmentId, current }) {
+  await sendJson('PUT', `/readings/${current.readingId}/photo`, { photoKey: null });
+  refreshMeters({ apartmentId, meterId: id });
 }

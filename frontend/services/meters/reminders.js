@@ -1,6 +1,6 @@
 import { addDays } from '@ras/rules/calendar';
 import { DAY_MS, HOUR_MS } from '@ras/rules/durations';
-import { VERIFICATION_NOTICE_DAYS } from '@ras/rules/meter';
+import { meterInPeriod, takesReading, VERIFICATION_NOTICE_DAYS } from '@ras/rules/meter';
 import { formatDate, toDate, toInstant } from '../format';
 import i18n from '../i18n';
 import { getMe } from '../me';
@@ -25,8 +25,11 @@ export function meterNotice(name, apartmentIds, values) {
   };
 }
 
+const isOwed = (meter, period) =>
+  takesReading(meter, period) && !meterInPeriod(meter, period).current && meter.waiting?.period !== period;
+const owes = ({ list }, period) => list.items.some((meter) => isOwed(meter, period));
+
 function windowReminders(homes) {
-  const owes = ({ list }, period) => list.items.some((meter) => meter.period !== period || !meter.current);
   return (homes[0]?.list.windows ?? []).flatMap(({ period, opensOn, closesOn }) => {
     const owing = homes.filter((home) => owes(home, period)).map(({ apartment }) => apartment.id);
     if (owing.length === 0) return [];
@@ -49,7 +52,7 @@ function unsentReminder({ apartment, list }, outboxItems, now) {
   return {
     id: `unsent:${apartment.id}`,
     at: [soon, evening, evening + DAY_MS].find((time) => time > now),
-    ...meterNotice(stuck.some(({ state }) => state === 'refused') ? 'refused' : 'unsent', [apartment.id]),
+    ...meterNotice(stuck.some(({ hasRefusal }) => hasRefusal) ? 'refused' : 'unsent', [apartment.id]),
   };
 }
 

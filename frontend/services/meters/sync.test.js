@@ -1,17 +1,8 @@
 import { DAY_MS } from '@ras/rules/durations';
 import { launch, pass, signIn } from '@/testing/app';
+import { listedMeter, WINDOWS } from '@/testing/meters';
 import { moveAppFolder, phone, runBackgroundTasks } from '@/testing/phone';
 import { emitEvent, server } from '@/testing/server';
-
-const JANUARY = '2027-01-01';
-const windowOf = (month) => ({
-  period: `${month}-01`,
-  opensOn: `${month}-15`,
-  closesOn: `${month}-25`,
-  opensAt: `${month}-14T21:00:00.000Z`,
-  closesAt: `${month}-25T21:00:00.000Z`,
-});
-const start = { value: '120.500', date: '2026-12-20', createdAt: '2026-12-20T09:00:00.000Z' };
 
 let app;
 let meter;
@@ -19,12 +10,11 @@ let readings;
 
 function serveOneMeter() {
   readings = new Map();
-  meter = { id: 'cold', apartmentId: 'flat-1', type: 'cold_water', period: JANUARY, verifyBy: '2027-04-10' };
-  Object.assign(meter, { last: start, previous: start, current: null, usage: [] });
+  meter = listedMeter('cold', '120.500', { verifyBy: '2027-04-10' });
   Object.assign(server.routes, {
     'GET /apartments/flat-1/meters': () => ({
       items: [meter],
-      windows: ['2027-01', '2027-02'].map(windowOf),
+      windows: WINDOWS,
     }),
     'POST /meters/cold/readings': ({ body: { clientId, value, period } }) => {
       const reading = { id: 'one', meterId: 'cold', value, period, createdAt: new Date().toISOString() };

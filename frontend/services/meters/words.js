@@ -1,24 +1,41 @@
-import { shownType } from '@ras/rules/meter';
+import { kindName, shownType, tariffName, unitName } from '@ras/rules/meter';
+import { METER_KINDS } from '@ras/rules/meter-kinds';
 import { formatPhone } from '@ras/rules/phone';
-import { formatReading, formatShort, isWater, parseReading } from '@ras/rules/reading';
-import { decimalMark, errorText, formatMonth, formatOrdinal } from '../format';
+import { formatReading, formatShort, parseReading } from '@ras/rules/reading';
+import { decimalMark, errorText, formatDate, formatMonth, formatOrdinal } from '../format';
 import i18n from '../i18n';
 import { RequestError } from '../delivery/request-error';
 
 const t = (key, values) => i18n.t(key, { ns: 'meters', ...values });
 
-/** The icon and tone of each type of meter. */
-export const METER_LOOKS = {
-  cold_water: { icon: 'water', tone: 'info' },
-  hot_water: { icon: 'flame', tone: 'danger' },
-  electricity_day: { icon: 'flash', tone: 'warning' },
-  electricity_night: { icon: 'moon', tone: 'neutral' },
-};
+const UNKNOWN_LOOK = { icon: 'speedometer-outline', tone: 'neutral' };
 
-export const meterName = (meter, neighbours) => t(`types.${shownType(meter, neighbours)}`);
+/** The `icon` and `tone` of a meter's kind. */
+export const lookOf = ({ type }) => METER_KINDS[type]?.look ?? UNKNOWN_LOOK;
+
+export const METER_LOOKS = Object.fromEntries(
+  Object.keys(METER_KINDS).map((type) => [type, lookOf({ type })]),
+);
+
+export const meterName = (meter, neighbours) =>
+  kindName(shownType(meter, neighbours), i18n.language) ?? t('unknownValue');
+
+/** The name with the tariff as the device's display shows it: `Electricity, night (T2)`. */
+export function meterTitle(meter, neighbours) {
+  const tariff = tariffName(shownType(meter, neighbours), i18n.language);
+  return meterName(meter, neighbours) + (tariff ? `\u00a0(${tariff})` : '');
+}
+
+/** Enough to tell a meter from its neighbours: with its serial number when another is of the same kind. */
+export function meterLabel(meter, neighbours) {
+  const hasTwin = neighbours.some(({ id, type }) => id !== meter.id && type === meter.type);
+  const place = meterPlace({ location: meter.location, serial: hasTwin && meter.serial });
+  return [meterTitle(meter, neighbours), place].filter(Boolean).join(', ');
+}
+
 export const meterPlace = ({ location, serial }) =>
   [location, serial && t('serial', { serial })].filter(Boolean).join(', ');
-export const unitOf = (meter) => t(isWater(meter.type) ? 'units.water' : 'units.electricity');
+export const unitOf = (meter) => unitName(meter, i18n.language);
 
 /** A value from the API with the decimals that the meter's dial has, and more only where they aren't zeros. */
 export function dialText(value, { decimalDigits }) {
@@ -29,6 +46,12 @@ export function dialText(value, { decimalDigits }) {
 
 /** A use in thousandths, with its unit: `4.5 m³`. */
 export const amountText = (use, meter) => `${formatShort(use, decimalMark())}\u00a0${unitOf(meter)}`;
+
+/** A value from the API with its unit. */
+export const valueText = (value, meter) => `${dialText(value, meter)}\u00a0${unitOf(meter)}`;
+
+/** A date that is never broken over two lines. */
+export const dateText = (date) => formatDate(date).replace(' ', '\u00a0');
 
 /** The day of the month of a calendar date: `25th`. */
 export const dayText = (date) => formatOrdinal(Number(date.slice(8)));
@@ -60,9 +83,15 @@ export function monthText(period) {
   return i18n.language === 'ru' ? name.toLowerCase() : name;
 }
 
-export function windowText({ window, standings, sent }) {
-  if (!window) return t('windowUnknown');
-  if (!window.open) return t('opensOn', { day: dayText(window.opensOn) });
-  if (sent === standings.length) return t('allSent');
-  return t('openUntil', { day: dayText(window.closesOn), sent, total: standings.length });
+export const openingText = ({ opensOn }) => t('opensOn', { day: dayText(opensOn), date: dateText(opensOn) });
+
+/** What to do about the month's readings, as a `title` and a `line` under it. */
+export function windowWords({ window, period, sent, total, due }) {
+  if (!window) return { title: t('windowUnknown') };
+  const month = monthText(period);
+  if (!window.open) return { title: t('closed', { month }), line: openingText(window) };
+  const progress = t('progress', { month, sent, total });
+  if (due > 0) return { title: t('sendBy', { date: dateText(window.closesOn) }), line: progress };
+  if (sent < total) return { title: t('allEntered'), line: progress };
+  return { title: t('allSent'), line: t('readingsFor', { month }) };
 }

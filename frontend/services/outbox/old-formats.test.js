@@ -41,7 +41,14 @@ test('an app updated from the first format stays signed in, and sends all that w
   await pass(10_000);
 
   expect(arrived).toMatchObject({
-    'POST /meters/queued/readings': [{ clientId: queued.id, value: '125.001', period: '2027-01-01' }],
+    'POST /meters/queued/readings': [
+      {
+        clientId: queued.id,
+        value: '125.001',
+        period: '2027-01-01',
+        enteredAt: new Date(queued.createdAt).toISOString(),
+      },
+    ],
     'PUT /readings/reading-1/photo': [{ photoKey: halfSent.photo }],
     'PUT /readings/reading-2/photo': [{ photoKey: queued.photo }],
     'POST /messages/message-1/read': [{}],

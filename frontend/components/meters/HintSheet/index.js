@@ -2,41 +2,53 @@ import { formatShort } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/modals/Sheet';
 import Button from '@/components/ui/Button';
+import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { decimalMark } from '@/services/format';
-import { amountText, dialText, meterName, refusalText } from '@/services/meters/words';
+import { decimalMark, errorText } from '@/services/format';
+import { amountText, dialText, meterLabel, refusalText } from '@/services/meters/words';
 
-/** Asks about a value that looks like a slip. The resident can keep theirs whenever the rules allow it. */
-export default function HintSheet({ question, meter, meters, onClose }) {
+/** Asks about a value that looks like a slip. The resident can always stand by their own. */
+export default function HintSheet({ form, meter, meters }) {
   const { t } = useTranslation('meters');
-  const { check, hint, other, takeSuggestion, keepTyped } = question;
+  const { check, hint, other, offer, leads, overwritten } = form.question;
   const typed = formatShort(check.value, decimalMark());
   const words = {
     typed,
     suggested: hint.suggestion && dialText(hint.suggestion, meter),
-    other: other && [meterName(other, meters), other.location].filter(Boolean).join(', '),
+    other: other && meterLabel(other, meters),
+    theirs: overwritten && dialText(overwritten, other),
   };
-  const offer = other ? (hint.suggestion ? 'swap' : 'move') : hint.suggestion && 'suggest';
-  const edit = { label: t('question.edit'), onPress: onClose };
-  const main = offer ? { label: t(`question.${offer}.yes`, words), onPress: takeSuggestion } : edit;
+  const edit = { label: t('question.edit'), onPress: form.closeQuestion };
+  const take = offer && {
+    label: t(leads ? `question.${offer}.yes` : 'question.meant', words),
+    onPress: form.takeOffer,
+  };
+  const standBy = check.refusal
+    ? { label: t('dispute.action'), onPress: () => form.dispute(check.value) }
+    : { label: t('question.keep', words), onPress: form.keepTyped };
+  const [main, second, third] = leads ? [take, edit, standBy] : [edit, standBy, take];
 
   return (
     <Sheet
       visible
-      title={t(`question.${offer ?? 'check'}.title`, words)}
-      onClose={onClose}
+      title={t(`question.${leads ? offer : 'check'}.title`, words)}
+      onClose={form.closeQuestion}
       footer={<Button {...main} />}
     >
-      <Text variant="reading">{t(`hints.${hint.code}`)}</Text>
-      <Text tone="secondary">
+      {(leads || !offer) && (
+        <Text variant="reading">{t([`hints.${hint.code}`, 'question.check.title'])}</Text>
+      )}
+      <Text tone={leads ? 'secondary' : undefined}>
         {check.refusal
           ? refusalText({ code: check.refusal }, meter)
           : t('question.wouldUse', { typed, use: amountText(check.use, meter) })}
       </Text>
+      {overwritten && <Notice tone="warning" text={t('question.overwrites', words)} />}
+      {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}
       <Stack gap="ms">
-        {offer && <Button variant="secondary" {...edit} />}
-        {!check.refusal && <Button variant="ghost" label={t('question.keep', words)} onPress={keepTyped} />}
+        <Button variant="secondary" {...second} />
+        {third && <Button variant="ghost" {...third} />}
       </Stack>
     </Sheet>
   );

@@ -8,7 +8,7 @@ import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
 import { formatMonth } from '@/services/format';
-import { amountText, METER_LOOKS } from '@/services/meters/words';
+import { amountText, lookOf } from '@/services/meters/words';
 import Entry from './Entry';
 
 const CHART_MONTHS = 12;
@@ -27,7 +27,7 @@ function Months({ months, meter }) {
         <MonthChart
           label={t('chart')}
           months={bars.reverse()}
-          tone={METER_LOOKS[meter.type].tone}
+          tone={lookOf(meter).tone}
           formatValue={(use) => amountText(use, meter)}
         />
       </Card>

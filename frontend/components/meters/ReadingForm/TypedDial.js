@@ -1,27 +1,33 @@
+import { parseReading } from '@ras/rules/reading';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import DialInput from '@/components/meters/DialInput';
 import Notice from '@/components/ui/Notice';
-import Text from '@/components/ui/Text';
 import { useTypedReading } from '@/hooks/meters/useTypedReading';
-import { amountText } from '@/services/meters/words';
+import { canBeDisputed } from '@/services/delivery/reading-kind';
+import { refusalText } from '@/services/meters/words';
+import UseSoFar from './UseSoFar';
 
-function UseSoFar({ check: { use, refusal, warnings }, meter }) {
+function Refusal({ form, meter, text }) {
   const { t } = useTranslation('meters');
-  if (refusal) return <Text tone="secondary">{t('dial.help')}</Text>;
+  const dispute = { label: t('dispute.action'), onPress: () => form.dispute(parseReading(text)) };
   return (
-    <Text role="status" variant="subheading" tone={warnings.length > 0 ? 'warning' : 'brand'}>
-      {t(warnings.length > 0 ? 'useNowUnusual' : 'useNow', { use: amountText(use, meter) })}
-    </Text>
+    <Notice
+      tone="danger"
+      text={refusalText({ code: form.refusal }, meter)}
+      action={canBeDisputed(form.refusal) ? dispute : undefined}
+    />
   );
 }
 
-/** The dial and the line under it: all that a key draws again. */
-export default function TypedDial({ standing, standings, form, isOpen }) {
-  const { meter } = standing;
-  const { text, setText, check } = useTypedReading(standing, standings);
+/** The dial and the lines under it. A key draws the dial at once, and those lines when there is time. */
+export default function TypedDial({ standing, form }) {
+  const { meter, isOpen } = standing;
+  const { text, setText } = useTypedReading(standing);
+  const settledText = useDeferredValue(text);
   const change = (typed) => {
     setText(typed);
-    form.clearError();
+    form.clearRefusal();
   };
 
   return (
@@ -31,11 +37,11 @@ export default function TypedDial({ standing, standings, form, isOpen }) {
         value={isOpen ? text : ''}
         onChange={change}
         onSubmit={form.submit}
-        invalid={Boolean(form.error)}
+        invalid={Boolean(form.refusal)}
         disabled={!isOpen}
       />
-      {isOpen &&
-        (form.error ? <Notice tone="danger" text={form.error} /> : <UseSoFar check={check} meter={meter} />)}
+      {isOpen && form.refusal && <Refusal form={form} meter={meter} text={text} />}
+      {isOpen && !form.refusal && <UseSoFar standing={standing} text={settledText} />}
     </>
   );
 }

@@ -5,7 +5,6 @@ import HintSheet from '@/components/meters/HintSheet';
 import ReadingNotice from '@/components/meters/ReadingNotice';
 import StandingPill from '@/components/meters/StandingPill';
 import PhotoPicker from '@/components/photos/PhotoPicker';
-import PhotoThumb from '@/components/photos/PhotoThumb';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
@@ -15,9 +14,19 @@ import TintedIcon from '@/components/ui/TintedIcon';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
 import { useApartment } from '@/hooks/useApartment';
 import { useCramped } from '@/hooks/useCramped';
-import { errorText, formatDate } from '@/services/format';
+import { errorText } from '@/services/format';
 import { needsValue } from '@/services/meters/standing';
-import { dialText, METER_LOOKS, meterName, meterPlace, unitOf, windowText } from '@/services/meters/words';
+import {
+  authorText,
+  dateText,
+  lookOf,
+  meterPlace,
+  meterTitle,
+  valueText,
+  windowWords,
+} from '@/services/meters/words';
+import { useSession } from '@/stores/session';
+import SentPhoto from './SentPhoto';
 import styles from './styles';
 import TypedDial from './TypedDial';
 
@@ -26,19 +35,45 @@ function JustLeft({ home }) {
   const { after } = useLocalSearchParams();
   const left = home.standings.find(({ meter }) => meter.id === after);
   if (!left || left.state === 'due') return null;
-  return <StandingPill state={left.state} name={meterName(left.meter, home.meters)} />;
+  return <StandingPill state={left.state} name={meterTitle(left.meter, home.meters)} />;
 }
 
-function OverDial({ meter, before }) {
+function NotTaken({ home }) {
+  const { t } = useTranslation('meters');
+  if (home.window?.open) return <Notice icon="calendar" text={t('notAsked')} />;
+  const { title, line } = windowWords(home);
+  return (
+    <Notice icon="calendar" title={title} text={line}>
+      <Text tone="neutral">{t('closedHelp')}</Text>
+    </Notice>
+  );
+}
+
+/** The value that counts stays in sight, whatever the dial holds. */
+function Accepted({ meter }) {
+  const { t } = useTranslation('meters');
+  const userId = useSession((session) => session.userId);
+  const { current } = meter;
+  const given = [authorText(current, userId), dateText(current.date)].filter(Boolean).join(', ');
+  return (
+    <Notice
+      tone="brand"
+      title={t('acceptedValue', { value: valueText(current.value, meter) })}
+      text={given}
+    />
+  );
+}
+
+function OverDial({ meter }) {
   const { t } = useTranslation('meters');
   const cramped = useCramped();
-  const { icon, tone } = METER_LOOKS[meter.type];
-  const value = `${dialText(before.value, meter)}\u00a0${unitOf(meter)}`;
+  const { icon, tone } = lookOf(meter);
+  const { value, date } = meter.previous;
   return (
     <View style={styles.before}>
       {!cramped && <TintedIcon name={icon} tone={tone} />}
       <Text variant={cramped ? 'small' : 'body'} tone="neutral">
-        {t('previous', { value, date: formatDate(before.date).replace(' ', '\u00a0') })}
+        {t('previous', { value: valueText(value, meter), date: dateText(date) })}
       </Text>
     </View>
   );
@@ -46,14 +81,13 @@ function OverDial({ meter, before }) {
 
 export default function ReadingForm({ standing, home }) {
   const { t } = useTranslation('meters');
-  const { meter } = standing;
-  const isOpen = Boolean(home.window?.open);
+  const { meter, isOpen } = standing;
   const position = home.standings.indexOf(standing);
   const next = home.standings.slice(position + 1).find(needsValue);
   const goOn = () =>
     next ? router.setParams({ id: next.meter.id, after: meter.id }) : router.dismissTo('/meters');
   const form = useReadingForm(standing, home.standings, goOn);
-  const before = isOpen ? meter.previous : meter.last;
+  const { photo } = form;
   const { apartment, apartments } = useApartment();
   const whose = apartments.length > 1 && t('apartmentShort', apartment);
   const count =
@@ -61,7 +95,7 @@ export default function ReadingForm({ standing, home }) {
 
   return (
     <Screen
-      title={meterName(meter, home.meters)}
+      title={meterTitle(meter, home.meters)}
       subtitle={[whose, count, meterPlace(meter)].filter(Boolean).join(' · ')}
       footer={
         <Button
@@ -72,18 +106,33 @@ export default function ReadingForm({ standing, home }) {
         />
       }
     >
-      {!isOpen && <Notice icon="calendar" title={windowText(home)} text={t('closedHelp')} />}
+      {!isOpen && <NotTaken home={home} />}
       <JustLeft home={home} />
-      <ReadingNotice standing={standing} home={home} />
+      {meter.current && <Accepted meter={meter} />}
+      <ReadingNotice standing={standing} home={home} onDispute={form.dispute} />
       <Stack gap="ms">
-        <OverDial meter={meter} before={before} />
-        <TypedDial standing={standing} standings={home.standings} form={form} isOpen={isOpen} />
+        <OverDial meter={meter} />
+        <TypedDial standing={standing} form={form} />
       </Stack>
       {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}
-      {isOpen && <PhotoPicker id={form.pickerId} zoomable value={form.photos} onChange={form.setPhotos} />}
-      {isOpen && form.photos.length === 0 && meter.current?.photoKey && (
-        <PhotoThumb photoKey={meter.current.photoKey} label={t('sentPhoto')} />
+      {needsValue(standing) && (
+        <Button
+          variant="secondary"
+          compact
+          icon="pause-outline"
+          label={t('noChange')}
+          onPress={form.sendUnchanged}
+        />
       )}
+      {isOpen && (
+        <PhotoPicker
+          id={photo.pickerId}
+          zoomable
+          value={photo.name ? [photo.name] : []}
+          onChange={photo.choose}
+        />
+      )}
+      {!(isOpen && photo.name) && <SentPhoto standing={standing} />}
       <Stack row spread gap="sm">
         <Button
           variant="ghost"
@@ -93,9 +142,7 @@ export default function ReadingForm({ standing, home }) {
         />
         {isOpen && next && <Button variant="ghost" label={t('skip')} onPress={goOn} />}
       </Stack>
-      {form.question && (
-        <HintSheet question={form.question} meter={meter} meters={home.meters} onClose={form.closeQuestion} />
-      )}
+      {form.question && isOpen && <HintSheet form={form} meter={meter} meters={home.meters} />}
     </Screen>
   );
 }

@@ -1,52 +1,59 @@
+import { parseReading } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import Contacts from '@/components/ui/Contacts';
 import Notice from '@/components/ui/Notice';
-import { useOutbox } from '@/hooks/useOutbox';
+import { useAction } from '@/hooks/useAction';
+import { canBeDisputed, holdsValue } from '@/services/delivery/reading-kind';
+import { withdrawReading } from '@/services/meters/readings';
+import { isSuperseded } from '@/services/meters/standing';
 import { dialText } from '@/services/meters/words';
-import { isLate, READING_KIND } from '@/services/delivery/reading-kind';
-import { confirm } from '@/stores/feedback';
-import { photoText, unsentText } from './words';
+import { discardItem } from '@/services/outbox';
+import { showToast } from '@/stores/feedback';
+import { fateOf, photoText } from './words';
 
-/** Above the form: the fate of this meter's outbox items, and what the resident can do about it. */
-export default function ReadingNotice({ standing, home }) {
+/** Above the form: the fate of this meter's values that don't count, and what the resident can do about it. */
+export default function ReadingNotice({ standing, home, onDispute }) {
   const { t } = useTranslation('meters');
-  const { discard } = useOutbox(READING_KIND);
-  const { meter, unsent, photoItem, state } = standing;
-  const value = unsent && dialText(unsent.payload.value, meter);
-  const dismiss = (item) => ({ label: t('understood'), onPress: () => discard(item.id) });
+  const { meter, unsent, photoItem, isOpen } = standing;
+  const fate = fateOf(t, standing, home);
+  const dismiss = (item) => ({ label: t('understood'), onPress: () => discardItem(item.id) });
+  const withdraw = useAction({
+    question: ({ payload, attempted, error }) => ({
+      title: t('discardQuestion', { value: dialText(payload.value, meter) }),
+      message: attempted && !error ? t('discardTried') : undefined,
+      confirmLabel: t('delete'),
+      destructive: true,
+    }),
+    async run({ id }) {
+      if (!(await withdrawReading(id))) showToast(t('discardTooLate'), { tone: 'warning' });
+    },
+  });
 
-  async function withdraw() {
-    const question = { title: t('discardQuestion', { value }), confirmLabel: t('delete'), destructive: true };
-    if (await confirm(question)) await discard(unsent.id);
+  if (!fate) {
+    if (photoItem?.state !== 'refused') return null;
+    return <Notice tone="warning" text={photoText(t, photoItem)} action={dismiss(photoItem)} />;
   }
-
-  if (unsent && isLate(unsent) && state === 'refused') {
+  if (!unsent) return <Notice {...fate} />;
+  if (!holdsValue(unsent)) {
     return (
       <>
-        <Notice tone="danger" title={t('refusedValue', { value })} text={unsentText(t, standing, home)}>
-          {unsent.state === 'refused' && <Button variant="secondary" compact {...dismiss(unsent)} />}
-        </Notice>
-        <Contacts />
+        <Notice {...fate} action={unsent.state === 'refused' ? dismiss(unsent) : undefined} />
+        {!isSuperseded(unsent) && <Contacts />}
       </>
     );
   }
-  if (state === 'refused') {
-    const action = { label: t('discard'), onPress: withdraw };
-    return (
-      <Notice
-        tone="danger"
-        title={t('refusedValue', { value })}
-        text={unsentText(t, standing, home)}
-        action={action}
-      />
-    );
-  }
-  if (state === 'queued') {
-    return <Notice tone="warning" icon="cloud-offline" title={value} text={unsentText(t, standing, home)} />;
-  }
-  if (photoItem?.state === 'refused') {
-    return <Notice tone="warning" text={photoText(t, photoItem)} action={dismiss(photoItem)} />;
-  }
-  return null;
+  const { value, period } = unsent.payload;
+  return (
+    <Notice {...fate} action={{ label: t('discard'), onPress: () => withdraw.start(unsent) }}>
+      {isOpen && period === meter.period && canBeDisputed(unsent.error?.code) && (
+        <Button
+          variant="secondary"
+          compact
+          label={t('dispute.action')}
+          onPress={() => onDispute(parseReading(value))}
+        />
+      )}
+    </Notice>
+  );
 }

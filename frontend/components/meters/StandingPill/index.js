@@ -6,6 +6,8 @@ export const STATE_LOOKS = {
   queued: { tone: 'warning', icon: 'cloud-offline' },
   sending: { tone: 'info', icon: 'arrow-up-circle' },
   accepted: { tone: 'brand', icon: 'checkmark-circle' },
+  review: { tone: 'info', icon: 'time' },
+  missed: { tone: 'warning', icon: 'remove-circle' },
   refused: { tone: 'danger', icon: 'alert-circle' },
 };
 

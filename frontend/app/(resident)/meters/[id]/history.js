@@ -1,13 +1,13 @@
 import MeterHistory from '@/components/meters/MeterHistory';
 import WithMeter from '@/components/meters/WithMeter';
 import Screen from '@/components/ui/Screen';
-import { meterName, meterPlace } from '@/services/meters/words';
+import { meterPlace, meterTitle } from '@/services/meters/words';
 
 export default function History() {
   return (
     <WithMeter>
       {({ meter }, { meters }) => (
-        <Screen title={meterName(meter, meters)} subtitle={meterPlace(meter)}>
+        <Screen title={meterTitle(meter, meters)} subtitle={meterPlace(meter)}>
           <MeterHistory meter={meter} />
         </Screen>
       )}

@@ -1,7 +1,7 @@
-import { monthsBetween } from './reading-window.js';
 import { groupBy } from './lists.js';
 import { METER_KINDS, METER_UNITS, unitOf } from './meter-kinds.js';
 import { parseReading, parseUse } from './reading.js';
+import { monthsBetween } from './reading-window.js';
 import { foldText } from './text.js';
 
 export { usualDial } from './meter-kinds.js';
@@ -60,7 +60,7 @@ export const unitName = (meter, language) => METER_UNITS[unitOf(meter)]?.name[la
  * The month's use, in thousandths, if its dial ends at `value`. `useBefore` is what a correction or a
  * replaced device has put into the month already.
  */
-export const useAt = (meter, value) =>
+export const monthUseAt = (meter, value) =>
   parseUse(meter.useBefore ?? '0') + value - parseReading(meter.previous.value);
 
 /** How many months in a row have no value, up to and with the meter's listed period. */
@@ -72,7 +72,7 @@ export function meterInPeriod(meter, period) {
   if (period <= meter.period) return meter;
   const { current, last, later = [] } = meter;
   const opening = later.find((month) => month.period > period)?.opening ?? last;
-  const empty = { period, opening, previous: opening, useBefore: '0.000', current: null };
+  const empty = { period, opening, previous: opening, useBefore: '0.000', current: null, waiting: null };
   return {
     ...meter,
     ...(later.find((month) => month.period === period) ?? empty),

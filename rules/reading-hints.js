@@ -1,4 +1,4 @@
-import { useAt } from './meter.js';
+import { monthUseAt } from './meter.js';
 import { METER_KINDS } from './meter-kinds.js';
 import { possibleMeanings, runningTotal } from './reading-slips.js';
 import { UNIT, formatReading, parseReading, parseUse, rangeRefusal } from './reading.js';
@@ -120,7 +120,7 @@ export function checkReading({ text, date, meter, neighbours }) {
   const previous = parseReading(meter.previous.value);
   return {
     value,
-    use: useAt(meter, value),
+    use: monthUseAt(meter, value),
     refusal: rangeRefusal(value, previous),
     warnings: readingHints({ value, date, meter, neighbours }),
   };

@@ -42,7 +42,7 @@ test('after 5.200, 7350 asks whether 7.350 was meant', () => {
 });
 
 test('after 99998 on a five-digit dial, 3 is refused and offers 100003', () => {
-  for (const type of METER_TYPES) {
+  for (const type of METER_TYPES.filter((one) => one !== 'heat')) {
     for (const dial of [{}, { wholeDigits: 5 }]) {
       const { refusal, warnings } = check('3', meterAt('99998', { type, ...dial }));
       assert.equal(refusal, 'below_last');

@@ -1,4 +1,5 @@
 import { addDays, addMonths, dayOfMonth, monthOf } from './calendar.js';
+import { isManager } from './roles.js';
 
 // `days` is `{ meterWindowStart, meterWindowEnd }`, as the settings hold them.
 
@@ -38,6 +39,9 @@ export function periodsOn(today, days) {
     opensOn: next.opensOn,
   };
 }
+
+/** Whether staff may fill a period's gaps: any of them until the next window opens, and a manager after that too. */
+export const mayFill = (role, period, latest) => period === latest || (period < latest && isManager(role));
 
 /** The open or next window among those that the server sent as instants. Null past the last of them. */
 export function windowAt(nowMs, windows) {

@@ -1,4 +1,4 @@
-import { useAt as monthUseAt } from '@ras/rules/meter';
+import { monthUseAt } from '@ras/rules/meter';
 import { formatReading, parseReading } from '@ras/rules/reading';
 
 export const JANUARY = '2027-01-01';

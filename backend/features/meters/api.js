@@ -1,3 +1,5 @@
-export { calendarNow } from './calendar.js';
-export { entryRow } from './entries.js';
-export { addMeters, meterRow, newMetersAmong } from './meters.js';
+export { usualReadingPeriod } from './calendar.js';
+export { planReadings, storeReadings } from './from-file.js';
+export { storeClosingReadings } from './marks.js';
+export { planMeters, storeMeters } from './register.js';
+export { addMeters, newMetersAmong } from './register.js';

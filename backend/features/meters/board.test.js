@@ -29,6 +29,8 @@ test('the board counts and lists the missing, the suspicious and the late', asyn
     missing: 1,
     suspicious: 1,
     late: 1,
+    disputed: 0,
+    changed: 0,
     apartments: 3,
     apartmentsMissing: 1,
   });
@@ -70,8 +72,9 @@ test('a reminder reaches only the apartments that still owe a reading when it is
   const reminders = async (person) =>
     (await person.get(`/events?after=${seq}`)).items.filter(({ type }) => type === 'meters.reminder');
 
-  assert.deepEqual(await manager.post('/readings/reminders'), { reminded: 2, unreachable: 1 });
-  await manager.refused('429 too_often', 'POST', '/readings/reminders');
+  assert.deepEqual(await manager.post('/readings/reminders'), { reminded: 2, unreachable: 1, texts: 0 });
+  const { remindedAt } = await manager.refused('429 too_often', 'POST', '/readings/reminders');
+  assert.equal(remindedAt, (await manager.get('/readings/board')).remindedAt);
   await meter.send('125');
   assert.deepEqual(
     (await reminders(slow)).map(({ data }) => data),

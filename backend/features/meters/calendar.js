@@ -1,5 +1,6 @@
 import { addDays, addMonths } from '@ras/rules/calendar';
 import { periodsOn, windowOf } from '@ras/rules/reading-window';
+import { readSettings } from '../../platform/settings.js';
 import { dateIn, instant, startOfDay } from '../../platform/time.js';
 
 // Enough for a phone that stays offline for a year.
@@ -21,6 +22,8 @@ function calendarOn(today, settings) {
     ...periods,
     today,
     windowOf: (period) => windowOf(period, settings),
+    /** The day on which a value for the period is taken to have been read. */
+    dayFor: (period) => [today, windowOf(period, settings).closesOn].sort()[0],
     isOpenFor: (period) => periods.open && period === periods.period,
     windows: Array.from({ length: WINDOWS_SENT }, (_, ahead) =>
       windowWithInstants(addMonths(periods.latest, ahead), settings),
@@ -33,4 +36,33 @@ export function calendarNow(settings) {
   const today = dateIn(settings.timeZone);
   if (bySettings.get(settings)?.today !== today) bySettings.set(settings, calendarOn(today, settings));
   return bySettings.get(settings);
+}
+
+export const readCalendar = async (db) => calendarNow(await readSettings(db));
+
+const anyRow = async (query) => (await query.select('meters.id').limit(1).executeTakeFirst()) !== undefined;
+
+/** Whether the next period has readings already, as it does when its window is moved to later days. */
+export const hasEarlyReadings = async (db, { open, coming }) =>
+  !open &&
+  anyRow(
+    db
+      .selectFrom('meters')
+      .crossJoin('meterEntries')
+      .whereRef('meterId', '=', 'meters.id')
+      .where('period', '=', coming)
+      .where('kind', '=', 'reading')
+      .where('state', '=', 'standing')
+      .where('meterEntries.createdAt', '<=', instant()),
+  );
+
+/** The period that staff are working on: the last to have opened, unless there is nothing to read in it yet. */
+export async function usualPeriod(db, { latest, coming }, readEarly) {
+  const wasAsked = await anyRow(db.selectFrom('meters').where('firstPeriod', '<=', latest));
+  return wasAsked && !readEarly ? latest : coming;
+}
+
+export async function usualReadingPeriod(db) {
+  const calendar = await readCalendar(db);
+  return usualPeriod(db, calendar, await hasEarlyReadings(db, calendar));
 }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { canSee, scope } from '../../platform/access/rules.js';
 import { findRow } from '../../platform/database/queries.js';
 import { date, filledText, integer, orNull } from '../../platform/http/schemas.js';
-import { findEntry } from './history.js';
+import { findEntry } from './entries.js';
 
 // Any text is let through, so that the value's own rule can say what is wrong with it.
 export const value = { anyOf: [{ type: 'string' }, { type: 'number' }] };

@@ -1,24 +1,13 @@
 import { addMonths } from '@ras/rules/calendar';
 import { groupBy } from '@ras/rules/lists';
 import { selectPage } from '../../platform/paging.js';
-import { HISTORY_MONTHS, loadMeter } from './entries.js';
+import { HISTORY_MONTHS, loadMeter } from './load.js';
 import { formatOrNull, phonesOf, presenterFor } from './present.js';
 
 // Bounds the answer, whatever a household has sent.
 const MOST_ENTRIES = 500;
 
 const entriesOf = (db, meter) => db.selectFrom('meterEntries').selectAll().where('meterId', '=', meter.id);
-
-/** An entry with its meter's `apartmentId`, or nothing. */
-export const findEntry = (db, id, kind) =>
-  db
-    .selectFrom('meterEntries')
-    .innerJoin('meters', 'meters.id', 'meterEntries.meterId')
-    .selectAll('meterEntries')
-    .select('meters.apartmentId')
-    .where('meterEntries.id', '=', id)
-    .where('kind', '=', kind)
-    .executeTakeFirst();
 
 export async function listReadings(db, viewer, meter, paging) {
   const readings = entriesOf(db, meter).where('kind', '=', 'reading');
@@ -30,7 +19,7 @@ export async function listReadings(db, viewer, meter, paging) {
 
 /** A year of months, newest first, each with its use and all that was sent or changed in it. */
 export async function meterHistory(db, viewer, meter, { latest, coming }) {
-  const { ledger } = await loadMeter(db, meter.id, latest);
+  const loaded = await loadMeter(db, meter.id, latest);
   const year = Array.from({ length: HISTORY_MONTHS }, (_, back) => addMonths(latest, -back));
   const entries = await entriesOf(db, meter)
     .where('period', '>=', year.at(-1))
@@ -45,9 +34,9 @@ export async function meterHistory(db, viewer, meter, { latest, coming }) {
   const periods = coming > latest && byPeriod.has(coming) ? [coming, ...year] : year;
   return {
     months: periods.map((period) => {
-      const { use, days, closing } = ledger.month(period);
+      const { use, days, closing } = loaded.ledger.month(period);
       return {
-        period,
+        ...present.month(loaded, period),
         use: formatOrNull(use),
         days,
         value: formatOrNull(use === null ? null : closing.value),

@@ -1,19 +1,39 @@
+import { sendQueuedTexts } from '../../platform/texts/sending.js';
 import { boardRoutes } from './board-routes.js';
 import { calendarNow } from './calendar.js';
 import { visibleEntry } from './fields.js';
 import { managerRoutes } from './manager-routes.js';
-import { PHOTO_KIND } from './readings.js';
-import { REMINDER, reminderAtDelivery } from './reminders.js';
+import { deleteUnreadMeters } from './meters.js';
+import { PHOTO_KIND } from './photos.js';
+import { trackProgress } from './progress.js';
+import { REMINDER, TEXT_KIND, composeTexts, reminderAtDelivery } from './reminders.js';
 import { residentRoutes } from './resident-routes.js';
 
 export default function meters(context) {
   const calendarOf = async () => calendarNow(await context.settings());
+  const progress = trackProgress(context);
   const groups = [residentRoutes, managerRoutes, boardRoutes];
+
+  async function countAhead() {
+    const calendar = await calendarOf();
+    await progress.of(await progress.usualPeriod(calendar), calendar);
+  }
+
   return {
-    routes: Object.assign({}, ...groups.map((routesOf) => routesOf(context, calendarOf))),
+    routes: Object.assign({}, ...groups.map((routesOf) => routesOf({ ...context, progress }, calendarOf))),
     events: { [REMINDER]: reminderAtDelivery(context) },
     photos: {
       [PHOTO_KIND]: async (viewer, id) => (await visibleEntry(context.db, viewer, id, 'reading')) !== null,
     },
+    hooks: { deleteApartment: deleteUnreadMeters },
+    jobs: [
+      {
+        name: 'text reminders of readings',
+        every: '*/10 * * * * *',
+        run: () => sendQueuedTexts(context, TEXT_KIND, composeTexts),
+      },
+      // Whoever opens the board then waits only for the last minute's readings to be counted.
+      { name: 'count readings', every: '30 * * * * *', background: true, run: countAhead },
+    ],
   };
 }

@@ -1,13 +1,27 @@
-// A meter's log holds readings, corrections and replacements. Nothing in it is overwritten: an entry that
-// a later one supersedes only stops standing. Every value and use is worked out here, from those that stand.
+// A meter's log holds readings, corrections, replacements and handovers. Nothing in it is overwritten: an entry
+// that a later one supersedes only stops standing. Every value and use is worked out here, from those that stand.
 import { addMonths, daysBetween } from '@ras/rules/calendar';
+import { instant } from '../../platform/time.js';
+
+/** Kinds that note where a dial stood when its device or owner changed. They are not the month's value. */
+export const MARKS = ['replacement', 'handover'];
+export const isMark = ({ kind }) => MARKS.includes(kind);
+/** The source of a correction made before its month's window, which is not the month's value either. */
+export const INTERIM = 'interim';
+
+export const typedAt = (entry) => entry.enteredAt ?? entry.createdAt;
+
+/** A stamp in the future comes from a wrong clock, and beats nothing. */
+export const isTypedAfter = (entry, moment) => typedAt(entry) > moment && typedAt(entry) <= instant();
 
 /** The period that holds a meter's starting value, and any correction of it. */
 export const startPeriod = (meter) => addMonths(meter.firstPeriod, -1);
 
-/** Whether the month has been given a value since this rejected reading came. */
-export const isOvertaken = (reading, month) =>
-  month.entries.some(({ position }) => position > reading.position);
+/** Whether the month has been given a newer value, or another device, since this rejected reading came. */
+export const isOvertaken = (reading, entries) =>
+  entries.some(
+    (entry) => entry.position > reading.position && (isMark(entry) || !isTypedAfter(reading, typedAt(entry))),
+  );
 
 const startOf = (meter) => ({
   source: 'start',
@@ -18,13 +32,13 @@ const startOf = (meter) => ({
 });
 
 function monthFrom(opening, period, entries) {
-  let [base, closing, dialStart, onOldDials] = [opening, opening, opening.value, 0];
+  let [base, closing, dialStart, onOldDials, useBefore] = [opening, opening, opening.value, 0, 0];
   for (const entry of entries) {
     if (entry.kind === 'replacement') {
       onOldDials += entry.finalValue - dialStart;
       dialStart = entry.value;
     }
-    if (entry.kind !== 'reading') base = entry;
+    if (entry.kind !== 'reading') [base, useBefore] = [entry, onOldDials + entry.value - dialStart];
     closing = entry;
   }
   return {
@@ -33,8 +47,9 @@ function monthFrom(opening, period, entries) {
     opening,
     base,
     closing,
-    onPresentDial: entries.slice(entries.findLastIndex(({ kind }) => kind === 'replacement') + 1),
-    sent: entries.some(({ kind }) => kind !== 'replacement'),
+    useBefore,
+    sinceMark: entries.slice(entries.findLastIndex(isMark) + 1),
+    sent: entries.some((entry) => !isMark(entry) && entry.source !== INTERIM),
     use: entries.length > 0 ? onOldDials + closing.value - dialStart : null,
     days: daysBetween(opening.date, closing.date),
   };
@@ -43,26 +58,43 @@ function monthFrom(opening, period, entries) {
 const inLogOrder = (a, b) => (a.period === b.period ? a.position - b.position : a.period < b.period ? -1 : 1);
 
 /**
- * Folds a meter's standing entries into months. Each has its `opening` and `closing` value, the `base` that
- * a reading is checked against, and its `use`. Entries before `from` only give the first month its opening.
+ * Folds a meter's standing entries into months. Each has its `opening` and `closing` value, the `base` that a
+ * reading is checked against with the `useBefore` it, and its `use`. Entries before `from` only give the
+ * first month its opening. `undecided` are the rejected readings that staff have not dealt with.
  */
-export function ledgerOf(meter, standing, from) {
+export function ledgerOf(meter, standing, from, undecided = []) {
   const entries = standing.toSorted(inLogOrder);
   const start = startOf(meter);
   const valueBefore = (period) => entries.findLast((entry) => entry.period < period) ?? start;
+  const entriesIn = (period) => entries.filter((entry) => entry.period === period);
+  const after = (period) => entries.filter((entry) => entry.period > period);
+  const monthsOf = (some) =>
+    [...new Set(some.map((entry) => entry.period))].filter((one) => one >= meter.firstPeriod).map(month);
+
   function month(period) {
-    const own = entries.filter((entry) => entry.period === period);
-    if (period >= meter.firstPeriod) return monthFrom(valueBefore(period), period, own);
+    if (period >= meter.firstPeriod) return monthFrom(valueBefore(period), period, entriesIn(period));
     // Nothing was counted yet: a correction here mends the starting value, and makes no use.
-    return { ...monthFrom(valueBefore(meter.firstPeriod), period, []), onPresentDial: own };
+    return { ...monthFrom(valueBefore(meter.firstPeriod), period, []), sinceMark: entriesIn(period) };
   }
+
   return {
     month,
+    after,
     last: entries.at(-1) ?? start,
-    firstAfter: (period) => entries.find((entry) => entry.period > period),
-    monthsBefore: (period) =>
-      [...new Set(entries.map((entry) => entry.period))]
-        .filter((one) => one >= from && one >= meter.firstPeriod && one < period)
-        .map(month),
+    monthsBefore: (period) => monthsOf(entries.filter((one) => one.period >= from && one.period < period)),
+    monthsAfter: (period) => monthsOf(after(period)),
+
+    /** The device that a value for this period is read off. */
+    deviceIn(period) {
+      const since = after(period).filter(({ kind }) => kind === 'replacement');
+      return { serial: since[0]?.oldSerial ?? meter.serial, generation: meter.generation - since.length };
+    },
+
+    /** The late or disputed reading that waits for a manager, or null. */
+    waitingIn: (period) =>
+      undecided
+        .filter((reading) => reading.period === period && !isOvertaken(reading, entriesIn(period)))
+        .sort(inLogOrder)
+        .reduce((kept, one) => (kept && isTypedAfter(kept, typedAt(one)) ? kept : one), null),
   };
 }

@@ -1,73 +1,94 @@
 import { METER_LIMITS } from '@ras/rules/meter';
-import { METER_TYPES } from '@ras/rules/reading';
+import { METER_TYPES, METER_UNITS } from '@ras/rules/meter-kinds';
 import { scope } from '../../platform/access/rules.js';
-import { date, filledText, id, month, oneOf, text, uuid } from '../../platform/http/schemas.js';
-import { once } from '../../platform/once.js';
-import { correctReplacement, correctValue, replaceMeter } from './changes.js';
-import { loadApartmentMeters } from './entries.js';
+import { nothing } from '../../platform/http/answers.js';
+import {
+  date,
+  editing,
+  filledText,
+  flag,
+  id,
+  month,
+  oneOf,
+  repeatable,
+  text,
+} from '../../platform/http/schemas.js';
+import { entry, meter } from './answers.js';
+import { correctValue } from './changes.js';
 import { deviceFields, entryScope, generation, serial, value } from './fields.js';
+import { loadMeter } from './load.js';
+import { correctReplacement, replaceMeter } from './marks.js';
 import { changeMeter, createMeter, retireMeter } from './meters.js';
 import { presentMeters } from './present.js';
 
 const type = oneOf(METER_TYPES);
-const details = { 'location?': text(METER_LIMITS.location), ...deviceFields };
+const details = {
+  'unit?': oneOf(Object.keys(METER_UNITS)),
+  'location?': text(METER_LIMITS.location),
+  ...deviceFields,
+};
+const dialValues = {
+  finalValue: value,
+  firstValue: value,
+  'belowReading?': { ...flag, description: "Confirms a final value below the month's reading" },
+};
 
-export function managerRoutes({ write }, calendarOf) {
-  const answeringWithMeter = (change) => async (request) => {
+export function managerRoutes({ write, writeOnce }, calendarOf) {
+  const recordedOnce = (purpose, change) => async (request) => {
+    const { viewer, row, body } = request;
     const calendar = await calendarOf();
-    return write(async (tx) => {
-      const meter = await change(tx, request, calendar);
-      const all = await loadApartmentMeters(tx, meter.apartmentId, calendar.latest);
-      const loaded = all.filter((one) => one.meter.id === meter.id);
-      return (await presentMeters(tx, request.viewer, loaded, calendar.latest))[0];
-    });
+    const { clientId: _clientId, ...fields } = body;
+    return writeOnce(request, purpose, (tx) => change(tx, { viewer, calendar, id: row.id }, fields));
   };
 
-  const recordedOnce =
-    (purpose, change) =>
-    async ({ viewer, row, body }) => {
-      const calendar = await calendarOf();
-      return write((tx) =>
-        once(tx, { viewer, clientId: body.clientId, purpose }, () =>
-          change(tx, { viewer, calendar, id: row.id }, body),
-        ),
-      );
-    };
+  const answeringWithMeter = (change) =>
+    recordedOnce('meter', async (tx, target, fields) => {
+      const { latest } = target.calendar;
+      const changed = await change(tx, target, fields);
+      return (
+        await presentMeters(tx, target.viewer, [await loadMeter(tx, changed.id, latest)], { latest })
+      )[0];
+    });
 
   return {
     'POST /apartments/:id/meters': {
       summary: 'Add a meter with its starting value',
       role: 'manager',
       scope: scope.row('apartments'),
-      body: { type, serial, lastValue: value, 'lastAt?': date, ...details },
-      handler: answeringWithMeter((tx, { row, body }, calendar) =>
-        createMeter(tx, calendar, { ...body, apartmentId: row.id }),
+      body: { ...repeatable, type, serial, lastValue: value, 'lastAt?': date, ...details },
+      returns: meter,
+      handler: answeringWithMeter((tx, { id: apartmentId, calendar }, fields) =>
+        createMeter(tx, calendar, { ...fields, apartmentId }),
       ),
     },
     'PATCH /meters/:id': {
       summary: "Change a meter's details; its values change only by a correction",
       role: 'manager',
       scope: scope.row('meters'),
-      body: { 'type?': type, 'serial?': serial, ...details },
-      handler: answeringWithMeter((tx, { row, body }) => changeMeter(tx, row.id, body)),
+      body: { ...editing, 'type?': type, 'serial?': serial, ...details },
+      returns: meter,
+      handler: answeringWithMeter((tx, target, fields) => changeMeter(tx, target.id, fields)),
     },
     'DELETE /meters/:id': {
       summary: 'Take a meter out of use; the values that it has stay in their periods',
       role: 'manager',
       scope: scope.row('meters'),
+      returns: nothing,
       handler: ({ row }) => write((tx) => retireMeter(tx, row)),
     },
     'POST /meters/:id/corrections': {
-      summary: "Set a period's value at any time, with a reason; `readingId` takes a late reading",
+      summary:
+        "Set a period's value at any time, with a reason; `readingId` takes a waiting reading, and `version` is the month's `valuesVersion`",
       role: 'manager',
       scope: scope.row('meters'),
       body: {
-        clientId: uuid,
+        ...editing,
         value,
         reason: filledText(METER_LIMITS.reason),
         'period?': month,
         'readingId?': id,
       },
+      returns: entry,
       handler: recordedOnce('correction', correctValue),
     },
     'POST /meters/:id/replacements': {
@@ -75,20 +96,21 @@ export function managerRoutes({ write }, calendarOf) {
       role: 'manager',
       scope: scope.row('meters'),
       body: {
-        clientId: uuid,
-        finalValue: value,
-        firstValue: value,
+        ...editing,
+        ...dialValues,
         serial,
         'generation?': generation,
         ...deviceFields,
       },
+      returns: entry,
       handler: recordedOnce('replacement', replaceMeter),
     },
     'POST /replacements/:id/corrections': {
       summary: "Mend a replacement's final and first values",
       role: 'manager',
       scope: entryScope('replacement'),
-      body: { clientId: uuid, finalValue: value, firstValue: value },
+      body: { ...repeatable, ...dialValues },
+      returns: entry,
       handler: recordedOnce('correction', correctReplacement),
     },
   };

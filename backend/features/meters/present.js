@@ -1,6 +1,9 @@
+import { unitOf } from '@ras/rules/meter-kinds';
 import { formatReading } from '@ras/rules/reading';
 import { isStaff } from '@ras/rules/roles';
 import { canSee } from '../../platform/access/rules.js';
+import { versionOf } from '../../platform/versions.js';
+import { typedAt } from './ledger.js';
 
 const warningsOf = (entry) => JSON.parse(entry.warnings ?? '[]');
 export const formatOrNull = (value) => (value === null ? null : formatReading(value));
@@ -10,19 +13,37 @@ export const presentUsage = (ledger, period) =>
     period: month.period,
     use: formatReading(month.use),
     days: month.days,
+    date: month.closing.date,
   }));
+
+export const detailsVersion = ({
+  type,
+  unit,
+  serial,
+  location,
+  wholeDigits,
+  decimalDigits,
+  verifyBy,
+  generation,
+}) => versionOf(type, unit, serial, location, wholeDigits, decimalDigits, verifyBy, generation);
+
+export const valuesVersion = ({ opening, entries }) =>
+  versionOf(opening.value, ...entries.map(({ id }) => id));
 
 export const presentDetails = (meter) => ({
   id: meter.id,
   apartmentId: meter.apartmentId,
   type: meter.type,
+  unit: unitOf(meter),
   serial: meter.serial,
   location: meter.location,
   wholeDigits: meter.wholeDigits,
   decimalDigits: meter.decimalDigits,
   verifyBy: meter.verifyBy,
   generation: meter.generation,
+  firstPeriod: meter.firstPeriod,
   retiredAt: meter.retiredAt,
+  version: detailsVersion(meter),
 });
 
 const NOBODY = { userId: null, author: null };
@@ -51,12 +72,13 @@ export function presenterFor(viewer, apartmentId, phones) {
   const OWN_FIELDS = {
     reading: (entry) => ({
       status: entry.state === 'rejected' ? 'rejected' : 'accepted',
-      rejectReason: entry.state === 'rejected' ? 'window_closed' : null,
+      rejectReason: entry.rejectReason,
       photoKey: ifOpen(entry, 'photoKey'),
       warnings: warningsOf(entry),
       review: entry.review,
     }),
-    correction: (entry) => ({ reason: ifOpen(entry, 'reason') }),
+    correction: (entry) => ({ reason: ifOpen(entry, 'reason'), photoKey: ifOpen(entry, 'photoKey') }),
+    handover: () => ({}),
     replacement: ({ finalValue, oldSerial, serial }) => ({
       finalValue: formatReading(finalValue),
       oldSerial,
@@ -69,6 +91,7 @@ export function presenterFor(viewer, apartmentId, phones) {
     kind: row.kind,
     meterId: row.meterId,
     ...value(row),
+    enteredAt: typedAt(row),
     replaced: row.state === 'replaced',
     ...OWN_FIELDS[row.kind](row),
   });
@@ -82,23 +105,35 @@ export function presenterFor(viewer, apartmentId, phones) {
     warnings: warningsOf(closing),
   });
 
-  const month = (one) => ({
-    period: one.period,
-    opening: value(one.opening),
-    previous: value(one.base),
-    current: one.sent ? current(one) : null,
-  });
+  function month({ ledger }, period) {
+    const one = ledger.month(period);
+    const waiting = ledger.waitingIn(period);
+    return {
+      period,
+      device: ledger.deviceIn(period),
+      opening: value(one.opening),
+      previous: value(one.base),
+      useBefore: formatReading(one.useBefore),
+      current: one.sent ? current(one) : null,
+      waiting: waiting && entry(waiting),
+      valuesVersion: valuesVersion(one),
+    };
+  }
 
-  const meter = ({ meter: row, ledger }, period) => ({
-    ...presentDetails(row),
-    lastValue: formatReading(ledger.last.value),
-    lastAt: ledger.last.date,
-    last: value(ledger.last),
-    ...month(ledger.month(period)),
-    usage: presentUsage(ledger, period),
-  });
+  function meter(loaded, period) {
+    const { ledger } = loaded;
+    return {
+      ...presentDetails(loaded.meter),
+      lastValue: formatReading(ledger.last.value),
+      lastAt: ledger.last.date,
+      last: value(ledger.last),
+      ...month(loaded, period),
+      later: ledger.monthsAfter(period).map((one) => month(loaded, one.period)),
+      usage: presentUsage(ledger, period),
+    };
+  }
 
-  return { entry, month, meter };
+  return { entry, value, month, meter };
 }
 
 /** The phones of the entries' authors, by user. A deleted account has none. */
@@ -112,10 +147,20 @@ export async function phonesOf(db, entries) {
 export const presentOwnEntry = (viewer, meter, entry) =>
   presenterFor(viewer, meter.apartmentId, new Map([[viewer.id, viewer.phone]])).entry(entry);
 
-export const valuesShown = ({ opening, base, closing }) => [opening, base, closing];
+/** The entries whose authors a month shows. */
+export function entriesShown({ ledger }, period) {
+  const { opening, base, closing } = ledger.month(period);
+  return [opening, base, closing, ledger.waitingIn(period)];
+}
 
-export async function presentMeters(db, viewer, loaded, period) {
-  const shown = loaded.flatMap(({ ledger }) => [ledger.last, ...valuesShown(ledger.month(period))]);
+/** Each meter in `period`, or else in the last one that has opened. A moved window can leave a value past that. */
+export async function presentMeters(db, viewer, loaded, { latest, period }) {
+  const periodOf = ({ ledger }) =>
+    period ?? ledger.monthsAfter(latest).findLast(({ sent }) => sent)?.period ?? latest;
+  const shown = loaded.flatMap((one) => [
+    ...entriesShown(one, periodOf(one)),
+    ...one.ledger.after(periodOf(one)),
+  ]);
   const phones = await phonesOf(db, shown);
-  return loaded.map((one) => presenterFor(viewer, one.meter.apartmentId, phones).meter(one, period));
+  return loaded.map((one) => presenterFor(viewer, one.meter.apartmentId, phones).meter(one, periodOf(one)));
 }

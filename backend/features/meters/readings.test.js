@@ -56,7 +56,9 @@ test('a mistyped 1250 is replaced by 125, and a refused replacement leaves that 
   goTo('2027-02-20');
   assert.equal((await meter.refused('422 below_last', '124')).previous, '125.000');
   await meter.send('130');
-  assert.deepEqual((await meter.listed()).usage, [{ period: JANUARY, use: '4.500', days: 31 }]);
+  assert.deepEqual((await meter.listed()).usage, [
+    { period: JANUARY, use: '4.500', days: 31, date: '2027-01-20' },
+  ]);
 });
 
 test('readings that race leave exactly one standing', async (t) => {

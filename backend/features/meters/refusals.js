@@ -14,28 +14,39 @@ const RANGE_MESSAGES = {
     `The value can be at most ${formatShort(MAX_RISE)} above the previous one, ${previous}.`,
 };
 
-export function checkRange(value, previousValue, details) {
-  const code = rangeRefusal(value, previousValue);
-  if (!code) return;
+export function outOfRange(code, previousValue, details) {
   const previous = formatReading(previousValue);
-  throw new Refusal(422, code, RANGE_MESSAGES[code](previous), { previous, ...details });
+  return new Refusal(422, code, RANGE_MESSAGES[code](previous), { previous, ...details });
 }
+
+export function checkRange(value, previous, details) {
+  const code = rangeRefusal(value, previous);
+  if (code) throw outOfRange(code, previous, details);
+}
+
+/** The most that a value can be, given the entry after it. A correction may lie below what came before. */
+export const ceilingOf = (next) =>
+  !next || next.kind === 'correction' ? Infinity : (next.finalValue ?? next.value);
 
 /** Keeps a mended value from passing the next one that was read off the same dial. */
 export function checkBelowNext(value, next) {
-  if (!next || next.kind === 'correction') return;
-  const limit = next.finalValue ?? next.value;
+  const limit = ceilingOf(next);
   if (value <= limit) return;
   const message = `The value can't be above the later one, ${formatReading(limit)}. Correct that one first.`;
   throw new Refusal(422, 'above_next', message, { next: formatReading(limit), period: next.period });
 }
 
-export function checkInUse(meter, generation = meter.generation) {
-  if (meter.retiredAt !== null) throw new Refusal(422, 'meter_retired', 'This meter is no longer in use.');
-  if (generation !== meter.generation) {
-    throw new Refusal(422, 'meter_replaced', 'This meter has been replaced since the value was read.');
-  }
+export function checkInUse(meter, details) {
+  if (meter.retiredAt === null) return;
+  throw new Refusal(422, 'meter_retired', 'This meter is no longer in use.', details);
 }
+
+export function checkDevice(device, generation = device.generation) {
+  if (generation === device.generation) return;
+  throw new Refusal(422, 'meter_replaced', 'This meter has been replaced since the value was read.');
+}
+
+export const alreadyDone = () => new Refusal(409, 'already_done', 'Someone has dealt with this already.');
 
 export const windowClosed = ({ opensOn }, details) =>
   new Refusal(422, 'window_closed', `That period's window is closed. The next opens on ${opensOn}.`, {

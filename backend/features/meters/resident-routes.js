@@ -1,35 +1,43 @@
 import { scope } from '../../platform/access/rules.js';
-import { flag, id, month, orNull, paging, uuid } from '../../platform/http/schemas.js';
-import { once } from '../../platform/once.js';
+import { many, moment, page, string } from '../../platform/http/answers.js';
+import { dateTime, flag, id, month, object, orNull, paging, uuid } from '../../platform/http/schemas.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
-import { loadApartmentMeters } from './entries.js';
+import { WINDOW, acceptedReading, entry, history, meter } from './answers.js';
 import { entryScope, generation, meterIdScope, value } from './fields.js';
 import { listReadings, meterHistory } from './history.js';
+import { loadApartmentMeters } from './load.js';
+import { changeReadingPhoto } from './photos.js';
 import { presentMeters } from './present.js';
-import { attachReadingPhoto, submitReading } from './readings.js';
+import { submitReading } from './readings.js';
 
 async function listMeters(db, { viewer, row, query }, { open, period, opensOn, latest, windows }) {
   const [after = ''] = readCursor(query.cursor, ['string']) ?? [];
-  const rest = (await loadApartmentMeters(db, row.id, latest)).filter(({ order }) => order > after);
+  const rest = (await loadApartmentMeters(db, row.id, query.period ?? latest)).filter(
+    ({ order }) => order > after,
+  );
   const { items, next } = pageOf(rest, query.limit, ({ order }) => [order]);
   return {
-    items: await presentMeters(db, viewer, items, latest),
+    items: await presentMeters(db, viewer, items, { latest, period: query.period }),
     next,
     window: { open, period, opensOn },
     windows,
   };
 }
 
-export const residentRoutes = ({ db, write }, calendarOf) => ({
+export const residentRoutes = ({ db, write, writeOnce }, calendarOf) => ({
   'GET /apartments/:id/meters': {
     summary: "An apartment's meters with their recent use, and the coming windows",
     role: 'member',
     scope: scope.row('apartments'),
-    query: paging(100),
+    query: { ...paging(100), 'period?': month },
+    returns: page(meter, {
+      window: object({ open: flag, period: string, opensOn: string }),
+      windows: many(object({ ...WINDOW, opensAt: moment, closesAt: moment })),
+    }),
     handler: async (request) => listMeters(db, request, await calendarOf()),
   },
   'POST /meters/:id/readings': {
-    summary: 'Send a reading; a second one in a period replaces the first',
+    summary: 'Send a reading; of two in a period, the one typed later stands',
     role: 'member',
     scope: meterIdScope(),
     body: {
@@ -38,35 +46,40 @@ export const residentRoutes = ({ db, write }, calendarOf) => ({
       'period?': month,
       'photoKey?': orNull(id),
       'generation?': generation,
+      'enteredAt?': dateTime,
+      'disputed?': { ...flag, description: 'Keeps a value that is out of range for a manager to decide on' },
       'phonedIn?': flag,
     },
-    async handler({ viewer, row, body }) {
+    returns: acceptedReading,
+    async handler(request) {
+      const { viewer, row, body } = request;
       const calendar = await calendarOf();
-      return write((tx) =>
-        once(tx, { viewer, clientId: body.clientId, purpose: 'reading' }, () =>
-          submitReading(tx, { viewer, calendar, meterId: row.id }, body),
-        ),
+      return writeOnce(request, 'reading', (tx) =>
+        submitReading(tx, { viewer, calendar, meterId: row.id }, body),
       );
     },
   },
   'PUT /readings/:id/photo': {
-    summary: 'Add a photo to your own reading, after the window has closed too',
+    summary: 'Set or remove the photo of your own reading, after the window has closed too',
     role: 'member',
     scope: entryScope('reading'),
-    body: { photoKey: id },
-    handler: ({ viewer, row, body }) => write((tx) => attachReadingPhoto(tx, viewer, row, body.photoKey)),
+    body: { photoKey: orNull(id) },
+    returns: entry,
+    handler: ({ viewer, row, body }) => write((tx) => changeReadingPhoto(tx, viewer, row, body.photoKey)),
   },
   'GET /meters/:id/readings': {
     summary: "A meter's readings, newest first, with the replaced and rejected ones",
     role: 'member',
     scope: scope.row('meters'),
     query: paging(),
+    returns: page(entry),
     handler: ({ viewer, row, query }) => listReadings(db, viewer, row, query),
   },
   'GET /meters/:id/history': {
     summary: "A year of a meter's use by month, with its readings, corrections and replacements",
     role: 'member',
     scope: scope.row('meters'),
+    returns: history,
     handler: async ({ viewer, row }) => meterHistory(db, viewer, row, await calendarOf()),
   },
 });

@@ -1,61 +1,67 @@
+// The building in one period: apartments in order, each with a line for each meter.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@ras/rules/lists';
-import { sql } from 'kysely';
-import { standingSince, withLedgers } from './entries.js';
-import { isOvertaken } from './ledger.js';
+import { devicesOf, shownType } from '@ras/rules/meter';
+import { loadPeriod } from './load.js';
 
-const entries = (db) => db.selectFrom('meterEntries').selectAll().orderBy('period').orderBy('position');
+const APARTMENTS_A_TURN = 40;
 
-const unreviewedRejections = (db, period) =>
-  entries(db)
-    .where('state', '=', sql.lit('rejected'))
-    .where('period', '=', period)
-    .where('review', 'is', null)
-    .execute();
-
-const replacementsAfter = (db, period) =>
-  entries(db).where('kind', '=', sql.lit('replacement')).where('period', '>', period).execute();
-
-function lineOf({ meter, ledger }, period, { rejected, replacedSince }) {
-  const month = ledger.month(period);
-  const newest = rejected.get(meter.id)?.at(-1);
-  return {
-    meter,
-    month,
-    serial: replacedSince.get(meter.id)?.[0].oldSerial ?? meter.serial,
-    suspicious: month.sent && month.closing.warnings !== null && month.closing.review === null,
-    late: newest && !isOvertaken(newest, month) ? newest : null,
-  };
-}
-
-function belongs({ meter, month, late }) {
-  if (meter.retiredAt !== null) return month.use !== null;
-  return month.period >= meter.firstPeriod || late !== null;
-}
-
-/** The whole building in one period: `[{ apartment, lines }]` in order, with a line for each meter. */
-export async function periodSheet(db, period) {
+export async function allApartments(db) {
   const apartments = await db
     .selectFrom('apartments')
     .select(['id', 'number', 'numberKey', 'sortKey', 'entrance', 'accountNo'])
     .execute();
-  const meters = await db.selectFrom('meters').selectAll().execute();
-  const standing = await standingSince(db, period)
-    .selectAll('meterEntries')
-    .where('meterEntries.period', '<=', period)
-    .execute();
-  const beside = {
-    rejected: groupBy(await unreviewedRejections(db, period), 'meterId'),
-    replacedSince: groupBy(await replacementsAfter(db, period), 'meterId'),
-  };
+  return apartments.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
+}
 
-  const byId = new Map(apartments.map((apartment) => [apartment.id, { apartment, lines: [] }]));
-  for (const loaded of withLedgers(meters, standing, period)) {
-    const line = lineOf(loaded, period, beside);
-    if (belongs(line)) byId.get(line.meter.apartmentId)?.lines.push(line);
+/** Gives a long list in parts. SQLite answers without yielding, so other requests get their turn in between. */
+export async function* inTurns(items, size = APARTMENTS_A_TURN) {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await nextTurn();
+    yield items.slice(start, start + size);
   }
-  return [...byId.values()]
-    .filter(({ lines }) => lines.length > 0)
-    .sort((a, b) => (a.apartment.sortKey < b.apartment.sortKey ? -1 : 1));
+}
+
+function lineOf({ meter, ledger }, period, neighbours) {
+  const month = ledger.month(period);
+  const isQuestioned = month.sent && month.closing.warnings !== null && month.closing.review === null;
+  return {
+    meter,
+    ledger,
+    month,
+    serial: ledger.deviceIn(period).serial,
+    shownType: shownType(meter, neighbours),
+    suspicious: isQuestioned || month.use < 0,
+    waiting: ledger.waitingIn(period),
+  };
+}
+
+function belongs({ meter, month, waiting }) {
+  if (meter.retiredAt !== null) return month.use !== null;
+  return month.period >= meter.firstPeriod || waiting !== null;
+}
+
+/** `[{ apartment, lines }]` for a few dozen apartments. */
+export async function sheetOf(db, apartments, period) {
+  const ids = apartments.map(({ id }) => id);
+  const loaded = await loadPeriod(db, ids, period);
+  const byId = new Map(loaded.map((one) => [one.meter.id, one]));
+  const meters = groupBy(
+    loaded.map(({ meter }) => meter),
+    'apartmentId',
+  );
+  return apartments.map((apartment) => {
+    const own = meters.get(apartment.id) ?? [];
+    const inUse = own.filter(({ retiredAt }) => retiredAt === null);
+    const lines = devicesOf(own)
+      .flat()
+      .map(({ id }) => lineOf(byId.get(id), period, inUse));
+    return { apartment, lines: lines.filter(belongs) };
+  });
 }
 
 export const isMissing = ({ meter, month }) => !month.sent && meter.retiredAt === null;
+
+/** What the accountant bills from, as `[value, use]`. Both are null while the month has neither. */
+export const figuresOf = ({ month }) =>
+  month.use === null ? [null, null] : [month.closing.value, month.use];

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { inThread } from '../threads.js';
 
-const THREAD = new URL('./write-thread.js', import.meta.url);
+const FORMATS = new URL('./write-formats.js', import.meta.url);
 
 export const TABLE_TYPES = {
   csv: 'text/csv; charset=utf-8',
@@ -15,8 +14,7 @@ export const TABLE_FORMATS = Object.keys(TABLE_TYPES);
  * `whole`, `date` (2027-01-15), `kopecks` and `thousandths`.
  */
 export async function writeTable(format, { sheet, columns, rows }) {
-  const worker = new Worker(THREAD, { workerData: { format, sheet, columns, rows }, execArgv: [] });
-  const [bytes] = await once(worker, 'message');
+  const bytes = await inThread(FORMATS, 'tableBytes', { format, sheet, columns, rows });
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 

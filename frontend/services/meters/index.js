@@ -1,6 +1,6 @@
 import { daysBetween } from '@ras/rules/calendar';
 import { DAY_MS } from '@ras/rules/durations';
-import { meterInPeriod, useAt as monthUseAt } from '@ras/rules/meter';
+import { meterInPeriod, monthUseAt } from '@ras/rules/meter';
 import { formatReading, parseReading } from '@ras/rules/reading';
 import { keptOffline, PRIORITY, refresh } from '../cache';
 import { toDate } from '../format';

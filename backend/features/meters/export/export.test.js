@@ -21,10 +21,10 @@ test('the CSV has a row for every meter, in the form that Russian Excel reads', 
   assert.deepEqual(
     (await csvRows(manager)).map((row) => row.join('|')),
     [
-      'Квартира|Лицевой счёт|Счётчик|Заводской номер|Предыдущее|Текущее|Расход|Дата|Источник|Отметки',
-      '1|000001|Холодная вода|00451201|120,500|125,000|4,500|20.01.2027|Приложение|',
-      '1|000001|Горячая вода|NEW-1|550,000|2,000|5,100|20.01.2027|По телефону|Замена: № 00451202 снят на 553,1, новый начат с 0',
-      '1|000001|Электричество|00451203|23456,000|||||Не передано',
+      'Квартира|Лицевой счёт|Счётчик|Заводской номер|Предыдущее|Текущее|Расход|Дата|Источник|Отметки|Единица|Средний расход в месяц|Месяцев без показаний|Месяц',
+      '1|000001|Холодная вода|00451201|120,500|125,000|4,500|20.01.2027|Приложение||м³|||2027-01',
+      '1|000001|Горячая вода|NEW-1|550,000|2,000|5,100|20.01.2027|По телефону|Замена: № 00451202 снят на 553,1, новый начат с 0|м³|||2027-01',
+      '1|000001|Электричество|00451203|23456,000|||||Не передано|кВт·ч||1|2027-01',
     ],
   );
 });
@@ -88,4 +88,83 @@ test('in the XLSX serials keep their zeros, amounts are numbers, and no cell is 
     (await csvRows(manager)).slice(2).map((row) => row[3]),
     serials.map((serial) => `'${serial}`),
   );
+});
+
+test('a missing value comes with its average and the months missed, in both layouts', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t);
+  const second = await addMeter();
+  const heat = await addMeter({ type: 'heat', unit: 'mwh', lastValue: '7' });
+  await meter.send('125');
+  goTo('2027-03-20');
+  await meter.send('135.5');
+  goTo('2027-05-20');
+  await second.send('130');
+  await heat.send('9');
+  const rows = async (layout) =>
+    Papa.parse((await manager.get(`/readings/export?format=csv&layout=${layout}`)).toString(), {
+      delimiter: ';',
+      header: true,
+      skipEmptyLines: true,
+    }).data;
+
+  const [missing] = await rows('meters');
+  assert.deepEqual([missing['Средний расход в месяц'], missing['Месяцев без показаний']], ['5,000', '2']);
+  const [row, ...others] = await rows('apartments');
+  assert.deepEqual(others, []);
+  assert.deepEqual(row, {
+    ...row,
+    Квартира: '1',
+    'Холодная вода: текущее': '',
+    'Холодная вода: средний расход в месяц': '5,000',
+    'Холодная вода: месяцев без показаний': '2',
+    'Холодная вода 2: заводской номер': second.serial,
+    'Холодная вода 2: расход': '9,500',
+    'Отопление: текущее': '9,000',
+    'Отопление: единица': 'МВт·ч',
+    Отметки: 'Холодная вода: Не передано',
+    Месяц: '2027-05',
+  });
+});
+
+test('the board says when the month was exported, and what has changed since', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t);
+  const [missing, steady] = [await addMeter(), await addMeter()];
+  await Promise.all([meter.send('125'), steady.send('126')]);
+  const changed = () => manager.get('/readings/board?show=changed');
+  assert.deepEqual([(await changed()).exportedAt, (await changed()).items], [null, []]);
+
+  await csvRows(manager);
+  await Promise.all([meter.correct('124'), missing.send('123'), steady.send('126')]);
+  const { exportedAt, counts, items } = await changed();
+  assert.deepEqual([exportedAt.slice(0, 10), counts.changed], ['2027-01-20', 2]);
+  assert.deepEqual(
+    items[0].meters.map(({ exported }) => exported),
+    [
+      { value: '125.000', use: '4.500' },
+      { value: null, use: null },
+    ],
+  );
+  await csvRows(manager);
+  assert.equal((await changed()).counts.changed, 0);
+});
+
+test('the round sheet lists the missing meters entrance by entrance', async (t) => {
+  const { meter, manager, addMeter, addApartment } = await startWithMeter(t);
+  await meter.send('125');
+  for (const [number, entrance] of [
+    ['3', 2],
+    ['20', 1],
+    ['9', 1],
+  ]) {
+    await addMeter({ location: 'Кухня' }, { apartment: await addApartment({ number, entrance }) });
+  }
+  const { meters } = await manager.get('/readings/round');
+  assert.deepEqual(
+    meters.map(({ apartment }) => apartment),
+    ['9', '20', '3'],
+  );
+  const [headings, first] = await readSheet(await manager.get('/readings/round-sheet'));
+  assert.deepEqual(headings.slice(5), ['Место', 'Предыдущее', 'Текущее', 'Месяц']);
+  assert.deepEqual([first[0], first[1], ...first.slice(5)], [1, '9', 'Кухня', 120.5, null, '2027-01']);
+  assert.equal((await manager.get('/readings/board')).exportedAt, null);
 });

@@ -1,45 +1,68 @@
-import { shownType } from '@ras/rules/meter';
+import { sumOf } from '@ras/rules/lists';
+import { kindName, unitName } from '@ras/rules/meter';
 import { formatShort } from '@ras/rules/reading';
+import { monthsBetween } from '@ras/rules/reading-window';
+import { loadYearBefore } from '../load.js';
+import { figuresOf, isMissing } from '../sheet.js';
+import { WORDS } from './words.js';
 
 const shown = (value) => formatShort(value, ',');
 
-function flagsOf({ meter, month, suspicious, late }, closesOn, words) {
-  const changes = month.entries.map((entry) => {
-    if (entry.kind === 'replacement') {
-      return words.replaced(entry.oldSerial, shown(entry.finalValue), shown(entry.value));
-    }
-    return entry.kind === 'correction' && words.corrected(entry.reason);
-  });
+const CHANGES = {
+  replacement: (entry, words) => words.replaced(entry.oldSerial, shown(entry.finalValue), shown(entry.value)),
+  correction: (entry, words) => words.corrected(entry.reason),
+  handover: (entry, words) => words.handedOver(shown(entry.value)),
+};
+
+function flagsOf({ meter, month, suspicious, waiting }, closesOn, words) {
   const flags = [
     !month.sent && words.missing,
-    suspicious && words.suspicious,
-    late && words.late(shown(late.value)),
-    month.use < 0 && words.negative,
-    ...changes,
+    month.use < 0 ? words.negative : suspicious && words.suspicious,
+    waiting && words[waiting.rejectReason === 'window_closed' ? 'late' : 'disputed'](shown(waiting.value)),
+    ...month.entries.map((entry) => CHANGES[entry.kind]?.(entry, words)),
     meter.retiredAt !== null && words.retired,
     meter.verifyBy !== null && meter.verifyBy < closesOn && words.verificationOverdue,
   ];
   return flags.filter(Boolean).join('. ');
 }
 
-/** One row a meter, the missing ones too. Values are thousandths, and null is an empty cell. */
-export const exportRows = (sheet, closesOn, words) =>
-  sheet.flatMap(({ apartment, lines }) => {
-    const meters = lines.map(({ meter }) => meter);
-    return lines.map((line) => {
-      const { meter, month, serial } = line;
-      const closing = month.use === null ? null : month.closing;
-      return {
-        apartment: apartment.number,
-        account: apartment.accountNo,
-        type: words.types[shownType(meter, meters)],
-        serial,
-        previous: month.opening.value,
-        current: closing && closing.value,
-        use: month.use,
-        date: closing && closing.date,
-        source: closing && words.sources[closing.source],
-        flags: flagsOf(line, closesOn, words) || null,
-      };
-    });
-  });
+/** The use of the year before, over the months that it was counted in. Null for a meter that has none. */
+function averageUse(ledger, period) {
+  const months = ledger.monthsBefore(period);
+  if (months.length === 0) return null;
+  const span = monthsBetween(months[0].opening.period, months.at(-1).period);
+  return Math.max(Math.round(sumOf(months, 'use') / span), 0);
+}
+
+export async function averagesFor(db, lines, period) {
+  const ids = lines.filter(isMissing).map(({ meter }) => meter.id);
+  const loaded = await loadYearBefore(db, ids, period);
+  return new Map(loaded.map(({ meter, ledger }) => [meter.id, averageUse(ledger, period)]));
+}
+
+/** All that a file may say of one meter. Values are thousandths, and null is an empty cell. */
+export function meterRow(apartment, line, { period, closesOn, language, averages }) {
+  const { meter, month } = line;
+  const words = WORDS[language];
+  const [current, use] = figuresOf(line);
+  const closing = use === null ? null : month.closing;
+  return {
+    entrance: apartment.entrance,
+    apartment: apartment.number,
+    account: apartment.accountNo,
+    kind: meter.type,
+    type: kindName(line.shownType, language),
+    serial: line.serial,
+    location: meter.location,
+    previous: month.opening.value,
+    current,
+    use,
+    date: closing && closing.date,
+    source: closing && words.sources[closing.source],
+    flags: flagsOf(line, closesOn, words) || null,
+    unit: unitName(meter, language),
+    average: averages?.get(meter.id) ?? null,
+    missed: isMissing(line) ? monthsBetween(month.opening.period, period) : null,
+    month: period.slice(0, 7),
+  };
+}

@@ -37,7 +37,10 @@ export const routes = ({ home, people, make, earlier, withId }) => ({
   ],
   'GET /readings/board': [STAFF],
   'GET /readings/export': [STAFF, () => ({ query: { format: 'csv' } })],
-  'POST /readings/:id/review': [STAFF, of(earlier.reading)],
+  'GET /readings/round': [STAFF],
+  'GET /readings/round-sheet': [STAFF, () => ({ query: { format: 'csv' } })],
+  'GET /readings/reminders': [STAFF],
+  'POST /readings/:id/review': [STAFF, onNew(async () => (await make.meter()).send('125.000'))],
   // Residents can be reminded once an hour.
   'POST /readings/reminders': [STAFF, () => advanceClock(HOUR_MS)],
 });
@@ -53,5 +56,6 @@ export function events({ people: { dispatcher }, make, earlier }) {
     ['meters.reviewed', HOUSEHOLD, () => earlier.meter.correct('127.000')],
     ['meters.reminder', HOUSEHOLD, remind],
     ['meters.reminded', STAFF, remind],
+    ['meters.exported', STAFF, () => dispatcher.get('/readings/export?format=csv')],
   ];
 }

@@ -1,3 +1,4 @@
+import { isOverdue, overdueKopOf } from './bill.js';
 import { sumOf } from './lists.js';
 
 /** The `trackedFrom` that comes before any bill. */
@@ -34,9 +35,10 @@ function coverOldestFirst(entries, sums) {
   return creditKop;
 }
 
-function statusOf({ bill, owedKop, restKop, history }, { isTracked, today }) {
-  if (restKop === 0) return bill.totalKop > 0 || owedKop > 0 ? 'paid' : 'issued';
-  return isTracked && !history && today > bill.dueDate ? 'overdue' : 'issued';
+function standingOf({ bill, owedKop, history, restKop, paidKop, paidBy }, { tracked, today }) {
+  const standing = { ...bill, tracked, history, restKop: history ? 0 : restKop, paidKop, paidBy };
+  if (restKop === 0 && (bill.totalKop > 0 || owedKop > 0)) return { ...standing, status: 'paid' };
+  return { ...standing, status: isOverdue(standing, today) ? 'overdue' : 'issued' };
 }
 
 /**
@@ -48,7 +50,7 @@ function statusOf({ bill, owedKop, restKop, history }, { isTracked, today }) {
  * `month` if it names a bill and `paidAt` if its instant is known. `trackedFrom` is null while payments are not tracked.
  */
 export function settleAccount({ bills, payments, trackedFrom, today }) {
-  const isTracked = trackedFrom !== null;
+  const tracked = trackedFrom !== null;
   const start = trackedFrom ?? ALL_MONTHS;
   const sorted = [...bills].sort(ascending(({ month }) => month));
   const stated = sorted.findLast(({ month, carriedKop }) => carriedKop !== null && month >= start);
@@ -74,19 +76,11 @@ export function settleAccount({ bills, payments, trackedFrom, today }) {
   }
   const creditKop = coverOldestFirst(current, unnamed);
 
-  const settled = entries.map((entry) => ({
-    ...entry.bill,
-    status: statusOf(entry, { isTracked, today }),
-    history: entry.history,
-    restKop: entry.history ? 0 : entry.restKop,
-    paidKop: entry.paidKop,
-    paidBy: entry.paidBy,
-  }));
-  const overdue = settled.filter(({ status }) => status === 'overdue');
+  const settled = entries.map((entry) => standingOf(entry, { tracked, today }));
   return {
     bills: settled,
-    dueKop: isTracked ? sumOf(settled, 'restKop') : null,
-    overdueKop: sumOf(overdue, 'restKop'),
+    dueKop: tracked ? sumOf(settled, 'restKop') : null,
+    overdueKop: overdueKopOf(settled, today),
     creditKop,
     statedOn: stated?.statedOn ?? null,
   };

@@ -1,4 +1,5 @@
 import { addDays, addMonths, dayOfMonth } from './calendar.js';
+import { sumOf } from './lists.js';
 
 export const BILL_CATEGORIES = ['maintenance', 'electricity', 'water', 'heating', 'other'];
 
@@ -19,5 +20,11 @@ export function defaultStatedOn(month, today) {
   return lastDay < today ? lastDay : today;
 }
 
-export const isPayable = (bill) => bill.restKop > 0;
-export const billStatus = (bill) => bill.status;
+/** While payments are not `tracked`, nobody here learns what was paid, so nothing is overdue. */
+export const isOverdue = ({ tracked, restKop, dueDate }, today) => tracked && restKop > 0 && today > dueDate;
+
+export const overdueKopOf = (bills, today) =>
+  sumOf(
+    bills.filter((bill) => isOverdue(bill, today)),
+    'restKop',
+  );

@@ -10,4 +10,3 @@ export const PRICE_KOP = { least: 100, most: 100_000_000 };
 const DAYS_AHEAD = 366;
 
 export const lastOrderDate = (today) => addDays(today, DAYS_AHEAD);
-export const isOrderDate = (date, today) => date >= today;

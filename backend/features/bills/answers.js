@@ -23,6 +23,7 @@ const billFields = {
   restKop: about(whole, 'What Pay and the code ask for'),
   paidOn: someText,
   paidAt: orNull(moment),
+  tracked: flag,
   history: about(flag, 'From before the tracked months or a stated debt: neither due nor payable'),
   former: about(flag, "A former owner's; staff only"),
 };

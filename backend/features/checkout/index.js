@@ -45,7 +45,7 @@ const routesOf = (context) => ({
       apartmentId: id,
       date,
       'comment?': text(LIMITS.comment),
-      'priceKop?': shownAmount,
+      'version?': { ...text(64), description: "The catalogue item's, as the buyer saw it" },
     },
     returns: orderAnswer,
     async handler(request) {

@@ -19,7 +19,7 @@ export const catalogItem = object({
   version: string,
 });
 
-function presentItem({ id, title, priceKop, active }) {
+export function presentItem({ id, title, priceKop, active }) {
   return { id, title, priceKop, active: Boolean(active), version: versionOf(title, priceKop, active) };
 }
 

@@ -6,7 +6,9 @@ import { many, moment, string, whole } from '../../platform/http/answers.js';
 import { object, orNull } from '../../platform/http/schemas.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
 import { addRefund, cancelPending, ownRefund, refundsOwed } from '../payments/api.js';
+import { presentItem } from './catalog.js';
 
 export const orderAnswer = object({
   id: string,
@@ -62,13 +64,11 @@ export async function describeOrders(db, orderIds) {
 export const describeOrder = async (db, id) => (await describeOrders(db, [id])).get(id);
 
 /** The order keeps the title and price of this moment, whatever the catalogue says later. */
-export async function addOrder(tx, { viewer, today }, { itemId, apartmentId, date, comment = '', priceKop }) {
+export async function addOrder(tx, { viewer, today }, { itemId, apartmentId, date, comment = '', version }) {
   const item = await findRow(tx, 'catalogItems', itemId);
   if (!item) throw notFound();
   if (!item.active) throw new Refusal(422, 'item_withdrawn', 'This service is no longer offered.');
-  if (priceKop !== undefined && priceKop !== item.priceKop) {
-    throw new Refusal(409, 'price_changed', 'The price has changed.', { priceKop: item.priceKop });
-  }
+  refuseIfMovedOn(version, presentItem(item).version);
   if (date < today) throw new Refusal(422, 'date_passed', 'The date must be today or later.');
   if (date > lastOrderDate(today)) throw new Refusal(422, 'date_too_far', 'The date must be within a year.');
 

@@ -7,19 +7,19 @@ import MonthChart from '@/components/ui/MonthChart';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import SectionHeading from '@/components/ui/SectionHeading';
-import { useExpenses, usePaymentsEnabled } from '@/hooks/money/useBills';
+import Text from '@/components/ui/Text';
+import { useExpenses } from '@/hooks/money/useBills';
 import { useApartment } from '@/hooks/useApartment';
 import { formatMoney } from '@/services/format';
 
-function Figures({ months, categories, totalKop }) {
+function Figures({ months, categories, totalKop, tracked }) {
   const { t } = useTranslation('money');
-  const paymentsEnabled = usePaymentsEnabled();
   if (totalKop === 0) {
     return (
       <EmptyState
         icon="bar-chart"
-        title={t('expenses.empty')}
-        text={t(paymentsEnabled ? 'expenses.emptyText' : 'off.expenses')}
+        title={t(tracked ? 'expenses.empty' : 'noBills')}
+        text={t(tracked ? 'expenses.emptyText' : 'noBillsText')}
         action={{ label: t('expenses.toBills'), onPress: () => router.push('/bills') }}
       />
     );
@@ -33,6 +33,9 @@ function Figures({ months, categories, totalKop }) {
           formatValue={formatMoney}
         />
       </Card>
+      <Text variant="small" tone="secondary">
+        {t(tracked ? 'expenses.counted' : 'expenses.countedAll')}
+      </Text>
       <SectionHeading title={t('expenses.byCategory')} />
       <CategoryShares categories={categories} totalKop={totalKop} />
     </>
@@ -47,7 +50,7 @@ export default function Expenses() {
   return (
     <Screen
       title={t('expenses.title')}
-      subtitle={t('expenses.subtitle', { number: apartment.number })}
+      subtitle={t('apartment', { number: apartment.number })}
       onRefresh={query.refetch}
     >
       <QueryState query={query}>{(expenses) => <Figures {...expenses} />}</QueryState>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PaymentResult from '@/components/money/PaymentResult';
 import Button from '@/components/ui/Button';
@@ -13,33 +14,41 @@ import styles from '@/styles/resident/pay.styles';
 
 function OpenPayment({ url, onLeave }) {
   const { t } = useTranslation('money');
+  const [attempt, setAttempt] = useState(0);
+  const [failed, setFailed] = useState(false);
+  const inBrowser = { label: t('payment.inBrowser'), onPress: () => openLink(url) };
+
+  function reload() {
+    setFailed(false);
+    setAttempt(attempt + 1);
+  }
+
+  // The web view doesn't trust the state's root certificate, which the payer's browser may.
+  if (failed) {
+    return (
+      <Screen title={t('payment.title')} onBack={onLeave} centered>
+        <EmptyState icon="cloud-offline" title={t('payment.pageFailed')} text={t('payment.pageFailedText')} />
+        <Button icon="open-outline" {...inBrowser} />
+        <Button variant="secondary" label={t('retry')} onPress={reload} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('payment.title')}
       onBack={onLeave}
       scroll={false}
-      footer={
-        <Button
-          variant="ghost"
-          icon="open-outline"
-          label={t('payment.inBrowser')}
-          onPress={() => openLink(url)}
-        />
-      }
+      action={{ icon: 'refresh', label: t('payment.reload'), onPress: reload }}
+      footer={<Button variant="ghost" icon="open-outline" {...inBrowser} />}
     >
       <PaymentPage
+        key={attempt}
         url={url}
         label={t('payment.page')}
         style={styles.page}
         onMissingApp={() => showToast(t('payment.missingApp'), { tone: 'danger' })}
-        renderFailure={(reload) => (
-          <EmptyState
-            icon="cloud-offline"
-            title={t('payment.pageFailed')}
-            text={t('payment.pageFailedText')}
-            action={{ label: t('retry'), onPress: reload }}
-          />
-        )}
+        onFailure={() => setFailed(true)}
+        onEnded={reload}
       />
     </Screen>
   );

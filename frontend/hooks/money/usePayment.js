@@ -1,40 +1,46 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
-import { refreshBills } from '@/services/money/bills';
+import { useEffect, useState } from 'react';
 import { onForegroundChange } from '@/services/device/foreground';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { goBack } from '@/services/navigation';
+import { refreshAccount, refreshMoney } from '@/services/money/bills';
 import { orderQuery } from '@/services/money/orders';
 import { paymentQuery, startPayment } from '@/services/money/payments';
-
-// Given with each call, so that it doesn't run once the payer has left the screen.
-const FOLLOW = { onSuccess: (paymentId) => router.setParams({ paymentId }) };
+import { goBack } from '@/services/navigation';
 
 function useOutcome(payment) {
   const { status, apartmentId } = payment ?? {};
   useEffect(() => {
     if (!status || status === 'pending') return;
-    refreshBills(apartmentId);
+    refreshAccount({ apartmentId });
     (status === 'succeeded' ? hapticSuccess : hapticError)();
   }, [status, apartmentId]);
 }
 
-/** Pays for the route's `billId` or `orderId`. The payment's id joins the route, so a reload starts no other. */
+/**
+ * Pays for the route's `billId` or `orderId`, if it still costs the `amountKop` that the payer saw. The payment's id
+ * joins the route, so a reload starts no other.
+ */
 export function usePayment() {
-  const { billId, orderId, paymentId } = useLocalSearchParams();
-  const { mutate: start, error: refusal } = useMutation({
-    mutationFn: () => startPayment({ billId, orderId }),
-  });
+  const { billId, orderId, amountKop, paymentId } = useLocalSearchParams();
+  const [refusal, setRefusal] = useState(null);
   const poll = useQuery({ ...paymentQuery(paymentId), enabled: Boolean(paymentId) });
   const order = useQuery({ ...orderQuery(orderId), enabled: Boolean(orderId) }).data;
   const { refetch } = poll;
 
   useEffect(() => {
-    if (!paymentId) return start(undefined, FOLLOW);
     // The payer may be back from a bank app.
-    return onForegroundChange((isBack) => isBack && refetch());
-  }, [paymentId, start, refetch]);
+    if (paymentId) return onForegroundChange((isBack) => isBack && refetch());
+    if (refusal) return refreshMoney();
+    let isOnScreen = true;
+    startPayment({ billId, orderId, amountKop: Number(amountKop) || undefined }).then(
+      (id) => isOnScreen && router.setParams({ paymentId: id }),
+      setRefusal,
+    );
+    return () => {
+      isOnScreen = false;
+    };
+  }, [billId, orderId, amountKop, paymentId, refusal, refetch]);
 
   useOutcome(poll.data);
 
@@ -45,8 +51,8 @@ export function usePayment() {
   }
 
   function retry() {
-    if (paymentId) router.setParams({ paymentId: undefined });
-    else start(undefined, FOLLOW);
+    setRefusal(null);
+    router.setParams({ paymentId: undefined });
   }
 
   return { poll, refusal, isOrder: Boolean(orderId), retry, leave };

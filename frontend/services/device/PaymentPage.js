@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -10,15 +10,8 @@ const NO_APP = /^(file|content|javascript|intent):/i;
 const INTENT = /^intent:(.*)#Intent;(?:.*;)?scheme=([a-z][a-z\d+.-]*);.*$/i;
 
 /** The provider's page. Links to bank apps leave it; nothing that it shows is taken as an outcome. */
-export default function PaymentPage({ url, label, style, renderFailure, onMissingApp }) {
-  const [attempt, setAttempt] = useState(0);
-  const [failed, setFailed] = useState(false);
-  const fail = () => setFailed(true);
-
-  function reload() {
-    setFailed(false);
-    setAttempt(attempt + 1);
-  }
+export default function PaymentPage({ url, label, style, onFailure, onEnded, onMissingApp }) {
+  const view = useRef(null);
 
   function shouldLoad(request) {
     if (PAGE.test(request.url)) return true;
@@ -27,10 +20,17 @@ export default function PaymentPage({ url, label, style, renderFailure, onMissin
     return false;
   }
 
-  if (failed) return renderFailure(reload);
+  // Android waits 250 ms for `shouldLoad` and then loads a bank app's link itself, which puts an error page over ours.
+  function takeError(event) {
+    const { url: failedUrl, canGoBack } = event.nativeEvent;
+    if (!failedUrl || PAGE.test(failedUrl)) return onFailure();
+    event.preventDefault();
+    if (canGoBack) view.current.goBack();
+  }
+
   return (
     <WebView
-      key={attempt}
+      ref={view}
       source={{ uri: url }}
       aria-label={label}
       containerStyle={style}
@@ -39,10 +39,10 @@ export default function PaymentPage({ url, label, style, renderFailure, onMissin
       setSupportMultipleWindows={false}
       startInLoadingState
       onShouldStartLoadWithRequest={shouldLoad}
-      onError={fail}
+      onError={takeError}
       // The system may end the page's process while a bank app is in front.
-      onRenderProcessGone={reload}
-      onContentProcessDidTerminate={reload}
+      onRenderProcessGone={onEnded}
+      onContentProcessDidTerminate={onEnded}
     />
   );
 }

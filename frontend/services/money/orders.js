@@ -1,14 +1,13 @@
 import { keptOffline, pagedList, PRIORITY, refresh } from '../cache';
 import { getJson, sendJson } from '../http';
-
-const CATALOG = ['money', 'catalog'];
+import { moneyKeys } from './keys';
 
 export const catalogQuery = {
-  ...pagedList([...CATALOG, 'offered'], '/catalog'),
+  ...pagedList(moneyKeys.catalogOf('offered'), '/catalog'),
   ...keptOffline(PRIORITY.low),
 };
-export const wholeCatalogQuery = pagedList([...CATALOG, 'all'], '/catalog', { all: true });
-export const refreshCatalog = () => refresh(CATALOG);
+export const wholeCatalogQuery = pagedList(moneyKeys.catalogOf('all'), '/catalog', { all: true });
+export const refreshCatalog = () => refresh(moneyKeys.catalog);
 
 export const saveCatalogItem = ({ id, ...fields }) =>
   (id ? sendJson('PATCH', `/catalog/${id}`, fields) : sendJson('POST', '/catalog', fields)).finally(
@@ -16,7 +15,7 @@ export const saveCatalogItem = ({ id, ...fields }) =>
   );
 
 export const orderQuery = (id) => ({
-  queryKey: ['money', 'order', id],
+  queryKey: moneyKeys.order(id),
   queryFn: () => getJson(`/orders/${encodeURIComponent(id)}`),
 });
 

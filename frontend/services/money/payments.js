@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { pagedList, refresh } from '../cache';
 import { getJson, sendJson } from '../http';
 import i18n from '../i18n';
+import { moneyKeys } from './keys';
 
-const POLL_MS = 1.5 * SECOND_MS;
-const REFUNDS = ['money', 'refunds'];
+// Money can still arrive for a payment that was declined or cancelled.
+const POLL_MS = { pending: 1.5 * SECOND_MS, failed: 4 * SECOND_MS, cancelled: 4 * SECOND_MS };
 
 /** Gives the id of a new payment for `{ billId }` or `{ orderId }`, or of the caller's own pending one. */
 export async function startPayment(subject) {
@@ -17,12 +17,8 @@ export async function startPayment(subject) {
 }
 
 export const paymentQuery = (id) => ({
-  queryKey: ['money', 'payment', id],
+  queryKey: moneyKeys.payment(id),
   queryFn: () => getJson(`/payments/${encodeURIComponent(id)}`),
-  refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_MS,
+  refetchInterval: ({ state }) => POLL_MS[state.data?.status] ?? false,
   gcTime: 0,
 });
-
-export const refundsQuery = (returned) => pagedList([...REFUNDS, returned], '/refunds', { returned });
-export const refreshRefunds = () => refresh(REFUNDS);
-export const markRefundReturned = (id) => sendJson('POST', `/refunds/${id}/returned`).finally(refreshRefunds);

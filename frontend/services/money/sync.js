@@ -1,19 +1,18 @@
-import { isPayable } from '@ras/rules/bill';
-import { balanceQuery, billsQuery, refreshBills } from './bills';
 import { queryClient } from '../cache';
 import { formatDate, formatMoney, formatMonth } from '../format';
 import i18n from '../i18n';
-import { refreshCatalog } from './orders';
-import { refreshRefunds } from './payments';
+import { refreshMe } from '../me';
 import { aboutApartment } from '../push/words';
+import { balanceQuery, billsQuery, refreshAccount, refreshMoney } from './bills';
+import { refreshCatalog } from './orders';
 
 function billNotification(bill, { me }) {
-  if (bill.paidAt) return null;
+  if (bill.paidAt || bill.history) return null;
   const t = i18n.getFixedT(null, 'money');
-  const amount = formatMoney(bill.totalKop);
-  const due = isPayable(bill)
-    ? t('notification.due', { amount, date: formatDate(bill.dueDate) })
-    : t('status.nothing');
+  const due =
+    bill.restKop > 0
+      ? t('notification.due', { amount: formatMoney(bill.restKop), date: formatDate(bill.dueDate) })
+      : t('status.nothing');
   return {
     id: `bill:${bill.id}:${bill.revision}`,
     category: 'bills',
@@ -25,12 +24,20 @@ function billNotification(bill, { me }) {
   };
 }
 
+// The manager's counts of refunds and unmatched payments come with `/me`.
+function refreshWithCounts() {
+  refreshMoney();
+  refreshMe();
+}
+
 export default {
   events: {
-    'bill.issued': ({ apartmentId }) => refreshBills(apartmentId),
-    'bill.paid': ({ apartmentId }) => refreshBills(apartmentId),
+    'bill.issued': refreshAccount,
+    'balance.changed': refreshAccount,
+    'tracking.changed': refreshMoney,
+    'accounts.changed': refreshWithCounts,
+    'refunds.changed': refreshWithCounts,
     'catalog.changed': refreshCatalog,
-    'refunds.changed': refreshRefunds,
   },
   notifications: {
     'bill.issued': billNotification,

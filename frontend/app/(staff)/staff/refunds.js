@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RefundCard from '@/components/money/RefundCard';
+import RefundCard from '@/components/money-staff/RefundCard';
 import Chips from '@/components/ui/Chips';
 import EmptyState from '@/components/ui/EmptyState';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
-import { useRefunds } from '@/hooks/money/useRefunds';
+import { useRefunds } from '@/hooks/money-staff/useRefunds';
 
 const renderRefund = ({ item }) => <RefundCard refund={item} />;
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AmountRow from '@/components/money/AmountRow';
 import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
+import { categoryName } from '@/services/money/words';
 import styles from './styles';
 
 export default function CategoryShares({ categories, totalKop }) {
@@ -13,7 +14,7 @@ export default function CategoryShares({ categories, totalKop }) {
     <Card>
       {largestFirst.map(({ category, amountKop }) => (
         <Stack key={category} gap="xs">
-          <AmountRow label={t(`categories.${category}`)} amountKop={amountKop} />
+          <AmountRow label={categoryName(category)} amountKop={amountKop} />
           <View style={styles.track}>
             {amountKop > 0 && <View style={[styles.share, { width: `${(100 * amountKop) / charged}%` }]} />}
           </View>

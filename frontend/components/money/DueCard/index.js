@@ -1,4 +1,3 @@
-import { isPayable } from '@ras/rules/bill';
 import { useTranslation } from 'react-i18next';
 import BillStatus from '@/components/money/BillStatus';
 import Card from '@/components/ui/Card';
@@ -7,29 +6,36 @@ import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { formatDate, formatMoney } from '@/services/format';
 
-/** An amount in large figures, with the status and date of the bill that matters most. */
-export default function DueCard({ label, amountKop, bill, isSum, note, children }) {
+/** What a bill asks for in large figures, or its total once it asks for nothing. */
+export default function DueCard({ bill, accountNo }) {
   const { t } = useTranslation('money');
   const cramped = useCramped();
-  const paid = bill.paidAt && t('paidOn', { date: formatDate(bill.paidAt) });
-  const due = isPayable(bill) && t(isSum ? 'firstDueBy' : 'dueBy', { date: formatDate(bill.dueDate) });
+  const isOwed = bill.restKop > 0;
+  const notes = [
+    accountNo && t('account', { number: accountNo }),
+    bill.paidOn && t('paidOn', { date: formatDate(bill.paidOn) }),
+    isOwed && t('dueBy', { date: formatDate(bill.dueDate) }),
+    isOwed && !bill.tracked && t('untrackedText'),
+    bill.history && bill.status !== 'paid' && t('historyText'),
+  ];
   return (
     <Card gradient>
       <Stack gap="xs">
         <Stack row spread gap="xs">
           <Text variant="label" tone="neutral">
-            {label}
+            {t(isOwed && bill.restKop !== bill.totalKop ? 'toPay' : 'bill')}
           </Text>
           <BillStatus bill={bill} />
         </Stack>
-        <Text variant={cramped ? 'title' : 'display'}>{formatMoney(amountKop)}</Text>
-        {[note, paid || due].filter(Boolean).map((line) => (
-          <Text key={line} tone="neutral">
-            {line}
+        <Text variant={cramped ? 'title' : 'display'}>
+          {formatMoney(isOwed ? bill.restKop : bill.totalKop)}
+        </Text>
+        {notes.filter(Boolean).map((note) => (
+          <Text key={note} tone="neutral">
+            {note}
           </Text>
         ))}
       </Stack>
-      {children}
     </Card>
   );
 }

@@ -1,17 +1,17 @@
 import { LIMITS } from '@ras/rules/limits';
+import { lastOrderDate } from '@ras/rules/order';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import PaymentsOff from '@/components/money/PaymentsOff';
-import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import DateField from '@/components/ui/DateField';
+import FormActions from '@/components/ui/FormActions';
+import FormDate from '@/components/ui/FormDate';
 import FormField from '@/components/ui/FormField';
-import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { usePaymentsEnabled } from '@/hooks/money/useBills';
 import { useOrderForm } from '@/hooks/money/useOrderForm';
 import { useToday } from '@/hooks/useToday';
-import { formatMoney, errorText } from '@/services/format';
+import { formatMoney } from '@/services/format';
 import { useConnection } from '@/stores/connection';
 
 const openPayment = (order) => router.replace({ pathname: '/pay', params: { orderId: order.id } });
@@ -23,23 +23,19 @@ function Fields({ item, apartment }) {
   const form = useOrderForm({ item, apartment, onPlaced: openPayment });
   return (
     <>
-      <DateField
-        label={t('order.date')}
-        value={form.values.date}
-        min={today}
-        error={form.submitCount > 0 ? form.errors.date : undefined}
-        onChange={(date) => form.setFieldValue('date', date)}
-      />
+      <FormDate form={form} name="date" label={t('order.date')} min={today} max={lastOrderDate(today)} />
       <FormField form={form} name="comment" label={t('order.comment')} limit={LIMITS.comment} multiline />
-      {form.status ? <Notice tone="danger" text={errorText(form.status)} /> : null}
       <Text variant="small" tone="secondary">
         {t(online ? 'order.terms' : 'order.offline')}
       </Text>
-      <Button
+      <FormActions
+        form={form}
         label={t('order.submit')}
-        busy={form.isSubmitting}
+        labels={{
+          anyway: t('order.submitFor', { amount: formatMoney(item.priceKop) }),
+          anew: t('order.another'),
+        }}
         disabled={!online}
-        onPress={form.handleSubmit}
       />
     </>
   );

@@ -9,7 +9,7 @@ import Text from '@/components/ui/Text';
 import { usePaymentsEnabled } from '@/hooks/money/useBills';
 import { useConnection } from '@/stores/connection';
 
-/** `subject` is `{ billId }` or `{ orderId }`. */
+/** `subject` is `{ billId, amountKop }` or `{ orderId }`. */
 export default function PayButton({ subject }) {
   const { t } = useTranslation('money');
   const paymentsEnabled = usePaymentsEnabled();

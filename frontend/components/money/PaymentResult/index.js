@@ -5,6 +5,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import Stack from '@/components/ui/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { errorText, formatMoney } from '@/services/format';
+import { refundReason } from '@/services/money/words';
 
 const LOOKS = {
   succeeded: { icon: 'checkmark-circle', tone: 'brand' },
@@ -15,16 +16,22 @@ const LOOKS = {
   already_paid: { icon: 'checkmark-circle', tone: 'brand' },
   order_cancelled: { icon: 'close-circle', tone: 'warning' },
   nothing_to_pay: { icon: 'checkmark-circle', tone: 'brand' },
+  amount_changed: { icon: 'information-circle', tone: 'warning' },
+  bill_is_history: { icon: 'information-circle', tone: 'info' },
+  refunded: { icon: 'arrow-undo', tone: 'brand' },
+  unknown: { icon: 'information-circle', tone: 'neutral', showsContacts: true },
   payments_off: { icon: 'information-circle', tone: 'info', showsContacts: true },
   notStarted: { icon: 'alert-circle', tone: 'danger', canRetry: true },
 };
 
 function ofPayment({ status, amountKop, refund }, t) {
-  if (!refund) return { kind: status, text: t(`result.${status}.text`, { amount: formatMoney(amountKop) }) };
+  const ended = LOOKS[status] ? status : 'unknown';
+  if (!refund) return { kind: ended, text: t(`result.${ended}.text`, { amount: formatMoney(amountKop) }) };
   const amount = formatMoney(refund.amountKop);
+  const kind = refund.returnedAt ? 'refunded' : 'refund';
   return {
-    kind: 'refund',
-    text: `${t(`refundReasons.${refund.reason}`)} ${t('result.refund.text', { amount })}`,
+    kind,
+    text: `${refundReason(refund.reason)} ${t(`result.${kind}.text`, { amount })}`,
   };
 }
 

@@ -5,8 +5,9 @@ import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { useMarkReturned } from '@/hooks/money/useRefunds';
+import { useMarkReturned } from '@/hooks/money-staff/useRefunds';
 import { formatDate, formatDateTime, formatMonth, formatMoney } from '@/services/format';
+import { refundReason } from '@/services/money/words';
 
 export default function RefundCard({ refund }) {
   const { t } = useTranslation('moneyStaff');
@@ -22,7 +23,7 @@ export default function RefundCard({ refund }) {
         <Text variant="label">
           {refund.orderTitle ?? t('refunds.bill', { month: formatMonth(refund.billMonth) })}
         </Text>
-        <Text>{t(`money:refundReasons.${refund.reason}`)}</Text>
+        <Text>{refundReason(refund.reason)}</Text>
         <Text variant="small" tone="secondary" selectable>
           {payer} · {formatDateTime(refund.createdAt)}
         </Text>

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { formatMoney } from '@/services/format';
-import { markRefundReturned, refundsQuery } from '@/services/money/payments';
+import { markRefundReturned, refundsQuery } from '@/services/money/staff';
 
 export const useRefunds = (returned) => useInfiniteQuery(refundsQuery(returned));
 

@@ -1,5 +1,6 @@
 import { addMonths, monthOf } from './calendar.js';
 
+export const MOST_CLOSING_READINGS = 100;
 const MONTHS_AHEAD = 2;
 
 export const latestOwnerMonth = (today) => addMonths(today, MONTHS_AHEAD);

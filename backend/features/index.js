@@ -11,6 +11,7 @@ import orders from './orders/index.js';
 import bills from './bills/index.js';
 import payments from './payments/index.js';
 import checkout from './checkout/index.js';
+import ownership from './ownership/index.js';
 import ratings from './ratings/index.js';
 import imports from './imports/index.js';
 import status from './status/index.js';
@@ -29,6 +30,7 @@ export const FEATURES = {
   bills,
   payments,
   checkout,
+  ownership,
   ratings,
   imports,
   status,

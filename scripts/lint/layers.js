@@ -12,7 +12,37 @@ const features = readdirSync(join(basePath, 'backend/features'), { withFileTypes
   .filter((entry) => entry.isDirectory())
   .map(({ name }) => name);
 
+// A feature imports only those before it, so no circle can form. One that is not listed can't be imported.
+const FEATURE_ORDER = [
+  'building',
+  'auth',
+  'media',
+  'meters',
+  'news',
+  'chat',
+  'payments',
+  'bills',
+  'orders',
+  'requests',
+  'ratings',
+  'checkout',
+  'ownership',
+  'imports',
+];
+
+function mayImport(feature, other) {
+  const [own, theirs] = [feature, other].map((name) => FEATURE_ORDER.indexOf(name));
+  return feature === other || (theirs >= 0 && (own < 0 || theirs < own));
+}
+
 const featureZones = features.flatMap((feature) => [
+  ...features
+    .filter((other) => !mayImport(feature, other))
+    .map((other) => ({
+      target: `backend/features/${feature}`,
+      from: `backend/features/${other}`,
+      message: `This could close a circle: ${other} is not before ${feature} in FEATURE_ORDER.`,
+    })),
   {
     target: `backend/features/!(${feature})/**/*`,
     from: `backend/features/${feature}`,

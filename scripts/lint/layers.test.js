@@ -10,13 +10,18 @@ const FORBIDDEN = {
   'rules/new.js': ['../backend/platform/time.js', '../frontend/services/http.js', 'node:fs', 'kysely'],
   'backend/platform/new.js': ['../features/bills/api.js', '../demo/seed.js', '../testing/clock.js'],
   'backend/features/bills/new.js': [
-    '../orders/orders.js',
+    '../payments/refunds.js',
+    '../orders/api.js',
     './index.js',
     '../../server.js',
     '../../testing/clock.js',
     '../../../frontend/services/delivery/backoff.js',
     'fast-check',
   ],
+  // Each of these imports the other, or a feature that does.
+  'backend/features/payments/new.js': ['../bills/api.js', '../orders/api.js'],
+  'backend/features/orders/new.js': ['../requests/api.js'],
+  'backend/features/building/new.js': ['../meters/api.js'],
   'backend/features/meters/new.js': ['./board-routes.js'],
   'backend/features/meters/export/new.js': ['../board-routes.js', '../../bills/store.js'],
   'frontend/app/new.js': ['@/services/http', 'axios', '../../backend/platform/time.js', '@/testing/phone'],
@@ -34,7 +39,7 @@ const FORBIDDEN = {
 
 const ALLOWED = {
   'backend/features/bills/new.js': [
-    '../orders/api.js',
+    '../payments/api.js',
     '../../platform/time.js',
     '@ras/rules/bill',
     'kysely',

@@ -1,6 +1,6 @@
 import { scope } from '../../platform/access/rules.js';
 import { findRow } from '../../platform/database/queries.js';
-import { nothing, page, whole } from '../../platform/http/answers.js';
+import { file, nothing, page, whole } from '../../platform/http/answers.js';
 import {
   editing,
   flag,
@@ -8,13 +8,15 @@ import {
   integer,
   month,
   object,
+  oneOf,
   orNull,
   paging,
   repeatable,
 } from '../../platform/http/schemas.js';
+import { TABLE_FORMATS, TABLE_TYPES, sendTable } from '../../platform/tables/write.js';
 import { bankPayment, debt, loadAnswer, trackingAnswer } from './answers.js';
 import { assignPayment, listUnmatched } from './bank-payments.js';
-import { listDebts } from './debts.js';
+import { debtsTable, listDebts } from './debts.js';
 import { listLoads, takeBack } from './loads.js';
 import { withdrawBill } from './store.js';
 import { changeTracking, describeTracking } from './tracking.js';
@@ -49,6 +51,17 @@ export const managerRoutes = ({ db, write, writeOnce }) => ({
     query: paging(100),
     returns: page(debt, { tracked: flag, count: whole, dueKop: whole, overdueKop: whole }),
     handler: ({ query }) => listDebts(db, query),
+  },
+  'GET /debts/export': {
+    ...manager,
+    summary: 'Who owes, as a table in the order of the apartments',
+    query: {
+      'format?': { ...oneOf(TABLE_FORMATS), default: 'csv' },
+      'language?': { ...oneOf(['ru', 'en']), default: 'ru' },
+    },
+    returns: file(...Object.values(TABLE_TYPES)),
+    handler: async ({ query: { format, language } }, reply) =>
+      sendTable(reply, { name: 'debts', format }, await debtsTable(db, language)),
   },
   'GET /loads': {
     ...manager,

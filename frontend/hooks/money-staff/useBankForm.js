@@ -1,7 +1,7 @@
 import { BANK_FIELDS, BANK_LIMITS, bankProblems, tidyBank } from '@ras/rules/bank';
 import { useTranslation } from 'react-i18next';
 import { useServerForm } from '@/hooks/useServerForm';
-import { saveBank } from '@/services/money/staff';
+import { changeSettings } from '@/services/building';
 import { showToast } from '@/stores/feedback';
 
 const isBlank = (values) => Object.values(tidyBank(values)).every((value) => value === '');
@@ -27,7 +27,7 @@ export function useBankForm(settings) {
       isBlank(values) && { title: t('bank.removeQuestion'), confirmLabel: t('delete'), destructive: true },
     namespace: 'moneyStaff',
     submit: (values, { clientId, version }) =>
-      saveBank({ clientId, version, bank: isBlank(values) ? null : tidyBank(values) }),
+      changeSettings({ clientId, version, bank: isBlank(values) ? null : tidyBank(values) }),
     onSaved: () => showToast(t('saved')),
   });
 }

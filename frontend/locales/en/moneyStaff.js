@@ -117,6 +117,7 @@ export default {
     accountNo: 'New account (optional)',
     accountHint: 'If the account stays, ask the accountant not to carry the old debt on it.',
     readings: 'Closing readings (optional)',
+    badReading: 'Enter a number, such as 125.5.',
     lastValue: 'Last reading: {{value}}',
     submit: 'Change the owner',
     question: 'Change the owner?',

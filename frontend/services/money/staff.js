@@ -26,7 +26,6 @@ export const withdrawBill = ({ id, revision }) => change('DELETE', `/bills/${id}
 export const takeLoadBack = (id) => change('DELETE', `/loads/${id}`);
 export const assignPayment = (id, fields) => change('PUT', `/bank-payments/${id}/apartment`, fields);
 export const saveTracking = (fields) => change('PUT', '/tracking', fields);
-export const saveBank = (fields) => change('PATCH', '/settings', fields);
 
 /** It changes the apartment's links and meters too. */
 export const changeOwner = (apartmentId, fields) =>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/modals/Sheet';
 import UnmatchedPayment from '@/components/money-staff/UnmatchedPayment';
@@ -6,7 +5,7 @@ import ListRow from '@/components/ui/ListRow';
 import QueryState from '@/components/ui/QueryState';
 import SearchField from '@/components/ui/SearchField';
 import Text from '@/components/ui/Text';
-import { useApartments } from '@/hooks/building/useApartments';
+import { useApartmentSearch } from '@/hooks/building/useApartments';
 import { useAssignment } from '@/hooks/money-staff/useAccounts';
 import { listItems } from '@/services/cache';
 
@@ -14,8 +13,7 @@ const MOST_SHOWN = 5;
 
 export default function AssignSheet({ payment, onClose }) {
   const { t } = useTranslation('moneyStaff');
-  const [search, setSearch] = useState('');
-  const query = useApartments(search);
+  const { search, setSearch, query } = useApartmentSearch();
   const { start } = useAssignment(onClose);
   const found = listItems(query.data).slice(0, MOST_SHOWN);
   const renderApartment = (apartment) => (

@@ -1,7 +1,10 @@
-import { MINUTE_MS } from './durations.js';
+import { DAY_MS, MINUTE_MS } from './durations.js';
 import { LIMITS } from './limits.js';
 
 export const UPDATE_LIMITS = { text: 500, perPost: 50 };
+export const DOCUMENT_LIMITS = { perPost: 5, bytes: 10 * 1024 * 1024, name: 120 };
+export const CHOSEN_LIMITS = { apartments: 500, text: 3000 };
+export const MEETING_NOTICE_DAYS = 10;
 
 // Two parts of a Cyrillic text message.
 const TEXT_MESSAGE_LENGTH = 134;
@@ -31,6 +34,22 @@ export function postProblems(post) {
     textUnread: post.textUnread && !post.urgent && 'not_urgent',
   };
   return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
+}
+
+/** An outage may not be given times by which it is over when residents hear of it. */
+export function endsBeforeItIsOut(before, post, now) {
+  const isRetimed = ['kind', 'endsAt', 'publishAt'].some((name) => post[name] !== before[name]);
+  const outAt = Math.max(now, Date.parse(post.publishAt) || 0);
+  return post.kind === 'outage' && isRetimed && Date.parse(post.endsAt) <= outAt;
+}
+
+/** What is allowed but likely a mistake, about a start that is new or goes out at a new time. Null for nothing. */
+export function startDoubt(before, post, now) {
+  if (['kind', 'startsAt', 'publishAt'].every((name) => post[name] === before[name])) return null;
+  const notice = Date.parse(post.startsAt) - Math.max(now, Date.parse(post.publishAt) || 0);
+  if (post.kind === 'outage') return notice < -2 * DAY_MS ? 'began_long_ago' : null;
+  if (notice < 0) return 'meeting_past';
+  return notice < MEETING_NOTICE_DAYS * DAY_MS ? 'short_notice' : null;
 }
 
 /** The names of a template's blanks, written as `[name]`, each once. */

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { blanksIn, fillBlanks, postProblems, urgentText } from './news-input.js';
-import { currentOutages, inFeedOrder, outageState, searchFor, searchableText } from './news.js';
+import { blanksIn, fillBlanks, postProblems, startDoubt, urgentText } from './news-input.js';
+import { searchFor, searchableText } from './news-search.js';
+import { currentOutages, inFeedOrder, outageState } from './news.js';
 
 const SEEDED = { seed: 3 };
 const at = Date.parse;
@@ -27,9 +28,55 @@ test('an outage is near for two days, runs from its start, and ends at its end',
   assert.equal(outageState({ ...outage, restoredAt: outage.startsAt }, at(outage.startsAt)), 'restored');
 });
 
-test("Home has only the outages of the apartment's own entrance", () => {
-  const posts = [{ ...outage, entrances: [2] }, outage, { kind: 'meeting', startsAt: outage.startsAt }];
-  assert.deepEqual(currentOutages(posts, 1, at(outage.startsAt)), [outage]);
+test("Home has the outages of all of a person's apartments, and a restored one for an hour, last", () => {
+  const homes = [
+    { id: 'a', entrance: 1 },
+    { id: 'b', entrance: 3 },
+  ];
+  const restored = { ...outage, restoredAt: '2027-01-20T07:00:00Z' };
+  const own = [
+    outage,
+    { ...outage, entrances: [3] },
+    { ...outage, isForChosen: true },
+    { ...outage, isForChosen: true, apartmentIds: ['b'] },
+  ];
+  const others = [
+    { ...outage, entrances: [2] },
+    { ...outage, isForChosen: true, apartmentIds: ['c'] },
+    { kind: 'meeting', startsAt: outage.startsAt },
+  ];
+  const posts = [restored, ...others, ...own];
+  assert.deepEqual(currentOutages(posts, homes, at('2027-01-20T07:59:00Z')), [...own, restored]);
+  assert.deepEqual(currentOutages(posts, homes, at('2027-01-20T08:00:00Z')), own);
+});
+
+test('a word finds its other forms, and not other words', () => {
+  const text = searchableText({
+    title: 'Отключение горячей воды',
+    body: 'Поверка счётчиков. Газон.',
+    updates: [],
+  });
+  const found = (query) => searchFor(query)(text);
+  assert.deepEqual(
+    ['вода', 'горячая вода,', 'ОТКЛЮЧЕНИЯ', 'счетчики', 'водой', 'отключ'].filter((query) => !found(query)),
+    [],
+  );
+  assert.deepEqual(['холодная вода', 'водитель', 'газа', 'горе'].filter(found), []);
+});
+
+test('a new start raises a doubt when it is long past, or gives under ten days’ notice of a meeting', () => {
+  const now = at('2027-01-10T06:00:00Z');
+  const meeting = { kind: 'meeting', startsAt: outage.startsAt };
+  const doubts = [
+    meeting,
+    { ...meeting, publishAt: '2027-01-10T06:01:00Z' },
+    { ...meeting, startsAt: '2026-01-20T06:00:00Z' },
+    { ...meeting, startsAt: null },
+    { ...outage, startsAt: '2026-01-20T06:00:00Z' },
+    { ...outage, startsAt: '2027-01-10T01:00:00Z' },
+  ].map((post) => startDoubt({}, post, now));
+  assert.deepEqual(doubts, [null, 'short_notice', 'meeting_past', null, 'began_long_ago', null]);
+  assert.equal(startDoubt(meeting, meeting, at(meeting.startsAt) - 1), null);
 });
 
 test('any piece of a post finds it, in either case', () => {

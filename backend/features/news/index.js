@@ -1,37 +1,41 @@
 import { LIMITS } from '@ras/rules/limits';
 import { POST_KINDS } from '@ras/rules/news';
+import { isStaff } from '@ras/rules/roles';
 import { scope } from '../../platform/access/rules.js';
-import { flag, oneOf, paging, seq, text } from '../../platform/http/schemas.js';
-import { createBoard, isAddressed, mayOpen } from './board.js';
+import { mapOf, page, whole } from '../../platform/http/answers.js';
+import { flag, object, oneOf, paging, seq, text } from '../../platform/http/schemas.js';
 import { postPresenters } from './events.js';
 import { managerRoutes } from './manager-routes.js';
 import { feedJson } from './pages.js';
-import { createReadTests, forgetReader, markAllRead, markRead } from './reads.js';
-import { presentPost } from './store.js';
+import { createPostCache, isAddressed, mayOpen } from './post-cache.js';
+import { postAnswer, presentPost } from './present.js';
+import { createReadTests, forgetReader, markAllRead, markRead, noteEarlierReader } from './reads.js';
+import { findPost } from './store.js';
 import { sendUrgentTexts } from './texts.js';
-import { catchUpPost, isOverdue } from './writing.js';
+import { catchUpPost, isOverdue } from './saving.js';
 
 const EVERY_TEN_SECONDS = '*/10 * * * * *';
+const unreadAnswer = object({ editions: mapOf(whole) });
 
 export default function news(context) {
   const { write, feed } = context;
-  const board = createBoard(context);
+  const allPosts = createPostCache(context);
   const readTestOf = createReadTests(context);
 
   async function openPost(viewer, id) {
-    const post = (await board()).byId.get(id);
+    const post = (await allPosts()).byId.get(id);
     return mayOpen(viewer, post) ? post : null;
   }
-  const postScope = scope.custom('entrance', (_db, { viewer, params }) => openPost(viewer, params.id));
+  const postScope = scope.custom('audience', (_db, { viewer, params }) => openPost(viewer, params.id));
 
   const describePost = async (viewer, post) => ({
-    ...presentPost(post),
+    ...presentPost(post, isStaff(viewer.role)),
     read: (await readTestOf(viewer))(post),
   });
 
   async function unreadPosts(viewer) {
     const isRead = await readTestOf(viewer);
-    return (await board()).published.filter((post) => !isRead(post) && isAddressed(viewer, post));
+    return (await allPosts()).published.filter((post) => !isRead(post) && isAddressed(viewer, post));
   }
 
   const unreadEditions = async (viewer) => ({
@@ -39,21 +43,25 @@ export default function news(context) {
   });
 
   async function readOne({ viewer, row, body }) {
-    const isCurrent = row.edition !== null && (body.edition ?? row.edition) === row.edition;
-    if (isCurrent) await write((tx) => markRead(tx, viewer.id, row));
+    const edition = body.edition ?? row.edition;
+    await write(async (tx) => {
+      const post = await findPost(tx, row.id);
+      if (post?.state !== 'published' || edition > post.edition) return;
+      await (edition === post.edition ? markRead : noteEarlierReader)(tx, viewer.id, post);
+    });
     await feed.settle();
     return describePost(viewer, row);
   }
 
   async function readAll({ viewer, body }) {
-    const upTo = Math.min(body.upTo ?? Infinity, (await board()).stamp);
+    const upTo = Math.min(body.upTo ?? Infinity, (await allPosts()).stamp);
     await write((tx) => markAllRead(tx, viewer.id, upTo));
     await feed.settle();
     return unreadEditions(viewer);
   }
 
   async function catchUpPosts() {
-    const { scheduled, everPinned } = await board();
+    const { scheduled, everPinned } = await allPosts();
     for (const { id } of [...scheduled, ...everPinned].filter(isOverdue))
       await write((tx) => catchUpPost(tx, id));
   }
@@ -65,29 +73,33 @@ export default function news(context) {
         role: 'member',
         scope: scope.self,
         query: { ...paging(), 'q?': text(LIMITS.postTitle), 'kind?': oneOf(POST_KINDS), 'unread?': flag },
+        returns: page(postAnswer),
         async handler({ viewer, query }, reply) {
-          const page = feedJson(await board(), viewer, await readTestOf(viewer), query);
+          const json = feedJson(await allPosts(), viewer, await readTestOf(viewer), query);
           reply.type('application/json; charset=utf-8');
-          return page;
+          return json;
         },
       },
       'GET /news/unread': {
         summary: 'The edition of every unread post, by its id',
         role: 'member',
         scope: scope.self,
+        returns: unreadAnswer,
         handler: ({ viewer }) => unreadEditions(viewer),
       },
       'GET /news/:id': {
         summary: 'One post',
         role: 'member',
         scope: postScope,
+        returns: postAnswer,
         handler: ({ viewer, row }) => describePost(viewer, row),
       },
       'POST /news/:id/read': {
-        summary: 'Mark a post read. A mark for an earlier edition changes nothing',
+        summary: 'Mark a post read. After a mark for an earlier edition it stays unread',
         role: 'member',
         scope: postScope,
         body: { 'edition?': seq },
+        returns: postAnswer,
         handler: readOne,
       },
       'POST /news/read-all': {
@@ -95,11 +107,12 @@ export default function news(context) {
         role: 'member',
         scope: scope.self,
         body: { 'upTo?': seq },
+        returns: unreadAnswer,
         handler: readAll,
       },
-      ...managerRoutes(context, { board, postScope }),
+      ...managerRoutes(context, { allPosts, postScope }),
     },
-    events: postPresenters(board),
+    events: postPresenters(allPosts),
     photos: { post: async (viewer, id) => (await openPost(viewer, id)) !== null },
     jobs: [
       { name: 'publish scheduled posts and end pins', every: EVERY_TEN_SECONDS, run: catchUpPosts },

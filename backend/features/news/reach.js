@@ -1,61 +1,114 @@
 import { groupBy } from '@ras/rules/lists';
-import { describeTexts } from '../../platform/texts/queue.js';
-import { activeLinks } from '../building/api.js';
-import { hasMarked } from './reads.js';
+import { wantsTexts } from '@ras/rules/news';
+import { many, moment, string, whole } from '../../platform/http/answers.js';
+import { flag, object, orNull } from '../../platform/http/schemas.js';
+import { TEXTS_FIELDS, areTextsSetUp, describeTexts } from '../../platform/texts/queue.js';
+import { apartmentsWithApp } from '../building/api.js';
+import { apartmentsIn, linksIn, readTypedApartments } from './audience.js';
+import { managedAnswer, presentToManager } from './present.js';
+import { hasMarked, hasSeen } from './reads.js';
+import { findPost, requirePost } from './store.js';
+import { stillToText, topicOf } from './texts.js';
 
-const within = (query, entrances) =>
-  entrances?.length ? query.where('apartments.entrance', 'in', entrances) : query;
+export const REACH_COUNTS = { apartments: whole, readIn: whole };
 
-const apartmentsIn = (db, entrances) => within(db.selectFrom('apartments'), entrances);
-export const linksIn = (db, entrances) => within(activeLinks(db), entrances);
+export const audienceAnswer = object({
+  apartments: whole,
+  linkedApartments: whole,
+  apartmentsWithApp: whole,
+  people: whole,
+  peopleToText: whole,
+  areTextsSetUp: flag,
+  unknown: many(string),
+});
+
+export const reachAnswer = object({
+  post: managedAnswer,
+  ...REACH_COUNTS,
+  apartmentsWithApp: whole,
+  latestReadIn: whole,
+  unread: many(
+    object({ id: string, number: string, entrance: orNull(whole), hasApp: flag, phones: many(string) }),
+  ),
+  texts: object({ dueAt: orNull(moment), ...TEXTS_FIELDS }),
+});
 
 async function countDistinct(query, column) {
   const { count } = await query.select((eb) => eb.fn.count(column).distinct().as('count')).executeTakeFirst();
   return Number(count);
 }
 
-const readLinks = (db, post) => linksIn(db, post.entrances).where(hasMarked(post.edition));
+const countWithApp = (db, audience) =>
+  countDistinct(apartmentsIn(db, audience).where('id', 'in', apartmentsWithApp(db)), 'id');
 
-/** Whom a post for these entrances would reach. */
-export async function describeAudience(db, entrances) {
+const countReaders = (db, post, hasRead) =>
+  post.edition ? countDistinct(linksIn(db, post).where(hasRead), 'apartmentId') : 0;
+
+/** Whom a post would reach. With `postId`, `peopleToText` leaves out who has seen that post or been texted of it. */
+export async function describeAudience({ db, config }, { entrances = null, apartmentList, postId }) {
+  const { ids = null, unknown = [] } =
+    apartmentList === undefined ? {} : await readTypedApartments(db, apartmentList);
+  const audience = { entrances, apartmentIds: ids };
+  const post = postId && (await findPost(db, postId));
+  const people = await countDistinct(linksIn(db, audience), 'userId');
   return {
-    apartments: await countDistinct(apartmentsIn(db, entrances), 'id'),
-    linkedApartments: await countDistinct(linksIn(db, entrances), 'apartmentId'),
-    people: await countDistinct(linksIn(db, entrances), 'userId'),
+    apartments: await countDistinct(apartmentsIn(db, audience), 'id'),
+    linkedApartments: await countDistinct(linksIn(db, audience), 'apartmentId'),
+    apartmentsWithApp: await countWithApp(db, audience),
+    people,
+    peopleToText: post?.edition ? await countDistinct(stillToText(db, post, audience), 'userId') : people,
+    areTextsSetUp: areTextsSetUp(config),
+    unknown,
   };
 }
 
-/** An apartment has read a post once any of its residents has. */
-export async function countReach(db, post) {
-  return {
-    apartments: await countDistinct(apartmentsIn(db, post.entrances), 'id'),
-    readIn: post.edition ? await countDistinct(readLinks(db, post), 'apartmentId') : 0,
-  };
-}
+/** An apartment has read a post once any of its residents has, in any edition. */
+export const countReach = async (db, post) => ({
+  apartments: await countDistinct(apartmentsIn(db, post), 'id'),
+  readIn: await countReaders(db, post, hasSeen(post)),
+});
 
 async function unreadApartments(db, post) {
-  const apartments = await apartmentsIn(db, post.entrances)
+  const apartments = await apartmentsIn(db, post)
     .select(['id', 'number', 'entrance'])
-    .where('id', 'not in', readLinks(db, post).select('apartmentId'))
+    .where('id', 'not in', linksIn(db, post).where(hasSeen(post)).select('apartmentId'))
     .orderBy('sortKey')
     .execute();
 
-  const links = await linksIn(db, post.entrances).select(['apartmentId', 'phone']).orderBy('phone').execute();
+  const links = await linksIn(db, post)
+    .select(['apartmentId', 'phone', 'hasSignedIn'])
+    .orderBy('phone')
+    .execute();
   const linksOf = groupBy(links, 'apartmentId');
-  const phonesOf = ({ id }) => (linksOf.get(id) ?? []).map(({ phone }) => phone);
-  return apartments.map((apartment) => ({ ...apartment, phones: phonesOf(apartment) }));
+  return apartments.map((apartment) => {
+    const own = linksOf.get(apartment.id) ?? [];
+    return {
+      ...apartment,
+      hasApp: own.some((link) => link.hasSignedIn),
+      phones: own.map(({ phone }) => phone),
+    };
+  });
 }
 
-export async function describeReach(context, post) {
+/** The time of the next texts, but only while someone would get one. */
+async function textsDueAt(db, post) {
+  const isPromised =
+    post.textsDueAt &&
+    wantsTexts(post, Date.parse(post.textsDueAt)) &&
+    (await countDistinct(stillToText(db, post), 'userId')) > 0;
+  return isPromised ? post.textsDueAt : null;
+}
+
+export async function describeReach(context, id) {
   const { db } = context;
-  const { textsDueAt } = await db
-    .selectFrom('posts')
-    .select('textsDueAt')
-    .where('id', '=', post.id)
-    .executeTakeFirst();
+  // The cached post doesn't follow its texts.
+  const post = await requirePost(db, id);
   return {
+    post: await presentToManager(db, post),
     ...(await countReach(db, post)),
+    apartmentsWithApp: await countWithApp(db, post),
+    latestReadIn: await countReaders(db, post, hasMarked(post.edition)),
     unread: post.edition ? await unreadApartments(db, post) : [],
-    texts: { dueAt: textsDueAt, ...(await describeTexts(context, { kind: 'post', subject: post.id })) },
+    texts: { dueAt: await textsDueAt(db, post), ...(await describeTexts(context, topicOf(post))) },
   };
 }

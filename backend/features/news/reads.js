@@ -1,12 +1,16 @@
+import { DAY_MS } from '@ras/rules/durations';
 import { isPinned } from '@ras/rules/news';
+import { sql } from 'kysely';
 import { cachedByUser } from '../../platform/access/user-cache.js';
 import { prepared } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
-import { joinedAt } from './board.js';
+import { linksIn } from './audience.js';
+import { joinedAt } from './post-cache.js';
 
 // A mark names an edition, not a post. Notifying again starts a new edition, which no earlier mark covers.
 const READ = 'news.read';
+const MARKS_CARRIED = 'news.marks_carried';
 
 const selectMarks = prepared((db, { userId }) =>
   db.selectFrom('readMarks').select('edition').where('userId', '=', userId).orderBy('edition'),
@@ -31,18 +35,28 @@ function holds(sorted, value) {
   return sorted[low] === value;
 }
 
+const concernsNewcomers = (post, now) => isPinned(post, now) || (post.urgent && now < post.edition + DAY_MS);
+
 /** Gives `readTestOf(viewer)`, which resolves to `(post) => read`. A user's marks are kept until they change. */
 export function createReadTests({ db, feed }) {
   const isMark = ({ type }) => type === READ;
-  const marksOf = cachedByUser(feed, isMark, (userId) => loadMarks(db, userId));
+  const slotOf = cachedByUser(feed, isMark, async () => ({}));
+  // Carrying marks over changes everyone's at once.
+  const currentEra = feed.cached([MARKS_CARRIED], async () => Symbol());
+
+  async function marksOf(userId) {
+    const [slot, era] = [await slotOf(userId), await currentEra()];
+    if (slot.era !== era) Object.assign(slot, { marks: await loadMarks(db, userId), era });
+    return slot.marks;
+  }
 
   return async (viewer) => {
     const { upTo, editions } = await marksOf(viewer.id);
-    const joined = Date.parse(joinedAt(viewer));
+    const joined = joinedAt(viewer);
     const now = Date.now();
     return (post) =>
       post.edition <= upTo ||
-      (post.edition < joined && !isPinned(post, now)) ||
+      (post.edition < joined && !concernsNewcomers(post, now)) ||
       holds(editions, post.edition);
   };
 }
@@ -72,7 +86,7 @@ export async function markAllRead(tx, userId, upTo) {
 }
 
 export async function forgetReader(tx, userId) {
-  for (const table of ['readMarks', 'readAllMarks'])
+  for (const table of ['readMarks', 'readAllMarks', 'earlierReaders'])
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
@@ -82,3 +96,42 @@ export const hasMarked = (edition) => (eb) =>
     eb('users.id', 'in', eb.selectFrom('readMarks').select('userId').where('edition', '=', edition)),
     eb('users.id', 'in', eb.selectFrom('readAllMarks').select('userId').where('upTo', '>=', edition)),
   ]);
+
+/** For a query over `users`: whether that user has read the post in any edition. */
+export const hasSeen = (post) => (eb) =>
+  eb.or([
+    hasMarked(post.edition)(eb),
+    eb('users.id', 'in', eb.selectFrom('earlierReaders').select('userId').where('postId', '=', post.id)),
+  ]);
+
+/** For a mark that comes after the post has moved on to another edition. */
+export const noteEarlierReader = (tx, userId, post) =>
+  tx
+    .insertInto('earlierReaders')
+    .values({ postId: post.id, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+// "Mark all read" also covers posts that were never addressed to that user.
+const readersOf = (tx, post) =>
+  tx
+    .selectFrom('users')
+    .where(hasMarked(post.edition))
+    .where((eb) => eb('role', '!=', 'resident').or('users.id', 'in', linksIn(tx, post).select('userId')));
+
+const addReaders = (tx, post, table, column, value) =>
+  tx
+    .insertInto(table)
+    .columns(['userId', column])
+    .expression(readersOf(tx, post).select(['users.id', sql.lit(value).as(column)]))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+/** Call it when a post gets a new edition or audience, so that who has seen it is not forgotten. */
+export const rememberReaders = (tx, post) => addReaders(tx, post, 'earlierReaders', 'postId', post.id);
+
+/** For an edition that is new only to people whom the post did not reach before. */
+export async function carryMarks(tx, before, edition) {
+  await addReaders(tx, before, 'readMarks', 'edition', edition);
+  await publish(tx, to.servers, MARKS_CARRIED);
+}

@@ -93,22 +93,19 @@ test('reach counts apartments, and lists those where nobody has read', async (t)
   const empty = await addApartment({ entrance: 1 });
   await link(await addApartment({ entrance: 2 }), reader.phone);
 
-  assert.deepEqual(await manager.get('/news/audience?entrances=1'), {
-    apartments: 3,
-    linkedApartments: 2,
-    people: 3,
-  });
-  assert.deepEqual(await manager.get('/news/audience'), { apartments: 4, linkedApartments: 3, people: 3 });
+  const counts = ({ apartments, linkedApartments, people }) => [apartments, linkedApartments, people];
+  assert.deepEqual(counts(await manager.get('/news/audience?entrances=1')), [3, 2, 3]);
+  assert.deepEqual(counts(await manager.get('/news/audience')), [4, 3, 3]);
 
   const { id } = await postAs(manager, 'a', { entrances: [1] });
   await reader.post(`/news/${id}/read`);
   const reach = await manager.get(`/news/${id}/reach`);
   assert.deepEqual([reach.readIn, reach.apartments], [1, 3]);
   assert.deepEqual(
-    reach.unread.map(({ number, phones }) => [number, phones]),
+    reach.unread.map(({ number, phones, hasApp }) => [number, phones, hasApp]),
     [
-      [silent.apartment.number, [silent.phone]],
-      [empty.number, []],
+      [silent.apartment.number, [silent.phone], true],
+      [empty.number, [], false],
     ],
   );
 

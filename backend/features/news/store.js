@@ -1,4 +1,3 @@
-import { isPinned } from '@ras/rules/news';
 import { findRow, prepared } from '../../platform/database/queries.js';
 import { notFound } from '../../platform/refusal.js';
 
@@ -8,6 +7,8 @@ export const postFromRow = (row) => ({
   pinned: row.pinned === 1,
   textUnread: row.textUnread === 1,
   entrances: row.entrances && JSON.parse(row.entrances),
+  apartmentIds: row.apartmentIds && JSON.parse(row.apartmentIds),
+  files: JSON.parse(row.files),
   pinHistory: JSON.parse(row.pinHistory),
   updates: JSON.parse(row.updates),
 });
@@ -18,6 +19,8 @@ export const rowOfPost = (post) => ({
   pinned: Number(post.pinned),
   textUnread: Number(post.textUnread),
   entrances: post.entrances && JSON.stringify(post.entrances),
+  apartmentIds: post.apartmentIds && JSON.stringify(post.apartmentIds),
+  files: JSON.stringify(post.files),
   pinHistory: JSON.stringify(post.pinHistory),
   updates: JSON.stringify(post.updates),
 });
@@ -28,6 +31,8 @@ export const BLANK_POST = {
   imageKey: null,
   urgent: false,
   entrances: null,
+  apartmentIds: null,
+  files: [],
   pinned: false,
   pinnedUntil: null,
   pinHistory: [],
@@ -38,6 +43,7 @@ export const BLANK_POST = {
   updates: [],
   publishAt: null,
   publishedAt: null,
+  orderedAt: null,
   editedAt: null,
   textUnread: false,
   textsDueAt: null,
@@ -63,30 +69,3 @@ export const insertPost = (tx, post) => tx.insertInto('posts').values(rowOfPost(
 
 export const updatePost = (tx, post) =>
   tx.updateTable('posts').set(rowOfPost(post)).where('id', '=', post.id).execute();
-
-/** What every reader is shown, but for `pinned`, which also depends on the time. */
-export const timelessFields = (post) => ({
-  id: post.id,
-  kind: post.kind,
-  title: post.title,
-  body: post.body,
-  imageKey: post.imageKey,
-  urgent: post.urgent,
-  entrances: post.entrances,
-  pinnedUntil: post.pinnedUntil,
-  publishedAt: post.publishedAt,
-  editedAt: post.editedAt,
-  edition: post.edition,
-  authorId: post.authorId,
-  updates: post.updates,
-  ...(post.kind !== 'notice' && { startsAt: post.startsAt }),
-  ...(post.kind === 'outage' && { service: post.service, endsAt: post.endsAt, restoredAt: post.restoredAt }),
-});
-
-export const presentPost = (post) => ({ ...timelessFields(post), pinned: isPinned(post, Date.now()) });
-
-export const presentToManager = (post) => ({
-  ...presentPost(post),
-  publishAt: post.publishAt,
-  textUnread: post.textUnread,
-});

@@ -1,143 +1,115 @@
 import { randomUUID } from 'node:crypto';
-import { TEXT_DELAY_MS, isPinned } from '@ras/rules/news';
-import { UPDATE_LIMITS, postProblems } from '@ras/rules/news-input';
-import { to } from '../../platform/events/audiences.js';
-import { publish } from '../../platform/events/log.js';
+import { eventEnd, isEventAhead, isPinned, restorationAfterEdit } from '@ras/rules/news';
+import { UPDATE_LIMITS, endsBeforeItIsOut, postProblems } from '@ras/rules/news-input';
 import { attachPhotos } from '../../platform/media/attachments.js';
 import { Refusal } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
-import { POST_EVENTS } from './board.js';
-import { markRead } from './reads.js';
-import { BLANK_POST, findPost, insertPost, nextStamp, requirePost, updatePost } from './store.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
+import { chosenApartments } from './audience.js';
+import { versionOfPost } from './present.js';
+import { isDue, savePost } from './saving.js';
+import { BLANK_POST, requirePost } from './store.js';
 
 const INSTANTS = ['pinnedUntil', 'publishAt', 'startsAt', 'endsAt'];
-const CONTENT = ['kind', 'title', 'body', 'imageKey', 'service', 'startsAt', 'endsAt'];
+const CONTENT = ['kind', 'title', 'body', 'imageKey', 'files', 'service', 'startsAt', 'endsAt'];
 const PROBLEMS = {
   required: 'is required',
   too_long: 'is too long',
   before_start: 'must be after startsAt',
+  over: 'must be after the post goes out. To end an outage early, mark it restored',
   not_urgent: 'is only for an urgent post',
 };
 
-const wantsTexts = (post) => post.state === 'published' && post.urgent && post.textUnread;
-const isDue = (post) => !post.publishAt || Date.parse(post.publishAt) <= Date.now();
-const setImage = (tx, viewer, { id, imageKey }) =>
-  attachPhotos(tx, viewer, { kind: 'post', subjectId: id }, [imageKey]);
+const stored = (time) => time && instant(Date.parse(time));
+const contentOf = (post) => JSON.stringify(CONTENT.map((name) => post[name]));
+
+/** Unless a time is given, the pin of a meeting or an outage ends with it, and follows it when it moves. */
+function pinEnd(before, post, fields) {
+  const now = Date.now();
+  if (!post.pinned) return null;
+  if (fields.pinnedUntil !== undefined) return post.pinnedUntil;
+  if (fields.pinned && !isPinned(before, now)) return isEventAhead(post, now) ? eventEnd(post) : null;
+  return before.pinnedUntil && before.pinnedUntil === eventEnd(before) ? eventEnd(post) : before.pinnedUntil;
+}
 
 function withFields(before, fields) {
   const post = { ...before, ...fields };
-  for (const name of INSTANTS) post[name] &&= instant(Date.parse(post[name]));
+  for (const name of INSTANTS) post[name] = stored(post[name]);
   post.entrances = post.entrances?.length ? [...new Set(post.entrances)].sort((a, b) => a - b) : null;
   if (fields.urgent === false) post.textUnread = fields.textUnread ?? false;
-  const isPinnedAnew = fields.pinned && fields.pinnedUntil === undefined && !isPinned(before, Date.now());
-  if (!post.pinned || isPinnedAnew) post.pinnedUntil = null;
-  if (post.kind !== 'outage') Object.assign(post, { service: null, endsAt: null, restoredAt: null });
+  if (post.kind !== 'outage') Object.assign(post, { service: null, endsAt: null });
   if (post.kind === 'notice') post.startsAt = null;
+  if (fields.restoredAt === undefined) post.restoredAt = restorationAfterEdit(before, post);
+  post.pinnedUntil = pinEnd(before, post, fields);
 
-  const [field, problem] = Object.entries(postProblems(post))[0] ?? [];
+  const problems = postProblems(post);
+  if (endsBeforeItIsOut(before, post, Date.now())) problems.endsAt ??= 'over';
+  const [field, problem] = Object.entries(problems)[0] ?? [];
   if (field) throw new Refusal(422, 'invalid_post', `${field} ${PROBLEMS[problem]}.`, { field, problem });
   return post;
 }
 
-/** Adds all that follows from a change: its stamp, going out when due, a new edition, and the time for texts. */
-async function settled(tx, before, changed, { notify } = {}) {
-  const stamp = await nextStamp(tx);
-  const post = { ...changed, stamp };
-  if (post.pinned !== before.pinned || post.pinnedUntil !== before.pinnedUntil) {
-    post.pinHistory = [...before.pinHistory, { stamp, pinned: post.pinned, pinnedUntil: post.pinnedUntil }];
-  }
-  if (post.state === 'scheduled' && isDue(post)) {
-    Object.assign(post, { state: 'published', publishAt: null, publishedAt: instant(stamp), edition: stamp });
-  } else if (post.state === 'published' && notify) {
-    post.edition = stamp;
-  }
-  if (!wantsTexts(post)) post.textsDueAt = null;
-  else if (!wantsTexts(before) || post.edition === stamp) post.textsDueAt = instant(stamp + TEXT_DELAY_MS);
-  return post;
-}
+const attach = (tx, viewer, { id, imageKey }, fileKeys) =>
+  attachPhotos(tx, viewer, { kind: 'post', subjectId: id }, [imageKey], fileKeys);
 
-async function announce(tx, before, post, writerId) {
-  const { id } = post;
-  if (before.state === 'scheduled' && post.state !== 'published') {
-    await publish(tx, to.staff, POST_EVENTS.planned, { id });
-    return;
-  }
-  const mayHaveLostReaders = post.state === 'withdrawn' || `${before.entrances}` !== `${post.entrances}`;
-  if (before.state === 'published' && mayHaveLostReaders) {
-    await publish(tx, to.members, POST_EVENTS.withdrawn, { id, entrances: before.entrances });
-  }
-  if (post.state === 'withdrawn') return;
-  if (post.edition === before.edition) {
-    await publish(tx, to.members, POST_EVENTS.changed, { id });
-    return;
-  }
-  await publish(tx, to.members, before.edition ? POST_EVENTS.renewed : POST_EVENTS.published, {
-    id,
-    writerId,
+async function edited(tx, viewer, before, given) {
+  const { fileKeys = before.files.map(({ key }) => key), apartmentList: _typed, ...fields } = given;
+  const chosen = await chosenApartments(tx, given);
+  const post = withFields(before, {
+    ...fields,
+    apartmentIds: chosen === undefined ? before.apartmentIds : chosen,
   });
-  await markRead(tx, writerId, post);
+  return { ...post, files: await attach(tx, viewer, post, fileKeys) };
 }
 
-async function save(tx, before, changed, { writerId = before.authorId, notify } = {}) {
-  const post = await settled(tx, before, changed, { notify });
-  await updatePost(tx, post);
-  await announce(tx, before, post, writerId);
+async function postAt(tx, id, version) {
+  const post = await requirePost(tx, id);
+  refuseIfMovedOn(version, versionOfPost(post));
   return post;
 }
 
 export async function createPost(tx, viewer, fields) {
   const blank = { ...BLANK_POST, id: randomUUID(), authorId: viewer.id };
-  const post = await settled(tx, blank, withFields(blank, fields));
-  await insertPost(tx, post);
-  if (post.imageKey) await setImage(tx, viewer, post);
-  await announce(tx, blank, post, viewer.id);
-  return post;
+  return savePost(tx, blank, await edited(tx, viewer, blank, fields));
 }
 
-export async function editPost(tx, viewer, id, { notify, ...fields }) {
-  const before = await requirePost(tx, id);
-  const post = withFields(before, fields);
-  if (before.state === 'published') {
-    if (!isDue(post)) throw new Refusal(409, 'already_published', 'This post has been published already.');
-    post.publishAt = null;
-    if (CONTENT.some((name) => post[name] !== before[name])) post.editedAt = instant();
+export async function editPost(tx, viewer, { notify, version, ...fields }, id) {
+  const before = await postAt(tx, id, version);
+  const isOut = before.state === 'published';
+  if (isOut && !isDue(fields)) {
+    throw new Refusal(409, 'already_published', 'This post has been published already.');
   }
-  await setImage(tx, viewer, post);
-  return save(tx, before, post, { writerId: viewer.id, notify });
+  const post = await edited(tx, viewer, before, isOut ? { ...fields, publishAt: null } : fields);
+  if (isOut && contentOf(post) !== contentOf(before)) post.editedAt = instant();
+  return savePost(tx, before, post, { writerId: viewer.id, notify });
 }
 
 export async function withdrawPost(tx, viewer, id) {
   const before = await requirePost(tx, id);
-  await setImage(tx, viewer, { id });
-  await save(tx, before, { ...before, state: 'withdrawn', imageKey: null });
+  await attach(tx, viewer, { id });
+  await savePost(tx, before, { ...before, state: 'withdrawn', imageKey: null, files: [] });
 }
 
-/** A new end also takes back "restored", for when the service fails again. */
-export async function addOutageUpdate(tx, viewer, id, { text = '', endsAt, restored = false, notify }) {
-  const before = await requirePost(tx, id);
+/** A note leaves the state alone. A new end takes back "restored", and so does `offAgain` with the same end. */
+export async function addOutageUpdate(tx, viewer, { text = '', notify, version, ...asked }, id) {
+  const before = await postAt(tx, id, version);
   if (before.kind !== 'outage' || before.state !== 'published') {
     throw new Refusal(409, 'not_an_outage', 'Only a published outage takes updates.');
   }
+  const end = stored(asked.endsAt) ?? before.endsAt;
+  const endsAt = end !== before.endsAt || (asked.offAgain && before.restoredAt) ? end : null;
+  const restored = Boolean(asked.restored && (endsAt || !before.restoredAt));
   if (!text.trim() && !endsAt && !restored) {
     throw new Refusal(422, 'empty_update', 'An update needs a text, a new end, or restored.');
   }
+  // Saying that it is over must always be possible.
   const limit = UPDATE_LIMITS.perPost;
-  if (before.updates.length >= limit) {
+  if (before.updates.length >= limit && (endsAt || !restored)) {
     throw new Refusal(422, 'too_many_updates', `A post takes at most ${limit} updates.`, { limit });
   }
-  const post = withFields(before, endsAt ? { endsAt, restoredAt: null } : {});
-  if (restored) post.restoredAt = instant();
-  post.updates = [...before.updates, { at: instant(), text, endsAt: endsAt ? post.endsAt : null, restored }];
-  return save(tx, before, post, { writerId: viewer.id, notify });
-}
-
-const hasLapsedPin = (post) => post.pinned && !isPinned(post, Date.now());
-
-export const isOverdue = (post) => (post.state === 'scheduled' ? isDue(post) : hasLapsedPin(post));
-
-/** Publishes a post whose time has come, or ends its pin, unless another instance has done so. */
-export async function catchUpPost(tx, id) {
-  const before = await findPost(tx, id);
-  if (!before || !isOverdue(before)) return;
-  await save(tx, before, hasLapsedPin(before) ? { ...before, pinned: false, pinnedUntil: null } : before);
+  const at = instant();
+  const restoredAt = restored ? at : endsAt ? null : before.restoredAt;
+  const post = withFields(before, { endsAt: end, restoredAt });
+  post.updates = [...before.updates, { at, text, endsAt, restored }];
+  return savePost(tx, before, post, { writerId: viewer.id, notify });
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { DAY_MS } from '@ras/rules/durations';
 import { flushFolder } from '../folders.js';
 import { instant } from '../time.js';
+import { documentName, readDocument } from './documents.js';
 import { cleanPhoto } from './images.js';
 
 const UNATTACHED_KEPT_MS = 30 * DAY_MS;
@@ -20,24 +21,38 @@ export async function openPhotoStore({ config, write }) {
   const folder = photoFolder(config.dataDir);
   await mkdir(folder, { recursive: true });
   const fileOf = (key, size) => path.join(folder, photoFileName(key, size));
-  const removeFiles = (key) =>
-    Promise.all(['full', 'thumb'].map((size) => rm(fileOf(key, size), { force: true })));
+  const documentOf = (key) => path.join(folder, documentFileName(key));
+  const pathsOf = (row) => mediaFileNames(row).map((name) => path.join(folder, name));
+  const removeFiles = (row) => Promise.all(pathsOf(row).map((file) => rm(file, { force: true })));
 
-  /** Stores a photo as `cleanPhoto` takes it. The files reach the disk before the row that names them. */
-  async function save(ownerId, source) {
-    const images = await cleanPhoto(source);
-    const key = randomUUID();
+  /** The files reach the disk before the row that names them. */
+  async function keep(fields, contents) {
+    const row = { id: randomUUID(), createdAt: instant(), ...fields };
     try {
-      for (const size of ['full', 'thumb']) await writeFile(fileOf(key, size), images[size], { flush: true });
+      for (const [index, file] of pathsOf(row).entries())
+        await writeFile(file, contents[index], { flush: true });
       await flushFolder(folder);
-      await write((tx) =>
-        tx.insertInto('media').values({ id: key, ownerId, createdAt: instant() }).execute(),
-      );
+      await write((tx) => tx.insertInto('media').values(row).execute());
     } catch (error) {
-      await removeFiles(key);
+      await removeFiles(row);
       throw error;
     }
-    return key;
+    return row;
+  }
+
+  /** Stores a photo as `cleanPhoto` takes it, and gives its key. */
+  async function save(ownerId, source) {
+    const { full, thumb } = await cleanPhoto(source);
+    return (await keep({ ownerId }, [full, thumb])).id;
+  }
+
+  async function saveDocument(ownerId, source, givenName) {
+    const content = await readDocument(source);
+    const { id, name, bytes } = await keep(
+      { ownerId, name: documentName(givenName), bytes: content.length },
+      [content],
+    );
+    return { key: id, name, bytes };
   }
 
   async function removeUnattached() {
@@ -48,11 +63,11 @@ export async function openPhotoStore({ config, write }) {
         .where(({ not, exists, selectFrom }) =>
           not(exists(selectFrom('attachments').select('mediaId').whereRef('mediaId', '=', 'media.id'))),
         )
-        .returning('id')
+        .returning(['id', 'name'])
         .execute(),
     );
-    for (const { id } of removed) await removeFiles(id);
+    for (const row of removed) await removeFiles(row);
   }
 
-  return { fileOf, save, removeUnattached };
+  return { fileOf, documentOf, save, saveDocument, removeUnattached };
 }

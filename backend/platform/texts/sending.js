@@ -53,10 +53,9 @@ async function claimBatch(tx, topic, compose, outcome) {
  * A text that surely did not go out is tried for an hour. One that the gateway seemed to refuse may have arrived
  * all the same, so it is tried once more. After any other failure it is not repeated.
  */
-function afterFailure({ doubts, retryUntil }, { notSent, code }) {
-  const seemedRefused = code === 'refused';
-  const isSure = notSent && !seemedRefused;
-  const mayRetry = instant() < retryUntil && doubts === 0 && (isSure || seemedRefused);
+function afterFailure({ doubts, retryUntil }, { outcome }) {
+  const isSure = outcome === 'unsent';
+  const mayRetry = instant() < retryUntil && doubts === 0 && outcome !== 'unknown';
   return {
     outcome: isSure && doubts === 0 ? 'unsent' : 'unknown',
     doubts: doubts + Number(!isSure),

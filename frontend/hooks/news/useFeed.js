@@ -1,5 +1,6 @@
 import { LIMITS } from '@ras/rules/limits';
-import { inFeedOrder, isPinned, searchableText, searchFor } from '@ras/rules/news';
+import { inFeedOrder, isPinned, placeOf } from '@ras/rules/news';
+import { searchableText, searchFor } from '@ras/rules/news-search';
 import { memoize } from '@ras/rules/support/memoize';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -12,8 +13,8 @@ const pagesOf = (...queries) => queries.flatMap((query) => query.data?.pages ?? 
 /** An old post that has lost its pin waits unseen until the pages before it have loaded. */
 function withoutGaps(pages, now) {
   const last = pages.at(-1);
-  const oldest = (last?.next && last.items.at(-1)?.publishedAt) || '';
-  return listItems({ pages }).filter((post) => post.publishedAt >= oldest || isPinned(post, now));
+  const oldest = last?.next && last.items.length > 0 ? placeOf(last.items.at(-1)) : '';
+  return listItems({ pages }).filter((post) => placeOf(post) >= oldest || isPinned(post, now));
 }
 
 const pagingOf = (query) => ({

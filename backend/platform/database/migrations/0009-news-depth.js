@@ -41,5 +41,14 @@ export async function up(tx) {
 
   await addColumn(tx, 'posts', 'files', 'text', (column) => required(column).defaultTo('[]'));
   await addColumn(tx, 'posts', 'apartmentIds', 'text');
-  await addColumn(tx, 'posts', 'earlierEditions', 'text', (column) => required(column).defaultTo('[]'));
+  // Set when `publishedAt` would put a post before one that went out while the clock was ahead.
+  await addColumn(tx, 'posts', 'orderedAt', 'text');
+
+  // Who had read a post before its present edition.
+  await tx.schema
+    .createTable('earlierReaders')
+    .addColumn('postId', 'text', belongsTo('posts'))
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addPrimaryKeyConstraint('earlierReadersKey', ['postId', 'userId'])
+    .execute();
 }

@@ -1,4 +1,4 @@
-import { newestFirst, reachesEntrance } from '@ras/rules/news';
+import { newestFirst, reachesApartment } from '@ras/rules/news';
 import { isManager, isStaff } from '@ras/rules/roles';
 import { prepared } from '../../platform/database/queries.js';
 import { postFromRow } from './store.js';
@@ -31,7 +31,7 @@ function arrange(byId, stamp) {
  * Gives a getter for every post that is not withdrawn, held in memory. After a change only the changed rows
  * are read, so the other posts stay the same objects and keep whatever was worked out for them.
  */
-export function createBoard({ db, feed }) {
+export function createPostCache({ db, feed }) {
   let latest = arrange(new Map(), 0);
   return feed.cached(Object.values(POST_EVENTS), async () => {
     const base = latest;
@@ -48,7 +48,7 @@ export function createBoard({ db, feed }) {
 
 export function isAddressed(viewer, post) {
   if (isStaff(viewer.role)) return true;
-  for (const { entrance } of viewer.links.values()) if (reachesEntrance(post, entrance)) return true;
+  for (const apartment of viewer.links.values()) if (reachesApartment(post, apartment)) return true;
   return false;
 }
 
@@ -57,5 +57,11 @@ export const isInFeedOf = (viewer, post) => post?.state === 'published' && isAdd
 export const mayOpen = (viewer, post) =>
   isInFeedOf(viewer, post) || (post?.state === 'scheduled' && isManager(viewer.role));
 
-/** The instant from which posts are new to a viewer. Staff who have no apartment count from their first day. */
-export const joinedAt = (viewer) => viewer.firstLinkedAt ?? viewer.createdAt;
+/**
+ * The time from which posts are new to a viewer. Staff who have no apartment count from their first day.
+ * A link that was made while the clock ran ahead hides nothing.
+ */
+export function joinedAt(viewer) {
+  const joined = Date.parse(viewer.firstLinkedAt ?? viewer.createdAt);
+  return joined > Date.now() ? 0 : joined;
+}

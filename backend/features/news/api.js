@@ -1,1 +1,0 @@
-export { addPastPosts } from './past-posts.js';

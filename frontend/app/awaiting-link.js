@@ -9,7 +9,7 @@ import Notice from '@/components/ui/Notice';
 import { useMe } from '@/hooks/useMe';
 
 export default function AwaitingLink() {
-  const { t, i18n } = useTranslation('signIn');
+  const { t, i18n } = useTranslation('chat');
   const user = useMe().data?.user;
   const [showsProfile, setShowsProfile] = useState(false);
   if (!user) return null;

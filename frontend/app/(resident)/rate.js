@@ -7,23 +7,30 @@ import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import { useNextRatingAt } from '@/hooks/requests/useRatings';
 import { useRequest } from '@/hooks/requests/useRequests';
+import { useDraft } from '@/hooks/useDraft';
+import { attemptKey } from '@/services/attempts';
 import { formatDateTime } from '@/services/format';
+import { ratingDraftKey } from '@/services/requests/ratings';
+
+/** While a try has had no answer its form stays, so that the user learns what was stored. */
+const useIsUnanswered = (request) => useDraft(attemptKey(ratingDraftKey(request)), null)[0] !== null;
 
 function RateAssociation() {
   const { t } = useTranslation('requests');
   const nextAt = useNextRatingAt();
-  if (!nextAt) return <RatingForm />;
+  if (useIsUnanswered() || !nextAt) return <RatingForm />;
   return <Notice title={t('rate.nextAt', { time: formatDateTime(nextAt) })} text={t('rate.generalLimit')} />;
 }
 
 function RateRequest({ id }) {
   const { t } = useTranslation('requests');
+  const isUnanswered = useIsUnanswered({ id });
   return (
     <QueryState query={useRequest(id)}>
       {(request) => (
         <>
           <RequestRow request={request} onPress={undefined} />
-          {request.canRate ? (
+          {request.canRate || isUnanswered ? (
             <RatingForm request={request} />
           ) : (
             <Notice text={t(request.stars === null ? 'rate.requestLimit' : 'errors.already_rated')} />

@@ -1,10 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { listItems } from '@/services/cache';
-import { inboxQuery, personQuery } from '@/services/chat/threads';
+import { useIsManager } from '@/hooks/useIsManager';
+import { blockedQuery, inboxQuery, messageQuery, personQuery } from '@/services/chat/office';
 
-export function useInbox() {
-  const query = useInfiniteQuery(inboxQuery);
-  return { query, threads: listItems(query.data) };
-}
+export const useInbox = () => useInfiniteQuery(inboxQuery);
+
+export const useBlocked = () => useInfiniteQuery({ ...blockedQuery, enabled: useIsManager() });
 
 export const usePerson = (id) => useQuery(personQuery(id));
+
+export const useMessage = (id) => useQuery({ ...messageQuery(id), enabled: Boolean(id) });

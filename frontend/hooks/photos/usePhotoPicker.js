@@ -11,12 +11,15 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
   const [access, setAccess] = useState('undetermined');
   const busy = usePreparingPhoto(id);
   const [error, setError] = useState(null);
+  const [hadTooMany, setHadTooMany] = useState(false);
   const room = max - value.length;
 
   async function keepEach(pick) {
     setError(null);
     const names = [];
-    for (const asset of (await pick()).slice(0, room)) {
+    const picked = await pick();
+    setHadTooMany(picked.length > room);
+    for (const asset of picked.slice(0, room)) {
       setPreparing(id, true);
       await keepPicture(asset).then((name) => names.push(name), setError);
     }
@@ -59,6 +62,7 @@ export function usePhotoPicker({ id, value, onChange, max, returnTo }) {
     canAskForCamera: access !== 'blocked',
     busy,
     error,
+    hadTooMany,
     takePhoto,
     choosePhotos: () => awaited(() => camera.choosePictures(room)),
   };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
-import { moveRequest } from '@/services/requests';
+import { markEmergency, moveRequest } from '@/services/requests';
 import { useConnection } from '@/stores/connection';
 
 /** Gives `buttonFor(status)`: the props of a button that moves the request there. Cancelling asks first. */
@@ -15,14 +15,22 @@ export function useRequestMove(request) {
     destructive: true,
   };
   const move = useAction({
-    question: (status) => status === 'cancelled' && cancellation,
-    run: (status) => moveRequest(request, status).then(() => t(`steps.${status}`)),
+    question: ({ status }) => status === 'cancelled' && cancellation,
+    run: (step, { clientId }) =>
+      moveRequest(request, { ...step, clientId }).then(() => t(`steps.${step.status}`)),
+    namespace: 'requests',
   });
 
   return (status) => ({
     label: t(`moves.${status}`),
-    busy: move.running === status,
+    busy: move.running?.status === status,
     disabled: !online || move.busy,
-    onPress: () => move.start(status),
+    onPress: () => move.start({ status, version: request.version }),
   });
 }
+
+export const useEmergencyMark = (request) =>
+  useAction({
+    run: async (emergency) => void (await markEmergency(request, emergency)),
+    namespace: 'requests',
+  });

@@ -1,12 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { toDate } from '@/services/format';
-import { rescheduleRequest } from '@/services/requests';
-import { freeSlotsQuery, removeSlot, weekSlotsQuery } from '@/services/requests/slots';
+import { freeSlotsQuery, removeSlot, slotQuery, weekSlotsQuery } from '@/services/requests/slots';
 import { slotText } from '@/services/requests/words';
-import { showToast } from '@/stores/feedback';
 
 /**
  * The free slots of a category by day. The chosen one stays listed when it fills, since the booking that
@@ -26,21 +23,9 @@ export function useFreeSlots(category, chosen) {
 
 export const useWeekSlots = (monday) => useQuery(weekSlotsQuery(monday));
 
-export function useReschedule(request, onDone) {
-  const { t } = useTranslation('requests');
-  const [slot, setSlot] = useState(null);
-  const saving = useMutation({
-    mutationFn: () => rescheduleRequest(request, slot.id),
-    onSuccess() {
-      showToast(t('steps.rescheduled'));
-      onDone();
-    },
-    onError: (error) => error.offline || setSlot(null),
-  });
-  return { slot, setSlot, save: saving.mutate, busy: saving.isPending, failure: saving.error };
-}
+export const useSlot = (id) => useQuery(slotQuery(id));
 
-export function useSlotRemoval() {
+export function useSlotRemoval(onRemoved) {
   const { t } = useTranslation('requestsStaff');
   return useAction({
     question: (slot) => ({
@@ -49,6 +34,10 @@ export function useSlotRemoval() {
       confirmLabel: t('delete'),
       destructive: true,
     }),
-    run: (slot) => removeSlot(slot.id).then(() => t('slots.removed')),
-  }).start;
+    run: (slot) =>
+      removeSlot(slot.id)
+        .then(onRemoved)
+        .then(() => t('slots.removed')),
+    namespace: 'requestsStaff',
+  });
 }

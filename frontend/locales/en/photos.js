@@ -7,6 +7,7 @@ export default {
   remove: 'Remove the photo',
   removeNumbered: 'Remove photo {{number}}',
   preparing: 'Preparing the photo…',
+  tooMany: 'The limit of photos is {{limit}}. The rest were not added.',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fullScreen: 'Full screen',

@@ -7,6 +7,7 @@ export default {
   remove: 'Убрать фото',
   removeNumbered: 'Убрать фото {{number}}',
   preparing: 'Готовим фото…',
+  tooMany: 'Фото можно приложить не больше {{limit}}. Лишние не добавлены.',
   zoomIn: 'Увеличить',
   zoomOut: 'Уменьшить',
   fullScreen: 'На весь экран',

@@ -1,19 +1,29 @@
 import { sumOf } from '@ras/rules/lists';
-import { refresh, updateCached } from '../cache';
+import { updateCached } from '../cache';
+import { RequestError } from '../delivery/request-error';
+import { meQuery, refreshMe } from '../me';
 import { discardItems, enqueue, markStep, uploadStep } from '../outbox';
 import { showMessage, threadIdOf } from './threads';
 
+const sendStep = {
+  name: 'send',
+  run: async ({ id, payload, progress: { photoKey } }, { transport }) => ({
+    message: await transport.request('POST', '/messages', { clientId: id, ...payload, photoKey }),
+  }),
+};
+
+/** The outbox waits out a 429 in silence. A spent allowance lasts until tomorrow, so the user is told. */
+const refusingPastAllowance = (step) => ({
+  ...step,
+  run: (item, tools) =>
+    step.run(item, tools).catch((error) => {
+      if (error.code !== 'daily_allowance') throw error;
+      throw new RequestError({ status: 422, code: `daily_${error.details.kind}`, details: error.details });
+    }),
+});
+
 export const messageKind = {
-  usesSocket: true,
-  steps: [
-    uploadStep(),
-    {
-      name: 'send',
-      run: async ({ id, payload, progress: { photoKey } }, { transport }) => ({
-        message: await transport.sendFrame({ type: 'message', clientId: id, ...payload, photoKey }),
-      }),
-    },
-  ],
+  steps: [uploadStep(), sendStep].map(refusingPastAllowance),
   afterStep: ({ progress: { message } }) => message && showMessage(message),
 };
 
@@ -21,7 +31,7 @@ export const readMarkKind = {
   silent: true,
   supersedes: () => true,
   steps: [markStep(({ messageId, asStaff }) => ({ url: `/messages/${messageId}/read`, body: { asStaff } }))],
-  afterStep: () => refresh(['me']),
+  afterStep: refreshMe,
 };
 
 export const sendMessage = (thread, { text, photo, asStaff }) =>
@@ -35,7 +45,7 @@ function withThreadRead(me, threadId) {
 export async function markRead({ threadId, messageId, asStaff }) {
   const lane = `${asStaff ? 'staff-read' : 'read'}:${threadId}`;
   await enqueue({ kind: 'chatRead', lane, payload: { messageId, asStaff } });
-  if (!asStaff) updateCached(['me'], (me) => withThreadRead(me, threadId));
+  if (!asStaff) updateCached(meQuery.queryKey, (me) => withThreadRead(me, threadId));
 }
 
 export const discardMessages = (isThreadGone) =>

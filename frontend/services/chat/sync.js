@@ -1,20 +1,15 @@
 import { isStaff } from '@ras/rules/roles';
 import { listItems, queryClient, refresh } from '../cache';
-import { notificationIdOf, notificationOf } from './notifications';
-import { discardMessages, messageKind, readMarkKind } from './sending';
-import { inboxQuery, isOwnThread, messagesKey, messagesQuery, showMessage } from './threads';
 import { reportCrash } from '../device/crash-reports';
 import { prefetchPhotos } from '../photos';
+import { chatKeys } from './keys';
+import { notificationIdOf, notificationOf } from './notifications';
+import { refreshCounts, refreshPeople, refreshThread } from './office';
+import { discardMessages, messageKind, readMarkKind } from './sending';
+import { isOwnThread, messagesQuery, showMessage } from './threads';
 
-function refreshCounts() {
-  refresh(['me']);
-  refresh(inboxQuery.queryKey);
-}
-
-function refreshThread(thread) {
-  refresh(messagesKey(thread));
-  refreshCounts();
-}
+const holdsMessageOf = (userId) => (query) =>
+  query.state.data?.pages?.some(({ items }) => items.some(({ senderId }) => senderId === userId));
 
 async function keepOffline(thread) {
   const query = messagesQuery(thread);
@@ -30,13 +25,15 @@ export default {
       refreshCounts();
     },
     'chat.read': refreshThread,
+    'chat.closed': refreshThread,
+    'chat.blocked': refreshPeople,
     // The deleted account's phone also stands beside its messages in apartments' threads.
     'chat.forgotten'({ threadUserId }) {
       refreshThread({ threadUserId });
-      refresh(['apartment'], ({ queryKey }) => queryKey[2] === 'messages');
+      refresh([], holdsMessageOf(threadUserId));
       discardMessages((thread) => thread.threadUserId === threadUserId).catch(reportCrash);
     },
-    'building.changed': () => refresh(inboxQuery.queryKey),
+    'building.changed': () => refresh(chatKeys.inbox),
   },
   notifications: {
     message: notificationOf,

@@ -1,14 +1,9 @@
 import { keptOffline, listItems, pagedList, PRIORITY, queryClient, updateCached } from '../cache';
-import { getJson } from '../http';
 import { getMe } from '../me';
+import { chatKeys } from './keys';
 
 // A thread is anything with `apartmentId` or `threadUserId`: a message, an event or a row of the inbox.
 export const threadIdOf = ({ apartmentId, threadUserId }) => apartmentId ?? threadUserId;
-
-export const messagesKey = (thread) =>
-  thread.apartmentId
-    ? ['apartment', thread.apartmentId, 'messages']
-    : ['chat', 'personal', thread.threadUserId];
 
 export const staffPathOf = (thread) =>
   `/staff/inbox/${thread.apartmentId ? 'apartment' : 'person'}/${threadIdOf(thread)}`;
@@ -22,15 +17,19 @@ function messagesUrl(thread, isOwn) {
   return isOwn ? '/me/messages' : `/users/${id}/messages`;
 }
 
+/** For staff a first page says whether its thread awaits an answer, which a newer message decides anew. */
+const withItems = (page, items) =>
+  items[0] === page.items[0] ? { ...page, items } : { ...page, items, unanswered: !items[0].fromStaff };
+
 /** Adds those of `messages` that are newer than all of the page's. Any other is there, or on a later page. */
 function withNewer(page, messages) {
   const newest = page.items[0]?.ordinal ?? 0;
-  return { ...page, items: [...messages.filter(({ ordinal }) => ordinal > newest), ...page.items] };
+  return withItems(page, [...messages.filter(({ ordinal }) => ordinal > newest), ...page.items]);
 }
 
 export function messagesQuery(thread) {
   const isOwn = isOwnThread(getMe(), thread);
-  const list = pagedList(messagesKey(thread), messagesUrl(thread, isOwn));
+  const list = pagedList(chatKeys.messages(thread), messagesUrl(thread, isOwn));
   const cached = () => listItems(queryClient.getQueryData(list.queryKey));
   return {
     ...list,
@@ -51,18 +50,11 @@ export function messagesQuery(thread) {
 
 /** Takes a stored message from its acknowledgement or its event, whichever is first. */
 export function showMessage(message) {
-  updateCached(messagesKey(message), (data) => {
+  updateCached(chatKeys.messages(message), (data) => {
     const [first, ...later] = data.pages;
     const belongsLater = first.next && message.ordinal < first.items.at(-1).ordinal;
     if (belongsLater || first.items.some(({ id }) => id === message.id)) return data;
     const items = [message, ...first.items].sort((one, other) => other.ordinal - one.ordinal);
-    return { ...data, pages: [{ ...first, items }, ...later] };
+    return { ...data, pages: [withItems(first, items), ...later] };
   });
 }
-
-export const inboxQuery = { ...pagedList(['chat', 'inbox'], '/inbox'), ...keptOffline(PRIORITY.low) };
-
-export const personQuery = (id) => ({
-  queryKey: ['building', 'person', id],
-  queryFn: () => getJson(`/users/${encodeURIComponent(id)}`),
-});

@@ -2,7 +2,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { RequestError } from '../delivery/request-error';
 
-const IMAGES = { mediaTypes: ['images'] };
+// By default iOS hands over the original HEIC, and a 10-bit one can't be re-encoded.
+const IMAGES = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
 
 /** At a desk, a browser's camera button would only open the same file dialog. */
 export const HAS_CAMERA = Platform.OS !== 'web' || window.matchMedia('(pointer: coarse)').matches;

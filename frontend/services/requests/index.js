@@ -2,51 +2,71 @@ import { DAY_MS } from '@ras/rules/durations';
 import { LIMITS } from '@ras/rules/limits';
 import { keptOffline, pagedList, PRIORITY, putCached, refresh } from '../cache';
 import { getJson, sendJson } from '../http';
+import { requestKeys } from './keys';
 
 export const requestsQuery = (apartmentId) => ({
-  ...pagedList(['apartment', apartmentId, 'requests', 'all'], `/apartments/${apartmentId}/requests`),
+  ...pagedList(requestKeys.list(apartmentId), `/apartments/${apartmentId}/requests`),
   ...keptOffline(PRIORITY.normal),
 });
 
 /** Open requests, and lately done ones that the user has not rated. The latter drop out with time alone. */
 export const currentRequestsQuery = (apartmentId) => ({
-  queryKey: ['apartment', apartmentId, 'requests', 'current'],
+  queryKey: requestKeys.current(apartmentId),
   queryFn: () => getJson(`/apartments/${apartmentId}/requests`, { current: true, limit: LIMITS.pageSize }),
   ...keptOffline(PRIORITY.normal),
   staleTime: DAY_MS,
 });
 
 export const requestQuery = (id) => ({
-  queryKey: ['requests', 'one', id],
+  queryKey: requestKeys.one(id),
   queryFn: () => getJson(`/requests/${encodeURIComponent(id)}`),
   ...keptOffline(PRIORITY.low),
 });
 
 export const boardQuery = (status) => ({
-  ...pagedList(['requests', 'board', status], '/requests', { status }),
+  ...pagedList(requestKeys.board(status), '/requests', { status }),
   ...keptOffline(PRIORITY.low),
 });
 
-export const refreshSlots = () => refresh(['requests', 'slots']);
+export const foundRequestsQuery = (q) => pagedList(requestKeys.found(q), '/requests', { q });
+
+export const refreshSlots = () => refresh(requestKeys.slots);
 
 export function refreshRequest({ id, apartmentId }) {
-  refresh(['apartment', apartmentId, 'requests']);
-  refresh(requestQuery(id).queryKey);
-  refresh(['requests', 'board']);
+  refresh(requestKeys.ofApartment(apartmentId));
+  refresh(requestKeys.one(id));
+  refresh(requestKeys.boards);
   refreshSlots();
 }
 
+export async function openRequest(fields) {
+  const request = await sendJson('POST', '/requests', fields);
+  refreshRequest(request);
+  return request;
+}
+
 // A refusal, too, means that the request is not as the screen shows it.
-async function change(request, call) {
+async function change(request, method, part, body) {
   try {
-    putCached(requestQuery(request.id), await call);
+    const changed = await sendJson(method, `/requests/${request.id}/${part}`, body);
+    putCached(requestQuery(request.id), changed);
+    return changed;
   } finally {
     refreshRequest(request);
   }
 }
 
-export const moveRequest = (request, status) =>
-  change(request, sendJson('POST', `/requests/${request.id}/status`, { status }));
+export const moveRequest = (request, move) => change(request, 'POST', 'status', move);
+export const rescheduleRequest = (request, visit) => change(request, 'PUT', 'slot', visit);
+export const markEmergency = (request, emergency) => change(request, 'PUT', 'emergency', { emergency });
 
-export const rescheduleRequest = (request, slotId) =>
-  change(request, sendJson('PUT', `/requests/${request.id}/slot`, { slotId }));
+/** Cancels a request unless it is cancelled already, so it can be repeated. */
+export async function withdrawRequest({ id }) {
+  const request = await requestQuery(id).queryFn();
+  if (request.status !== 'cancelled') await moveRequest(request, { status: 'cancelled' });
+}
+
+export function staffFormPath({ apartmentId, messageId }) {
+  const query = [apartmentId && `apartmentId=${apartmentId}`, messageId && `messageId=${messageId}`];
+  return `/staff/requests/new?${query.filter(Boolean).join('&')}`;
+}

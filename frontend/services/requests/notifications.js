@@ -3,6 +3,7 @@ import { isStaff } from '@ras/rules/roles';
 import { formatDate, formatTimeRange } from '../format';
 import i18n from '../i18n';
 import { aboutApartment } from '../push/words';
+import { stepName } from './words';
 
 const t = (key, values) => i18n.t(key, { ns: 'requests', ...values });
 
@@ -11,14 +12,15 @@ const datedVisit = ({ start, end }) => `${formatDate(start)}, ${formatTimeRange(
 
 export const notificationGroupOf = (requestId) => `request:${requestId}`;
 
-function staffTitle({ kind, status, actor, orderId }) {
-  if (kind === 'opened') return status === 'new' && (orderId ? 'newOrder' : 'newRequest');
+function staffTitle({ kind, status, actor, orderId, emergency }) {
+  if (kind === 'opened')
+    return status === 'new' && (orderId ? 'newOrder' : emergency ? 'emergency' : 'newRequest');
   if (kind === 'paid') return status === 'new' && 'orderPaid';
   return status === 'cancelled' && actor === 'resident' && (orderId ? 'orderCancelled' : 'requestCancelled');
 }
 
 function wordsFor(change, { user, apartments }) {
-  const { id, kind, status, slot, apartmentId, apartmentNumber, description } = change;
+  const { id, number, kind, actor, status, slot, apartmentId, apartmentNumber, description } = change;
   const dated = slot ? `${datedVisit(slot)}. ${description}` : description;
   const title = isStaff(user.role) && staffTitle(change);
   if (title)
@@ -27,10 +29,10 @@ function wordsFor(change, { user, apartments }) {
       body: dated,
       url: `/staff/requests/${id}`,
     };
-  if (['opened', 'paid'].includes(kind) || !apartments.some((apartment) => apartment.id === apartmentId))
-    return null;
+  const isNews = kind === 'opened' ? actor === 'staff' && status === 'new' : kind !== 'paid';
+  if (!isNews || !apartments.some((apartment) => apartment.id === apartmentId)) return null;
   return {
-    title: t(`steps.${kind === 'rescheduled' ? kind : status}`),
+    title: kind === 'opened' ? t('notify.openedForYou', { number }) : stepName(change),
     body: aboutApartment(apartments, apartmentId, canReschedule(status) ? dated : description),
     url: `/requests/${id}`,
   };

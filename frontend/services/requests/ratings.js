@@ -1,16 +1,19 @@
 import { pagedList, refresh } from '../cache';
 import { getJson, sendJson } from '../http';
 import { refreshRequest } from './index';
+import { requestKeys } from './keys';
 
-export const nextRatingQuery = { queryKey: ['ratings', 'next'], queryFn: () => getJson('/me/rating') };
+export const nextRatingQuery = { queryKey: requestKeys.rating('next'), queryFn: () => getJson('/me/rating') };
 export const ratingSummaryQuery = {
-  queryKey: ['ratings', 'summary'],
+  queryKey: requestKeys.rating('summary'),
   queryFn: () => getJson('/ratings/summary'),
 };
-export const ratingsQuery = pagedList(['ratings', 'all'], '/ratings');
+export const ratingsQuery = pagedList(requestKeys.rating('all'), '/ratings');
 
-/** With no `request`, it rates the association as a whole. */
-export const sendRating = (request, { stars, comment }) =>
-  sendJson('POST', '/ratings', { stars, comment, requestId: request?.id }).finally(() =>
-    request ? refreshRequest(request) : refresh(['ratings']),
+// With no `request`, these two are about the association as a whole.
+export const ratingDraftKey = (request) => `rating:${request?.id ?? 'general'}`;
+
+export const sendRating = (request, rating) =>
+  sendJson('POST', '/ratings', { ...rating, requestId: request?.id }).finally(() =>
+    request ? refreshRequest(request) : refresh(requestKeys.ratings),
   );

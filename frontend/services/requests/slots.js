@@ -1,11 +1,17 @@
 import { LIMITS } from '@ras/rules/limits';
 import { getJson, sendJson } from '../http';
 import { refreshSlots } from './index';
+import { requestKeys } from './keys';
 
 /** The choice of no slot, as opposed to no choice yet. */
 export const NO_SLOT = { id: null };
 
-export const isSlotRefusal = (error) => Boolean(error?.code?.startsWith('slot_'));
+/** When a form's slot can't be had, the choice is dropped and the free ones are fetched again. */
+export function afterSlotRefusal(error, dropChoice) {
+  if (!error.code?.startsWith('slot_')) return;
+  dropChoice();
+  refreshSlots();
+}
 
 async function everyPage(url, params) {
   const items = [];
@@ -20,15 +26,19 @@ async function everyPage(url, params) {
 
 // Neighbours' bookings raise no event for a resident, so the list is fetched each time it is shown.
 export const freeSlotsQuery = (category) => ({
-  queryKey: ['requests', 'slots', 'free', category],
+  queryKey: requestKeys.freeSlots(category),
   queryFn: () => everyPage('/slots', { category }),
   staleTime: 0,
 });
 
 export const weekSlotsQuery = (from) => ({
-  queryKey: ['requests', 'slots', 'week', from],
+  queryKey: requestKeys.week(from),
   queryFn: () => everyPage('/slots/week', { from }),
 });
+
+export const slotQuery = (id) => ({ queryKey: requestKeys.slot(id), queryFn: () => getJson(`/slots/${id}`) });
+
+export const changeSlot = (id, change) => sendJson('PATCH', `/slots/${id}`, change).finally(refreshSlots);
 
 export const addSlotSeries = (series) => sendJson('POST', '/slots/series', series).finally(refreshSlots);
 

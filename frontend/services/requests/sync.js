@@ -1,5 +1,6 @@
 import { queryClient, refresh } from '../cache';
 import { currentRequestsQuery, refreshRequest, refreshSlots, requestQuery, requestsQuery } from './index';
+import { requestKeys } from './keys';
 import { notifyOfStep } from './notifications';
 
 async function prefetchApartment({ id }) {
@@ -12,9 +13,9 @@ export default {
   events: {
     'request.changed': refreshRequest,
     'slots.changed': refreshSlots,
-    'ratings.changed': () => refresh(['ratings']),
+    'ratings.changed': () => refresh(requestKeys.ratings),
     // Staff see each request with its apartment's number and its author's phone.
-    'building.changed': () => refresh(['requests']),
+    'building.changed': () => refresh(requestKeys.all),
   },
   notifications: { 'request.changed': notifyOfStep },
   prefetch: ({ me }) => Promise.all(me.apartments.map(prefetchApartment)),

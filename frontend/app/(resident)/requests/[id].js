@@ -1,25 +1,32 @@
+import { isMissed } from '@ras/rules/requests';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import PayButton from '@/components/money/PayButton';
 import RatingPrompt from '@/components/requests/RatingPrompt';
 import RequestHistory from '@/components/requests/RequestHistory';
 import RequestSummary from '@/components/requests/RequestSummary';
-import ResidentActions from '@/components/requests/ResidentActions';
+import ResidentActions, { DispatcherNotice } from '@/components/requests/ResidentActions';
 import Stars from '@/components/requests/Stars';
 import ListRow from '@/components/ui/ListRow';
 import Notice from '@/components/ui/Notice';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import { useRequest } from '@/hooks/requests/useRequests';
+import { useNow } from '@/hooks/useNow';
 import { formatDateTime } from '@/services/format';
 import { isUnpaid } from '@/services/requests/words';
 
 export default function RequestDetail() {
   const { t } = useTranslation('requests');
   const query = useRequest(useLocalSearchParams().id);
+  const now = useNow();
   return (
     <Screen
-      title={t(query.data?.order ? 'order' : 'request')}
+      title={
+        query.data
+          ? t(query.data.order ? 'orderNumber' : 'requestNumber', { number: query.data.number })
+          : t('request')
+      }
       subtitle={query.data && t('apartment', { number: query.data.apartmentNumber })}
       onRefresh={query.refetch}
     >
@@ -27,6 +34,9 @@ export default function RequestDetail() {
         {(request) => (
           <>
             <RequestSummary request={request} />
+            {isMissed(request, now) && (
+              <DispatcherNotice tone="warning" request={request} text={t('missed.text')} />
+            )}
             {isUnpaid(request) && (
               <>
                 <Notice tone="warning" text={t('payBy', { time: formatDateTime(request.order.payBy) })} />

@@ -7,7 +7,6 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import { useRequests } from '@/hooks/requests/useRequests';
 import { useApartment } from '@/hooks/useApartment';
-import { formatDate } from '@/services/format';
 
 function RequestList({ apartment }) {
   const { t } = useTranslation('requests');
@@ -21,12 +20,7 @@ function RequestList({ apartment }) {
     >
       <PagedList
         query={query}
-        renderItem={({ item }) => (
-          <RequestRow
-            request={item}
-            meta={!item.slot && !item.order && formatDate(item.createdAt, { short: true })}
-          />
-        )}
+        renderItem={({ item }) => <RequestRow request={item} />}
         empty={<EmptyState icon="construct" title={t('empty.title')} text={t('empty.text')} />}
       />
     </Screen>

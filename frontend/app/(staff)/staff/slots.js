@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import SlotDay from '@/components/requests-staff/SlotDay';
 import SlotSeriesSheet from '@/components/requests-staff/SlotSeriesSheet';
+import SlotSheet from '@/components/requests-staff/SlotSheet';
 import Button from '@/components/ui/Button';
 import Chips from '@/components/ui/Chips';
 import EmptyState from '@/components/ui/EmptyState';
 import IconButton from '@/components/ui/IconButton';
+import Notice from '@/components/ui/Notice';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
@@ -21,6 +23,22 @@ import styles from '@/styles/staff/slots.styles';
 
 const DAY_WIDTH = 250;
 
+function SeriesResult({ created, skipped, overlapping }) {
+  const { t } = useTranslation('requestsStaff');
+  const past = skipped - overlapping;
+  const reasons = [
+    overlapping > 0 && t('series.overlapping', { overlapping }),
+    past > 0 && t('series.past', { past }),
+  ];
+  return (
+    <Notice
+      tone={overlapping > 0 ? 'warning' : 'brand'}
+      title={t('series.added', { created })}
+      text={reasons.filter(Boolean).join(' ')}
+    />
+  );
+}
+
 export default function SlotCalendar() {
   const { t } = useTranslation('requestsStaff');
   const today = useToday();
@@ -28,12 +46,18 @@ export default function SlotCalendar() {
   const [week, setWeek] = useState(() => weekOf(today));
   const [category, setCategory] = useState('plumbing');
   const [adding, setAdding] = useState(false);
+  const [added, setAdded] = useState(null);
+  const [opened, setOpened] = useState(null);
   const query = useWeekSlots(week[0]);
   const width = `${100 / useColumnCount(DAY_WIDTH)}%`;
 
   const slotsOf = (wanted) => (query.data ?? []).filter((slot) => slot.category === wanted);
-  const shift = (days) => setWeek(weekOf(addDays(week[0], days)));
-  function showAdded(categories) {
+  function shift(days) {
+    setWeek(weekOf(addDays(week[0], days)));
+    setAdded(null);
+  }
+  function showAdded(counts, categories) {
+    setAdded(counts);
     setAdding(false);
     if (!categories.includes(category)) setCategory(categories[0]);
   }
@@ -65,6 +89,7 @@ export default function SlotCalendar() {
         value={category}
         onChange={setCategory}
       />
+      {added && <SeriesResult {...added} />}
       <QueryState query={query}>
         {() =>
           slotsOf(category).length === 0 ? (
@@ -75,6 +100,7 @@ export default function SlotCalendar() {
                 <View key={date} style={[styles.cell, { width }]}>
                   <SlotDay
                     date={date}
+                    onOpen={setOpened}
                     slots={slotsOf(category).filter(({ start }) => toDate(start) === date)}
                   />
                 </View>
@@ -84,6 +110,7 @@ export default function SlotCalendar() {
         }
       </QueryState>
       <SlotSeriesSheet week={week} visible={adding} onClose={() => setAdding(false)} onAdded={showAdded} />
+      {opened && <SlotSheet slot={opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import Bubble from '@/components/chat/Bubble';
+import Button from '@/components/ui/Button';
 import ErrorState from '@/components/ui/ErrorState';
 import LoadingState from '@/components/ui/LoadingState';
 import QueryState from '@/components/ui/QueryState';
@@ -14,12 +15,23 @@ import { formatDay, toDate } from '@/services/format';
 import styles from './styles';
 
 const byKey = (bubble) => bubble.key;
+// Scrolled this little, the list still shows its newest message.
+const NEAR_THE_END = 40;
+const KEEP_PLACE = { minIndexForVisible: 0 };
 
 /** The list is upside down: it opens at the newest message, and its end is the thread's beginning. */
 export default function MessageList({ thread, asStaff, intro, empty }) {
   const { t } = useTranslation('chat');
   const { gutter } = use(PageInsets);
-  const { query, bubbles: all, userId, retry, discard } = useThread(thread, asStaff);
+  const [showsNewest, setShowsNewest] = useState(true);
+  const {
+    query,
+    bubbles: all,
+    hasUnseen,
+    userId,
+    retry,
+    discard,
+  } = useThread(thread, { asStaff, showsNewest });
   const bubbles = isWithdrawn(query) ? [] : all;
   const list = useRef(null);
   const now = useNow();
@@ -59,27 +71,42 @@ export default function MessageList({ thread, asStaff, intro, empty }) {
   else if (query.isFetchNextPageError) beginning = <ErrorState error={query.error} onRetry={loadEarlier} />;
 
   return (
-    <FlatList
-      ref={list}
-      inverted
-      tabIndex={0}
-      role="log"
-      aria-label={t('messages')}
-      data={bubbles}
-      keyExtractor={byKey}
-      renderItem={renderBubble}
-      ListFooterComponent={
-        <View style={styles.beginning}>
-          {beginning}
-          {(isEmpty || !query.data) && <QueryState query={query}>{() => empty}</QueryState>}
+    <>
+      <FlatList
+        ref={list}
+        inverted
+        tabIndex={0}
+        role="log"
+        aria-label={t('messages')}
+        data={bubbles}
+        keyExtractor={byKey}
+        renderItem={renderBubble}
+        ListFooterComponent={
+          <View style={styles.beginning}>
+            {beginning}
+            {(isEmpty || !query.data) && <QueryState query={query}>{() => empty}</QueryState>}
+          </View>
+        }
+        ListFooterComponentStyle={isEmpty && styles.fill}
+        onContentSizeChange={showIntro}
+        onScroll={({ nativeEvent }) => setShowsNewest(nativeEvent.contentOffset.y < NEAR_THE_END)}
+        scrollEventThrottle={16}
+        maintainVisibleContentPosition={showsNewest ? undefined : KEEP_PLACE}
+        onEndReached={loadEarlier}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -gutter }}
+        contentContainerStyle={[styles.fill, { paddingHorizontal: gutter }]}
+      />
+      {hasUnseen && (
+        <View role="status" style={styles.marker}>
+          <Button
+            compact
+            icon="arrow-down"
+            label={t('newMessage')}
+            onPress={() => list.current.scrollToOffset({ offset: 0 })}
+          />
         </View>
-      }
-      ListFooterComponentStyle={isEmpty && styles.fill}
-      onContentSizeChange={showIntro}
-      onEndReached={loadEarlier}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={[styles.fill, { paddingHorizontal: gutter }]}
-    />
+      )}
+    </>
   );
 }

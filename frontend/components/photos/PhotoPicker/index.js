@@ -59,6 +59,7 @@ export default function PhotoPicker({ id, value, onChange, max = 1, zoomable, re
         </Text>
       )}
       {hasRoom && picker.cameraDenied && <Notice icon="camera-outline" {...cameraAdvice} />}
+      {picker.hadTooMany && !hasRoom && <Notice tone="warning" text={t('tooMany', { limit: max })} />}
       {picker.error && <Notice tone="danger" text={errorText(picker.error, 'photos')} />}
     </View>
   );

@@ -1,10 +1,12 @@
-import { canReschedule, nextStatuses } from '@ras/rules/requests';
+import { canReschedule, isMissed, nextStatuses } from '@ras/rules/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
-import { useRequestMove } from '@/hooks/requests/useRequestMove';
+import SwitchRow from '@/components/ui/SwitchRow';
+import { useEmergencyMark, useRequestMove } from '@/hooks/requests/useRequestMove';
+import { useNow } from '@/hooks/useNow';
 import { formatDateTime } from '@/services/format';
 import { isUnpaid } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
@@ -13,26 +15,34 @@ import RescheduleSheet from './RescheduleSheet';
 export default function StaffActions({ request }) {
   const { t } = useTranslation('requestsStaff');
   const online = useConnection((connection) => connection.online);
+  const missed = isMissed(request, useNow());
   const [rescheduling, setRescheduling] = useState(false);
   const buttonFor = useRequestMove(request);
+  const mark = useEmergencyMark(request);
   const [next, cancellation] = nextStatuses(request.status);
   if (!next) return null;
+  const obstacle = isUnpaid(request)
+    ? t('unpaid', { time: formatDateTime(request.order.payBy) })
+    : missed && t('missed');
   return (
     <Stack gap="sm">
-      {isUnpaid(request) ? (
-        <Notice tone="warning" text={t('unpaid', { time: formatDateTime(request.order.payBy) })} />
-      ) : (
-        <Button {...buttonFor(next)} />
-      )}
+      {obstacle ? <Notice tone="warning" text={obstacle} /> : <Button {...buttonFor(next)} />}
       {canReschedule(request.status) && (
         <Button
-          variant="secondary"
+          variant={missed ? 'primary' : 'secondary'}
           label={t('reschedule')}
           disabled={!online}
           onPress={() => setRescheduling(true)}
         />
       )}
       {cancellation && <Button variant="danger" {...buttonFor(cancellation)} />}
+      <SwitchRow
+        label={t('requests:emergency')}
+        hint={t('emergencyHint')}
+        value={request.emergency}
+        disabled={!online || mark.busy}
+        onChange={mark.start}
+      />
       {rescheduling && <RescheduleSheet request={request} onClose={() => setRescheduling(false)} />}
     </Stack>
   );

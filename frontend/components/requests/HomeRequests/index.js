@@ -1,34 +1,30 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import RatingPrompt from '@/components/requests/RatingPrompt';
-import RequestRow from '@/components/requests/RequestRow';
-import SectionHeading from '@/components/ui/SectionHeading';
-import Stack from '@/components/ui/Stack';
+import ListRow from '@/components/ui/ListRow';
 import { useCurrentRequests } from '@/hooks/requests/useRequests';
+import { useNow } from '@/hooks/useNow';
+import { iconOf, statusOf, visitOf } from '@/services/requests/words';
 
-const SHOWN = 3;
-
+/** However many requests are open, they take one row, which tells of the newest. */
 export default function HomeRequests({ apartment }) {
   const { t } = useTranslation('requests');
+  const now = useNow();
   const { open, toRate } = useCurrentRequests(apartment.id);
+  const [newest] = open;
+  const status = newest && statusOf(newest, now);
   return (
     <>
-      {toRate && <RatingPrompt request={toRate} quoted />}
-      {open.length > 0 && (
-        <Stack gap="ms">
-          <SectionHeading
-            title={t('openRequests', { total: open.length })}
-            action={{
-              label: t('all'),
-              'aria-label': t('allRequests'),
-              onPress: () => router.push('/requests'),
-            }}
-          />
-          {open.slice(0, SHOWN).map((request) => (
-            <RequestRow key={request.id} request={request} />
-          ))}
-        </Stack>
+      {newest && (
+        <ListRow
+          icon={iconOf(newest)}
+          tone={status.tone}
+          title={t('openRequests', { total: open.length })}
+          subtitle={`${status.label} · ${visitOf(newest, now)}`}
+          onPress={() => router.push(open.length > 1 ? '/requests' : `/requests/${newest.id}`)}
+        />
       )}
+      {toRate && <RatingPrompt request={toRate} quoted />}
     </>
   );
 }

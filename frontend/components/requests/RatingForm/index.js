@@ -1,13 +1,12 @@
 import { LIMITS } from '@ras/rules/limits';
 import { useTranslation } from 'react-i18next';
 import StarInput from '@/components/requests/StarInput';
-import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import Field from '@/components/ui/Field';
+import FormActions from '@/components/ui/FormActions';
+import FormField from '@/components/ui/FormField';
 import Notice from '@/components/ui/Notice';
 import Text from '@/components/ui/Text';
 import { useRatingForm } from '@/hooks/requests/useRatingForm';
-import { errorText } from '@/services/format';
 import { goBack } from '@/services/navigation';
 import { useConnection } from '@/stores/connection';
 
@@ -15,29 +14,22 @@ import { useConnection } from '@/stores/connection';
 export default function RatingForm({ request }) {
   const { t } = useTranslation('requests');
   const online = useConnection((connection) => connection.online);
-  const { rating, change, commentError, isReady, send, busy, failure } = useRatingForm(request, goBack);
+  const form = useRatingForm(request, goBack);
+  const rating = form.values;
   return (
     <>
       <Card gradient>
         <Text variant="subheading" center>
           {t(request ? 'rate.prompt' : 'rate.question')}
         </Text>
-        <StarInput value={rating.stars} onChange={(stars) => change({ stars })} />
+        <StarInput value={rating.stars} onChange={(stars) => form.change({ stars })} />
         <Text tone="secondary" center>
           {t(`rate.meanings.${rating.stars}`)}
         </Text>
       </Card>
-      <Field
-        multiline
-        label={t('rate.comment')}
-        limit={LIMITS.comment}
-        value={rating.comment}
-        error={commentError}
-        onChangeText={(comment) => change({ comment })}
-      />
-      {failure && <Notice tone="danger" text={errorText(failure, 'requests')} />}
+      <FormField multiline form={form} name="comment" label={t('rate.comment')} limit={LIMITS.comment} />
       {!online && <Notice tone="warning" text={t('rate.offline')} />}
-      <Button label={t('rate.send')} busy={busy} disabled={!isReady || !online} onPress={send} />
+      <FormActions form={form} label={t('rate.send')} disabled={rating.stars === 0 || !online} />
       <Text variant="small" tone="secondary" center>
         {t(request ? 'rate.requestLimit' : 'rate.generalLimit')}
       </Text>

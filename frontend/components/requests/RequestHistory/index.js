@@ -5,7 +5,7 @@ import SectionHeading from '@/components/ui/SectionHeading';
 import Timeline from '@/components/ui/Timeline';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime } from '@/services/format';
-import { slotText, STATUS_TONES } from '@/services/requests/words';
+import { slotText, stepName, toneOf, wordFor } from '@/services/requests/words';
 import { useSession } from '@/stores/session';
 
 export default function RequestHistory({ history }) {
@@ -15,17 +15,17 @@ export default function RequestHistory({ history }) {
 
   function authorOf({ userId, actor, phone }) {
     if (userId === viewerId) return t('actors.you');
-    return [t(`actors.${actor}`), phone && formatPhone(phone)].filter(Boolean).join('\n');
+    return [wordFor('actors', actor), phone && formatPhone(phone)].filter(Boolean).join('\n');
   }
 
   const items = history.map((step) => ({
-    title: t(`steps.${step.kind === 'rescheduled' ? step.kind : step.status}`),
+    title: stepName(step),
     subtitle:
       step.slot || step.kind === 'rescheduled'
         ? t('visitAt', { visit: slotText(step.slot, now) })
         : undefined,
     meta: `${formatDateTime(step.at)} · ${authorOf(step)}`,
-    tone: STATUS_TONES[step.status],
+    tone: toneOf(step.status),
   }));
   return (
     <>

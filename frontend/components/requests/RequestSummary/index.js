@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import PhotoThumb from '@/components/photos/PhotoThumb';
+import RequestMarks from '@/components/requests/RequestMarks';
 import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
-import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatMoney } from '@/services/format';
-import { detailsOf, statusOf, titleOf, visitOf } from '@/services/requests/words';
+import { detailsOf, titleOf, visitOf } from '@/services/requests/words';
 
 function Fact({ label, value }) {
   return (
@@ -27,12 +27,10 @@ export default function RequestSummary({ request }) {
   return (
     <Card gradient>
       <Stack>
-        <Stack row spread gap="sm">
-          <Text variant="heading" aria-level={2}>
-            {titleOf(request)}
-          </Text>
-          <StatusPill {...statusOf(request)} />
-        </Stack>
+        <Text variant="heading" aria-level={2}>
+          {titleOf(request)}
+        </Text>
+        <RequestMarks request={request} />
         {details ? <Text selectable>{details}</Text> : null}
         {photoKeys.length > 0 && (
           <Stack row gap="sm">

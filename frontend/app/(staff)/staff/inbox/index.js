@@ -7,8 +7,9 @@ import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
-import { useInbox } from '@/hooks/chat/useInbox';
+import { useBlocked, useInbox } from '@/hooks/chat/useInbox';
 import { useNow } from '@/hooks/useNow';
+import { listItems } from '@/services/cache';
 import { staffPathOf } from '@/services/chat/threads';
 import { formatRelative } from '@/services/format';
 
@@ -23,7 +24,7 @@ function ThreadRow({ thread }) {
       tone={unanswered ? 'warning' : 'neutral'}
       title={apartmentId ? t('apartment', { number: apartmentNumber }) : formatPhone(phone)}
       meta={formatRelative(last.sentAt, now)}
-      subtitle={unanswered ? preview : t('inbox.answer', { preview })}
+      subtitle={last.fromStaff ? t('inbox.answer', { preview }) : preview}
       subtitleLines={2}
       count={unread}
       onPress={() => router.push(staffPathOf(thread))}
@@ -39,7 +40,8 @@ function ThreadRow({ thread }) {
 
 export default function Inbox() {
   const { t } = useTranslation('chat');
-  const { query, threads } = useInbox();
+  const query = useInbox();
+  const hasBlocked = listItems(useBlocked().data).length > 0;
   return (
     <Screen
       scroll={false}
@@ -48,7 +50,16 @@ export default function Inbox() {
     >
       <PagedList
         query={query}
-        items={threads}
+        header={
+          hasBlocked && (
+            <ListRow
+              icon="ban"
+              tone="neutral"
+              title={t('blocked.title')}
+              onPress={() => router.push('/staff/inbox/blocked')}
+            />
+          )
+        }
         empty={<EmptyState icon="chatbubbles-outline" title={t('empty.title')} text={t('inbox.empty')} />}
         renderItem={({ item }) => <ThreadRow thread={item} />}
       />

@@ -1,8 +1,10 @@
 import { REQUEST_STATUSES, OPEN_STATUSES } from '@ras/rules/requests';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BoardColumns from '@/components/requests-staff/BoardColumns';
 import BoardList from '@/components/requests-staff/BoardList';
+import Button from '@/components/ui/Button';
 import Chips from '@/components/ui/Chips';
 import Screen from '@/components/ui/Screen';
 import { useColumnCount } from '@/hooks/useColumnCount';
@@ -25,7 +27,19 @@ export default function RequestBoard() {
   const closedGroups = groups.filter(({ value }) => !OPEN_STATUSES.includes(value));
 
   return (
-    <Screen wide={atDesk} scroll={false} title={t('board.title')}>
+    <Screen
+      wide={atDesk}
+      scroll={false}
+      title={t('board.title')}
+      action={{ icon: 'search', label: t('find.title'), onPress: () => router.push('/staff/requests/find') }}
+      footer={
+        <Button
+          icon="add"
+          label={t('requests:form.title')}
+          onPress={() => router.push('/staff/requests/new')}
+        />
+      }
+    >
       <Chips
         scroll
         label={t('board.status')}

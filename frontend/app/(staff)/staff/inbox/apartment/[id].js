@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import ChatScreen from '@/components/chat/ChatScreen';
+import CloseThread from '@/components/chat/CloseThread';
 import { useApartmentDetails } from '@/hooks/building/useApartments';
 
 export default function ApartmentThread() {
@@ -18,6 +19,8 @@ export default function ApartmentThread() {
         label: t('about.apartment'),
         onPress: () => router.navigate(`/staff/apartments/${id}`),
       }}
-    />
+    >
+      <CloseThread thread={{ apartmentId: id }} />
+    </ChatScreen>
   );
 }

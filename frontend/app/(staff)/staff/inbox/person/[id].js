@@ -4,31 +4,47 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LinkPhoneSheet from '@/components/building/LinkPhoneSheet';
 import ChatScreen from '@/components/chat/ChatScreen';
+import CloseThread from '@/components/chat/CloseThread';
+import StrangerSheet from '@/components/chat/StrangerSheet';
 import Button from '@/components/ui/Button';
-import { useIsManager } from '@/hooks/useIsManager';
 import { usePerson } from '@/hooks/chat/useInbox';
+import { useThreadClosing } from '@/hooks/chat/useThreadActions';
+import { useIsManager } from '@/hooks/useIsManager';
 import { isWithdrawn } from '@/services/cache';
 
 export default function PersonalThread() {
   const { t } = useTranslation('chat');
-  const { id } = useLocalSearchParams();
-  const query = usePerson(id);
+  const thread = { threadUserId: useLocalSearchParams().id };
+  const query = usePerson(thread.threadUserId);
   const person = isWithdrawn(query) ? null : query.data;
   const isManager = useIsManager();
-  const [linking, setLinking] = useState(false);
+  const { close } = useThreadClosing(thread);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
   const homes = person?.apartments.map(({ number }) => t('apartment', { number })).join(', ');
+  const canManage = isManager && person && !homes;
+  const unlinked = isManager ? 'about.unlinked' : 'about.askManager';
 
   return (
     <ChatScreen
       asStaff
-      thread={{ threadUserId: id }}
+      thread={thread}
       title={person ? formatPhone(person.phone) : t('personal')}
-      subtitle={person && (homes || t(isManager ? 'about.unlinked' : 'about.askManager'))}
+      subtitle={person && (homes || t(person.blocked ? 'about.blocked' : unlinked))}
+      action={
+        canManage
+          ? { icon: 'ban', label: t('stranger.open'), onPress: () => setSheet('stranger') }
+          : undefined
+      }
     >
-      {isManager && person && !homes && (
-        <Button variant="secondary" icon="link" label={t('link')} onPress={() => setLinking(true)} />
+      {canManage && !person.blocked && (
+        <Button variant="secondary" icon="link" label={t('link')} onPress={() => setSheet('link')} />
       )}
-      {linking && person && <LinkPhoneSheet phone={person.phone} onClose={() => setLinking(false)} />}
+      <CloseThread thread={thread} />
+      {sheet === 'link' && person && (
+        <LinkPhoneSheet phone={person.phone} onLinked={close} onClose={closeSheet} />
+      )}
+      {sheet === 'stranger' && person && <StrangerSheet person={person} onClose={closeSheet} />}
     </ChatScreen>
   );
 }

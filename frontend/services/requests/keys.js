@@ -1,0 +1,16 @@
+export const requestKeys = {
+  all: ['requests'],
+  ofApartment: (apartmentId) => ['apartment', apartmentId, 'requests'],
+  list: (apartmentId) => [...requestKeys.ofApartment(apartmentId), 'all'],
+  current: (apartmentId) => [...requestKeys.ofApartment(apartmentId), 'current'],
+  one: (id) => ['requests', 'one', id],
+  boards: ['requests', 'board'],
+  board: (status) => [...requestKeys.boards, status],
+  found: (search) => [...requestKeys.boards, 'found', search],
+  slots: ['requests', 'slots'],
+  freeSlots: (category) => [...requestKeys.slots, 'free', category],
+  week: (from) => [...requestKeys.slots, 'week', from],
+  slot: (id) => [...requestKeys.slots, 'one', id],
+  ratings: ['ratings'],
+  rating: (part) => [...requestKeys.ratings, part],
+};

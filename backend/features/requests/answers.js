@@ -1,26 +1,12 @@
 import { REQUEST_CATEGORIES, REQUEST_STATUSES } from '@ras/rules/requests';
 import { many, moment, string, whole } from '../../platform/http/answers.js';
 import { flag, object, oneOf, orNull } from '../../platform/http/schemas.js';
+import { orderAnswer } from '../orders/api.js';
 
 const category = oneOf(REQUEST_CATEGORIES);
 const status = oneOf(REQUEST_STATUSES);
 const visit = orNull(object({ start: moment, end: moment }));
 const staffOnlyPhone = { 'phone?': { ...orNull(string), description: 'For staff only' } };
-
-const order = object({
-  id: string,
-  itemId: string,
-  apartmentId: string,
-  userId: string,
-  'requestId?': orNull(string),
-  title: string,
-  date: string,
-  comment: string,
-  priceKop: whole,
-  status: string,
-  createdAt: moment,
-  payBy: moment,
-});
 
 const requestFields = {
   id: string,
@@ -39,7 +25,7 @@ const requestFields = {
   status,
   missed: { ...flag, description: 'Its slot began before it was confirmed' },
   orderId: orNull(string),
-  order: orNull(order),
+  order: orNull(orderAnswer),
   canRate: flag,
   stars: orNull(whole),
   version: string,

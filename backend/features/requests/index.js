@@ -27,7 +27,7 @@ import { describeRequest, outlineRequest } from './views.js';
 const ownRequest = scope.row('requests', { since: 'createdAt' });
 const maySee = (viewer, request) => canSee(viewer, request.apartmentId, request.createdAt);
 
-const readingRoutes = (context) => ({
+const readingRoutes = ({ db }) => ({
   'GET /requests': {
     summary: 'The board: requests of one status, or with `q` those of a request or apartment number',
     role: 'staff',
@@ -38,7 +38,7 @@ const readingRoutes = (context) => ({
       'q?': text(LIMITS.apartmentNumber),
     },
     returns: page(listedRequest, { counts: mapOf(whole) }),
-    handler: ({ viewer, query }) => listBoard(context, viewer, query),
+    handler: ({ viewer, query }) => listBoard(db, viewer, query),
   },
   'GET /apartments/:id/requests': {
     summary: 'Requests and orders, newest first; `current` keeps the open ones and those awaiting a rating',
@@ -46,34 +46,33 @@ const readingRoutes = (context) => ({
     scope: scope.row('apartments'),
     query: { ...paging(), 'current?': flag },
     returns: page(listedRequest),
-    handler: ({ viewer, row, query }) => listForApartment(context, viewer, row.id, query),
+    handler: ({ viewer, row, query }) => listForApartment(db, viewer, row.id, query),
   },
   'GET /me/open-requests': {
     summary: 'The numbers of the open requests that the caller made as a resident',
     role: 'user',
     scope: scope.self,
     returns: object({ numbers: many(whole) }),
-    handler: async ({ viewer }) => ({ numbers: await openNumbersOf(context.db, viewer.id) }),
+    handler: async ({ viewer }) => ({ numbers: await openNumbersOf(db, viewer.id) }),
   },
   'GET /requests/:id': {
     summary: 'One request with its history',
     role: 'member',
     scope: ownRequest,
     returns: wholeRequest,
-    handler: async ({ viewer, row }) =>
-      withAllPhones(context.db, viewer, await describeRequest(context, context.db, viewer, row.id)),
+    handler: async ({ viewer, row }) => withAllPhones(db, viewer, await describeRequest(db, viewer, row.id)),
   },
 });
 
-function changingRoutes(context) {
+function changingRoutes({ db, writeOnce }) {
   const answering = (purpose, change) => ({
     returns: wholeRequest,
     async handler(request) {
       const { viewer, body, row } = request;
-      const described = await context.writeOnce(request, purpose, async (tx) =>
-        describeRequest(context, tx, viewer, (await change(tx, { ...body, viewer, id: row.id })).id),
+      const described = await writeOnce(request, purpose, async (tx) =>
+        describeRequest(tx, viewer, (await change(tx, { ...body, viewer, id: row.id })).id),
       );
-      return withAllPhones(context.db, viewer, described);
+      return withAllPhones(db, viewer, described);
     },
   });
 
@@ -103,7 +102,7 @@ function changingRoutes(context) {
       role: 'member',
       scope: ownRequest,
       body: { ...editing, status: oneOf(REQUEST_STATUSES) },
-      ...answering('move of a request', (tx, move) => moveRequest(context, tx, move)),
+      ...answering('move of a request', moveRequest),
     },
     'PUT /requests/:id/slot': {
       summary: 'Reschedule a request to another slot, or to none',

@@ -4,6 +4,7 @@ import { findRow } from '../../platform/database/queries.js';
 import { Refusal, forbidden } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { refuseIfMovedOn } from '../../platform/versions.js';
+import { moveOrder } from '../orders/api.js';
 import { bookSlot, freeSlot } from './slots.js';
 import { recordStep, requestChanged } from './steps.js';
 import { versionOfRequest } from './views.js';
@@ -32,7 +33,7 @@ async function applyMove(tx, viewer, before, status) {
   return request;
 }
 
-export async function moveRequest(context, tx, { viewer, id, version, status }) {
+export async function moveRequest(tx, { viewer, id, version, status }) {
   const byResident = !isStaff(viewer.role);
   if (byResident && status !== 'cancelled') throw forbidden('A resident can only cancel a request.');
   const request = await requestAt(tx, id, version);
@@ -47,7 +48,7 @@ export async function moveRequest(context, tx, { viewer, id, version, status }) 
   if (status === 'scheduled' && isMissed(visit, Date.now())) {
     throw new Refusal(409, 'visit_missed', 'The visit time has passed. Reschedule the request first.');
   }
-  if (request.orderId) await context.runHooks('moveOrder', tx, request.orderId, status);
+  if (request.orderId) await moveOrder(tx, request.orderId, status);
   return applyMove(tx, viewer, request, status);
 }
 

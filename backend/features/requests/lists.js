@@ -11,10 +11,10 @@ const NEWEST_FIRST = [{ 'requests.number': 'integer' }, 'desc'];
 const IN_TURN = [{ 'requests.routine': 'integer', 'requests.number': 'integer' }, 'asc'];
 const ASK_FOR_RATING_MS = 14 * DAY_MS;
 
-async function listPage(context, viewer, query, position, order) {
+async function listPage(db, viewer, query, position, order) {
   const page = await selectPage(query, position, ...order);
-  const items = await presentRequests(context, context.db, viewer, page.items);
-  return { ...page, items: await withPhones(context.db, viewer, items) };
+  const items = await presentRequests(db, viewer, page.items);
+  return { ...page, items: await withPhones(db, viewer, items) };
 }
 
 const awaitsRatingBy = (eb, viewer) =>
@@ -26,21 +26,21 @@ const awaitsRatingBy = (eb, viewer) =>
   ]);
 
 /** With `current`, only what Home shows: open requests, and lately done ones that the viewer may rate. */
-export function listForApartment(context, viewer, apartmentId, { current, ...position }) {
-  const visible = selectRequests(context.db)
+export function listForApartment(db, viewer, apartmentId, { current, ...position }) {
+  const visible = selectRequests(db)
     .where('requests.apartmentId', '=', apartmentId)
     .where('requests.createdAt', '>=', visibleSince(viewer, apartmentId));
   const query = current
     ? visible.where((eb) => eb.or([eb('requests.status', 'in', OPEN_STATUSES), awaitsRatingBy(eb, viewer)]))
     : visible;
-  return listPage(context, viewer, query, position, NEWEST_FIRST);
+  return listPage(db, viewer, query, position, NEWEST_FIRST);
 }
 
-export async function listInSlot(context, viewer, { id, capacity }) {
-  const holders = selectRequests(context.db)
+export async function listInSlot(db, viewer, { id, capacity }) {
+  const holders = selectRequests(db)
     .where('requests.slotId', '=', id)
     .where('requests.status', '!=', 'cancelled');
-  return (await listPage(context, viewer, holders, { limit: capacity }, IN_TURN)).items;
+  return (await listPage(db, viewer, holders, { limit: capacity }, IN_TURN)).items;
 }
 
 async function countByStatus(db) {
@@ -63,13 +63,13 @@ function numbered(search) {
 }
 
 /** Open requests come emergencies first and then longest waiting; closed and found ones, newest first. */
-export async function listBoard(context, viewer, { status, q = '', ...position }) {
+export async function listBoard(db, viewer, { status, q = '', ...position }) {
   const search = q.trim();
-  const all = selectRequests(context.db);
+  const all = selectRequests(db);
   const query = search ? all.where(numbered(search)) : all.where('requests.status', '=', status);
   const order = !search && OPEN_STATUSES.includes(status) ? IN_TURN : NEWEST_FIRST;
-  const page = await listPage(context, viewer, query, position, order);
-  return { ...page, counts: await countByStatus(context.db) };
+  const page = await listPage(db, viewer, query, position, order);
+  return { ...page, counts: await countByStatus(db) };
 }
 
 export async function openNumbersOf(db, userId) {

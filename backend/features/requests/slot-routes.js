@@ -29,14 +29,14 @@ const category = oneOf(REQUEST_CATEGORIES);
 const capacity = integer(1, SLOT_CAPACITY_LIMIT);
 const clockTime = { type: 'string', pattern: '^([01]\\d|2[0-3]):[0-5]\\d$' };
 
-const readingRoutes = (context) => ({
+const readingRoutes = ({ db, settings }) => ({
   'GET /slots': {
     summary: 'Slots that can be booked now, soonest first',
     role: 'member',
     scope: scope.building,
     query: { ...paging(100), 'category?': category },
     returns: page(slot),
-    handler: ({ query }) => listBookable(context.db, query),
+    handler: ({ query }) => listBookable(db, query),
   },
   'GET /slots/week': {
     summary: 'Every slot of the seven days from a date, full ones too',
@@ -44,16 +44,16 @@ const readingRoutes = (context) => ({
     scope: scope.building,
     query: { ...paging(100), from: date },
     returns: page(slot),
-    handler: async ({ query }) => listWeek(context.db, (await context.settings()).timeZone, query),
+    handler: async ({ query }) => listWeek(db, (await settings()).timeZone, query),
   },
   'GET /slots/:id': {
     summary: 'A slot with the requests that hold its places',
     role: 'staff',
-    scope: scope.custom('building', (db, { params }) => findRow(db, 'slots', params.id)),
+    scope: scope.custom('building', (on, { params }) => findRow(on, 'slots', params.id)),
     returns: object({ ...slotFields, requests: many(listedRequest) }),
     handler: async ({ viewer, row }) => ({
       ...presentSlot(row),
-      requests: await listInSlot(context, viewer, row),
+      requests: await listInSlot(db, viewer, row),
     }),
   },
 });

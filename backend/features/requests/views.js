@@ -1,5 +1,6 @@
 import { isMissed } from '@ras/rules/requests';
 import { versionOf } from '../../platform/versions.js';
+import { describeOrders } from '../orders/api.js';
 
 /** A move or a new time is decided on these two, so either's change outdates it. */
 export const versionOfRequest = ({ status, slotId }) => versionOf(status, slotId);
@@ -39,9 +40,9 @@ function present(viewer, row, orders) {
   };
 }
 
-export async function presentRequests(context, db, viewer, rows) {
+export async function presentRequests(db, viewer, rows) {
   const orderIds = rows.map((row) => row.orderId).filter(Boolean);
-  const [orders] = orderIds.length > 0 ? await context.runHooks('describeOrders', db, orderIds) : [];
+  const orders = orderIds.length > 0 ? await describeOrders(db, orderIds) : new Map();
   return rows.map((row) => present(viewer, row, orders));
 }
 
@@ -60,8 +61,8 @@ async function historyOf(db, id) {
 
 const findRequest = (db, id) => selectRequests(db).where('requests.id', '=', id).executeTakeFirstOrThrow();
 
-export async function describeRequest(context, db, viewer, id) {
-  const [request] = await presentRequests(context, db, viewer, [await findRequest(db, id)]);
+export async function describeRequest(db, viewer, id) {
+  const [request] = await presentRequests(db, viewer, [await findRequest(db, id)]);
   return { ...request, history: await historyOf(db, id) };
 }
 

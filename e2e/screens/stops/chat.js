@@ -1,3 +1,4 @@
+const stranger = (records) => records.personalThread.id;
 const apartment = (records) => records.apartment.id;
 
 export default {
@@ -6,6 +7,8 @@ export default {
   manager: [
     { route: '(staff)/staff/inbox/index' },
     { route: '(staff)/staff/inbox/apartment/[id]', id: apartment },
-    { route: '(staff)/staff/inbox/person/[id]', id: (records) => records.personalThread.id },
+    { route: '(staff)/staff/inbox/person/[id]', id: stranger },
+    { route: '(staff)/staff/inbox/person/[id]', id: stranger, press: 'chat:stranger.open' },
+    { route: '(staff)/staff/inbox/blocked' },
   ],
 };

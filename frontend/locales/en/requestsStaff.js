@@ -39,7 +39,7 @@ export default {
     none: 'No slots',
     free: 'Free, places: {{capacity}}',
     booked: 'Booked {{booked}} of {{capacity}}',
-    open: 'Slot',
+    open: 'Open the slot',
     nobody: 'Nobody has booked this time.',
     places: 'Places: {{capacity}}',
     remove: 'Remove the slot',

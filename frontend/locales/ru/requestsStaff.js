@@ -39,7 +39,7 @@ export default {
     none: 'Окон нет',
     free: 'Свободно, мест: {{capacity}}',
     booked: 'Занято {{booked}} из {{capacity}}',
-    open: 'Окно',
+    open: 'Открыть окно',
     nobody: 'На это время никто не записан.',
     places: 'Мест: {{capacity}}',
     remove: 'Удалить окно',

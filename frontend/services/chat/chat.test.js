@@ -9,15 +9,13 @@ const ROUTE = 'GET /apartments/flat-1/messages';
 let app;
 let me;
 let stored;
+let acknowledge;
 
-const cachedMessages = () => app.listItems(app.queryClient.getQueryData(app.messagesKey(THREAD)));
+const cachedMessages = () => app.listItems(app.queryClient.getQueryData(app.chatKeys.messages(THREAD)));
 const bubbles = () =>
   app
     .bubblesOf(cachedMessages(), app.outboxItems(), me.user.id)
     .map(({ text, state }) => `${text}: ${state}`);
-const acknowledge = (data) =>
-  server.sockets.forEach((socket) => socket.push({ type: 'ack', clientId: data.clientId, data }));
-
 function store(fields) {
   const ordinal = stored.length + 1;
   stored.unshift({ id: `m${ordinal}`, ordinal, senderId: me.user.id, readAt: null, ...THREAD, ...fields });
@@ -28,6 +26,7 @@ async function start(state) {
   app = {
     ...(await launch({ state })),
     ...require('./bubbles'),
+    ...require('./keys'),
     ...require('./notifications'),
     ...require('./sending'),
     ...require('./threads'),
@@ -36,7 +35,8 @@ async function start(state) {
 
 /** Sends a message that the server stores, and answers nothing yet. */
 async function sendUnanswered() {
-  server.onFrame = ({ clientId, text }) => store({ clientId, text }) && { type: 'pong' };
+  server.routes['POST /messages'] = ({ body }) =>
+    store(body) && new Promise((resolve) => (acknowledge = resolve));
   await app.sendMessage(THREAD, { text: 'Течёт', asStaff: false });
   await pass(10);
   return stored[0];
@@ -52,9 +52,9 @@ beforeEach(async () => {
 });
 
 const ARRIVALS = {
-  ack: acknowledge,
+  ack: (message) => acknowledge(message),
   event: (message) => emitEvent('message', message),
-  refetch: () => app.refresh(app.messagesKey(THREAD)),
+  refetch: () => app.refresh(app.chatKeys.messages(THREAD)),
 };
 
 test.each([
@@ -80,7 +80,7 @@ test('a refetch that began before the message does not take its bubble away', as
   server.routes[ROUTE] = () => new Promise((resolve) => (answer = resolve));
   ARRIVALS.refetch();
   await pass(500);
-  acknowledge(await sendUnanswered());
+  ARRIVALS.ack(await sendUnanswered());
   await pass(10);
   answer({ items: [], next: null });
   await pass(10);
@@ -103,7 +103,7 @@ test('a message queued before the app was closed goes out from the background ta
   await pass();
   await start('background');
   server.online = true;
-  server.onFrame = ({ clientId, text }) => ({ type: 'ack', clientId, data: store({ clientId, text }) });
+  server.routes['POST /messages'] = ({ body }) => store(body);
   await Promise.all([runBackgroundTasks(), pass()]);
   expect(stored.map(({ text }) => text)).toEqual(['Течёт']);
 });
@@ -121,4 +121,24 @@ test("a closed app shows the dispatcher's answer and not the user's own message,
   app.silenceThread('flat-1');
   await pass(10);
   expect(phone.tray.size).toBe(0);
+});
+
+test('where sockets are blocked, a message is still sent', async () => {
+  server.socketsBlocked = true;
+  await start();
+  server.routes['POST /messages'] = ({ body }) => store(body);
+  await app.sendMessage(THREAD, { text: 'Течёт', asStaff: false });
+  await pass(10);
+  expect([server.sockets.size, stored.length, app.outboxItems()]).toEqual([0, 1, []]);
+});
+
+test('a spent allowance refuses the message with its reason, while any other 429 only delays it', async () => {
+  for (const code of ['daily_allowance', 'too_many_requests']) {
+    server.routes['POST /messages'] = () =>
+      Promise.reject({ status: 429, code, kind: 'messages', limit: 20 });
+    await app.sendMessage(THREAD, { text: code, asStaff: false });
+    await pass(10);
+  }
+  expect(bubbles()).toEqual(['too_many_requests: queued', 'daily_allowance: refused']);
+  expect(app.outboxItems()[0].error).toMatchObject({ code: 'daily_messages', details: { limit: 20 } });
 });

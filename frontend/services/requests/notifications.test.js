@@ -80,3 +80,11 @@ test('staff hear when an order is paid, since only then can they confirm it', ()
     { id: 'request:r1:paid', title: 'Apartment 12 paid for its order' },
   ]);
 });
+
+test('residents hear of a request that staff opened for them, and staff of an emergency', () => {
+  const opened = step({ kind: 'opened', status: 'new', actor: 'staff', number: 41, emergency: true });
+  expect([resident, dispatcher].map((reader) => raised(opened, reader)[0].title)).toEqual([
+    'The dispatcher opened request No. 41 for you',
+    'Emergency in apartment 12',
+  ]);
+});

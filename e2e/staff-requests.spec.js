@@ -107,7 +107,9 @@ test('the dispatcher opens a phoned-in emergency from the board, and another req
   await expect(page.getByRole('button', { name: /Call the resident/ })).toBeVisible();
   await expect(shown(home, 'The dispatcher opened request No. 2 for you')).toBeVisible();
   await press(page, 'Back');
-  await expect(page.getByRole('article').first()).toContainText(/No.\s2.*Water from the ceiling.*Emergency/);
+  // A list reuses its rows, so their order in the page is not the order on the screen.
+  const topOf = async (hasText) => (await page.getByRole('article').filter({ hasText }).boundingBox()).y;
+  await expect.poll(async () => (await topOf(/No.\s2.*Emergency/)) - (await topOf(/No.\s1/))).toBeLessThan(0);
   await press(page, 'Find a request');
   await page.getByRole('searchbox').fill('2');
   await expect(page.getByRole('button', { name: /^Apt. 1/ })).toHaveText([/Water from the ceiling/]);

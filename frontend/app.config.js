@@ -64,6 +64,7 @@ module.exports = () => {
       'expo-image',
       '@react-native-community/datetimepicker',
       './plugins/without-sentry-upload',
+      './plugins/without-native-breadcrumbs',
       [
         '@sentry/react-native/expo',
         { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },

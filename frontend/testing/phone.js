@@ -8,7 +8,12 @@ const freshState = () => ({
   container: 'first',
   /** Sizes in bytes, by URI. */
   files: new Map(),
+  modified: new Map(),
   images: new Set(),
+  clipboard: '',
+  /** What Android has an app to open, and what it was asked to. */
+  viewableTypes: ['application/pdf', 'text/calendar'],
+  intents: [],
   /** `answer` is what the user says to the system's prompt; `switchedOff` is a later change in Settings. */
   notificationPermission: { status: 'undetermined', answer: 'granted' },
   cameraPermission: { status: 'undetermined', answer: 'granted' },

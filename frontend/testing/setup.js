@@ -9,6 +9,11 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
 jest.mock('@react-native-community/netinfo', () => require('./doubles/system').netInfo);
 jest.mock('expo-background-task', () => require('./doubles/system').backgroundTask);
+jest.mock('expo-clipboard', () => require('./doubles/system').clipboard);
+jest.mock('expo-intent-launcher', () => require('./doubles/system').intentLauncher);
+jest.mock('react-native-keyboard-controller/src/bindings', () =>
+  require('./doubles/views').keyboardController(),
+);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => require('./doubles/file-system'));
 jest.mock('expo-image', () => {

@@ -59,5 +59,19 @@ test('the Sentry plugin is applied, and nothing names a hosted build or push ser
   assert.equal(config.android.googleServicesFile, undefined);
 });
 
+test('Sentry collects no breadcrumbs of its own on Android', () => {
+  const flags = application['meta-data'].filter(({ $ }) =>
+    $['android:name'].startsWith('io.sentry.breadcrumbs.'),
+  );
+  assert.deepEqual(
+    flags.map(({ $ }) => $['android:value']),
+    Array(6).fill('false'),
+  );
+});
+
+test('Android hands its Back button to the app', () => {
+  assert.equal(application.$['android:enableOnBackInvokedCallback'], 'false');
+});
+
 test('a release configuration with an http:// server is refused', () =>
   assert.rejects(introspect('http://dom.example'), /EXPO_PUBLIC_SERVER_URL.*https/s));

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput, View } from 'react-native';
 import Sheet from '@/components/modals/Sheet';
-import AboveKeyboard from '@/components/ui/AboveKeyboard';
 import Field from '@/components/ui/Field';
 import FormScroll from '@/components/ui/FormScroll';
 import Notice from '@/components/ui/Notice';
@@ -18,22 +17,7 @@ const IS_IOS = Platform.OS === 'ios';
 jest.useFakeTimers();
 beforeAll(() => startLanguage().then(() => i18n.changeLanguage('ru')));
 
-function keyboard(change, screenY) {
-  const event = `keyboard${IS_IOS ? 'Will' : 'Did'}${change}`;
-  act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY } }));
-}
-
 const layOut = (view, height) => fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
-
-test('a screen that opens under the keyboard ends above it, and keeps no gap once it closes', () => {
-  keyboard('Show', 500);
-  render(<AboveKeyboard />);
-  layOut(screen.root, 800);
-  expect(screen.root).toHaveStyle({ paddingBottom: 300 });
-  // On closing, Android reports the window's height less its system bars.
-  keyboard('Hide', 728);
-  expect(screen.root).toHaveStyle({ paddingBottom: 0 });
-});
 
 test('iOS is scrolled to the focused field when the keyboard covers it, and only then', () => {
   const field = { measureLayout: (content, report) => report(0, 500, 300, 50) };

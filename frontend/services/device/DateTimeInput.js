@@ -10,6 +10,11 @@ const MODES = {
   time: { pattern: 'HH:mm', read: (time) => parseISO(`2001-01-15T${time}`) },
 };
 
+function nearestWithin(value, min, max) {
+  if (min && value < min) return min;
+  return max && value > max ? max : value;
+}
+
 export default function DateTimeInput({
   label,
   text,
@@ -25,11 +30,14 @@ export default function DateTimeInput({
 }) {
   const [unfolded, setUnfolded] = useState(false);
   const { pattern, read } = MODES[mode];
+  // The picker throws on a range that ends before it starts, and shows a value outside its range as the nearest end.
+  const last = max && min && max < min ? min : max;
+  const start = nearestWithin(value || suggested, min, last);
   const picker = {
     mode,
-    value: read(value || suggested),
+    value: read(start),
     minimumDate: min ? read(min) : undefined,
-    maximumDate: max ? read(max) : undefined,
+    maximumDate: last ? read(last) : undefined,
     onChange: (event, picked) => {
       if (event.type === 'set') onChange(lightFormat(picked, pattern));
     },
@@ -39,7 +47,7 @@ export default function DateTimeInput({
     Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
     // The wheel reports only a turn, so what it shows at first must already be the value.
-    if (!value) onChange(suggested);
+    if (value !== start) onChange(start);
     setUnfolded(!unfolded);
   };
 

@@ -46,6 +46,7 @@ function start(Sentry) {
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     // The native side skips the two filters above, so it is told to collect no breadcrumbs of its own.
+    // Only iOS reads these. A config plugin tells Android.
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
   });

@@ -14,4 +14,9 @@ export const photoExists = async (name) => fileOf(name).exists;
 export const photoUri = async (name) => fileOf(name).uri;
 export const photoAsPart = async (name) => ({ uri: fileOf(name).uri, name, type: 'image/jpeg' });
 export const listPhotos = async () => (folder().exists ? folder().list() : []).map((file) => file.name);
-export const removePhoto = async (name) => fileOf(name).delete();
+
+export async function removePhoto(name) {
+  const file = fileOf(name);
+  // Deleting a missing file throws, and two clean-ups can overlap.
+  if (file.exists) file.delete();
+}

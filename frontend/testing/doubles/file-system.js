@@ -27,6 +27,11 @@ export class Directory {
     phone.files.set(this.uri, FOLDER);
   }
 
+  delete() {
+    if (!this.exists) throw new Error('The folder does not exist');
+    for (const uri of phone.files.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) phone.files.delete(uri);
+  }
+
   list() {
     if (!this.exists) throw new Error('The folder does not exist');
     return [...phone.files.keys()].filter((uri) => parentOf(uri) === this.uri).map((uri) => new File(uri));
@@ -50,6 +55,14 @@ export class File {
     return phone.files.get(this.uri) ?? 0;
   }
 
+  get contentUri() {
+    return this.uri.replace('file://', 'content://app.FileSystemFileProvider');
+  }
+
+  get modificationTime() {
+    return this.exists ? (phone.modified.get(this.uri) ?? 0) : null;
+  }
+
   create({ overwrite } = {}) {
     if (this.exists && !overwrite) throw new Error('The file already exists');
     if (!new Directory(parentOf(this.uri)).exists) throw new Error('The folder does not exist');
@@ -62,7 +75,9 @@ export class File {
   }
 
   write(content) {
+    if (!new Directory(parentOf(this.uri)).exists) throw new Error('The folder does not exist');
     phone.files.set(this.uri, content.length);
+    phone.modified.set(this.uri, Date.now());
   }
 
   delete() {

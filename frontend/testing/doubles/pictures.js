@@ -17,7 +17,9 @@ function resultOf(pictures) {
 export const imagePicker = {
   getCameraPermissionsAsync: async () => permissionResponse(phone.cameraPermission),
   requestCameraPermissionsAsync: async () => prompt(phone.cameraPermission),
-  launchImageLibraryAsync: async () => resultOf(phone.pictures),
+  // By default iOS gives the original, which the manipulator can't open if it has 10 bits a channel.
+  launchImageLibraryAsync: async ({ preferredAssetRepresentationMode: mode }) =>
+    resultOf(phone.pictures.splice(0).map((shape) => (shape.bits > 8 && mode !== 'compatible' ? {} : shape))),
   getPendingResultAsync: async () =>
     phone.pendingPictures.length > 0 ? resultOf(phone.pendingPictures) : null,
   async launchCameraAsync() {
@@ -55,5 +57,10 @@ export const imageManipulator = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator
 export const imageCache = {
   prefetch: async (url, { headers }) => Boolean(headers.Authorization && phone.images.add(url)),
   clearMemoryCache: async () => true,
-  clearDiskCache: async () => phone.images.clear(),
+  // As on Android, where it needs an activity.
+  async clearDiskCache() {
+    if (phone.appState === 'background') return false;
+    phone.images.clear();
+    return true;
+  },
 };

@@ -30,3 +30,20 @@ export const backgroundTask = {
   },
   unregisterTaskAsync: async (name) => void phone.backgroundTasks.delete(name),
 };
+
+export const clipboard = {
+  async setStringAsync(text) {
+    phone.clipboard = text;
+    return true;
+  },
+};
+
+/** Android refuses to hand another app a file:// address, and rejects when no app takes the type. */
+export const intentLauncher = {
+  async startActivityAsync(action, { data, type, flags }) {
+    if (data?.startsWith('file:')) throw new Error('FileUriExposedException');
+    if (!phone.viewableTypes.includes(type)) throw new Error('No Activity found to handle Intent');
+    phone.intents.push({ action, data, type, flags });
+    return { resultCode: 0 };
+  },
+};

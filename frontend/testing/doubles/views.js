@@ -9,3 +9,11 @@ export function ionicons() {
 
 /** The native half of Android's date and time dialogs. */
 export const pickerDialog = () => ({ open: jest.fn(), dismiss: jest.fn() });
+
+/** Its events come through React Native's own emitter, under a prefix. */
+export function keyboardController() {
+  const { DeviceEventEmitter, View } = require('react-native');
+  const addListener = (name, listener) =>
+    DeviceEventEmitter.addListener(`KeyboardController::${name}`, listener);
+  return { KeyboardControllerView: View, KeyboardEvents: { addListener } };
+}

@@ -60,8 +60,9 @@ test('takes and chooses photos up to the limit, and removes one', async () => {
   await press('Choose a photo');
   expect(photoCount()).toBe(2);
   expect(screen.queryByText('Choose a photo')).toBeNull();
+  expect(screen.getByText('The limit of photos is 2. The rest were not added.')).toBeTruthy();
   await press('Remove photo 1');
-  expect(photoCount()).toBe(1);
+  expect([photoCount(), screen.queryByText(/were not added/)]).toEqual([1, null]);
 });
 
 test('a denied camera hides its button and says how to allow it, and the library still works', async () => {

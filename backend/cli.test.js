@@ -48,7 +48,6 @@ test('a wrong setting stops the start with one line that names it', async (t) =>
     ['PORT', { PORT: port }],
     ['RAS_DATA_DIR', { RAS_DATA_DIR: plainFile }],
     ['RAS_DATA_DIR', { RAS_DATA_DIR: folder, DATABASE_URL: '' }],
-    ['RAS_BACKUP_DIR', { RAS_BACKUP_DIR: plainFile }],
     ['DATABASE_URL', { DATABASE_URL: `postgres://ras:hunter2@127.0.0.1:${port}/ras` }],
     ['RAS_SMS', { RAS_SMS: path.join(folder, 'absent.js') }],
     ['RAS_SMS', { RAS_SMS: moduleWithoutSend }],
@@ -119,4 +118,12 @@ test('the log holds no phone, code, token or text', async (t) => {
   for (const secret of [resident.phone.slice(2), resident.token, 'Private words', ...codes]) {
     assert.ok(!log.includes(secret), `The log holds ${secret}`);
   }
+});
+
+test('sign-in-code prints a code that signs the phone in once', async (t) => {
+  const { env, anonymous } = await startProcess(t);
+  const { stdout } = await ras(['sign-in-code', '8', '912', '345-67-89'], env);
+  const attempt = { phone: '+79123456789', code: /\d{6}/.exec(stdout)[0] };
+  assert.ok((await anonymous.post('/auth/verify', attempt)).token);
+  assert.notEqual((await anonymous.request('POST', '/auth/verify', attempt)).status, 200);
 });

@@ -4,6 +4,7 @@ import { openContext } from './platform/context.js';
 import { buildApp } from './platform/http/app.js';
 import { closeGently, listen } from './platform/http/listening.js';
 import { createJobs } from './platform/jobs.js';
+import { recordingFailures } from './platform/sms/failures.js';
 import { openSms } from './platform/sms/index.js';
 
 async function startFeatures(context) {
@@ -22,7 +23,8 @@ async function startFeatures(context) {
 /** Migrates the database, runs overdue jobs, then listens. */
 export async function startServer(config, log) {
   const sms = await openSms(config, log);
-  const context = Object.assign(await openContext(config, log), { sms });
+  const context = await openContext(config, log);
+  context.sms = recordingFailures(context, sms);
   try {
     const features = await startFeatures(context);
     const app = await buildApp(context, features);
@@ -30,7 +32,7 @@ export async function startServer(config, log) {
       [
         context.clock.job,
         ...features.flatMap((feature) => feature.jobs ?? []),
-        ...(config.backups ? [await nightlyBackup(context)] : []),
+        ...(config.backups ? [nightlyBackup(context)] : []),
       ],
       context,
     );

@@ -1,6 +1,8 @@
 import { createViewers } from './access/viewers.js';
 import { backUpBeforeUpgrade } from './backup/automatic.js';
+import { howToRestore, refuseIfDataLost } from './backup/lost-data.js';
 import { createClockGuard } from './clock-guard.js';
+import { isDamage } from './database/faults.js';
 import { openDatabase } from './database/index.js';
 import { migrate } from './database/migrate.js';
 import { createWriteQueue } from './database/write-queue.js';
@@ -8,19 +10,25 @@ import { createDelivery } from './events/delivery.js';
 import { followFeed } from './events/feed.js';
 import { openPhotoStore } from './media/store.js';
 import { once } from './once.js';
+import { OperatorError } from './operator-error.js';
 import { cachedSettings } from './settings.js';
 
 /** Opens and migrates the data, and gives what every feature and command works with. */
 export async function openContext(config, log) {
   const database = await openDatabase(config, log);
+  let feed;
   try {
-    await migrate(database, () => backUpBeforeUpgrade({ config, database, log }));
+    await migrate(database, {
+      check: (tx, isNew) => refuseIfDataLost(config, tx, isNew),
+      beforeUpgrade: () => backUpBeforeUpgrade({ config, database, log }),
+    });
+    feed = await followFeed(database, log);
   } catch (error) {
     await database.close();
-    throw error;
+    if (!isDamage(error)) throw error;
+    throw new OperatorError(`The database is damaged: ${error.message}. ${await howToRestore(config)}`);
   }
   const db = database.reader;
-  const feed = await followFeed(database, log);
   const queue = createWriteQueue(database, feed.settleQuietly);
   const context = {
     config,

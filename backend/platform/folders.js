@@ -1,4 +1,4 @@
-import { access, constants, mkdir, open } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir } from 'node:fs/promises';
 import { SettingError } from './config.js';
 
 /** Makes the folder that a setting names, for the server's user alone. */
@@ -18,3 +18,9 @@ export async function flushFolder(folder) {
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());
 }
+
+/** For `catch`, where a file or folder may well be absent. */
+export const ifMissing = (value) => (error) =>
+  ['ENOENT', 'ENOTDIR'].includes(error.code) ? value : Promise.reject(error);
+
+export const namesIn = (folder) => readdir(folder).catch(ifMissing([]));

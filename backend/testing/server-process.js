@@ -12,11 +12,14 @@ const PATIENCE_MS = 30_000;
 const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
+// This process's own Date may have been moved.
+const realNow = () => Math.round(performance.timeOrigin + performance.now());
+
 /** The setting that makes a process's clock start at that instant. */
-export const clockAt = (instant) => ({ CLOCK_SHIFT_MS: String(new Date(instant) - Date.now()) });
+export const clockAt = (instant) => ({ CLOCK_SHIFT_MS: String(new Date(instant) - realNow()) });
 
 // The developer's own settings are left out, so that a test can never reach real data.
-function spawnRas(args, env, cli = CLI) {
+export function spawnRas(args, env, cli = CLI) {
   const preload = env.CLOCK_SHIFT_MS ? ['--import', SHIFTED_CLOCK] : [];
   const child = spawn(process.execPath, [...preload, cli, ...args], {
     env: { PATH: process.env.PATH, ...env },

@@ -120,6 +120,14 @@ test('a socket frame is taken up to 64 KB, and a longer one closes the socket wi
   assert.equal(code, 1009);
 });
 
+test('/health has no limit, since every outbox behind one address asks it', async (t) => {
+  const { anonymous } = await startBuilding(t, { env: { RAS_RATE_LIMITS: 'on' } });
+  for (let round = 0; round < 13; round++) {
+    await Promise.all(Array.from({ length: 50 }, () => anonymous.get('/health')));
+  }
+  assert.equal((await anonymous.request('GET', '/settings')).status, 200);
+});
+
 test('rates are counted by user, so one resident past a limit does not stop a neighbour', async (t) => {
   const { addResident, anonymous, newPhone } = await startBuilding(t, { env: { RAS_RATE_LIMITS: 'on' } });
   const [busy, neighbour] = [await addResident(), await addResident()];
@@ -143,9 +151,8 @@ test('rates are counted by user, so one resident past a limit does not stop a ne
   await refusedToSay('429 too_often', busy, { text: 'Алло' });
   await neighbour.get('/me');
 
-  const codesSoFar = 3;
   const askForCode = () => ['POST', '/auth/code', { phone: newPhone() }];
-  await Promise.all(Array.from({ length: 100 - codesSoFar }, () => anonymous.request(...askForCode())));
+  await Promise.all(Array.from({ length: 100 }, () => anonymous.request(...askForCode())));
   assertNames(await anonymous.refused('429 too_many_codes', ...askForCode()), 100);
   await neighbour.get('/me');
 });

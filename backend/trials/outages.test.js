@@ -72,6 +72,37 @@ test(
 );
 
 test(
+  'while PostgreSQL is frozen the server answers 503 within seconds, and then it goes on by itself',
+  { ...TRIAL, skip: withoutPostgres || (!onPostgres && 'runs with the PostgreSQL tests') },
+  async (t) => {
+    const postgres = await startOwnPostgres();
+    const { building, load } = await startUnderLoad(t, { DATABASE_URL: postgres.url }, postgres.remove);
+    const refusalMs = async (person, path) => {
+      const startedAt = performance.now();
+      await person.refused('503 unavailable', 'GET', path);
+      return Math.round(performance.now() - startedAt);
+    };
+    await load.progress();
+    postgres.freeze();
+    try {
+      const first = await Promise.all([
+        refusalMs(building.anonymous, '/health'),
+        refusalMs(building.manager, '/me'),
+      ]);
+      t.diagnostic(
+        `First refusals after ${first} ms, and the next after ${await refusalMs(building.anonymous, '/health')}`,
+      );
+      await refusalsBegin(load);
+    } finally {
+      postgres.thaw();
+    }
+    await load.progress();
+    assertClear(load.troubles.unavailable);
+    await audit(t, building, load);
+  },
+);
+
+test(
   'on a full disk the server reads, refuses writes with 503, restarts, and goes on once there is room',
   { ...TRIAL, skip: onPostgres && 'runs with the SQLite tests' },
   async (t) => {

@@ -1,28 +1,41 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 import { flushFolder } from '../folders.js';
 
 export const UNFINISHED = '.unfinished';
 
-/** Streams what `fill(add)` adds into a .tar.gz, which gets its name only once it is whole and on disk. */
-export async function writeArchive(file, fill, signal) {
+/**
+ * Streams what `fill(add)` adds into a .tar.gz, which gets its name only once it is whole and on disk.
+ * `room` comes from `roomForBackup`.
+ */
+export async function writeArchive(file, fill, { signal, room } = {}) {
   const draft = `${file}.${randomUUID()}${UNFINISHED}`;
+  // Opened first, so that a failure can't come before the draft exists and leave it behind.
+  const output = (await open(draft, 'wx', 0o600)).createWriteStream({ flush: true });
   const pack = tar.pack();
-  const addEntry = promisify(pack.entry.bind(pack));
-  const written = pipeline(
-    pack,
-    createGzip({ level: constants.Z_BEST_SPEED }),
-    createWriteStream(draft, { mode: 0o600, flush: true }),
-    { signal },
-  );
-  const filled = fill((name, content) => addEntry({ name, mode: 0o600 }, content)).then(
+  // An entry is a stream of its own, which fails along with the archive.
+  const add = (name, content) =>
+    new Promise((resolve, reject) => {
+      pack
+        .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+        .on('error', reject);
+    });
+
+  async function* rationed(chunks) {
+    for await (const chunk of chunks) {
+      await room?.claim(chunk.length);
+      yield chunk;
+    }
+  }
+
+  const written = pipeline(pack, createGzip({ level: constants.Z_BEST_SPEED }), rationed, output, { signal });
+  const filled = fill(add).then(
     () => pack.finalize(),
     (error) => pack.destroy(error),
   );

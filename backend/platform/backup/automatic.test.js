@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdir, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { setRole } from '../../features/building/api.js';
 import { startBuilding } from '../../testing/building.js';
 import { setClock } from '../../testing/clock.js';
 import { contentsOf, scratchData, withContext, withDatabase } from '../../testing/data.js';
@@ -11,9 +11,11 @@ import { readConfig } from '../config.js';
 import { applyMigrations, createMigrationsTable } from '../database/migrate.js';
 import { MIGRATIONS } from '../database/migrations/index.js';
 import { createLog } from '../log.js';
+import { instant } from '../time.js';
 import { restoreFrom } from './commands.js';
 
-const backupsIn = async (env) => (await readdir(readConfig(env).backupDir).catch(() => [])).sort();
+const backupsIn = async (env) =>
+  (await readdir(readConfig(env).backupDir).catch(() => [])).filter((name) => name !== 'photos').sort();
 
 async function restoredTables(t, env, name) {
   const target = await scratchData(t);
@@ -29,7 +31,10 @@ async function olderData(t) {
     transaction(async (tx) => {
       await createMigrationsTable(tx);
       await applyMigrations(tx, [first]);
-      await setRole(tx, '+79123456789', 'manager');
+      await tx
+        .insertInto('users')
+        .values({ id: randomUUID(), phone: '+79123456789', role: 'manager', createdAt: instant() })
+        .execute();
     }),
   );
   return env;
@@ -40,10 +45,11 @@ test("a backup is made once a night, after 3:00 in the building's zone, and the 
   await building.addApartment();
   await building.manager.patch('/settings', { timeZone: 'Asia/Vladivostok' });
   const { backupDir } = readConfig(building.env);
+  await mkdir(backupDir);
   await writeFile(path.join(backupDir, 'by-hand.tar.gz'), '');
   await writeFile(path.join(backupDir, 'nightly-2027-01-02.tar.gz.77.unfinished'), '');
-  const afterJobsAt = async (instant) => {
-    setClock(instant);
+  const afterJobsAt = async (now) => {
+    setClock(now);
     await building.runJobs();
     return (await backupsIn(building.env)).join(' ').replace(/nightly-2027-01-|\.tar\.gz/g, '');
   };

@@ -207,6 +207,6 @@ test('a backup that fails or is cancelled half way leaves no file', async (t) =>
     stopping.abort();
     for (let count = 0; count < 10_000; count++) await add('b', Buffer.alloc(100_000));
   };
-  await assert.rejects(writeArchive(file, endless, stopping.signal), { name: 'AbortError' });
+  await assert.rejects(writeArchive(file, endless, { signal: stopping.signal }), { name: 'AbortError' });
   assert.deepEqual(await readdir(path.dirname(file)), []);
 });

@@ -25,7 +25,8 @@ async function assertWhole(env, { now, phone, rows, photos, answers }) {
   try {
     const contents = await contentsOf(env);
     // A restore restarts the events, and an upgrade adds migrations.
-    const { events, migrations, ...lasting } = rows;
+    const { events, migrations, urgentTexts, ...others } = rows;
+    const lasting = { ...others, texts: urgentTexts };
     assert.deepEqual(inShapeOf(lasting, rowCounts(contents)), lasting);
     assert.deepEqual(contents.photos, photos);
 

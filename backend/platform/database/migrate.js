@@ -37,12 +37,13 @@ export async function applyMigrations(tx, migrations) {
 
 /**
  * Applies every missing migration in one transaction, so that a failure leaves the data as it was.
- * `beforeUpgrade` runs first if there is data to change, while nobody else can write.
+ * `check(tx, isNew)` may refuse the data. `beforeUpgrade` runs if there is data to change, while nobody else can write.
  */
-export async function migrate(database, beforeUpgrade) {
+export async function migrate(database, { check, beforeUpgrade }) {
   await database.transaction(async (tx) => {
     await createMigrationsTable(tx);
     const { had, missing } = splitMigrations(await appliedMigrations(tx));
+    await check(tx, had.length === 0);
     if (had.length > 0 && missing.length > 0) await beforeUpgrade();
     await applyMigrations(tx, missing);
   });

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { watchForFreeze } from './postgres-watch.js';
 
 const CHANNEL = 'ras_commits';
 const WRITER_LOCK = 7_270_001;
@@ -53,8 +54,23 @@ async function checkingReferencesAfter(tx, work) {
   }
 }
 
+// Options in the address would replace those given beside it, so this one joins them there.
+function readOnly(connectionString) {
+  const url = new URL(connectionString);
+  const own = url.searchParams.get('options') ?? process.env.PGOPTIONS ?? '';
+  url.searchParams.set('options', `${own} -c default_transaction_read_only=on`.trim());
+  return url.href;
+}
+
 export async function openPostgres(connectionString, log) {
-  const connection = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const watch = watchForFreeze(connectionString);
+  const connection = {
+    connectionString,
+    types,
+    stream: watch.newSocket,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  };
   const noteLoss = (err) => log.warn({ err }, 'lost a database connection');
 
   function kyselyOverPool(options) {
@@ -65,9 +81,14 @@ export async function openPostgres(connectionString, log) {
     return new Kysely({ dialect: new PostgresDialect({ pool }) });
   }
 
-  const reader = kyselyOverPool({ max: 8, options: '-c default_transaction_read_only=on' });
+  const reader = kyselyOverPool({ max: 8, connectionString: readOnly(connectionString) });
   const writer = kyselyOverPool({ max: 1 });
-  await checkEncoding(reader).catch((error) => reader.destroy().then(() => Promise.reject(error)));
+  await checkEncoding(reader).catch((error) =>
+    reader
+      .destroy()
+      .then(watch.stop)
+      .then(() => Promise.reject(error)),
+  );
   let asked = 0;
   let listener;
   let relisten;
@@ -100,6 +121,8 @@ export async function openPostgres(connectionString, log) {
       }),
 
     tableNames,
+    // PostgreSQL has no check of its own. Damage shows when a backup reads every row.
+    isDamaged: async () => false,
     checkingReferencesAfter,
 
     snapshot: (work) =>
@@ -118,7 +141,7 @@ export async function openPostgres(connectionString, log) {
     async close() {
       closed = true;
       clearTimeout(relisten);
-      await Promise.all([listener?.end(), reader.destroy(), writer.destroy()]);
+      await Promise.all([listener?.end(), reader.destroy(), writer.destroy()]).finally(watch.stop);
     },
   };
 }

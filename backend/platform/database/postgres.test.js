@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
+import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { onPostgres, scratchData, withDatabase } from '../../testing/data.js';
+import pg from 'pg';
+import { onPostgres, scratchData, scratchFolder, withContext, withDatabase } from '../../testing/data.js';
+import { backUpTo } from '../backup/commands.js';
+import { readConfig } from '../config.js';
+import { createLog } from '../log.js';
 
 const options = { skip: !onPostgres && 'needs PostgreSQL', timeout: 60_000 };
 
@@ -35,15 +40,30 @@ test(
 test('a database that is not UTF-8 is refused by name', options, async (t) => {
   const env = await scratchData(t);
   const url = new URL(env.DATABASE_URL);
-  const name = sql.id(`${url.pathname.slice(1)}_ascii`);
-  await withDatabase(env, async ({ reader }) => {
-    await sql`create database ${name} encoding 'SQL_ASCII' locale 'C' template template0`.execute(reader);
-    url.pathname += '_ascii';
-    await assert
-      .rejects(
-        withDatabase({ ...env, DATABASE_URL: url.href }, async () => {}),
-        { message: /^DATABASE_URL .*must be UTF8/ },
-      )
-      .finally(() => sql`drop database ${name} with (force)`.execute(reader));
-  });
+  const name = `${url.pathname.slice(1)}_ascii`;
+  const admin = new pg.Client(process.env.TEST_DATABASE_URL);
+  await admin.connect();
+  await admin.query(`create database ${name} encoding 'SQL_ASCII' locale 'C' template template0`);
+  t.after(() => admin.query(`drop database ${name} with (force)`).finally(() => admin.end()));
+  url.pathname = name;
+  await assert.rejects(
+    withDatabase({ ...env, DATABASE_URL: url.href }, async () => {}),
+    { message: /^DATABASE_URL .*must be UTF8/ },
+  );
+});
+
+test('`db` cannot write, whatever options DATABASE_URL has, and a backup still reads through it', async (t) => {
+  const env = await scratchData(t);
+  const own = encodeURIComponent('-c work_mem=9MB -c default_transaction_read_only=off');
+  for (const query of onPostgres ? ['', `?options=${own}`] : ['']) {
+    const settings = { ...env, DATABASE_URL: env.DATABASE_URL && env.DATABASE_URL + query };
+    await withContext(settings, async ({ db, write }) => {
+      const rename = (on) => on.updateTable('settings').set({ associationName: 'Ours' }).execute();
+      await assert.rejects(rename(db), /read-?only/);
+      await write(rename);
+      if (query) assert.deepEqual((await sql`show work_mem`.execute(db)).rows, [{ work_mem: '9MB' }]);
+    });
+    const file = path.join(await scratchFolder(t), 'backup.tar.gz');
+    assert.ok((await backUpTo(file, readConfig(settings), createLog('error'))).rows > 0);
+  }
 });

@@ -1,6 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { HOUR_MS } from '@ras/rules/durations';
+import { inThread } from '../threads.js';
+import { isDamage } from './faults.js';
 
 // A checkpoint flushes scattered pages, and the usual 1,000 would bring one every few hundred readings.
 const PAGES_BETWEEN_CHECKPOINTS = 8000;
@@ -28,12 +31,27 @@ function tryLock(connection) {
   }
 }
 
+/** Reads every page, so it runs in a thread. */
+export function failsCheck(file) {
+  const connection = new Sqlite(file, { readonly: true });
+  try {
+    return connection.pragma('quick_check(1)', { simple: true }) !== 'ok';
+  } catch (error) {
+    if (isDamage(error)) return true;
+    throw error;
+  } finally {
+    connection.close();
+  }
+}
+
 export function openSqlite(file) {
   const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit in a power cut.
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  // A deleted account's phone would otherwise stay in the file's free space.
+  writing.pragma('secure_delete = ON');
   // Each write's savepoint would otherwise be journalled to a temporary file.
   writing.pragma('temp_store = MEMORY');
   writing.pragma(`wal_autocheckpoint = ${PAGES_BETWEEN_CHECKPOINTS}`);
@@ -60,6 +78,7 @@ export function openSqlite(file) {
     },
 
     tableNames,
+    isDamaged: () => inThread(import.meta.url, 'failsCheck', file, { timeoutMs: HOUR_MS }),
 
     // The lock is an empty database's, which the system frees if its holder dies.
     async unlessBusyElsewhere(work) {

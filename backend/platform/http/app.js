@@ -22,15 +22,18 @@ const OPENAPI = {
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
 
-const ownRoutes = (app) => ({
+const ownRoutes = (app, { database }) => ({
   'GET /health': {
-    summary: 'Answers 200 once the server is ready',
+    summary: 'Answers 200 once the server is ready, and 503 while it cannot reach its data',
     role: 'anyone',
     scope: scope.building,
     // Every outbox asks before it sends, with no token, and neighbours share an address.
     rate: false,
     returns: object({ status: string }),
-    handler: () => ({ status: 'ok' }),
+    handler() {
+      database.assertInPlace();
+      return { status: 'ok' };
+    },
   },
   'GET /openapi.json': {
     summary: 'This document',
@@ -92,7 +95,7 @@ export async function buildApp(context, features) {
   const usualLimiter = limiterOf();
   const buildRoute = routeBuilder(context, { limiterOf, usualLimiter });
 
-  const declared = [{ name: 'server', routes: ownRoutes(app) }, ...features].flatMap((feature) =>
+  const declared = [{ name: 'server', routes: ownRoutes(app, context) }, ...features].flatMap((feature) =>
     Object.entries(feature.routes ?? {}).map(([name, declaration]) => ({
       kind: declaration.kind ?? 'json',
       route: buildRoute(feature.name, name, declaration),

@@ -1,11 +1,7 @@
 import { LIMITS } from '@ras/rules/limits';
+import { isStorageFault } from '../database/faults.js';
 import { Refusal, malformed, notFound } from '../refusal.js';
 import { stampAnswer } from './answers.js';
-
-// A full disk, a busy file, or PostgreSQL out of reach, out of room or shutting down.
-const STORAGE_CODES = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ENOSPC|EDQUOT|ECONN|EPIPE|08|53|57P)/;
-const STORAGE_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection)/;
 
 function fromFastify(error) {
   if (error.statusCode === 413) {
@@ -22,7 +18,7 @@ export function toRefusal(error, log, route) {
   if (error instanceof Refusal) return error;
   if (error.statusCode >= 400 && error.statusCode < 500) return fromFastify(error);
   log.error({ err: error, route }, 'a request failed');
-  return STORAGE_CODES.test(error.code) || STORAGE_MESSAGES.test(error.message)
+  return isStorageFault(error)
     ? new Refusal(503, 'unavailable', 'The server cannot reach its storage just now. Try again shortly.')
     : new Refusal(500, 'internal', 'The server failed. Try again shortly.');
 }

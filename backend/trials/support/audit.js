@@ -15,7 +15,12 @@ async function assertStored({ reader, kind }, { posts, readings, messages, payme
   assert.deepEqual(await stored('meterEntries', 'kind', '=', 'reading'), idsOf(readings));
   assert.deepEqual(await stored('chatMessages'), idsOf(messages));
   assert.deepEqual(await stored('payments', 'status', '=', 'succeeded'), idsOf(payments));
-  assert.deepEqual(await stored('bills', 'paidAt', 'is not', null), valuesOf(payments, 'billId'));
+  const credited = await reader
+    .selectFrom('payments')
+    .select('billId')
+    .where('creditedAt', 'is not', null)
+    .execute();
+  assert.deepEqual(valuesOf(credited, 'billId'), valuesOf(payments, 'billId'));
   assert.deepEqual(await stored('orders'), valuesOf(payments, 'orderId'));
   assert.deepEqual(await stored('orders', 'status', '!=', 'paid'), []);
   assert.deepEqual(await stored('refunds'), []);

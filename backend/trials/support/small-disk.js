@@ -20,6 +20,7 @@ export async function mountSmallDisk(megabytes) {
         if (error.code !== 'ENOSPC') throw error;
       }),
     free: () => rm(ballast),
+    makeReadOnly: () => spawnSync('mount', ['-o', 'remount,ro', folder]),
     async remove() {
       spawnSync('umount', ['--lazy', folder]);
       await removeFolder();

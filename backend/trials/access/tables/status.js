@@ -1,1 +1,3 @@
-export const routes = () => ({});
+import { MANAGER } from '../callers.js';
+
+export const routes = () => ({ 'GET /status': [MANAGER] });

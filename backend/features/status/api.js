@@ -1,0 +1,2 @@
+export { acceptMissingPhotos } from './missing-photos.js';
+export { statusReport } from './report.js';

@@ -85,6 +85,12 @@ test('a payer who left goes on with the same payment, while another resident is 
 
   await press(page, 'Pay');
   await expect(page.locator('iframe')).toHaveAttribute('src', address);
+  await page
+    .frameLocator('iframe')
+    .locator('main, body')
+    .first()
+    .evaluate((content) => content.remove());
+  await press(page, 'Reload the page');
   await pressOnPaymentPage(page, 'Confirm payment');
   await expect(shown(page, 'Payment received')).toBeVisible();
   await press(other, 'Try again');
@@ -125,11 +131,12 @@ test.describe('on 3 March', () => {
       ['2027-02', 'maintenance', 250_000],
     ]);
     const page = await openApp(resident);
-    await expect(shown(page, '3,500.01 ₽')).toBeVisible();
-    await expect(shown(page, '2 unpaid bills')).toBeVisible();
+    await expect(shown(page, '3,450.01 ₽')).toBeVisible();
+    await expect(shown(page, /^2 unpaid bills/)).toBeVisible();
 
     await building.restart({ now: '2027-03-14T09:00:00Z' });
     await page.visit('/bills');
+    await expect(shown(page, '950.01 ₽ of it is overdue')).toBeVisible();
     await expect(button(page, /February 2027/)).toContainText('Issued');
     await expect(button(page, /January 2027/)).toContainText('Overdue');
     await expect(button(page, /December 2026/)).toContainText('Nothing to pay');

@@ -38,6 +38,8 @@ test('an order asks for a date, keeps what was typed, and is paid', async ({ bui
   await page.getByRole('textbox', { name: /^Comment/ }).fill('Three windows');
   await press(page, 'Order and pay');
   await expect(shown(page, 'Choose the day for the service.')).toBeVisible();
+  await page.getByLabel('Date').fill('20277-01-25');
+  await expect(shown(page, 'Check the year.')).toBeVisible();
   await page.getByLabel('Date').fill('2027-01-19');
   await expect(shown(page, 'Choose today or a later day.')).toBeVisible();
   await expectAccessible(page);
@@ -54,6 +56,20 @@ test('an order asks for a date, keeps what was typed, and is paid', async ({ bui
     [],
   ]);
   await expect(page).toHaveURL(new RegExp(`/requests/${order.requestId}$`));
+});
+
+test('a price that changed under an open form is shown before anything is ordered', async ({
+  building,
+  openApp,
+}) => {
+  const { page, orders } = await openOrderForm(building, openApp);
+  await page.getByLabel('Date').fill('2027-01-25');
+  const [item] = (await building.manager.get('/catalog')).items;
+  await building.manager.patch(`/catalog/${item.id}`, { priceKop: 900_000 });
+  await expect(button(page, 'Order and pay')).toBeHidden();
+  expect(await orders()).toEqual([]);
+  await press(page, /^Order for 9,000.00/);
+  await expect(page.frameLocator('iframe').getByText('9,000.00 ₽')).toBeVisible();
 });
 
 test('a manager adds and hides a service, and a resident sees both at once', async ({
@@ -93,9 +109,12 @@ test('a cancelled paid order is a refund due until the manager marks it returned
   await resident.post(`/requests/${order.requestId}/status`, { status: 'cancelled' });
   await expect(shown(page, 'The order was cancelled.')).toBeVisible();
   await expectAccessible(page);
+  const own = await openApp(resident, { path: `/requests/${order.requestId}` });
+  await expect(shown(own, 'The association will return 1,500.00 ₽')).toBeVisible();
   await press(page, 'Mark as returned');
   await press(page, 'Yes, returned');
   await expect(shown(page, 'No refunds due')).toBeVisible();
+  await expect(shown(own, '1,500.00 ₽ was returned on 20 January')).toBeVisible();
   await choose(page, 'Returned');
   await expect(shown(page, 'Returned on 20 January')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ras/rules/durations';
+import { LIMITS } from '@ras/rules/limits';
 import { startMockBank } from '../../platform/payments/fixtures/mock-bank.js';
 import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
@@ -32,8 +33,8 @@ test("a signed confirmation pays the bill and gets the provider's reply; an alte
   const payment = await begin();
   const invoice = bank.invoices.get(payment.providerRef);
   assert.deepEqual(
-    [invoice.amount, invoice.description, invoice.page],
-    [460_971, 'Счёт за 12.2026, кв. 1, л/с 000001', payment.url],
+    [invoice.amount, invoice.kind, invoice.account, invoice.description, invoice.page],
+    [460_971, 'bill', '000001', 'Оплата ЖКУ за 12.2026, кв. 1, л/с 000001', payment.url],
   );
 
   const altered = (notice) => ({ ...notice, body: notice.body.replace('"open"', '"paid"') });
@@ -47,6 +48,7 @@ test("a signed confirmation pays the bill and gets the provider's reply; an alte
     assert.equal(await billStatus(), 'paid');
   }
   assert.equal(await notify(payment, { orderId: randomUUID() }), 404);
+  assert.equal(await notify(payment, { orderId: undefined, state: 'refunded' }), 'ACCEPTED');
 });
 
 test('a success for the wrong amount pays nothing and is one refund due', async (t) => {
@@ -98,9 +100,14 @@ test('a provider that is down gives a clear error and blocks nothing', async (t)
 
 test('an order paid while the server was down is not cancelled when it starts again', async (t) => {
   const { bank, manager, resident, restart } = await start(t);
-  const item = await manager.post('/catalog', { title: 'Мытьё окон', priceKop: 150_000 });
+  const item = await manager.post('/catalog', {
+    title: 'Мытьё окон '.repeat(20).slice(0, LIMITS.name),
+    priceKop: 150_000,
+  });
   const order = await resident.post('/orders', orderBody(resident, item));
   const payment = await resident.post('/payments', { orderId: order.id });
+  const { kind, description } = bank.invoices.get(payment.providerRef);
+  assert.deepEqual([kind, description.length, description.slice(-10)], ['order', 128, 'л/с 000001']);
   await restart(() => {
     bank.notice(payment.providerRef, { state: 'paid' });
     advanceClock(2 * DAY_MS);

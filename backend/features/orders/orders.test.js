@@ -146,3 +146,41 @@ test('an order whose 24 hours ended while the server was down is cancelled at st
   await restart(() => advanceClock(DAY_MS));
   assert.deepEqual(await statuses(order), ['cancelled', 'cancelled']);
 });
+
+test('an order is refused at a price that its buyer has not seen, and for a day years away', async (t) => {
+  const { manager, resident, item, place } = await start(t);
+  const dearer = await manager.patch(`/catalog/${item.id}`, { priceKop: 900_000 });
+  const refused = (expected, fields) =>
+    resident.refused(expected, 'POST', '/orders', orderBody(resident, item, fields));
+  await refused('409 moved_on', { version: item.version });
+  await refused('422 date_too_far', { date: '2207-01-25' });
+  await refused('400 malformed', { date: '20277-01-25' });
+  assert.equal((await place({ version: dearer.version })).priceKop, 900_000);
+});
+
+test('a resident sees a refund that is owed and then returned, and the manager its count', async (t) => {
+  const { manager, addResident, resident, place, cancel } = await start(t);
+  const order = await place();
+  await payFor(resident, { orderId: order.id });
+  await cancel(order);
+  const balance = `/apartments/${resident.apartment.id}/balance`;
+  const { paidAt, refunds } = await resident.get(`/orders/${order.id}`);
+  assert.ok(paidAt);
+  assert.deepEqual(refunds, [
+    { id: refunds[0].id, amountKop: 150_000, reason: 'order_cancelled', returnedAt: null },
+  ]);
+  assert.deepEqual((await resident.get(balance)).refunds, refunds);
+  assert.deepEqual(
+    [(await manager.get('/me')).refundsDue, (await resident.get('/me')).refundsDue],
+    [1, undefined],
+  );
+  advanceClock(MINUTE_MS);
+  assert.deepEqual((await (await addResident(resident.apartment)).get(balance)).refunds, []);
+
+  const returned = await manager.post(`/refunds/${refunds[0].id}/returned`);
+  assert.deepEqual(await manager.post(`/refunds/${refunds[0].id}/returned`), returned);
+  assert.equal((await resident.get(balance)).refunds[0].returnedAt, returned.returnedAt);
+  assert.equal((await manager.get('/me')).refundsDue, 0);
+  await resident.delete('/me');
+  assert.deepEqual((await manager.get('/refunds?returned=true')).items, [{ ...returned, phone: null }]);
+});

@@ -2,6 +2,7 @@ export default {
   resident: [
     { route: '(resident)/bills/index' },
     { route: '(resident)/bills/[id]', id: (records) => records.bill.id },
+    { route: '(resident)/bills/[id]', id: (records) => records.bill.id, press: 'money:bank.open' },
     { route: '(resident)/pay', query: ({ bill, declined }) => `billId=${bill.id}&paymentId=${declined.id}` },
     { route: '(resident)/expenses' },
     { route: '(resident)/extras/index' },
@@ -11,5 +12,10 @@ export default {
     { route: '(staff)/staff/catalog' },
     { route: '(staff)/staff/catalog', press: 'moneyStaff:catalog.add' },
     { route: '(staff)/staff/refunds' },
+    { route: '(staff)/staff/bank' },
+    { route: '(staff)/staff/bank', press: 'moneyStaff:tracking.title' },
+    { route: '(staff)/staff/debts' },
+    { route: '(staff)/staff/loaded-files' },
+    { route: '(staff)/staff/unmatched-payments' },
   ],
 };

@@ -50,7 +50,7 @@ export function useOwnerChangeForm({ apartment, meters, onDone }) {
       destructive: true,
     }),
     namespace: 'moneyStaff',
-    fieldOfError: { invalid_phone: 'phone', account_exists: 'accountNo' },
+    fieldOfError: { invalid_phone: 'phone' },
     submit: ({ phone, name, fromMonth, accountNo, ...values }, { clientId }) =>
       changeOwner(apartment.id, {
         clientId,

@@ -17,7 +17,10 @@ const BILL = {
   month: '2026-12-01',
   dueDate: '2999-01-15',
   totalKop: 460_971,
-  paidAt: null,
+  status: 'issued',
+  restKop: 460_971,
+  paidKop: 0,
+  tracked: true,
   lines: [{ category: 'water', label: '', amountKop: 460_971 }],
 };
 
@@ -35,7 +38,13 @@ async function press(name) {
 const nativeView = () => screen.getByLabelText('Payment page');
 
 async function emit(handler, nativeEvent) {
-  const event = { nativeEvent, persist() {}, isDefaultPrevented: () => false };
+  let isPrevented = false;
+  const event = {
+    nativeEvent,
+    persist() {},
+    preventDefault: () => (isPrevented = true),
+    isDefaultPrevented: () => isPrevented,
+  };
   await act(async () => nativeView().props[handler](event));
 }
 
@@ -64,7 +73,10 @@ beforeEach(async () => {
   jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
   await Promise.all([startLanguage().then(() => chooseLanguage('en')), pass(100)]);
   payments = [];
-  addAccount(PHONE, { settings: { utcOffsetMinutes: 180, paymentsEnabled: true } });
+  addAccount(PHONE, {
+    apartments: [{ id: 'flat-1', number: '12' }],
+    settings: { utcOffsetMinutes: 180, paymentsEnabled: true },
+  });
   server.routes['POST /payments'] = createPayment;
   server.routes['GET /bills/bill-1'] = () => BILL;
   await signInWithCode(PHONE, '000000');
@@ -84,7 +96,7 @@ test("opens the provider's page once, and takes the outcome from the server alon
   payments[0].status = 'succeeded';
   await settle();
   expect(screen.getByText('Payment received')).toBeOnTheScreen();
-  expect(payments).toMatchObject([{ billId: 'bill-1', language: 'en' }]);
+  expect(payments).toMatchObject([{ billId: 'bill-1', amountKop: 460_971, language: 'en' }]);
 
   server.requests.length = 0;
   await settle(8);
@@ -99,6 +111,24 @@ test('a decline offers a retry, which opens a new payment', async () => {
   await press('Try again');
   expect(nativeView().props.source.uri).toBe('https://bank.example/payment-2');
   expect(payments).toHaveLength(2);
+});
+
+test.each(['failed', 'cancelled'])(
+  'a payment that was %s and then succeeds shows its success',
+  async (status) => {
+    payments[0].status = status;
+    await settle();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    payments[0].status = 'succeeded';
+    await settle(10);
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+  },
+);
+
+test("a bank app's link that Android's web view loaded itself is no failure of the page", async () => {
+  await emit('onLoadingError', { url: 'bank4://pay', code: -10, description: 'net::ERR_UNKNOWN_URL_SCHEME' });
+  expect(screen.queryByText('The payment page did not open')).toBeNull();
+  expect(nativeView()).toBeOnTheScreen();
 });
 
 test("hands bank links to the bank's app, and asks the server on return", async () => {
@@ -131,8 +161,14 @@ test("says so when the bank's app is missing", async () => {
 });
 
 test('a page that fails to load can be opened again, and a lost connection loses no result', async () => {
-  await emit('onLoadingError', { code: -2, description: 'net::ERR_NAME_NOT_RESOLVED' });
+  await emit('onLoadingError', {
+    url: 'https://bank.example/payment-1',
+    code: -2,
+    description: 'net::ERR_NAME_NOT_RESOLVED',
+  });
   expect(screen.getByText('The payment page did not open')).toBeOnTheScreen();
+  await press('Open in the browser');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://bank.example/payment-1');
   await press('Try again');
   expect(nativeView().props.source.uri).toBe('https://bank.example/payment-1');
 

@@ -16,7 +16,7 @@ export default {
   },
   month: { earlier: 'A month earlier', later: 'A month later' },
   bank: {
-    title: 'Bank and payments',
+    title: 'Bank details and tracking',
     details: 'The association’s bank details',
     about: 'With these, each bill gets a QR code and a receipt, and residents can pay through any bank.',
     labels: { name: 'The association’s name at the bank', kpp: 'KPP (optional)' },
@@ -50,7 +50,7 @@ export default {
   },
   account: {
     title: 'Bills and payments',
-    noBills: 'They appear once the accountant’s file is loaded.',
+    noBills: 'Bills appear once the accountant’s file is loaded.',
     more: 'Show more',
     until: 'Last month: {{month}}',
     owes: 'Owes {{amount}}',

@@ -109,7 +109,7 @@ export default function ApartmentMoney({ apartment }) {
       <QueryState query={useBalance(apartment)}>
         {(balance) => (
           <>
-            <BalanceCard balance={balance} />
+            {(balance.latest || balance.creditKop > 0) && <BalanceCard balance={balance} />}
             <RefundNotices refunds={balance.refunds} />
             {balance.formerOwners.map((owner) => (
               <FormerOwner key={owner.untilMonth} {...owner} />

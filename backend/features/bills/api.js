@@ -5,4 +5,3 @@ export { BILLS_A_BATCH, loadBills } from './loading.js';
 export { startLoad } from './loads.js';
 export { creditPayment, recordOwnerChange } from './store.js';
 export { startTracking } from './tracking.js';
-export { findBills, storeBills } from './whole-months.js';

@@ -1,24 +1,25 @@
-import { parseApartmentNumber } from '@ras/rules/apartment';
-import { monthByName, parseDate } from '@ras/rules/written-date';
-import { anyOf, wordsOf } from '../../platform/tables/words.js';
+import { parseDate } from '@ras/rules/written-date';
+import { DASH } from '../../platform/tables/cells.js';
 import { RowProblem } from './problems.js';
 
 const EXPONENT = /^-?\d(?:[.,]\d+)?[eе][+-]\d+$/i;
-const STARTS_WITH_A_NUMBER = /^(?:квартира|кв\.?)? ?№? ?\d/i;
-const WORD_AFTER_NUMBER = /\d(?:-?й)?[ (]+(?!бис|лит|ком|корп)\p{L}{3}/iu;
-const DAY_AND_MONTH = /^\d\d?[-. ](\p{L}+)\.?$/u;
-const TOTALS =
-  /^(?:итого?|всего|общий итог|(?:sub ?|grand )?totals?|к оплате)(?: |$)|^(?:сумма|sum)$| итог$| total$/;
+const NOTHING = /^(?:нет(?: данных| счетчика| счётчика)?|отсутствует|н\/д|б\/н|n\/a|none|null|nan|[xх])$/i;
+const NUMBER = /^[-−+(]?(?:₽ ?)?\d[\d .,'’=-]*\)?(?: ?(?:₽|руб|коп|р|rub|м3|м³|квт.?ч|гкал)\.?)?$/i;
+const SURE_DECIMAL_MARK = /^[-−]?[\d ]+([.,])\d\d?$/;
 
-export const APARTMENT_HEADING = anyOf(
-  '(?:(?:номер|ном|n|no) )?(?:кв|кварт|квартир[аы]|помещени[ея]|пом)(?: (?:номер|n|no|пом|помещени[ея]))?',
-  '(?:apartment|apt|flat)(?: ?(?:number|no|num))?',
-);
-
-export const isTotalsWord = (text) => /\p{L}{3}/u.test(text) && TOTALS.test(wordsOf(text));
 export const leadsWithDigits = (text) => /^\P{L}*\d/u.test(text);
-export const hasWordAfterNumber = (text) => WORD_AFTER_NUMBER.test(text);
-export const startsWithNumber = (text) => STARTS_WITH_A_NUMBER.test(text);
+export const isNumber = (text) => NUMBER.test(text);
+/** A formula's failure, such as #REF!, or the #### of a column too narrow. */
+export const isErrorCell = (text) => /^#(?:#|\p{Lu})|^Err:\d/u.test(text);
+
+/** The decimal mark of a number that can be read only one way. */
+export const decimalMarkIn = (text) => SURE_DECIMAL_MARK.exec(text)?.[1];
+
+/** A row's text in a column that the table may lack. A dash or a "none" is no text. */
+export function textIn({ cells }, column) {
+  const text = column ? (cells[column.index] ?? '') : '';
+  return text === DASH || NOTHING.test(text) ? '' : text;
+}
 
 /** Exports from databases write the whole number 12 as 12.0. */
 export const withoutZeroFraction = (text) => text.replace(/^(\d+)[.,]00?$/, '$1');
@@ -26,37 +27,32 @@ export const withoutZeroFraction = (text) => text.replace(/^(\d+)[.,]00?$/, '$1'
 /** The problem with a cell that could not be read, by its likeliest cause. */
 export function unreadable(column, value) {
   if (!value) return new RowProblem('missing_value', { column });
+  if (isErrorCell(value)) return new RowProblem('formula_error', { column, value });
   return new RowProblem(EXPONENT.test(value) ? 'exponent' : 'invalid_value', { column, value });
 }
 
-/** What `parse` makes of the cell. It gives null or undefined for text that it can't read. */
-export function readCell(fields, column, parse) {
-  const value = parse(fields[column]);
-  if (value === null || value === undefined) throw unreadable(column, fields[column]);
+/** What `parse` makes of the text. It gives null or undefined for text that it can't read. */
+export function readCell(column, text, parse) {
+  const value = parse(text);
+  if (value === null || value === undefined) throw unreadable(column, text);
   return value;
 }
 
-export function readText(fields, column, limit) {
-  const value = fields[column];
+export function readText(column, value, limit) {
   if (value.length > limit) throw new RowProblem('too_long', { column, value, limit });
-  if (EXPONENT.test(value)) throw unreadable(column, value);
+  if (EXPONENT.test(value) || isErrorCell(value)) throw unreadable(column, value);
   return value;
 }
 
-export function dateOrProblem({ date, problem }, column, value) {
+/** An account, a serial or an operation's code. A spreadsheet may have grouped its digits or added a fraction. */
+export const readCode = (column, value, limit) =>
+  withoutZeroFraction(readText(column, value, limit)).replace(/^\d{1,3}(?:,\d{3})+$/, (code) =>
+    code.replaceAll(',', ''),
+  );
+
+export function readDate(column, value, parse = parseDate) {
+  const { date, problem } = parse(value);
   if (problem === 'ambiguous') throw new RowProblem('ambiguous_date', { column, value });
   if (problem) throw unreadable(column, value);
   return date;
-}
-
-export const readOptionalDate = (fields, column) =>
-  fields[column] ? dateOrProblem(parseDate(fields[column]), column, fields[column]) : null;
-
-/** Null also for what a spreadsheet makes of a number: 12/1 becomes 12.янв, and 12 may become 1,2E+01. */
-export function apartmentNumberIn(text) {
-  const number = parseApartmentNumber(withoutZeroFraction(text));
-  if (!number || /^\d{1,4}$/.test(number)) return number;
-  const isDate =
-    monthByName(DAY_AND_MONTH.exec(number.toLowerCase())?.[1] ?? '') > 0 || parseDate(number).date;
-  return isDate || hasWordAfterNumber(number) || /[^\p{L}\d ./()№-]/u.test(number) ? null : number;
 }

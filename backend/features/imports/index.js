@@ -1,35 +1,30 @@
 import { LIMITS } from '@ras/rules/limits';
 import { scope } from '../../platform/access/rules.js';
-import { flag } from '../../platform/http/schemas.js';
 import { inLargeMemoryTurn } from '../../platform/large-memory.js';
-import { BILL_COUNTS, importBills } from './bills/store.js';
-import { importApartments, REGISTER_COUNTS } from './register/store.js';
+import { BILLS_IMPORT } from './bills/store.js';
+import { PAYMENTS_IMPORT } from './payments/store.js';
+import { READINGS_IMPORT } from './readings/store.js';
+import { REGISTER_IMPORT } from './register/store.js';
 import { runImport } from './run.js';
-
-const REGISTER = { kind: 'register', importBatch: importApartments, countNames: REGISTER_COUNTS };
-const BILLS = { kind: 'bills', importBatch: importBills, countNames: BILL_COUNTS };
+import { importQuery, importReport } from './schemas.js';
 
 export default function imports(context) {
-  const route = (definition, summary) => ({
-    summary,
+  const route = (kind, what) => ({
+    summary: `${what} from a CSV or XLSX file. \`dryRun\` previews, and \`replace\` confirms changes`,
     role: 'manager',
     scope: scope.building,
-    query: { 'dryRun?': flag, 'replace?': flag },
+    query: importQuery(kind.name),
     upload: LIMITS.importBytes,
-    handler: ({ uploadPath, query }) =>
-      inLargeMemoryTurn(() => runImport(context, definition, uploadPath, query)),
+    returns: importReport(kind),
+    handler: (request) => inLargeMemoryTurn(() => runImport(context, kind, request)),
   });
 
   return {
     routes: {
-      'POST /imports/register': route(
-        REGISTER,
-        'Add apartments, phones and meters from a CSV file; `dryRun` previews',
-      ),
-      'POST /imports/bills': route(
-        BILLS,
-        'Issue bills from a CSV file; `dryRun` previews, `replace` confirms changed bills',
-      ),
+      'POST /imports/register': route(REGISTER_IMPORT, 'Add premises, phones and meters'),
+      'POST /imports/bills': route(BILLS_IMPORT, 'Issue bills and state debts'),
+      'POST /imports/readings': route(READINGS_IMPORT, 'Enter meter readings'),
+      'POST /imports/payments': route(PAYMENTS_IMPORT, "Load the bank's payments"),
     },
   };
 }

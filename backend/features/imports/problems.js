@@ -1,39 +1,50 @@
 const MOST_LISTED = 200;
+const MOST_OF_A_CAUSE = 50;
 
-/** Why a row can't be used. Not an Error: a file may hold a great many, and none needs a stack. */
+/** Why a row or a cell can't be used. Not an Error: a file may hold a great many, and none needs a stack. */
 export class RowProblem {
   constructor(code, details = {}) {
     Object.assign(this, { code, ...details });
   }
 }
 
-/** Counts every problem, and keeps those with the lowest line numbers. */
-export function problemList({ listed = [], count = 0 } = {}) {
-  function trim() {
-    listed.sort((a, b) => a.line - b.line).splice(MOST_LISTED);
+const byLine = (one, other) => one.line - other.line;
+
+function keepFirst(list, item, most) {
+  if (list.push(item) > 2 * most) list.sort(byLine).splice(most);
+}
+
+/** Counts problems or changes by cause, and keeps those with the lowest line numbers. It can resume from `state`. */
+export function problemList(state = { count: 0, listed: [], causes: {} }) {
+  function add(line, problem) {
+    const item = { line, ...problem };
+    const { code, column } = item;
+    const cause = (state.causes[`${code} ${column}`] ??= { code, column, count: 0, items: [] });
+    state.count += 1;
+    cause.count += 1;
+    keepFirst(state.listed, item, MOST_LISTED);
+    keepFirst(cause.items, item, MOST_OF_A_CAUSE);
   }
 
   return {
-    add(line, problem) {
-      count += 1;
-      if (listed.push({ line, ...problem }) > 2 * MOST_LISTED) trim();
-    },
+    state,
+    add,
 
-    /** Runs `read`, and lists the RowProblem that it throws. True when it threw none. */
+    /** Gives what `read` gives, or lists the RowProblem that it throws and gives undefined. */
     attempt(line, read) {
       try {
-        read();
-        return true;
+        return read();
       } catch (problem) {
         if (!(problem instanceof RowProblem)) throw problem;
-        this.add(line, problem);
-        return false;
+        return void add(line, problem);
       }
     },
 
-    summary() {
-      trim();
-      return { listed, count };
-    },
+    listed: () => state.listed.sort(byLine).slice(0, MOST_LISTED),
+
+    groups: () =>
+      Object.values(state.causes)
+        .map((cause) => ({ ...cause, items: cause.items.sort(byLine).slice(0, MOST_OF_A_CAUSE) }))
+        .sort((one, other) => byLine(one.items[0], other.items[0])),
   };
 }

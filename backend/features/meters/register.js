@@ -118,7 +118,3 @@ export async function storeMeters(tx, rows, { replace = false } = {}) {
   }
   return plan;
 }
-
-const newOnes = (plan) => plan.filter(({ outcome }) => outcome === 'new');
-export const addMeters = async (tx, rows) => newOnes(await storeMeters(tx, rows));
-export const newMetersAmong = async (db, rows) => newOnes(await planMeters(db, rows));

@@ -17,3 +17,13 @@ export function keywordOf(vocabulary, text) {
   const words = wordsOf(text);
   return Object.keys(vocabulary).find((key) => vocabulary[key].test(words));
 }
+
+/** A pattern that finds any one of the phrases among a text's words. */
+export const holding = (...phrases) => new RegExp(`(?<=^| )(?:${phrases.join('|')})(?= |$)`);
+
+/** The words that are left when all that the patterns find is taken out. */
+export const without = (words, ...patterns) =>
+  patterns
+    .reduce((rest, pattern) => rest.split(pattern).join(' '), words)
+    .replace(/ +/g, ' ')
+    .trim();

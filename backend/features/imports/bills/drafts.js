@@ -1,49 +1,105 @@
+import { sumOf } from '@ras/rules/lists';
 import { RowProblem } from '../problems.js';
 
 const MOST_LINES = 1000;
 const MOST_LINE_NUMBERS = 20;
 
 /**
- * Gathers rows into one bill for each apartment and month, and gives out only the whole ones: `{ apartmentId,
- * apartment, month, totalKop, lines, due?, hasOwnLabels? }`, each line with its `line` in the file.
+ * A figure stated on a bill's rows is either the whole bill's, repeated or not, or each service's own.
+ * Undefined when none is stated.
  */
+function stated(draft, role) {
+  const figures = (draft.figures ?? []).filter((figure) => figure.role === role);
+  if (figures.length === 0) return undefined;
+  const isRepeated = figures.every(({ kopecks }) => kopecks === figures[0].kopecks);
+  return isRepeated ? figures[0].kopecks : sumOf(figures, 'kopecks');
+}
+
+// The accountant adds up unrounded charges, so their total may be a kopeck or two from ours.
+function absorbRounding(draft, differenceKop) {
+  const rounded = draft.lines.filter(({ isRounded }) => isRounded);
+  if (rounded.length === 0 || Math.abs(differenceKop) > Math.ceil(rounded.length / 2)) return false;
+  rounded.at(-1).amountKop += differenceKop;
+  return true;
+}
+
+function wrongTotal(draft) {
+  const totals = (draft.figures ?? []).filter(({ role }) => role === 'total');
+  const sumKop = sumOf(draft.lines, 'amountKop');
+  const ownLines = totals.filter(({ kopecks, ownKop }) => kopecks === ownKop).map(({ line }) => line);
+  const isEachRowsOwn = draft.lines.every(
+    ({ line, amountKop }) => amountKop === 0 || ownLines.includes(line),
+  );
+  const wrong = totals.find(
+    ({ line, kopecks }) => kopecks !== sumKop && !(isEachRowsOwn && ownLines.includes(line)),
+  );
+  if (!wrong || (stated(draft, 'total') === wrong.kopecks && absorbRounding(draft, wrong.kopecks - sumKop)))
+    return null;
+  const lines = [...new Set(draft.lines.map(({ line }) => line))].slice(0, MOST_LINE_NUMBERS);
+  return { code: 'wrong_total', line: wrong.line, statedKop: wrong.kopecks, sumKop, lines };
+}
+
+const net = (owed, overpaid) =>
+  (owed ?? overpaid) === undefined ? undefined : (owed ?? 0) - Math.abs(overpaid ?? 0);
+
+function balanceOf(draft) {
+  const [debt, credit, paid, due, dueCredit, payable] = [
+    'debt',
+    'credit',
+    'paid',
+    'due',
+    'dueCredit',
+    'payable',
+  ].map((role) => stated(draft, role));
+  const opening = net(debt, credit);
+  return {
+    broughtForwardKop: opening === undefined ? undefined : opening - Math.abs(paid ?? 0),
+    amountDueKop: net(due ?? payable, dueCredit),
+    isComplete: opening !== undefined && paid !== undefined,
+  };
+}
+
+// "К оплате" on a row of its own is the bill's total, unless the bill also states a debt or another total.
+function settlePayable(draft) {
+  if (draft.figures?.every(({ role }) => role === 'payable'))
+    for (const figure of draft.figures) figure.role = 'total';
+}
+
+/** Gathers rows into one bill for each apartment and month, and gives out only the whole ones. */
 export function billDrafts(problems) {
-  const byApartment = new Map();
+  const drafts = new Map();
   const rejectedApartments = new Set();
-  const statedTotals = new Map();
 
-  function hasWrongTotal(draft) {
-    const { apartment, month, totalKop: sumKop } = draft;
-    const wrong = statedTotals.get(draft)?.find(({ statedKop }) => statedKop !== sumKop);
-    if (!wrong) return false;
-    const lines = draft.lines.slice(0, MOST_LINE_NUMBERS).map(({ line }) => line);
-    problems.add(wrong.line, {
-      code: 'wrong_total',
-      apartment,
-      month,
-      statedKop: wrong.statedKop,
-      sumKop,
-      lines,
-    });
-    return true;
-  }
+  function toBill(draft) {
+    const { apartmentId, apartment, month, line, lines, doubtedBy } = draft;
+    const report = (problem) => problems.add(problem.line ?? line, { apartment, month, ...problem }) ?? [];
+    if (draft.isRejected || rejectedApartments.has(apartmentId)) return [];
+    settlePayable(draft);
+    const wrong = wrongTotal(draft);
+    if (wrong) return report(wrong);
 
-  function isWhole(draft) {
-    if (draft.isRejected || rejectedApartments.has(draft.apartmentId) || hasWrongTotal(draft)) return false;
-    if (draft.lines.length === 0) return false;
-    if (!draft.doubtedBy) return true;
-    const { apartment, month, doubtedBy: otherLine } = draft;
-    problems.add(draft.lines[0].line, { code: 'bill_held_back', apartment, month, otherLine });
-    return false;
+    const { isComplete, broughtForwardKop, amountDueKop } = balanceOf(draft);
+    if (lines.length === 0 && (broughtForwardKop ?? amountDueKop) === undefined) return [];
+    if (doubtedBy) return report({ code: 'bill_held_back', otherLine: doubtedBy });
+    const totalKop = sumOf(lines, 'amountKop');
+    const sumKop = broughtForwardKop + totalKop;
+    // Paper bills ask for nothing from those in credit.
+    const isNothingDue = isComplete && amountDueKop === 0 && sumKop < 0;
+    if (isComplete && !isNothingDue && Math.abs(amountDueKop - sumKop) > lines.length)
+      return report({ code: 'wrong_due', statedKop: amountDueKop, sumKop });
+    return {
+      ...{ line, apartmentId, apartment, month, totalKop, dueDate: draft.due?.date },
+      lines: lines.map(({ line: _line, isRounded: _isRounded, ...kept }) => kept),
+      broughtForwardKop,
+      amountDueKop: isNothingDue ? undefined : amountDueKop,
+    };
   }
 
   return {
-    draftFor({ id, number }, month) {
-      if (!byApartment.has(id)) byApartment.set(id, new Map());
-      const byMonth = byApartment.get(id);
-      if (!byMonth.has(month))
-        byMonth.set(month, { apartmentId: id, apartment: number, month, totalKop: 0, lines: [] });
-      return byMonth.get(month);
+    draftFor({ id, number }, month, line) {
+      const key = `${id} ${month}`;
+      if (!drafts.has(key)) drafts.set(key, { apartmentId: id, apartment: number, month, line, lines: [] });
+      return drafts.get(key);
     },
 
     rejectApartment: ({ id }) => rejectedApartments.add(id),
@@ -52,15 +108,13 @@ export function billDrafts(problems) {
       if (draft.lines.length === MOST_LINES) throw new RowProblem('too_many_lines', { limit: MOST_LINES });
       // `push` would reserve room for 16 more lines in each of a great many bills.
       draft.lines = draft.lines.concat(line);
-      draft.totalKop += line.amountKop;
     },
 
-    // Of two different totals one is sure to be wrong, so no more are kept.
-    stateTotal(draft, line, statedKop) {
-      const [first, second] = statedTotals.get(draft) ?? [];
-      if (!first) statedTotals.set(draft, [{ line, statedKop }]);
-      else if (!second && first.statedKop !== statedKop)
-        statedTotals.set(draft, [first, { line, statedKop }]);
+    /** Notes `{ role, line, kopecks }`: a total, with the row's `ownKop`, or a figure of the balance. */
+    state(draft, figure) {
+      if (draft.figures?.length > 2 * MOST_LINES)
+        throw new RowProblem('too_many_lines', { limit: MOST_LINES });
+      draft.figures = (draft.figures ?? []).concat(figure);
     },
 
     stateDueDate(draft, line, date, value) {
@@ -69,6 +123,6 @@ export function billDrafts(problems) {
       throw new RowProblem('conflicting_values', { column: 'dueDate', value, otherLine: draft.due.line });
     },
 
-    finish: () => [...byApartment.values()].flatMap((byMonth) => [...byMonth.values()].filter(isWhole)),
+    finish: () => [...drafts.values()].flatMap(toBill),
   };
 }

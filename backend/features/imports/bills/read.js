@@ -1,161 +1,250 @@
-import { apartmentKey } from '@ras/rules/apartment';
-import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
-import { memoize } from '@ras/rules/support/memoize';
-import { parseMonth } from '@ras/rules/written-date';
-import { readTable } from '../../../platform/tables/index.js';
-import { TableRefusal } from '../../../platform/tables/refusal.js';
 import { anyOf, wordsOf } from '../../../platform/tables/words.js';
-import {
-  apartmentNumberIn,
-  dateOrProblem,
-  isTotalsWord,
-  leadsWithDigits,
-  readCell,
-  readOptionalDate,
-  readText,
-  startsWithNumber,
-  unreadable,
-  withoutZeroFraction,
-} from '../cells.js';
-import { problemList, RowProblem } from '../problems.js';
-import { amountReader } from './amounts.js';
+import { isNumber, leadsWithDigits, readDate, textIn, unreadable } from '../cells.js';
+import { RowProblem } from '../problems.js';
+import { amountReader } from '../table/amounts.js';
+import { monthInCell, withMonths } from '../table/months.js';
+import { placedRows, rowsOfOurHouse } from '../table/places.js';
+import { isPremises, premisesFinder } from '../table/premises.js';
 import { billDrafts } from './drafts.js';
-import { BILL_LAYOUT, parseCategory } from './layout.js';
+import { identify } from './headings.js';
+import { lineReader } from './lines.js';
+import { categoryOf } from './services.js';
+import { refine } from './settle.js';
 import { billWarnings } from './warnings.js';
 
+const BALANCE = ['debt', 'credit', 'paid', 'due', 'dueCredit'];
+const MONEY = ['amount', 'benefit', 'total', ...BALANCE];
+const FIXED_ORDER = ['apartment', 'month', 'category', 'amount', 'total', 'label', 'dueDate'];
+const NAMES_A_BILL = /кв|счет|л с/;
 const WHOLE_BILL = anyOf(
-  '(?:итого|всего)(?: к оплате| по счету| по квартире)?',
-  'к оплате',
+  '(?:итого?|всего)?(?: ?(?:начислено|начислений|к оплате|по счету|по квитанции|за месяц|по (?:кв|квартире|л с|лицевому счету)(?: \\S+)?))*',
   '(?:bill )?total',
+  '\\S+ итог',
 );
-
-function orThrow(amount) {
-  if (amount instanceof RowProblem) throw amount;
-  return amount;
-}
 
 /** Reads a file's rows one by one, keeping what a row's neighbours say about it. */
 class BillRows {
-  count = 0;
   #sumKop = 0;
   #previousDraft = null;
-  #ownerless = null;
+  #billsSinceTotals = 0;
 
-  constructor({ table, apartments, problems }) {
-    const known = new Map(apartments.map((apartment) => [apartmentKey(apartment.number), apartment]));
-    this.problems = problems;
-    this.amounts = amountReader(table);
-    this.drafts = billDrafts(problems);
-    this.apartmentOf = memoize((text) => known.get(apartmentKey(withoutZeroFraction(text))));
-    this.categoryOf = memoize(parseCategory);
-    this.monthIn = memoize((text) => parseMonth(withoutZeroFraction(text)));
-    this.namesTotals = memoize(isTotalsWord);
+  constructor(table, rows, amounts, session) {
+    Object.assign(this, { table, amounts, problems: session.problems });
+    this.service = table.column('category');
+    this.charges = table.columnsOf('amount');
+    this.stating = ['total', ...BALANCE].flatMap((role) =>
+      table.column(role) ? [table.columnsOf(role)] : [],
+    );
+    this.drafts = billDrafts(session.problems);
+    this.find = premisesFinder(session.building.apartments, rows);
+    this.linesOf = lineReader(table, amounts, session);
   }
 
   take(row) {
-    const { fields } = row;
-    const apartment = this.apartmentOf(fields.apartment);
-    const month = this.#monthOf(fields);
-    if (this.#isTotalsRow(row)) return this.#takeTotalsRow(row, apartment, month.date);
-    if (this.#isRemark(row)) return;
+    if (row.isTotals) return this.#takeTotals(row);
+    if (this.#isBareSum(row)) return;
+    const found = {};
+    if (this.problems.attempt(row.line, () => this.#read(row, found))) return;
 
-    this.count += 1;
-    const draft = apartment && month.date ? this.drafts.draftFor(apartment, month.date) : null;
-    const isRead = this.problems.attempt(row.line, () => this.#read(row, apartment, month, draft));
-    if (!isRead && draft) draft.isRejected = true;
-    else if (!isRead && apartment) this.drafts.rejectApartment(apartment);
-    this.#noteNeighbours(row, apartment, month.date, draft);
+    // A row that may belong to another apartment, or whose month is unknown, could leave a bill short.
+    if (found.draft) found.draft.isRejected = true;
+    else if (found.apartment) this.drafts.rejectApartment(found.apartment);
+    else if (this.service && !row.place.number && !row.place.account && this.#previousDraft)
+      this.#previousDraft.doubtedBy ??= row.line;
   }
 
-  #monthOf({ month, year }) {
-    const alone = this.monthIn(month);
-    return alone.date || !year || !month ? alone : this.monthIn(`${month} ${year}`);
-  }
-
-  #isTotalsRow({ cells, fields }) {
-    if ([fields.apartment, fields.month, fields.category].some(this.namesTotals)) return true;
-    if (fields.category) return false;
-    if (cells.some(isTotalsWord)) return true;
-    if (fields.apartment || fields.month) return false;
-    // With no word beside it, only adding up tells a sum from a charge that lost its other cells.
-    const sumKop = this.amounts.peek(fields, fields.amount ? 'amount' : 'total');
-    return sumKop !== undefined && [this.#sumKop, this.#previousDraft?.totalKop].includes(sumKop);
-  }
-
-  // A totals row that names its bill is one more way to state that bill's total.
-  #takeTotalsRow({ line, fields }, apartment, month) {
-    if (!apartment || !month || !WHOLE_BILL.test(wordsOf(fields.category))) return;
-    const totalKop = this.amounts.peek(fields, fields.total ? 'total' : 'amount');
-    if (totalKop !== undefined)
-      this.drafts.stateTotal(this.drafts.draftFor(apartment, month), line, totalKop);
-  }
-
-  // Section titles, signatures and print dates.
-  #isRemark({ cells, fields, fault }) {
-    if (fault?.code === 'other_separator' || leadsWithDigits(fields.amount)) return false;
-    if (this.categoryOf(fields.category) || this.apartmentOf(fields.apartment)) return false;
-    return !startsWithNumber(fields.apartment) || cells.filter(Boolean).length === 1;
-  }
-
-  #read(row, apartment, month, draft) {
-    const { line, fields, fault } = row;
-    const amount = this.amounts.read(row, 'amount');
-    const total = fields.total ? this.amounts.read(row, 'total') : null;
-    if (typeof amount === 'number') this.#sumKop += amount;
-
-    if (fault) throw new RowProblem(fault.code, fault);
-    if (!apartment && !apartmentNumberIn(fields.apartment)) throw unreadable('apartment', fields.apartment);
-    if (!apartment) throw new RowProblem('unknown_apartment', { value: fields.apartment });
-    dateOrProblem(month, 'month', fields.month);
-
-    if (fields.category || fields.amount || total === null) {
-      const { category, label } = readCell(fields, 'category', this.categoryOf);
-      const ownLabel = readText(fields, 'label', LIMITS.name);
-      this.drafts.addLine(draft, { line, category, label: ownLabel || label, amountKop: orThrow(amount) });
-      if (ownLabel) draft.hasOwnLabels = true;
+  #peek(read) {
+    try {
+      return read();
+    } catch (problem) {
+      if (problem instanceof RowProblem) return undefined;
+      throw problem;
     }
-    if (total !== null) this.drafts.stateTotal(draft, line, orThrow(total));
-    if (fields.dueDate)
-      this.drafts.stateDueDate(draft, line, readOptionalDate(fields, 'dueDate'), fields.dueDate);
   }
 
-  // A row whose apartment can't be read, as under merged cells, may belong to the bill above or below it.
-  #noteNeighbours({ line, cells, fields, fault }, apartment, month, draft) {
-    const mayBeShifted = fault && (fault.code === 'other_separator' || cells[0] !== fields.apartment);
-    const isOwnerless = mayBeShifted || (!apartment && !apartmentNumberIn(fields.apartment));
-    const ownerless = isOwnerless ? { line, month } : this.#ownerless;
-    const neighbour = isOwnerless ? this.#previousDraft : draft;
-    if (ownerless && neighbour && (ownerless.month ?? neighbour.month) === neighbour.month) {
-      neighbour.doubtedBy ??= ownerless.line;
+  #sumIn(row, columns) {
+    const figures = columns.map((column) => this.amounts.read(row, column)).filter(Boolean);
+    return figures.length > 0 ? sumOf(figures, 'kopecks') : undefined;
+  }
+
+  // With no word beside it, only adding up tells a sum from a charge that lost its other cells.
+  #isBareSum(row) {
+    if ((row.place.text && !row.continues) || textIn(row, this.service)) return false;
+    if (!row.continues && row.place.account) return false;
+    const kopecks = this.#peek(() => this.#netOf(row) ?? this.#sumIn(row, this.table.columnsOf('total')));
+    const billKop = this.service && this.#previousDraft && sumOf(this.#previousDraft.lines, 'amountKop');
+    return kopecks !== undefined && (kopecks === this.#sumKop || kopecks === billKop);
+  }
+
+  // A totals row that names its bill, or stands under it alone, is one more way to state that bill's total.
+  #takeTotals(row) {
+    const words = wordsOf(textIn(row, this.service));
+    const isNamed = row.continues
+      ? NAMES_A_BILL.test(words)
+      : isPremises(row.place.text) || row.place.account;
+    const isOfOneBill = isNamed || (row.continues && this.#billsSinceTotals === 1);
+    this.#billsSinceTotals = 0;
+    this.#peek(() => {
+      const charged = this.#netOf(row);
+      const kopecks = this.#sumIn(row, this.table.columnsOf('total')) ?? charged;
+      if (!this.service || !WHOLE_BILL.test(words) || !isOfOneBill || !row.month?.date) return;
+      // Under the last bill, a total with no apartment may be the whole file's.
+      if (kopecks === undefined || (row.continues && charged === this.#sumKop)) return;
+      const draft = this.drafts.draftFor(this.find(row.place), row.month.date, row.line);
+      this.drafts.state(draft, {
+        role: /к оплате/.test(words) ? 'payable' : 'total',
+        line: row.line,
+        kopecks,
+      });
+    });
+  }
+
+  /** Tells of a last row whose total is not the file's, as when rows were lost or hidden by a filter. */
+  totalWarnings(rows) {
+    const last = rows.at(-1);
+    const isSole = last?.isTotals && rows.filter((row) => row.isTotals).length === 1;
+    const statedKop =
+      isSole && this.problems.state.count === 0 ? this.#peek(() => this.#netOf(last)) : undefined;
+    if (statedKop === undefined || Math.abs(statedKop - this.#sumKop) <= rows.length) return [];
+    return [{ code: 'total_differs', statedKop, sumKop: this.#sumKop }];
+  }
+
+  #netOf(row) {
+    const charged = this.#sumIn(row, this.charges);
+    return charged === undefined
+      ? charged
+      : charged - Math.abs(this.#sumIn(row, this.table.columnsOf('benefit')) ?? 0);
+  }
+
+  #read(row, found) {
+    const { line, place, month, fault } = row;
+    this.#sumKop += this.#peek(() => this.#netOf(row)) ?? 0;
+    if (row.continues && !this.service) throw unreadable('apartment', '');
+    found.apartment = fault ? this.#peek(() => this.find(place)) : this.find(place);
+    if (found.apartment && month.date) found.draft = this.drafts.draftFor(found.apartment, month.date, line);
+    if (fault) throw fault;
+    if (!month.date) readDate('month', month.text, () => month);
+
+    const { draft } = found;
+    if (draft !== this.#previousDraft) this.#billsSinceTotals += 1;
+    this.#previousDraft = draft;
+    if (!this.service) this.#refuseSecondRow(row, draft);
+    const ownKop = this.#takeLines(row, draft);
+    for (const columns of this.stating) {
+      const [{ role }] = columns;
+      // In a statement's row an empty cell is a zero.
+      const kopecks =
+        this.#sumIn(row, columns) ?? (!this.service && ['debt', 'paid'].includes(role) ? 0 : undefined);
+      if (kopecks !== undefined) this.drafts.state(draft, { role, line, kopecks, ownKop });
     }
-    this.#ownerless = isOwnerless ? ownerless : null;
-    if (!isOwnerless) this.#previousDraft = draft;
+    const dueDate = textIn(row, this.table.column('dueDate'));
+    if (dueDate) this.drafts.stateDueDate(draft, line, readDate('dueDate', dueDate), dueDate);
+    return true;
+  }
+
+  #refuseSecondRow({ line, section }, draft) {
+    const isOtherService = draft.section !== section && categoryOf(section.title ?? '');
+    if (draft.line !== line && !isOtherService)
+      throw new RowProblem('repeated_premises', { apartment: draft.apartment, otherLine: draft.line });
+    draft.section = section;
+  }
+
+  #takeLines(row, draft) {
+    const { line } = row;
+    const isUnnamed = this.service && !textIn(row, this.service);
+    const charged = isUnnamed ? this.#netOf(row) : undefined;
+    // A row that names the apartment and no service heads its bill, and may hold the total.
+    if (isUnnamed && !row.continues && (draft.line === line || charged === undefined)) {
+      if (charged !== undefined) this.drafts.state(draft, { role: 'total', line, kopecks: charged });
+      return undefined;
+    }
+
+    const { role, kopecks, lines, isLeftEmpty } = this.linesOf(row);
+    if (role && kopecks !== undefined) this.drafts.state(draft, { role, line, kopecks });
+    const statesMore = () => this.stating.some(([column]) => column.role !== 'total' && textIn(row, column));
+    if (isLeftEmpty && !isUnnamed && !statesMore()) throw unreadable('amount', '');
+    for (const charge of lines) {
+      // A service that comes round again under an empty apartment starts the bill of a forgotten one.
+      if (
+        row.continues &&
+        draft.lines[0]?.label === charge.label &&
+        draft.lines[0].category === charge.category
+      )
+        throw unreadable('apartment', '');
+      this.drafts.addLine(draft, charge);
+    }
+    return sumOf(lines, 'amountKop');
   }
 }
 
-/** The whole bills in a file, for the building's `apartments` (`{ id, number }`), and what is wrong in it. */
-export function readBills(bytes, { apartments }) {
-  const table = readTable(bytes, BILL_LAYOUT);
-  const problems = problemList();
-  const rows = new BillRows({ table, apartments, problems });
-  table.forEachRow((row) => rows.take(row));
-  if (rows.count === 0) throw new TableRefusal('no_rows');
+function read(table, session, kind) {
+  const money = table.columns.filter(({ role }) => MONEY.includes(role));
+  const amounts = amountReader(table, money, 'kopecks', session);
+  const headings = table.columns
+    .filter(({ role }) => role === 'amount' || role === 'total')
+    .map(({ heading }) => heading);
+  const rows = withMonths(table, rowsOfOurHouse(placedRows(table, kind), session), { headings }, session);
+  session.stopIfAsked();
 
-  const bills = rows.drafts.finish();
-  const { unit, isUnitAssumed } = rows.amounts;
+  const reader = new BillRows(table, rows, amounts, session);
+  for (const row of rows) reader.take(row);
+  const bills = reader.drafts.finish();
+  session.warnings.push(...billWarnings(bills, table, amounts, session), ...reader.totalWarnings(rows));
   const months = [...new Set(bills.map(({ month }) => month))].sort();
+  const stating = bills.filter((bill) => (bill.broughtForwardKop ?? bill.amountDueKop) !== undefined);
   return {
     records: bills,
-    problems: problems.summary(),
-    ignoredHeadings: table.ignoredHeadings,
-    warnings: billWarnings(bills, unit),
     facts: {
-      unit,
-      unitAssumed: isUnitAssumed,
+      unit: amounts.unit,
+      unitAssumed: amounts.source === 'usual',
       totalKop: sumOf(bills, 'totalKop'),
       firstMonth: months[0] ?? null,
       lastMonth: months.at(-1) ?? null,
+      statedBalances: stating.length,
+      carriedKop: stating.reduce(
+        (sum, bill) =>
+          sum +
+          (bill.amountDueKop === undefined ? bill.broughtForwardKop : bill.amountDueKop - bill.totalKop),
+        0,
+      ),
     },
   };
 }
+
+export const BILLS = {
+  keys: ['apartment', 'account', 'address'],
+  data: MONEY,
+  identity: [
+    'apartment',
+    'premisesKind',
+    'account',
+    'address',
+    'house',
+    'month',
+    'year',
+    'category',
+    'label',
+  ],
+  identify,
+  refine,
+  read,
+  isRecord: (row, table) => Boolean(categoryOf(textIn(row, table.column('category')))),
+
+  withoutHeadings({ cells }) {
+    const margin = cells.findIndex(Boolean);
+    const [apartment, month = '', category = '', amount = ''] = cells.slice(margin);
+    // A first row with one bad cell is still a record, not a title.
+    const signs = [isPremises(apartment), monthInCell(month).date, categoryOf(category), isNumber(amount)];
+    const isRecord =
+      /\p{L}/u.test(category) && signs.filter(Boolean).length > 1 && leadsWithDigits(month + amount);
+    return isRecord ? { roles: [...Array(margin).fill('skip'), ...FIXED_ORDER] } : null;
+  },
+
+  missing: (table) => [
+    ...(BILLS.keys.some(table.column) ? [] : ['apartment']),
+    ...(table.column('amount') || (!table.column('category') && BALANCE.some(table.column))
+      ? []
+      : ['amount']),
+  ],
+};

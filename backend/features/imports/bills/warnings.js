@@ -1,6 +1,4 @@
-// A month in a flat costs thousands of rubles, so a hundredth of it, or a hundred of them, stands out.
-const SUSPICIOUSLY_SMALL_KOP = 300_00;
-const SUSPICIOUSLY_LARGE_KOP = 100_000_00;
+import { SUSPICIOUSLY_LARGE_KOP, SUSPICIOUSLY_SMALL_KOP } from '../table/amounts.js';
 
 const lineKey = ({ category, amountKop, label }) => `${category} ${amountKop} ${label}`;
 
@@ -26,5 +24,15 @@ function repeatedLinesWarning(bills) {
   return { code: 'repeated_lines', count: repeating.length, apartment: repeating[0].apartment };
 }
 
-export const billWarnings = (bills, unit) =>
-  [hundredfoldWarning(bills, unit), repeatedLinesWarning(bills)].filter(Boolean);
+// The specification says that its own table is in kopecks. Of any other, nothing does.
+const isSpecified = ({ roles, columnsOf, column }) =>
+  Boolean(roles) ||
+  (column('category') && columnsOf('amount').every(({ heading }) => /^[a-z ]+$/i.test(heading)));
+
+/** Warns of what looks odd. Where the unit was only inferred and the bills look a hundredfold off, it asks. */
+export function billWarnings(bills, table, { unit, source }, session) {
+  const hundredfold = hundredfoldWarning(bills, unit);
+  const isInferred = source === 'fractions' || (source === 'usual' && !isSpecified(table));
+  if (hundredfold && isInferred) session.ask('ask_unit');
+  return [hundredfold, repeatedLinesWarning(bills)].filter(Boolean);
+}

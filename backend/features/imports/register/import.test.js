@@ -67,25 +67,71 @@ for (const [form, file, other] of [
   });
 }
 
-test("importing again adds what is new, and leaves values, links' starts and removed links alone", async (t) => {
+const codesOf = (groups) =>
+  groups.flatMap(({ items }) => items.map(({ line, code }) => `${line} ${code}`)).sort();
+
+test('importing again adds what is new, fills what is empty and leaves a removed link removed', async (t) => {
   const { manager } = await startBuilding(t);
-  await send(manager, PLAIN);
+  const first = await send(manager, PLAIN.replace('80.1,000731', '80.1.1,7E+10'));
+  assert.deepEqual([first.imported, codesOf(first.errorGroups)], [3, ['5 exponent', '5 invalid_value']]);
   const [home] = (await manager.get('/apartments')).items;
-  const [owner, tenant] = ['owner', 'tenant'].map((kind) =>
-    home.residents.find((resident) => resident.kind === kind),
-  );
+  const tenant = home.residents.find(({ kind }) => kind === 'tenant');
   await manager.delete(`/apartments/${home.id}/residents/${tenant.userId}`);
 
-  const later = `${PLAIN.replace('88.250', '99.000')}\n31,,,,89010000031,tenant,ГВС,77,0,2027-01-10\n32,,,,12345,,,,,`;
+  const later = `${PLAIN.replaceAll(',00912', ',912').replaceAll(',000705', ',705')}\n31,,,,89010000031,tenant,ГВС,77,0,2027-01-10`;
   const preview = await send(manager, later, '?dryRun=true');
-  assert.deepEqual(countsOf(preview), [1, 2, 0, 1, 1]);
-  assert.match(preview.errors[0].message, /^Line 7: The phone "12345"/);
+  assert.deepEqual([countsOf(preview), codesOf(preview.noteGroups)], [[1, 2, 0, 1, 1], ['3 phone_unlinked']]);
   assert.deepEqual(await send(manager, later), preview);
-
   assert.deepEqual(await storedBuilding(manager), [
     BUILDING[0].replace(' +79010000105 tenant', ''),
     BUILDING[1],
     `${BUILDING[2]} +79010000031 tenant hot_water 77 0.000 2027-01-10`,
   ]);
-  assert.deepEqual((await manager.get(`/apartments/${home.id}`)).residents, [owner]);
+});
+
+test('what differs is listed, and changed only on confirmation', async (t) => {
+  const { manager } = await startBuilding(t);
+  await send(manager, PLAIN);
+  const mend = (text) => text.replace('88.250', '99.000').replace('80.1', '81').replace('0000006', '0000007');
+
+  const listed = await send(manager, mend(PLAIN));
+  assert.deepEqual(codesOf(listed.changeGroups), ['2 meter_changed', '4 phone_gone', '5 detail_changed']);
+  assert.match(
+    listed.changeGroups[0].items[0].message,
+    /Apartment 5, Cold water, Reading: was 88.25, now 99\./,
+  );
+  const both = BUILDING.with(1, BUILDING[1].replace('owner', 'owner +79010000007 owner'));
+  assert.deepEqual([listed.changed, await storedBuilding(manager)], [3, both]);
+
+  assert.equal((await send(manager, mend(PLAIN), '?replace=true&keepPhones=true')).replaced, 2);
+  assert.equal((await send(manager, mend(PLAIN), '?replace=true')).replaced, 1);
+  assert.deepEqual(await storedBuilding(manager), BUILDING.map(mend));
+});
+
+test('a meter with readings is never changed, and a retired one does not return', async (t) => {
+  const { manager } = await startBuilding(t, { now: '2027-01-20T09:00:00Z' });
+  await send(manager, PLAIN);
+  const [home] = (await manager.get('/apartments')).items;
+  const [, hot] = (await manager.get(`/apartments/${home.id}/meters`)).items;
+  await manager.upload('/imports/readings', 'Кв.;ХВС\n5;90');
+  await manager.delete(`/meters/${hot.id}`);
+  const before = await storedBuilding(manager);
+
+  const report = await send(manager, PLAIN.replace('88.250', '80.000'), '?replace=true');
+  assert.deepEqual(codesOf([...report.noteGroups, ...report.errorGroups]), [
+    '2 meter_has_readings',
+    '3 meter_retired',
+  ]);
+  assert.deepEqual(await storedBuilding(manager), before);
+});
+
+test('a list of parking places under bare numbers links nobody to the apartments', async (t) => {
+  const { manager } = await startBuilding(t);
+  await send(manager, PLAIN);
+  const report = await send(
+    manager,
+    'Номер;Площадь;Л/с;Телефон\n5;13,2;;89010000999\n31;;900031;89010000998',
+  );
+  assert.deepEqual(codesOf(report.noteGroups), ['2 maybe_other_premises', '3 maybe_other_premises']);
+  assert.deepEqual(await storedBuilding(manager), BUILDING);
 });

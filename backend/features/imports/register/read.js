@@ -1,126 +1,166 @@
-import { apartmentKey } from '@ras/rules/apartment';
-import { serialKey } from '@ras/rules/meter';
-import { readTable } from '../../../platform/tables/index.js';
-import { TableRefusal } from '../../../platform/tables/refusal.js';
-import { hasWordAfterNumber, isTotalsWord, leadsWithDigits, startsWithNumber } from '../cells.js';
-import { problemList, RowProblem } from '../problems.js';
-import { REGISTER_LAYOUT } from './layout.js';
-import { decimalMarksIn, readRegisterRow } from './rows.js';
+import { accountKey, apartmentKey, parseArea } from '@ras/rules/apartment';
+import { LIMITS } from '@ras/rules/limits';
+import { readCell, textIn, unreadable, withoutZeroFraction } from '../cells.js';
+import { plainNumber } from '../meters/cells.js';
+import { RowProblem } from '../problems.js';
+import { placedRows, rowsOfOurHouse } from '../table/places.js';
+import { accountOf, numberOf, premisesFinder } from '../table/premises.js';
+import { identify, refine } from './headings.js';
+import { meterReader } from './meters.js';
+import { peopleReader } from './people.js';
 
-const DETAILS = ['entrance', 'area', 'account'];
 const MOST_PHONES = 50;
-const MOST_METERS = 50;
+const ENTRANCE = /^(?:подъезд|под\.)? ?№? ?(\d+)(?:-?й)?(?: подъезд)?$/i;
+const DETAILS = { entrance: 'entrance', area: 'areaM2', account: 'accountNo' };
 
-const meterKey = ({ type, serial }) => `${type} ${serialKey(serial)}`;
-const differ = (one, other) => one !== null && other !== null && one !== other;
-
-// Totals, section titles such as "Подъезд 2", and signatures.
-function isRemark({ cells, fields, fault }) {
-  if (fault?.code === 'other_separator') return false;
-  if (startsWithNumber(fields.apartment)) {
-    const isAlone = cells.filter(Boolean).length === 1;
-    return isTotalsWord(fields.apartment) || (isAlone && hasWordAfterNumber(fields.apartment));
-  }
-  if (isTotalsWord(fields.apartment || cells.find(Boolean))) return true;
-  return !['area', 'account', 'phone', 'serial', 'value'].some((column) => leadsWithDigits(fields[column]));
+function parseEntrance(text) {
+  const entrance = Number(ENTRANCE.exec(withoutZeroFraction(text))?.[1]);
+  return entrance >= 1 && entrance <= LIMITS.entrance ? entrance : null;
 }
 
-function checkAgainstEarlierRows(entry, { details, residents, meter }, fields) {
-  const conflict = (column, otherLine) =>
-    new RowProblem('conflicting_values', { column, value: fields[column], otherLine });
+const areSame = (column, one, other) =>
+  column === 'account' ? accountKey(one) === accountKey(other) : one === other;
 
-  for (const column of DETAILS) {
-    const earlier = entry.details[column];
-    if (earlier && differ(earlier.value, details[column])) throw conflict(column, earlier.line);
-  }
-  for (const { phone, kind } of residents) {
-    const earlier = entry.residents.get(phone);
-    if (earlier && differ(earlier.kind, kind)) throw conflict('kind', earlier.line);
-  }
-  const earlier = meter && entry.meters.get(meterKey(meter));
-  if (earlier && earlier.meter.value !== meter.value) {
-    // An import never changes a meter's value later, so neither of the two may go in.
-    earlier.isDisputed = true;
-    throw conflict('value', earlier.line);
-  }
-  if (meter && !earlier && entry.meters.size === MOST_METERS) {
-    throw new RowProblem('too_many_meters', { limit: MOST_METERS });
-  }
-  if (
-    entry.residents.size + residents.filter(({ phone }) => !entry.residents.has(phone)).length >
-    MOST_PHONES
-  ) {
-    throw new RowProblem('too_many_phones', { limit: MOST_PHONES });
-  }
-}
-
-function addRow(entries, { line, fields }, row) {
-  const key = apartmentKey(row.number);
-  const entry = entries.get(key) ?? {
-    key,
-    number: row.number,
-    details: {},
-    residents: new Map(),
-    meters: new Map(),
+function detailsIn(row, table, problems) {
+  const cell = (column, text, parse) =>
+    text ? problems.attempt(row.line, () => readCell(column, text, parse)) : undefined;
+  const textOf = (column) => textIn(row, table.column(column));
+  return {
+    entrance: cell(
+      'entrance',
+      textOf('entrance') || (row.continues ? '' : row.section.entrance),
+      parseEntrance,
+    ),
+    area: cell('area', textOf('area'), (text) => parseArea(plainNumber(text))),
+    account: cell('account', row.continues ? '' : row.place.account, () => accountOf(row.place)),
   };
-  checkAgainstEarlierRows(entry, row, fields);
+}
 
-  entries.set(key, entry);
-  for (const column of DETAILS) {
-    if (row.details[column] !== null) entry.details[column] ??= { value: row.details[column], line };
+// Another account, area or entrance under one number is usually other premises, whose people must not be linked here.
+function addDetails(entry, row, details) {
+  for (const column in DETAILS) {
+    const earlier = entry.details[column];
+    if (!earlier || details[column] === undefined || areSame(column, earlier.value, details[column]))
+      continue;
+    if (row.continues) throw unreadable('apartment', '');
+    const value = String(details[column]);
+    throw new RowProblem('other_premises', {
+      column,
+      value,
+      apartment: entry.number,
+      otherLine: earlier.line,
+    });
   }
-  for (const { phone, kind } of row.residents) {
-    if (!entry.residents.get(phone)?.kind) entry.residents.set(phone, { kind, line });
-  }
-  if (row.meter && !entry.meters.has(meterKey(row.meter))) {
-    entry.meters.set(meterKey(row.meter), { meter: row.meter, line });
+  for (const column in DETAILS)
+    if (details[column] !== undefined) entry.details[column] ??= { value: details[column], line: row.line };
+}
+
+function addResidents(entry, { residents, isWhole }, problems) {
+  entry.hasAllPhones &&= isWhole;
+  for (const resident of residents) {
+    const earlier = entry.residents.get(resident.phone);
+    if (earlier?.kind && resident.kind && earlier.kind !== resident.kind)
+      problems.add(resident.line, {
+        code: 'conflicting_values',
+        column: 'kind',
+        value: resident.phone,
+        otherLine: earlier.line,
+      });
+    if (earlier)
+      Object.assign(earlier, { kind: earlier.kind ?? resident.kind, name: earlier.name || resident.name });
+    else if (entry.residents.size < MOST_PHONES) entry.residents.set(resident.phone, resident);
+    else problems.add(resident.line, { code: 'too_many_phones', limit: MOST_PHONES });
   }
 }
 
-const toRecord = ({ key, number, details, residents, meters }, today) => ({
-  key,
-  number,
-  entrance: details.entrance?.value ?? null,
-  areaM2: details.area?.value ?? null,
-  accountNo: details.account?.value ?? '',
-  residents: [...residents].map(([phone, { kind }]) => ({ phone, kind: kind ?? 'owner' })),
-  meters: [...meters.values()]
-    .filter(({ isDisputed }) => !isDisputed)
-    .map(({ meter }) => ({ ...meter, date: meter.date ?? today })),
+// Bills and payments find their apartment by its account, so each may have only one holder.
+function dropRepeatedAccounts(entries, { apartments }, problems) {
+  const holders = new Map();
+  const keepsAccount = ({ number, accountNo }) => {
+    const stated = entries.get(apartmentKey(number))?.details.account;
+    return accountNo && (!stated || areSame('account', stated.value, accountNo));
+  };
+  for (const { number, accountNo } of apartments.filter(keepsAccount))
+    holders.set(accountKey(accountNo), number);
+
+  for (const { key, number, details } of entries.values()) {
+    if (!details.account) continue;
+    const { value, line } = details.account;
+    const holder = holders.get(accountKey(value)) ?? number;
+    holders.set(accountKey(value), holder);
+    if (apartmentKey(holder) === key) continue;
+    problems.add(line, { code: 'repeated_account', value, apartment: holder });
+    delete details.account;
+  }
+}
+
+const toRecord = ({ details, residents, meters, ...entry }) => ({
+  ...entry,
+  details: Object.fromEntries(Object.entries(details).map(([column, { value }]) => [DETAILS[column], value])),
+  residents: [...residents.values()],
+  meters: [...meters.values()].filter(({ isDisputed }) => !isDisputed),
 });
 
-function keptDetailsWarnings(records, known) {
-  const differing = records.filter((record) => {
-    const stored = known.get(record.key);
-    return ['entrance', 'areaM2', 'accountNo'].some(
-      (name) => stored && record[name] && record[name] !== stored[name],
-    );
-  });
-  return differing.length > 0
-    ? [{ code: 'details_kept', count: differing.length, apartment: differing[0].number }]
-    : [];
-}
-
-/** One record for each apartment in a register, and what is wrong in it. `apartments` are those stored. */
-export function readRegister(bytes, { apartments, today }) {
-  const table = readTable(bytes, REGISTER_LAYOUT);
-  const known = new Map(apartments.map((apartment) => [apartmentKey(apartment.number), apartment]));
-  const problems = problemList();
-
-  const habits = { delimiter: table.delimiter, decimalMarks: new Set() };
-  table.forEachRow(({ fields }) => decimalMarksIn(fields).forEach((mark) => habits.decimalMarks.add(mark)));
-
+function read(table, session, kind) {
+  const { problems, building } = session;
+  const rows = rowsOfOurHouse(placedRows(table, kind), session).filter((row) => !row.isTotals);
+  session.stopIfAsked();
+  const [peopleIn, addMeters] = [peopleReader(table, problems), meterReader(table, session)];
+  const byAccount = premisesFinder(building.apartments, []);
   const entries = new Map();
-  table.forEachRow((row) => {
-    if (!isRemark(row)) problems.attempt(row.line, () => addRow(entries, row, readRegisterRow(row, habits)));
-  });
-  if (entries.size === 0 && problems.summary().count === 0) throw new TableRefusal('no_rows');
+  let leftOut = null;
 
-  const records = [...entries.values()].map((entry) => toRecord(entry, today));
-  return {
-    records,
-    problems: problems.summary(),
-    ignoredHeadings: table.ignoredHeadings,
-    warnings: keptDetailsWarnings(records, known),
-  };
+  function entryFor({ line, place }) {
+    const isByAccount = !place.text && place.account && !table.column('apartment');
+    const number = isByAccount ? byAccount(place).number : numberOf(place);
+    const key = apartmentKey(number);
+    const hasAllPhones = Boolean(table.column('phone'));
+    if (!entries.has(key))
+      entries.set(key, {
+        line,
+        key,
+        number,
+        hasAllPhones,
+        details: {},
+        residents: new Map(),
+        meters: new Map(),
+      });
+    return entries.get(key);
+  }
+
+  for (const row of rows) {
+    let entry;
+    const isTaken = problems.attempt(row.line, () => {
+      if (row.fault) throw row.fault;
+      if (row.continues && leftOut) throw new RowProblem('under_bad_row', { otherLine: leftOut });
+      entry = entryFor(row);
+      addDetails(entry, row, detailsIn(row, table, problems));
+      addResidents(entry, peopleIn(row), problems);
+      addMeters(row, entry);
+      return true;
+    });
+    leftOut = isTaken ? null : (row.continues && leftOut) || row.line;
+    if (!isTaken && entry) entry.hasAllPhones = false;
+  }
+  dropRepeatedAccounts(entries, building, problems);
+  // The phones of a row that was left out are not phones that the file no longer has.
+  for (const { place } of rows.filter((row) => row.fault && row.place.number)) {
+    const entry = entries.get(apartmentKey(place.number));
+    if (entry) entry.hasAllPhones = false;
+  }
+  return { records: [...entries.values()].map(toRecord) };
 }
+
+export const REGISTER = {
+  keys: ['apartment', 'account', 'address'],
+  data: ['area', 'account', 'phone', 'serial', 'value'],
+  identity: ['apartment', 'premisesKind', 'account', 'address', 'house', 'meter', 'meterTariff', 'serial'],
+  identify,
+  refine,
+  read,
+  isRecord: (row, table) => table.columnsOf('phone').some((column) => /\d{3}/.test(textIn(row, column))),
+  missing: (table) => [
+    ...(REGISTER.keys.some(table.column) ? [] : ['apartment']),
+    ...(table.meterGroups.some(({ type }) => !type) && !table.column('meter') ? ['meter'] : []),
+  ],
+};

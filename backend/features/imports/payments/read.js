@@ -1,0 +1,111 @@
+import { LIMITS } from '@ras/rules/limits';
+import { sumOf } from '@ras/rules/lists';
+import { parseDate } from '@ras/rules/written-date';
+import { anyOf, holding, keywordOf } from '../../../platform/tables/words.js';
+import { readCode, readDate, textIn, unreadable } from '../cells.js';
+import { RowProblem } from '../problems.js';
+import { amountReader } from '../table/amounts.js';
+import { settle } from '../table/columns.js';
+import { monthInCell } from '../table/months.js';
+import { placedRows } from '../table/places.js';
+import { accountOf, premisesFinder } from '../table/premises.js';
+import { HARMLESS, NAME_HEADING, namingWords, PERIOD_HEADINGS, PLACE_HEADINGS } from '../table/vocabulary.js';
+import { sberbankLayout } from './sberbank.js';
+
+const OF_PAYMENT = '(?: (?:платежа|оплаты|операции|перевода|транзакции|документа|чека))';
+const LONGEST_OPERATION = 64;
+const HEADINGS = {
+  account: PLACE_HEADINGS.account,
+  apartment: PLACE_HEADINGS.apartment,
+  address: PLACE_HEADINGS.address,
+  month: PERIOD_HEADINGS.month,
+  name: NAME_HEADING,
+  date: anyOf(`дата(?: и время| время)?${OF_PAYMENT}?`, '(?:payment )?date|paid (?:on|at)'),
+  payment: anyOf(
+    `сумма${OF_PAYMENT}?|оплачено|уплачено|оплата|платеж|принято|приход|поступление`,
+    '(?:amount|sum)(?: paid)?|paid',
+  ),
+  operation: anyOf(
+    `(?:(?:уникальный )?(?:номер|код|идентификатор|id|n) ?)?${OF_PAYMENT.replace(' ', '')}|операция|суип|уин|уип|rrn`,
+    '(?:operation|transaction|payment)(?: (?:id|no|number))?|reference',
+  ),
+  skip: holding(
+    'время|time|комисси\\S+|перечисл\\S+|зачисл\\S+|отделени\\S+|кассир\\S*|канал|терминал\\S*|назначение|банк|реестра|поручени\\S+|commission|fee',
+  ),
+};
+
+function identify(parts) {
+  const words = namingWords(parts.join(' '));
+  const role = words && (keywordOf(HEADINGS, words) ?? (HARMLESS.test(words) && 'skip'));
+  return role ? { role } : null;
+}
+
+function refine(table) {
+  const credited = table.columns.find(({ heading }) => /^дата/i.test(heading));
+  if (credited && !table.column('date')) settle(credited, 'date');
+}
+
+// Banks here write the day first, also between hyphens.
+const parseBankDate = (text) => parseDate(text.replace(/^(\d\d?)-(\d\d?)-(?=\d{2,4})/, '$1.$2.'));
+
+function read(table, session, kind) {
+  const { problems, building, warnings } = session;
+  const amounts = amountReader(table, table.columnsOf('payment'), 'rubles', session);
+  session.stopIfAsked();
+  const find = premisesFinder(building.apartments, []);
+
+  function readPayment(row) {
+    const { line, place, fault } = row;
+    const text = (role) => textIn(row, table.column(role));
+    if (fault) throw fault;
+    const amount = amounts.read(row, table.column('payment'));
+    if (!amount) throw unreadable('payment', '');
+    if (amount.kopecks <= 0) throw new RowProblem('not_a_payment', { value: text('payment') });
+    // Each payment names its own payer, so an empty account is never the one above.
+    const accountNo = row.continues && !text('account') ? '' : accountOf(place);
+    const isNamed = !accountNo && !row.continues && place.number && !table.column('account');
+    return {
+      line,
+      accountNo,
+      apartmentId: isNamed ? find(place).id : undefined,
+      paidOn: readDate('date', text('date'), parseBankDate),
+      amountKop: amount.kopecks,
+      operationId: readCode('operation', text('operation'), LONGEST_OPERATION) || undefined,
+      month: monthInCell(text('month')).date,
+      payer: [...table.columnsOf('name').map((column) => textIn(row, column)), text('address')]
+        .filter(Boolean)
+        .join(', ')
+        .slice(0, LIMITS.name),
+    };
+  }
+
+  const rows = placedRows(table, kind).filter((row) => !row.isTotals);
+  const last = rows.at(-1);
+  const isBareSum =
+    rows.length > 1 &&
+    !textIn(last, table.column('date')) &&
+    !textIn(last, table.column('account')) &&
+    last.continues;
+  const records = rows
+    .slice(0, isBareSum ? -1 : undefined)
+    .flatMap((row) => problems.attempt(row.line, () => readPayment(row)) ?? []);
+  const totalKop = sumOf(records, 'amountKop');
+  const { control } = table;
+  if (control && (control.count !== records.length || control.statedKop !== totalKop))
+    warnings.push({ code: 'control_differs', ...control, sumKop: totalKop, found: records.length });
+  return { records, facts: { totalKop, unit: amounts.unit } };
+}
+
+export const PAYMENTS = {
+  keys: ['account', 'apartment', 'address'],
+  data: ['payment'],
+  identity: [],
+  identify,
+  refine,
+  read,
+  withoutHeadings: sberbankLayout,
+  missing: (table) => [
+    ...(PAYMENTS.keys.some(table.column) ? [] : ['account']),
+    ...['date', 'payment'].filter((role) => !table.column(role)),
+  ],
+};

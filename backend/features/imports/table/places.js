@@ -1,0 +1,147 @@
+import { premisesKindIn } from '@ras/rules/apartment';
+import { groupBy } from '@ras/rules/lists';
+import { memoize } from '@ras/rules/support/memoize';
+import { anyOf, wordsOf } from '../../../platform/tables/words.js';
+import { isErrorCell, leadsWithDigits, textIn } from '../cells.js';
+import { shapeCheck } from './faults.js';
+import { filledCells } from './headings.js';
+import { monthsIn } from './months.js';
+import { houseKey, isPremises, kindNamedIn, numberIn, partAddress } from './premises.js';
+
+const TOTALS =
+  /^(?:итого?|всего|общий итог|(?:sub ?|grand )?totals?|к оплате)(?: |$)|^(?:сумма|sum)$| итог$| total$/;
+const ENTRANCE_TITLE = /^(?:подъезд|парадная|entrance) (\d+)$|^(\d+) (?:й )?(?:подъезд|парадная)$/;
+const HOUSE_TITLE = anyOf(
+  '(?:.* )?(?:дом|д|корпус|корп|строение|house|building) \\d.*',
+  '(?:.* )?(?:ул|улица) .*\\d.*',
+);
+const MOST_HOUSES = 50;
+const ALL_HOUSES = '*';
+
+export const isTotalsWord = (text) => /\p{L}{3}/u.test(text) && TOTALS.test(wordsOf(text));
+
+/** What holds for the rows under a title. */
+function sectionAfter(section, title, isNested) {
+  const entrance = ENTRANCE_TITLE.exec(wordsOf(title))?.slice(1).find(Boolean);
+  const kind = kindNamedIn(title);
+  const [month] = monthsIn(title);
+  if (entrance) {
+    // An entrance ends a section of storerooms, unless the storerooms are listed by entrance.
+    const isKindOuter = section.isKindOuter || (isNested && Boolean(section.kind));
+    return { ...section, entrance, isKindOuter, kind: isKindOuter ? section.kind : undefined };
+  }
+  const house = HOUSE_TITLE.test(wordsOf(title)) && !month ? title : undefined;
+  if (!kind && !month && !house) return { ...section, title };
+  return {
+    ...section,
+    ...(kind && { kind, entrance: undefined }),
+    ...(month && { month }),
+    ...(house && { house }),
+  };
+}
+
+function placeMaker(table) {
+  const headingKind = kindNamedIn(table.column('apartment')?.heading ?? '');
+  const titleKind = kindNamedIn([...table.titles.slice(-3), table.sheet].join(' '));
+  const make = memoize((joined) => {
+    const [text, kindText, account, house, sectionKind] = joined.split('\n');
+    const kind = kindText
+      ? (kindNamedIn(kindText) ?? premisesKindIn(kindText))
+      : sectionKind || (headingKind ?? titleKind ?? 'apartment');
+    return { text, kindText, kind, account, house, number: kind && numberIn(text, kind) };
+  });
+  return (...parts) => make(parts.join('\n'));
+}
+
+/**
+ * The table's rows without titles and signatures. Each gains its `section`, a `fault` of its shape, `isTotals`, and
+ * its `place`: `{ text, number, account, house }`. One that `continues` has the place above, as under merged cells.
+ */
+export function placedRows(table, kind) {
+  const [apartment, premisesKind, account, address, category] = [
+    'apartment',
+    'premisesKind',
+    'account',
+    'address',
+    'category',
+  ].map(table.column);
+  const houses = table.columnsOf('house');
+  const data = table.columns.filter(({ role }) => kind.data.includes(role));
+  const [placeOf, faultOf, parted] = [placeMaker(table), shapeCheck(table), memoize(partAddress)];
+  const [namesTotals, namesPremises] = [isTotalsWord, isPremises].map((test) => memoize(test));
+  const holdsData = (row) =>
+    data.some((column) => leadsWithDigits(textIn(row, column)) || isErrorCell(textIn(row, column))) ||
+    Boolean(kind.isRecord?.(row, table));
+
+  const rows = [];
+  let section = {};
+  let above = null;
+  let houseAbove = [];
+  let isUnderTitle = false;
+  for (const row of table.rows) {
+    const where = parted(textIn(row, address));
+    const text = apartment ? textIn(row, apartment) : where.number || (account ? '' : where.house);
+    const ownAccount = textIn(row, account);
+    const isKeyed = namesPremises(text) || (!text && leadsWithDigits(ownAccount));
+    const fault = faultOf(row.cells);
+    const isTotals = isKeyed
+      ? namesTotals(textIn(row, category))
+      : row.cells.some((cell) => cell && namesTotals(cell));
+
+    if (!isKeyed && !isTotals && fault?.code !== 'other_separator' && !holdsData(row)) {
+      const filled = filledCells(row);
+      if (filled.length === 1) section = sectionAfter(section, filled[0], isUnderTitle);
+      isUnderTitle = filled.length === 1;
+      continue;
+    }
+
+    const isBare = !text && (!ownAccount || ownAccount === above?.account);
+    const continues = isBare && Boolean(above) && !fault && (!isUnderTitle || Boolean(ownAccount));
+    const ownHouse = houses.map((column) => textIn(row, column));
+    // Only the leftmost cells are merged: an empty "корпус" beside a filled "дом" means none.
+    const start = ownHouse.findIndex(Boolean);
+    const house = ownHouse.map((part, at) => (start === -1 || at < start ? (houseAbove[at] ?? '') : part));
+    const houseText = [text === where.house ? '' : where.house, ...house].filter(Boolean).join(', ');
+    const place = continues
+      ? above
+      : placeOf(
+          text,
+          textIn(row, premisesKind),
+          ownAccount,
+          houseText || (section.house ?? ''),
+          section.kind ?? '',
+        );
+    rows.push(Object.assign(row, { place, section, fault, isTotals, continues }));
+    above = isTotals && !category ? null : place;
+    houseAbove = house;
+    isUnderTitle = false;
+  }
+  return rows;
+}
+
+/** The rows of our own house. Asks which that is when the file names several. */
+export function rowsOfOurHouse(rows, session) {
+  const { answers, layout, warnings } = session;
+  const keyOf = memoize(houseKey);
+  const houses = new Map();
+  for (const { place, isTotals } of rows)
+    if (!isTotals && place.house && !houses.has(keyOf(place.house)))
+      houses.set(keyOf(place.house), place.house);
+  if (houses.size < 2) return rows;
+
+  // Several buildings may be one association, if they number their premises through.
+  const homes = groupBy(new Set(rows.filter((row) => !row.isTotals).map((row) => row.place)), 'number');
+  const areDistinct = [...homes].every(
+    ([number, places]) => !number || places.every(({ house }) => keyOf(house) === keyOf(places[0].house)),
+  );
+  layout.houses = [...[...houses.values()].slice(0, MOST_HOUSES), ...(areDistinct ? [ALL_HOUSES] : [])];
+  const ours =
+    answers.house === ALL_HOUSES && areDistinct ? ALL_HOUSES : houses.get(keyOf(answers.house ?? ''));
+  layout.house = ours ?? null;
+  if (!ours) session.ask('ask_house', { options: layout.houses });
+  if (!ours || ours === ALL_HOUSES) return rows;
+
+  const kept = rows.filter(({ place }) => keyOf(place.house) === keyOf(ours));
+  warnings.push({ code: 'other_houses', count: rows.length - kept.length, value: ours });
+  return kept;
+}

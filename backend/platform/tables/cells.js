@@ -1,0 +1,17 @@
+const INVISIBLE = /\p{Cf}/gu;
+const BLANKS = /[\s\p{Cc}]+/gu;
+// How people keep a spreadsheet from dropping leading zeros: ="0012" and '0012.
+const KEPT_AS_TEXT = /^="(.*)"$|^'([+\d].*)$/;
+const DASHES_ONLY = /^[-\u2010-\u2015\u2212]+$/;
+const PLAIN = /^[\w.,]*$/;
+
+/** What a cell of dashes becomes. It says "nothing", where an empty cell may have been forgotten. */
+export const DASH = '-';
+export const OPENING_ROWS = 100;
+export const MOST_COLUMNS = 500;
+
+export function cleanCell(cell) {
+  if (PLAIN.test(cell)) return cell;
+  const text = cell.normalize('NFC').replace(INVISIBLE, '').replace(BLANKS, ' ').trim();
+  return DASHES_ONLY.test(text) ? DASH : text.replace(KEPT_AS_TEXT, '$1$2');
+}

@@ -1,0 +1,59 @@
+import { MOST_UNPACKED_BYTES } from '@ras/rules/imports';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { TableRefusal } from './refusal.js';
+
+// Deflate packs at most about a thousandfold, so one step can't overshoot the limit by much.
+const STEP_BYTES = 8 * 1024;
+const RELATIONS = 'xl/_rels/workbook.xml.rels';
+const UNCOMPUTED =
+  /<c((?: (?:r|s|t(?!="str"))="[^"]*")*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+/** The XML parts by name. Their sizes are counted as they unpack, since the archive may lie about them. */
+function xmlParts(bytes) {
+  const chunks = new Map();
+  let size = 0;
+  const archive = new Unzip((part) => {
+    if (!/\.(?:xml|rels)$/i.test(part.name)) return;
+    chunks.set(part.name, []);
+    part.ondata = (error, chunk) => {
+      if (error) throw error;
+      size += chunk.length;
+      if (size > MOST_UNPACKED_BYTES)
+        throw new TableRefusal('unpacks_too_large', { limit: MOST_UNPACKED_BYTES / 2 ** 20 });
+      chunks.get(part.name).push(chunk);
+    };
+    part.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += STEP_BYTES)
+    archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+  return [...chunks].map(([name, pieces]) => [name, Buffer.concat(pieces.splice(0))]);
+}
+
+// A program that writes formulas without their results leaves cells that would pass for empty.
+function withUncomputedMarked(part) {
+  if (!part.includes('<f>') && !part.includes('<f ')) return part;
+  const xml = part.toString('latin1');
+  const marked = xml.replace(
+    UNCOMPUTED,
+    (_cell, attributes) => `<c${attributes.replace(/ t="[^"]*"/, '')} t="e"><v>#FORMULA</v></c>`,
+  );
+  return marked === xml ? part : Buffer.from(marked, 'latin1');
+}
+
+/** Refuses a workbook that unpacks past the limit, and mends two faults that would lose cells unnoticed. */
+export function checkedWorkbook(bytes) {
+  const parts = xmlParts(bytes);
+  const relations = parts.find(([name]) => name.toLowerCase() === RELATIONS)?.[1].toString();
+  if (!relations) throw new TableRefusal('not_a_table');
+
+  // Some programs store xl/SharedStrings.xml, and refer to it as sharedStrings.xml.
+  const targets = Array.from(relations.matchAll(/Target="(?:\/xl\/)?([^"]+)"/g), ([, path]) => `xl/${path}`);
+  const properNames = new Map(targets.map((path) => [path.toLowerCase(), path]));
+  const mended = parts.map(([name, part]) => [
+    properNames.get(name.toLowerCase()) ?? name,
+    withUncomputedMarked(part),
+  ]);
+  const isSound = mended.every(([name, part], at) => name === parts[at][0] && part === parts[at][1]);
+  return isSound ? bytes : zipSync(Object.fromEntries(mended), { level: 1 });
+}

@@ -95,7 +95,8 @@ export async function loadBankPayments(db, payments, { load, today }) {
     if (holder === undefined) toStore.created.push(row);
     else if (row.apartmentId) toStore.matched.push(row);
     load.stored.set(row.id, row.apartmentId);
-    return { outcome: row.apartmentId ? 'imported' : 'unmatched', apartmentId: row.apartmentId };
+    if (row.apartmentId) return { outcome: 'imported', apartmentId: row.apartmentId };
+    return { outcome: 'unmatched', apartmentId: null, isNew: holder === undefined };
   });
   if (!load.dryRun && toStore.created.length + toStore.matched.length > 0) await store(db, toStore, load);
   return results;

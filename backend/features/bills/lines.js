@@ -1,4 +1,5 @@
 import { groupBy } from '@ras/rules/lists';
+import { labelKey } from '@ras/rules/service-names';
 
 export const lineOf = ({ category, label, amountKop, volume, unit, tariff, part }) => ({
   category,
@@ -34,8 +35,11 @@ export const lineRows = (bills) =>
     lines.map((line, position) => ({ billId, position, ...lineOf(line) })),
   );
 
+// The key is worked out once a line, since pairing compares each line with many.
+const keyed = (line) => ({ ...line, key: labelKey(line) });
+
 const isSameService = (stored, line) =>
-  stored.label && line.label ? stored.label === line.label : stored.category === line.category;
+  line.key ? stored.key === line.key : stored.category === line.category;
 
 // What a file leaves out makes no difference.
 const isSameCharge = (stored, line) =>
@@ -43,14 +47,15 @@ const isSameCharge = (stored, line) =>
   ['volume', 'unit', 'tariff'].every((field) => line[field] === null || line[field] === stored[field]);
 
 const PAIRINGS = [
-  (stored, line) => stored.label === line.label && isSameService(stored, line) && isSameCharge(stored, line),
+  (stored, line) => stored.key === line.key && isSameService(stored, line) && isSameCharge(stored, line),
   (stored, line) => isSameService(stored, line) && isSameCharge(stored, line),
   isSameService,
 ];
 
-/** What putting `lines` in place of `storedLines` would change, in whatever order either stands. */
-export function lineChanges(storedLines, lines) {
-  const unpaired = new Set(storedLines);
+/** What putting `newLines` in place of `storedLines` would change, in whatever order either stands. */
+export function lineChanges(storedLines, newLines) {
+  const lines = newLines.map(keyed);
+  const unpaired = new Set(storedLines.map(keyed));
   const pairs = new Map();
   for (const fits of PAIRINGS) {
     for (const line of lines.filter((one) => !pairs.has(one))) {

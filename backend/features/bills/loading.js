@@ -16,7 +16,7 @@ export const BILLS_A_BATCH = 50;
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))];
 
-export async function storedFor(db, bills) {
+async function storedFor(db, bills) {
   const wanted = new Set(bills.map(billKey));
   const rows = await db
     .selectFrom('bills')

@@ -182,7 +182,7 @@ test('two tabs keep both of their readings, and signing out warns of them', asyn
   await enterReading(page, '125');
   await expect(shown(otherTab, UNSENT)).toHaveCount(2);
   await page.visit('/profile');
-  await press(page, 'Sign out');
+  await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('dialog')).toContainText(/not been sent|not sent|unsent/);
   await page.network.goOnline();
   await expect

@@ -12,14 +12,14 @@ export const textOfDial = ({ whole, decimals }, mark) => (decimals ? whole + mar
 
 function typeWhole(dial, typed, { wholeDigits, decimalDigits }) {
   if (MARK.test(typed)) return { ...dialOf(typed), box: 'decimals' };
-  // The red digits belong to the number that was erased.
-  if (typed === '') return { whole: '', decimals: '', box: 'whole' };
   const isWholeDial = /^0\d+$/.test(typed) && typed.length === wholeDigits + decimalDigits;
   if (isWholeDial && decimalDigits > 0 && typed.length > dial.whole.length) {
     const [whole, decimals] = [typed.slice(0, wholeDigits), typed.slice(wholeDigits)];
     return { whole, decimals, box: 'decimals', isGuessed: true };
   }
-  return { whole: typed, decimals: dial.decimals, box: 'whole' };
+  // The red digits go with a number that was erased or typed over, and stay while one digit is mended.
+  const isNewNumber = typed === '' || typed.length < dial.whole.length - 1;
+  return { whole: typed, decimals: isNewNumber ? '' : dial.decimals, box: 'whole' };
 }
 
 function typeDecimals({ whole, isGuessed }, typed) {

@@ -32,6 +32,10 @@ test('mending a black digit keeps the red ones', () => {
   assert.equal(shown(typeInDial(dialOf('125,35'), 'whole', '126', WATER)), '126,35');
 });
 
+test('typing over the selected black digits drops the red ones', () => {
+  assert.equal(shown(typeInDial(dialOf('23610,4'), 'whole', '2', ELECTRICITY)), '2');
+});
+
 test('a second mark among the red digits is left for the form to refuse', () => {
   assert.equal(parseReading(shown(press(cleared('', WATER), '125,4,5', WATER))), null);
 });

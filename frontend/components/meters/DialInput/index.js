@@ -1,5 +1,5 @@
 import { dialOf, textOfDial, typeInDial } from '@ras/rules/dial';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import Text from '@/components/ui/Text';
@@ -21,7 +21,8 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
   function type(name, typed) {
     const next = typeInDial({ whole, decimals, isGuessed: isGuessed.current }, name, typed, meter);
     isGuessed.current = next.isGuessed;
-    onChange(textOfDial(next, decimalMark()));
+    const text = textOfDial(next, decimalMark());
+    if (text !== value) onChange(text);
     if (next.box !== name) decimalsBox.current.focus();
   }
 
@@ -40,8 +41,9 @@ export default function DialInput({ meter, value, onChange, onSubmit, invalid, d
     placeholderTextColor: dial.empty,
     selectionColor: colors.brand,
     onSubmitEditing: () => onSubmit(),
-    onFocus: () => setFocused(name),
-    onBlur: () => setFocused((current) => (current === name ? null : current)),
+    // The frame around the box can wait, so that a comma costs no more than a digit.
+    onFocus: () => startTransition(() => setFocused(name)),
+    onBlur: () => startTransition(() => setFocused((current) => (current === name ? null : current))),
     style: [styles.box, styles[name], invalid && styles.invalid, focused === name && styles.focused],
   });
 

@@ -116,13 +116,7 @@ export default function ReadingForm({ standing, home }) {
       </Stack>
       {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}
       {needsValue(standing) && (
-        <Button
-          variant="secondary"
-          compact
-          icon="pause-outline"
-          label={t('noChange')}
-          onPress={form.sendUnchanged}
-        />
+        <Button variant="secondary" icon="pause-outline" label={t('noChange')} onPress={form.sendUnchanged} />
       )}
       {isOpen && (
         <PhotoPicker

@@ -61,7 +61,6 @@ export default function WindowCard({ home, onPress }) {
       {next && (
         <Button
           variant={onPress ? 'secondary' : 'primary'}
-          compact={Boolean(onPress)}
           icon="create-outline"
           label={t('enter')}
           onPress={() => router.push(`/meters/${next.meter.id}`)}

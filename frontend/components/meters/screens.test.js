@@ -6,8 +6,6 @@ import { pass } from '@/testing/app';
 import { accept, listedMeter, WINDOWS } from '@/testing/meters';
 import { addAccount, emitEvent, server } from '@/testing/server';
 
-jest.mock('expo-intent-launcher', () => ({}));
-
 const PHONE = '+79120000001';
 
 let sent;
@@ -125,6 +123,14 @@ test('after the window, a card keeps its result or says that the month was misse
   expect(screen.getByText('Readings for January are closed')).toBeTruthy();
   expect(card(/Cold water/).getByText(/used 4\.5/)).toBeTruthy();
   expect(card(/Gas/).getByText('No reading was sent for January.')).toBeTruthy();
+});
+
+test('a meter replaced after the window says whose value the card shows', async () => {
+  const meter = listedMeter('cold', '499.000', { generation: 2, device: { serial: 'OLD', generation: 1 } });
+  accept(meter, '503.000');
+  meter.last = { value: '0.100', date: '2027-01-27' };
+  await start('/meters', [meter], '2027-01-27');
+  expect(screen.getByText(/old meter, No\.\sOLD\. The new one stands at 0\.100/)).toBeTruthy();
 });
 
 test('the history marks a replacement that was corrected, and draws an unknown entry', async () => {

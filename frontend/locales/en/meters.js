@@ -49,6 +49,7 @@ export default {
   unsentValue: '{{value}} is waiting to be sent',
   reviewValue: '{{value}} is being checked',
   acceptedValue: 'Accepted: {{value}}',
+  oldDevice: 'This was read from the old meter, No.\u00a0{{serial}}. The new one stands at {{value}}.',
   valueFor: '{{value}} for {{month}}',
   review: 'The association will decide whether to count it. Its answer comes to this app.',
   missed: 'No reading was sent for {{month}}.',

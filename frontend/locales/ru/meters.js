@@ -58,6 +58,7 @@ export default {
   unsentValue: 'Показание {{value}} ждёт отправки',
   reviewValue: 'Показание {{value}} на проверке',
   acceptedValue: 'Принято: {{value}}',
+  oldDevice: 'Это показание старого счётчика №\u00a0{{serial}}. На новом — {{value}}.',
   valueFor: '{{value}} за {{month}}',
   review: 'ТСЖ решит, учесть ли его. Ответ придёт в приложение.',
   missed: 'Показание за {{month}} не передано.',

@@ -77,6 +77,13 @@ export function authorText({ source, userId, author }, viewerId) {
   return author?.phone ? formatPhone(author.phone) : '';
 }
 
+/** Says so when the month's value was read from a device that has been replaced since. */
+export function oldDeviceText(meter) {
+  const { current, device, generation, last } = meter;
+  if (!current || !device || device.generation === generation) return null;
+  return t('oldDevice', { serial: device.serial, value: valueText(last.value, meter) });
+}
+
 /** A period's month as it is written inside a sentence. */
 export function monthText(period) {
   const name = formatMonth(period, { year: false });

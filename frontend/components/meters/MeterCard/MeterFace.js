@@ -18,6 +18,7 @@ import {
   lookOf,
   meterTitle,
   monthText,
+  oldDeviceText,
   unitOf,
 } from '@/services/meters/words';
 import { useSession } from '@/stores/session';
@@ -47,6 +48,7 @@ export default function MeterFace({ standing, home, place }) {
   const isResult = state === 'accepted';
   const source = isResult ? authorText(counted, userId) : t('lastTime');
   const given = [source, formatDate(counted.date)].filter(Boolean).join(', ');
+  const oldDevice = oldDeviceText(meter);
   const use = isResult && parseUse(meter.current.use);
 
   return (
@@ -80,6 +82,7 @@ export default function MeterFace({ standing, home, place }) {
           {isResult ? `${given} · ${t('used', { use: amountText(use, meter) })}` : given}
         </Text>
       )}
+      {oldDevice && <Text variant="small">{oldDevice}</Text>}
       {state === 'missed' && <Text tone="warning">{t('missed', { month: monthText(meter.period) })}</Text>}
       {fate && <Text tone={fate.tone}>{uncounted ? fate.text : `${fate.title}. ${fate.text}`}</Text>}
       {photoItem && (

@@ -22,6 +22,7 @@ import {
   lookOf,
   meterPlace,
   meterTitle,
+  oldDeviceText,
   valueText,
   windowWords,
 } from '@/services/meters/words';
@@ -59,7 +60,7 @@ function Accepted({ meter }) {
     <Notice
       tone="brand"
       title={t('acceptedValue', { value: valueText(current.value, meter) })}
-      text={given}
+      text={oldDeviceText(meter) ?? given}
     />
   );
 }

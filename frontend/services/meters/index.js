@@ -51,7 +51,8 @@ export function withReading(list, reading) {
     const date = toDate(createdAt);
     const days = daysBetween(meter.previous.date, date);
     const current = { ...reading, readingId: id, date, use, days };
-    return { ...meter, last: current, current, waiting: null };
+    const device = { serial: meter.serial, generation: meter.generation };
+    return { ...meter, device, last: current, current, waiting: null };
   };
   return { ...list, items: list.items.map(apply) };
 }

@@ -11,6 +11,7 @@ function recordWhatArrives() {
     'POST /meters/queued/readings': { id: 'reading-2', status: 'accepted' },
     'PUT /readings/reading-1/photo': {},
     'PUT /readings/reading-2/photo': {},
+    'POST /messages': { id: 'message-2', apartmentId: 'flat-1' },
     'POST /messages/message-1/read': {},
     'POST /news/post-1/read': {},
   };
@@ -19,11 +20,6 @@ function recordWhatArrives() {
     server.routes[route] = ({ body }) => (arrived[route].push(body), answer);
   }
   server.routes['POST /media'] = ({ body }) => ({ key: body.name });
-  arrived.frames = [];
-  server.onFrame = (frame) => {
-    arrived.frames.push(frame);
-    return { type: 'ack', clientId: frame.clientId, data: { ...frame, id: frame.clientId } };
-  };
   return arrived;
 }
 
@@ -53,7 +49,7 @@ test('an app updated from the first format stays signed in, and sends all that w
     'PUT /readings/reading-2/photo': [{ photoKey: queued.photo }],
     'POST /messages/message-1/read': [{}],
     'POST /news/post-1/read': [{ edition: 7 }],
-    frames: [
+    'POST /messages': [
       { clientId: withPhoto.id, apartmentId: 'flat-1', text: 'Течёт кран', photoKey: withPhoto.photo },
       { clientId: plain.id, apartmentId: 'flat-1', text: 'Две\nстроки' },
     ],

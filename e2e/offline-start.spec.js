@@ -1,6 +1,5 @@
-import { expect, test } from './support/index.js';
+import { expect, test, workerReady } from './support/index.js';
 
-const workerReady = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const stored = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('cache:')));
 const homeOf = (page, { apartment }) => page.getByRole('heading', { name: `Apartment ${apartment.number}` });

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { findFaults } from './screens/faults.js';
 import { pickRecords, startDemo } from './screens/sample.js';
 import { STOPS } from './screens/stops.js';
-import { arriveAt, setTextSize, settle } from './screens/tour.js';
+import { arriveAt, settle } from './screens/tour.js';
 import { expect, expectAccessible, test as base } from './support/index.js';
 
 // Axe is the slow part and its findings hardly depend on the width, so it runs once in each language.
@@ -66,10 +66,10 @@ for (const { language, width, height, textSize, axe } of VIEWS) {
       const page = await openApp(people[who], {
         locale: language,
         viewport: { width, height },
+        textSize: textSize / 100,
         serviceWorkers: 'block',
       });
       await settle(page);
-      await setTextSize(page, textSize);
 
       for (const stop of stops) {
         const name = [stop.route, stop.press].filter(Boolean).join(', ');

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { WEB_BUILD } from './setup/paths.js';
@@ -5,12 +7,21 @@ import { WEB_BUILD } from './setup/paths.js';
 const BASE = '/app/';
 const folder = process.argv[2] ?? WEB_BUILD;
 
+// A Wi-Fi sign-in page may answer in a file's place. With a checksum, the install then fails and keeps nothing.
+const withChecksums = (entries) => ({
+  manifest: entries.map((entry) => ({
+    ...entry,
+    integrity: `sha256-${hash('sha256', readFileSync(join(folder, entry.url.slice(BASE.length))), 'base64')}`,
+  })),
+});
+
 // The worker keeps the whole exported app in the browser, and nothing of the API.
 const { warnings } = await generateSW({
   globDirectory: folder,
-  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico}'],
-  // The export puts the icon font below a folder named node_modules, which Workbox skips by default.
-  globIgnores: [],
+  globPatterns: ['**/*.{html,js,css,woff2,png,webmanifest}'],
+  globIgnores: ['**/node_modules/**', 'icons/{512,maskable,touch}.png', 'notification-taps.js'],
+  manifestTransforms: [withChecksums],
+  importScripts: ['notification-taps.js'],
   modifyURLPrefix: { '': BASE },
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

@@ -14,15 +14,6 @@ async function labelOf(key, language) {
   return path.split('.').reduce((group, name) => group[name], strings);
 }
 
-/** Sets the browser's font size, which the app follows as it does a phone's text size. */
-export async function setTextSize(page, percent) {
-  await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
-  // The app reads the size anew when the window changes.
-  const viewport = page.viewportSize();
-  await page.setViewportSize({ ...viewport, height: viewport.height + 1 });
-  await page.setViewportSize(viewport);
-}
-
 async function isAtRest() {
   const anyShown = (selector) =>
     [...document.querySelectorAll(selector)].some(

@@ -1,9 +1,14 @@
 import { startNetwork } from './network.js';
-import { recordNotifications } from './notifications.js';
+import { recordNotifications, workerReady } from './notifications.js';
 
-function sessionOf(person, origin) {
-  const value = JSON.stringify({ token: person.token, userId: person.id });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'session', value }] }] };
+function storageOf(origin, person, textSize) {
+  const localStorage = Object.entries({
+    session: person && { token: person.token, userId: person.id },
+    'text-size': textSize,
+  })
+    .filter(([, value]) => value)
+    .map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 /**
@@ -11,12 +16,12 @@ function sessionOf(person, origin) {
  * `network`, `notifications` and `visit(path)`. Other options go to Playwright's `newContext`.
  */
 export async function openPage({ browser, serverUrl, onError }, person, options = {}) {
-  const { path = '/', permissions = [], notificationPermission, ...contextOptions } = options;
+  const { path = '/', permissions = [], notificationPermission, textSize, ...contextOptions } = options;
   const proxy = await startNetwork(new URL(serverUrl).port);
   const context = await browser.newContext({
     baseURL: proxy.url,
     permissions,
-    storageState: person ? sessionOf(person, proxy.url) : undefined,
+    storageState: storageOf(proxy.url, person, textSize),
     ...contextOptions,
   });
   context.on('close', proxy.close).on('weberror', (failure) => onError(failure.error()));
@@ -40,6 +45,8 @@ export async function openPage({ browser, serverUrl, onError }, person, options 
   };
   const visit = (screen) => page.goto(`/app${screen}`);
   await visit(path);
+  // Only the service worker can notify.
+  if (notificationPermission === 'granted' || permissions.includes('notifications')) await workerReady(page);
   return Object.assign(page, { network, notifications, visit });
 }
 

@@ -2,10 +2,10 @@ function installRecorder(startingPermission) {
   // A new tab's blank page has neither storage nor service workers.
   if (!window.isSecureContext) return;
   const KEY = 'recorded-notification-permission';
-  const shown = [];
-  const record = (title, { body, tag, data } = {}) => window.recordNotification({ title, body, tag, data });
+  const tray = new Map();
 
-  window.Notification = class extends EventTarget {
+  // As in Chrome for Android.
+  window.Notification = class {
     static get permission() {
       return localStorage.getItem(KEY) ?? startingPermission;
     }
@@ -15,25 +15,21 @@ function installRecorder(startingPermission) {
       return this.permission;
     }
 
-    constructor(title, options) {
-      super();
-      Object.assign(this, options, { title });
-      this.addEventListener('click', (event) => this.onclick?.(event));
-      if (Notification.permission !== 'granted') return;
-      shown.push(this);
-      record(title, options);
+    constructor() {
+      throw new TypeError('Illegal constructor. Use ServiceWorkerRegistration.showNotification() instead.');
     }
-
-    close() {}
   };
-  ServiceWorkerRegistration.prototype.showNotification = async (title, options) => {
-    if (Notification.permission !== 'granted') throw new TypeError('No notification permission');
-    await record(title, options);
-  };
-  window.tapNotification = () => shown.at(-1).dispatchEvent(new Event('click'));
+  Object.assign(ServiceWorkerRegistration.prototype, {
+    async showNotification(title, { body, tag, data }) {
+      if (Notification.permission !== 'granted') throw new TypeError('No notification permission');
+      tray.set(tag, { tag, data, close: () => tray.delete(tag) });
+      await window.recordNotification({ title, body, tag, data });
+    },
+    getNotifications: async ({ tag } = {}) => [...tray.values()].filter((shown) => !tag || shown.tag === tag),
+  });
 }
 
-/** Headless Chromium shows no notifications, so the page gets a Notification that reports here. */
+/** Headless Chromium shows no notifications, so the page gets a tray that reports here. */
 export async function recordNotifications(context, permission) {
   const notifications = [];
   await context.exposeFunction('recordNotification', (notification) => notifications.push(notification));
@@ -41,4 +37,14 @@ export async function recordNotifications(context, permission) {
   return notifications;
 }
 
-export const tapLastNotification = (page) => page.evaluate(() => window.tapNotification());
+export const workerReady = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** Tells the real service worker of a tap. */
+export function tapLastNotification(page) {
+  const [worker] = page.context().serviceWorkers();
+  return worker.evaluate((data) => {
+    // A tap that no person made may not focus a window.
+    const tap = { notification: { data, close() {} }, waitUntil: (work) => work.catch(() => {}) };
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), tap));
+  }, page.notifications.at(-1).data);
+}

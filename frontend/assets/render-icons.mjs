@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 const PAGE = '#0B0F19';
+const WEB = '../public/icons';
 const folder = path.dirname(fileURLToPath(import.meta.url));
 const mark = await readFile(path.join(folder, 'mark.svg'), 'utf8');
 // Android tints the status bar icon, so it must be a white silhouette.
@@ -18,15 +19,19 @@ const ICONS = [
   { name: 'notification-icon', size: 96, share: 1, drawing: silhouette },
   { name: 'splash', size: 512, share: 0.75 },
   { name: 'logo', size: 288, share: 1 },
-  { name: 'favicon', size: 48, share: 1 },
+  { name: 'favicon', size: 48, share: 1, place: WEB },
+  { name: 'touch', size: 180, share: 0.8, background: PAGE, place: WEB },
+  { name: '192', size: 192, share: 0.8, background: PAGE, place: WEB },
+  { name: '512', size: 512, share: 0.8, background: PAGE, place: WEB },
+  { name: 'maskable', size: 512, share: 0.7, background: PAGE, place: WEB },
 ];
 
-for (const { name, size, share, background, drawing = mark } of ICONS) {
+for (const { name, size, share, background, drawing = mark, place = 'images' } of ICONS) {
   const input = await sharp(Buffer.from(drawing), { density: 900 })
     .resize(Math.round(size * share))
     .toBuffer();
   await sharp({ create: { width: size, height: size, channels: 4, background: background ?? '#00000000' } })
     .composite([{ input }])
     .png({ palette: true })
-    .toFile(path.join(folder, 'images', `${name}.png`));
+    .toFile(path.join(folder, place, `${name}.png`));
 }

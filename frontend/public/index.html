@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="icon" href="/app/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="/app/icons/touch.png" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <style>
       html {
         color-scheme: dark;
@@ -18,9 +22,18 @@
       #root {
         height: 100%;
       }
+      /* Sheets are fixed to the body and not to the window, so they too end where the keyboard begins. */
       body {
+        position: fixed;
+        top: 0;
+        width: 100%;
         margin: 0;
         overflow: hidden;
+        transform: translateZ(0);
+      }
+      input,
+      textarea {
+        scroll-margin-top: 3rem;
       }
       #root {
         display: flex;

@@ -1,28 +1,29 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { buildIfStale, toStandardError } from './app-build.js';
 import { runExpo } from './expo.js';
+import { filesIn } from './files.js';
 import { ROOT, WEB_BUILD } from './paths.js';
 import { run } from './programs.js';
+import { addFonts } from './web/fonts.js';
+import { SHARED_SCRIPT_TAG, splitSharedCode } from './web/shared-code.js';
 
 const SERVICE_WORKER_SCRIPT = join(ROOT, 'scripts/build-service-worker.js');
-const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|webmanifest)$/;
-const SHARED_SCRIPT = /<script src="([^"]+\/__common-\w+\.js)" defer><\/script>/;
+const COMPRESSIBLE = /\.(css|html|js|json|svg|webmanifest)$/;
 
 async function precompress(file) {
   const bytes = await readFile(file);
-  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, brotli));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
-/** Expo's page loads at once all code that two lazy screens share. Home needs none, so the app fetches it later. */
-async function deferSharedCode() {
+async function finishPage() {
   const file = join(WEB_BUILD, 'index.html');
   const page = await readFile(file, 'utf8');
-  await writeFile(file, page.replace(SHARED_SCRIPT, '<meta name="shared-code" content="$1">'));
+  const tags = [...(await splitSharedCode(page)), ...(await addFonts())];
+  await writeFile(file, page.replace(SHARED_SCRIPT_TAG, '').replace('</head>', `${tags.join('')}</head>`));
 }
 
 async function buildWeb(onOutput) {
@@ -30,7 +31,7 @@ async function buildWeb(onOutput) {
   // The web app talks to the server that serves it, whatever address the phone builds are given.
   const env = { EXPO_PUBLIC_SERVER_URL: '' };
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD], { env, onOutput });
-  await deferSharedCode();
+  await finishPage();
   await run([process.execPath, SERVICE_WORKER_SCRIPT], { onOutput });
   const built = await readdir(WEB_BUILD, { recursive: true });
   await Promise.all(
@@ -40,4 +41,8 @@ async function buildWeb(onOutput) {
 
 /** Exports the web app to frontend/dist, unless it was made from these very inputs. */
 export const ensureWebBuild = ({ onOutput = toStandardError } = {}) =>
-  buildIfStale(WEB_BUILD, [SERVICE_WORKER_SCRIPT, import.meta.filename], () => buildWeb(onOutput));
+  buildIfStale(
+    WEB_BUILD,
+    [SERVICE_WORKER_SCRIPT, import.meta.filename, ...filesIn(join(import.meta.dirname, 'web'))],
+    () => buildWeb(onOutput),
+  );

@@ -4,16 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isManagersPath } from '@/components/home/StaffMenu/sections';
 import { memberScreenLayout } from '@/components/navigation/MemberScreen';
 import { useMe } from '@/hooks/useMe';
-
-const STAFF_NAMESPACES = [
-  'building',
-  'imports',
-  'metersStaff',
-  'moneyStaff',
-  'newsStaff',
-  'requestsStaff',
-  'status',
-];
+import { STAFF_NAMESPACES } from '@/locales/namespaces';
 
 export default function StaffLayout() {
   // Waits for the staff's strings, which a browser fetches only now.

@@ -3,9 +3,7 @@ import { reportCrash } from './crash-reports';
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undecided' };
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
-const presented = new Map();
 const timers = new Map();
-const tapListeners = new Set();
 
 export const createChannels = async () => {};
 
@@ -23,27 +21,27 @@ export function whenPromptFits(prompt) {
   return () => window.removeEventListener('click', prompt, { capture: true });
 }
 
+const inTray = async (filter) =>
+  (await (await navigator.serviceWorker?.getRegistration())?.getNotifications?.(filter)) ?? [];
+
 export async function dismiss(id) {
-  presented.get(id)?.close();
-  presented.delete(id);
+  for (const notification of await inTray({ tag: id })) notification.close();
 }
 
+/** Only a service worker may notify on Android. public/notification-taps.js hears the tap. */
 export async function present({ id, title, body, channel, data }) {
-  // The tag makes the browser show one, however many tabs raise it.
-  const options = {
+  const worker = await navigator.serviceWorker?.getRegistration();
+  // At a first visit it may still be installing, and then the unread counts must do.
+  if (!worker?.active) return;
+  await worker.showNotification(title, {
     body,
     data,
+    icon: '/app/icons/192.png',
+    // The tag makes the browser show one, however many tabs raise it.
     tag: id,
     silent: channel === 'quiet',
     requireInteraction: channel === 'urgent',
-  };
-  const notification = new Notification(title, options);
-  notification.onclick = () => {
-    window.focus();
-    dismiss(id);
-    tapListeners.forEach((listener) => listener(data));
-  };
-  presented.set(id, notification);
+  });
 }
 
 export async function unschedule(id) {
@@ -60,11 +58,13 @@ export async function schedule(notification, phoneTime) {
   timers.set(notification.id, setTimeout(fire, delay));
 }
 
-export const listPresented = async () => [...presented].map(([id, { data }]) => ({ id, data: data ?? {} }));
+export const listPresented = async () =>
+  (await inTray()).map(({ tag, data }) => ({ id: tag, data: data ?? {} }));
 export const listScheduled = async () => [...timers.keys()];
 export const setBadge = async (count) => navigator.setAppBadge?.(count);
 
 export function onTap(listener) {
-  tapListeners.add(listener);
-  return () => tapListeners.delete(listener);
+  const hear = ({ data }) => data?.tapped && listener(data.tapped);
+  navigator.serviceWorker?.addEventListener('message', hear);
+  return () => navigator.serviceWorker?.removeEventListener('message', hear);
 }

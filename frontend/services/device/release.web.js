@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@ras/rules/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ras/rules/durations';
 import { onForegroundChange } from './foreground';
 
 const WORKER_URL = '/app/sw.js';
@@ -7,6 +7,7 @@ const REGISTER_DELAY_MS = 1.5 * SECOND_MS;
 const IDLE_MS = 5 * SECOND_MS;
 
 let lastInputAt = 0;
+let nextCheck;
 
 function isInUse() {
   const hasText = [...document.querySelectorAll('input:not([type=checkbox]), textarea')].some(
@@ -24,13 +25,21 @@ function reloadWhenIdle() {
   else window.location.reload();
 }
 
-async function register() {
+/** An install fails on a file that is not ours. A first one then leaves no registration, so this makes it again. */
+async function check() {
+  clearTimeout(nextCheck);
   const { serviceWorker } = navigator;
-  const registration = await serviceWorker.register(WORKER_URL);
-  const check = () => registration.update().catch(() => {});
+  nextCheck = setTimeout(check, serviceWorker.controller ? HOUR_MS : MINUTE_MS);
+  await serviceWorker
+    .register(WORKER_URL)
+    .then((registration) => registration.active && registration.update())
+    .catch(() => {});
+}
+
+function startChecking() {
   onForegroundChange((foreground) => foreground && check());
   window.addEventListener('online', check);
-  setInterval(check, HOUR_MS);
+  check();
 }
 
 /** Installs the worker that starts the app offline, and reloads into a new release when nothing is lost by it. */
@@ -47,7 +56,7 @@ export function keepReleaseCurrent() {
   for (const type of ['pointerdown', 'keydown', 'wheel']) {
     window.addEventListener(type, () => (lastInputAt = Date.now()), { capture: true, passive: true });
   }
-  setTimeout(() => register().catch(() => {}), REGISTER_DELAY_MS);
+  setTimeout(startChecking, REGISTER_DELAY_MS);
 }
 
 export async function loadNewestRelease() {

@@ -14,7 +14,7 @@ import { startLanguage } from '../i18n';
 import { removeUnusedPhotos } from '../photos/cleanup';
 import { clearPush } from '../push/upkeep';
 import { endSession, restoreSession } from '../session';
-import { startSessionSync } from './session-sync';
+import { startSessionSync } from './syncing';
 
 const KEYCHAIN_TRIES = 3;
 const CLEANUP_DELAY_MS = 10 * SECOND_MS;

@@ -12,7 +12,7 @@ export function onDemand(load) {
       (error) => useOutcome.setState({ error }),
     );
 
-  return function OnDemand(props) {
+  function OnDemand(props) {
     const { Loaded, error } = useOutcome();
     useEffect(() => {
       if (!Loaded) fetchScreen();
@@ -25,5 +25,7 @@ export function onDemand(load) {
         <LoadingState />
       </Screen>
     );
-  };
+  }
+
+  return Object.assign(OnDemand, { preload: fetchScreen });
 }

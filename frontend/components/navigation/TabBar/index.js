@@ -13,11 +13,11 @@ import { gradients } from '@/styles/theme';
 import styles from './styles';
 
 const ICONS = {
-  index: 'home',
-  news: 'newspaper',
-  meters: 'speedometer',
-  chat: 'chatbubbles',
-  staff: 'briefcase',
+  index: { selected: 'home', usual: 'home-outline' },
+  news: { selected: 'newspaper', usual: 'newspaper-outline' },
+  meters: { selected: 'speedometer', usual: 'speedometer-outline' },
+  chat: { selected: 'chatbubbles', usual: 'chatbubbles-outline' },
+  staff: { selected: 'briefcase', usual: 'briefcase-outline' },
 };
 
 export default function TabBar({ state, navigation, insets }) {
@@ -60,7 +60,7 @@ export default function TabBar({ state, navigation, insets }) {
               </Text>
               <View style={[styles.icon, selected && styles.selected]}>
                 <Icon
-                  name={selected ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
+                  name={ICONS[route.name][selected ? 'selected' : 'usual']}
                   tone={selected ? 'brand' : undefined}
                 />
                 <CountBadge count={count} style={styles.badge} />

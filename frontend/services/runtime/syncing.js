@@ -1,0 +1,1 @@
+export { startSessionSync } from './session-sync';

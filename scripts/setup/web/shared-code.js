@@ -1,0 +1,74 @@
+import { readdir, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { runInNewContext } from 'node:vm';
+import { WEB_BUILD } from '../paths.js';
+import { addFile, addressOf } from './files.js';
+
+const SCRIPTS = '_expo/static/js/web';
+const isNamed =
+  (...names) =>
+  (file) =>
+    names.some((name) => file.startsWith(`${name}-`));
+const isShared = isNamed('__common');
+
+/** Expo's tag for the one file into which it puts all that two lazy files share. */
+export const SHARED_SCRIPT_TAG = /<script src="[^"]+\/__common-\w+\.js" defer><\/script>/;
+
+/** A Metro bundle is a list of calls that each define one module. */
+async function modulesIn(file) {
+  const modules = [];
+  const __d = (factory, id, needs = []) =>
+    modules.push({
+      file,
+      id,
+      needs: Object.values(needs),
+      code: `__d(${factory},${id},${JSON.stringify(needs)});`,
+    });
+  runInNewContext(await readFile(join(WEB_BUILD, SCRIPTS, file), 'utf8'), { __d });
+  return modules;
+}
+
+function reachedFrom(isStart, modules) {
+  const byId = new Map(modules.map((module) => [module.id, module]));
+  const reached = new Set(modules.filter(({ file }) => isStart(file)));
+  for (const { needs } of reached) for (const id of needs) if (byId.has(id)) reached.add(byId.get(id));
+  return reached;
+}
+
+/**
+ * Parts the shared file by who needs it first, so that Phone entry does without Home's code, and Home without the
+ * forms'. Gives the tags that name the parts, and that start fetching Phone entry for a visitor who is signed out.
+ */
+export async function splitSharedCode(page) {
+  const lazyFiles = (await readdir(join(WEB_BUILD, SCRIPTS))).filter(
+    (file) => isShared(file) || !page.includes(file),
+  );
+  const modules = (await Promise.all(lazyFiles.map(modulesIn))).flat();
+  const forSignIn = reachedFrom(isNamed('phone', 'code'), modules);
+  const forHome = reachedFrom(isNamed('home-screen', 'session-sync'), modules);
+  const shared = modules.filter(({ file }) => isShared(file));
+  const addPart = (name, isIn) =>
+    addFile(
+      `${SCRIPTS}/shared-${name}`,
+      'js',
+      shared
+        .filter(isIn)
+        .map(({ code }) => code)
+        .join('\n'),
+    );
+  const parts = {
+    'sign-in': await addPart('sign-in', (module) => forSignIn.has(module)),
+    home: await addPart('home', (module) => forHome.has(module)),
+    rest: await addPart('rest', (module) => !forHome.has(module)),
+  };
+  await rm(join(WEB_BUILD, SCRIPTS, lazyFiles.find(isShared)));
+
+  const early = [parts['sign-in'], addressOf(`${SCRIPTS}/${lazyFiles.find(isNamed('phone'))}`)];
+  const preloading = `if(!localStorage.session)for(const href of ${JSON.stringify(early)})document.head.append(Object.assign(document.createElement('link'),{rel:'preload',as:'script',href}))`;
+  return [
+    ...Object.entries(parts).map(
+      ([name, address]) => `<meta name="shared-code:${name}" content="${address}">`,
+    ),
+    `<script async src="${await addFile('preload', 'js', preloading)}"></script>`,
+  ];
+}

@@ -55,6 +55,16 @@ test('the check of a screen finds each kind of fault', async ({ page }) => {
   );
 });
 
+test('Home shows the emergency number, Requests and Bills without scrolling', async ({ demo, openApp }) => {
+  const page = await openApp(demo.people.resident, { locale: 'ru' });
+  await settle(page);
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  for (const name of [/^Аварийная служба/, /^Заявки/, /^Счета/]) {
+    const { y, height } = await page.getByRole('button', { name }).first().boundingBox();
+    expect(y + height, name.source).toBeLessThanOrEqual(tabBar.y);
+  }
+});
+
 for (const { language, width, height, textSize, axe } of VIEWS) {
   for (const [who, stops] of Object.entries(STOPS)) {
     test(`screens of the ${who} in ${language} at ${width} dp and ${textSize}% text`, async ({

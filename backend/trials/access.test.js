@@ -80,7 +80,7 @@ test('rights that depend on what is asked for', async (t) => {
     ['GET /news/:id', MANAGER, () => ({ id: earlier.scheduledPost.id })],
     ['POST /requests/:id/status', STAFF, confirming],
     ['POST /ratings', ['resident'], () => ({ body: { stars: 5, requestId: request.id } })],
-    ['POST /payments', APARTMENT, async () => ({ body: { orderId: (await make.order()).id } })],
+    ['POST /payments', ['resident'], async () => ({ body: { orderId: (await make.order()).id } })],
     ['POST /messages/:id/read', ['unlinked', ...STAFF], () => ({ id: earlier.personal.id })],
     ['POST /messages/:id/read', STAFF, () => ({ id: earlier.message.id, body: { asStaff: true } })],
     [

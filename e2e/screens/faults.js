@@ -7,7 +7,8 @@ export function findFaults({ language }) {
   const UNFILLED = /\{\{|\}\}|\b(undefined|null|NaN|Invalid Date)\b|\[object/;
   const RAW_KEY = /\b[a-z]{2,}([A-Z][a-z]+)+\b|\b[a-z]\w+[._:][a-z]\w+/;
   // Names of formats and keys, and serial numbers, are the same in Russian.
-  const LATIN_IN_RUSSIAN = /(?<![\w-])(?!CSV|XLSX|Excel|Enter|English|https)[A-Za-z]{2,}(?![\w-])/;
+  const LATIN_IN_RUSSIAN =
+    /(?<![\w-])(?!CSV|XLSX?|PDF|QR|Android|iPhone|Safari|Chrome|Excel|Enter|English|https)[A-Za-z]{2,}(?![\w-])/;
 
   // A payment's reference is random, and longer than a line.
   const REFERENCE = /[\w-]{30,}/;
@@ -81,6 +82,10 @@ export function findFaults({ language }) {
   }
 
   texts.forEach(checkText);
+  for (const icon of top.querySelectorAll('[data-icon]')) {
+    if (getComputedStyle(icon, ':before').content === 'none')
+      report('icon not in the font', icon.dataset.icon);
+  }
   for (const element of elements) {
     for (const text of [element.ariaLabel, element.placeholder, element.alt]) if (text) checkWords(text);
     if (element.matches(CONTROLS)) checkControl(element);

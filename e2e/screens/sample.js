@@ -39,7 +39,12 @@ export async function startDemo(apartments) {
     newcomer: await signInNewcomer(building),
     visitor: null,
   };
-  return { url: building.url, people, close: building.close };
+  return {
+    url: building.url,
+    people,
+    codeFor: (phone) => building.process().codeFor(phone),
+    close: building.close,
+  };
 }
 
 /** One record of each kind that a route takes by id. Adds a declined payment and a refund, which the demo lacks. */

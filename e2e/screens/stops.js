@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import building from './stops/building.js';
 import chat from './stops/chat.js';
 import home from './stops/home.js';
@@ -7,6 +8,7 @@ import money from './stops/money.js';
 import news from './stops/news.js';
 import requests from './stops/requests.js';
 
+const LOCALES = new URL('../../frontend/locales/', import.meta.url);
 const FEATURES = [home, building, news, meters, money, requests, chat, imports];
 const VISITORS = ['visitor', 'newcomer', 'ownerOfTwo', 'resident', 'manager'];
 
@@ -25,4 +27,12 @@ export function addressOf({ route, id, query }, records) {
     .replace('[id]', () => id(records))
     .replace('+', '');
   return (path || '/') + (query ? `?${query(records)}` : '');
+}
+
+// The app's files are ES modules in a package that doesn't say so, and Node would not load them by path.
+export async function labelOf(key, language) {
+  const [namespace, path] = key.split(':');
+  const source = await readFile(new URL(`${language}/${namespace}.js`, LOCALES), 'base64');
+  const { default: strings } = await import(`data:text/javascript;base64,${source}`);
+  return path.split('.').reduce((group, name) => group[name], strings);
 }

@@ -1,18 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { addressOf } from './stops.js';
+import { addressOf, labelOf } from './stops.js';
 
-const LOCALES = new URL('../../frontend/locales/', import.meta.url);
 const underWay = new WeakMap();
 let visitors = 0;
-
-// The app's files are ES modules in a package that doesn't say so, and Node would not load them by path.
-async function labelOf(key, language) {
-  const [namespace, path] = key.split(':');
-  const source = await readFile(new URL(`${language}/${namespace}.js`, LOCALES), 'base64');
-  const { default: strings } = await import(`data:text/javascript;base64,${source}`);
-  return path.split('.').reduce((group, name) => group[name], strings);
-}
 
 async function isAtRest() {
   const anyShown = (selector) =>

@@ -15,11 +15,15 @@ export async function startNetwork(serverPort) {
   const connections = new Set();
   const answersToLose = new Set();
   const requests = [];
+  let impostor = null;
   let isCut = false;
   let isSocketMuted = false;
 
   function forward(request, response) {
     requests.push(describe(request));
+    if (impostor?.pattern.test(describe(request))) {
+      return response.writeHead(200, { 'content-type': impostor.type }).end(impostor.body);
+    }
     const { method, url: path, headers } = request;
     const upstream = httpRequest({ ...target, method, path, headers, agent: false }, (answer) => {
       const loss = [...answersToLose].find(({ pattern }) => pattern.test(describe(request)));
@@ -63,11 +67,16 @@ export async function startNetwork(serverPort) {
     requests,
     cut,
     restore() {
+      impostor = null;
       isCut = false;
       isSocketMuted = false;
     },
     /** The next request like `POST /meters/…` that matches is carried out, but its answer never arrives. */
     loseAnswer: (pattern) => new Promise((resolve) => answersToLose.add({ pattern, resolve })),
+    /** Until `restore()`, matching requests get 200 with this `{ type, body }` and never reach the server. */
+    answerInstead(pattern, answer) {
+      impostor = { pattern, ...answer };
+    },
     /** The page's frames still reach the server, but none comes back. */
     muteSocket() {
       isSocketMuted = true;

@@ -6,6 +6,7 @@ import AppNavigator from '@/components/navigation/AppNavigator';
 import { queryClient } from '@/services/cache';
 import { prepareAppearance } from '@/services/device/appearance';
 import { startCrashReports } from '@/services/device/crash-reports';
+import { KeyboardFrame } from '@/services/device/keyboard';
 import { colors } from '@/styles/theme';
 
 export { default as ErrorBoundary } from '@/components/navigation/CrashScreen';
@@ -23,8 +24,10 @@ export default function AppFrame() {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={THEME}>
         <StatusBar style="light" />
-        <AppNavigator />
-        <FeedbackHost />
+        <KeyboardFrame>
+          <AppNavigator />
+          <FeedbackHost />
+        </KeyboardFrame>
       </ThemeProvider>
     </QueryClientProvider>
   );

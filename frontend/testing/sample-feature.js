@@ -41,15 +41,6 @@ export const features = (app) => [
           { name: 'send', run: ({ payload }, { transport }) => transport.request('POST', '/notes', payload) },
         ],
       },
-      frame: {
-        usesSocket: true,
-        steps: [
-          {
-            name: 'send',
-            run: ({ id }, { transport }) => transport.sendFrame({ type: 'message', clientId: id }),
-          },
-        ],
-      },
     },
   },
 ];

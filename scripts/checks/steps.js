@@ -61,7 +61,10 @@ export const steps = {
 
   bundles: withWebBuild(async (options) => {
     await ensurePhoneBundles({ onOutput: options.onOutput });
-    await nodeTests(['scripts/checks/bundles.test.js'], options);
+    await nodeTests(
+      ['scripts/checks/bundles.test.js', ...testsIn('scripts/checks', 'phone.test.js')],
+      options,
+    );
   }),
 
   plugins: (options) => nodeTests(['scripts/checks/plugins.test.js'], options),

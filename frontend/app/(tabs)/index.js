@@ -19,7 +19,7 @@ export default function Home() {
   return (
     <Screen header={<ApartmentHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <EmergencyCall />
-      <HomeOutages apartment={apartment} />
+      <HomeOutages />
       <HomeMoney apartment={apartment} />
       <ServiceTiles screens={['requests', 'bills']} />
       <HomeMeters apartment={apartment} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import SetUpHint from '@/components/home/SetUpHint';
 import StaffMenu from '@/components/home/StaffMenu';
+import ServerTrouble from '@/components/status/ServerTrouble';
 import Screen from '@/components/ui/Screen';
 import { useMe } from '@/hooks/useMe';
 
@@ -19,6 +20,7 @@ export default function Staff() {
       onRefresh={refetch}
     >
       {isManager(role) && <SetUpHint />}
+      {isManager(role) && <ServerTrouble />}
       <StaffMenu
         role={role}
         counts={{

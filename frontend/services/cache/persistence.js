@@ -8,7 +8,7 @@ import { isWithdrawn, keptOffline, queryClient } from './client';
 import { isOutdated, markOutdated } from './freshness';
 
 // Raise this when the shape of any kept query changes. The outbox and drafts are not affected.
-const VERSION = 1;
+const VERSION = 2;
 const ROOT = 'cache:';
 const SAVE_DELAY_MS = 300;
 

@@ -41,44 +41,23 @@ test('where sockets are blocked, events and the outbox go by requests', async ()
   ]);
 });
 
-test('a frame is queued while offline, and goes once as soon as the network changes', async () => {
-  const answer = (server.onFrame = jest.fn(server.onFrame));
+test('an item is queued while offline, and goes once as soon as the network changes', async () => {
   server.online = false;
   dropSockets();
-  await app.enqueue({ kind: 'frame' });
+  await app.enqueue({ kind: 'note', payload: {} });
   await pass(300_000);
   expect([outboxStates(), app.useConnection.getState().online]).toEqual([['queued'], false]);
 
   server.online = true;
   changeNetwork({ type: 'cellular', isInternetReachable: null });
   await pass(50);
-  expect([outboxStates(), answer.mock.calls.length]).toEqual([[], 1]);
+  expect([outboxStates(), sample.notes.length]).toEqual([[], 1]);
 });
 
-test('a frame with no answer is sent again under the same clientId', async () => {
-  const answer = (server.onFrame = jest.fn(server.onFrame));
-  server.silent = true;
-  const { id } = await app.enqueue({ kind: 'frame' });
-  await pass();
-  expect(outboxStates()).toEqual(['sending']);
-  server.silent = false;
-  await pass(20_000);
-  expect(answer.mock.calls.map(([frame]) => frame.clientId)).toEqual([id, id]);
-  expect(outboxStates()).toEqual([]);
-});
-
-test('a refused frame keeps its reason', async () => {
-  server.onFrame = ({ clientId }) => ({ type: 'error', clientId, status: 403, error: { code: 'forbidden' } });
-  await app.enqueue({ kind: 'frame' });
-  await pass();
-  expect(app.outboxItems()).toMatchObject([{ state: 'refused', error: { status: 403, code: 'forbidden' } }]);
-});
-
-test('the background task fetches events, sends requests and frames, and leaves no socket open', async () => {
+test('the background task fetches events, sends the outbox, and leaves no socket open', async () => {
   server.online = false;
   dropSockets();
   await app.enqueue({ kind: 'note', payload: {} });
-  await app.enqueue({ kind: 'frame' });
   app = await launch({ features, state: 'background' });
   server.online = true;
   sample.publish('water');

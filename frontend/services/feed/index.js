@@ -2,7 +2,7 @@ import { getCursor } from '../cache/persistence';
 import { noteServerTime } from '../clock';
 import { SERVER_URL } from '../device/server';
 import { reportRefusedToken } from '../http';
-import { createSocket } from '../delivery/socket';
+import { createSocket } from './socket';
 import { createEventReader, markLevelWithServer } from './reader';
 
 /** One session's event feed. `onLevel` is called each time it has caught up, `onAlive` on each heartbeat. */

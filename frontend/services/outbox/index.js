@@ -27,13 +27,13 @@ function publish(items, kinds) {
 }
 
 /** Opens the session's outbox, and gives the function that closes it. Closing leaves its items in storage. */
-export function openOutbox(session, kinds, sendFrame) {
+export function openOutbox(session, kinds) {
   const opened = createOutbox({
     userId: session.userId,
     kinds,
     storage: storageWithRoom,
     lock: (task) => exclusive('outbox', task),
-    transport: createTransport(session, sendFrame),
+    transport: createTransport(session),
     files: { exists: photoExists },
     clock,
     newId,

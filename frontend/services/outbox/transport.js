@@ -3,7 +3,7 @@ import { http, sendJson } from '../http';
 import { postPhoto } from '../photos/upload';
 
 /** Bound to one token, so that a user's items can't leave under the next user's. */
-export function createTransport({ token }, sendFrame) {
+export function createTransport({ token }) {
   let probe = null;
 
   // Asks only while the server is thought to be out of reach, once for all that waits.
@@ -19,6 +19,5 @@ export function createTransport({ token }, sendFrame) {
     reach,
     request: (method, url, data) => sendJson(method, url, data, { token }),
     upload: (name) => postPhoto(name, token),
-    sendFrame,
   };
 }

@@ -2,6 +2,7 @@ import { ROLES } from '@ras/rules/roles';
 import { queryClient, refresh } from '../cache';
 import { saveCache } from '../cache/persistence';
 import { reportCrash } from '../device/crash-reports';
+import { clearDocuments } from '../device/documents-kept';
 import { clearImageCache } from '../device/image-cache';
 import { isMeQuery, onMeChange } from '../me';
 import { forgetNotifications } from '../push/delivery';
@@ -19,6 +20,7 @@ function forgetWhatWasSeen() {
   queryClient.removeQueries({ predicate: (query) => isNotMe(query) && query.getObserversCount() === 0 });
   Promise.all([
     clearImageCache(),
+    clearDocuments(),
     queryClient.resetQueries({ predicate: isNotMe }),
     saveCache(),
     forgetNotifications(),

@@ -5,6 +5,7 @@ import { followCache } from '../cache/persistence';
 import { keepContacts } from '../contacts';
 import { cancelBackgroundWork, defineBackgroundWork } from '../device/background';
 import { reportCrash } from '../device/crash-reports';
+import { clearDocuments } from '../device/documents-kept';
 import { isForeground } from '../device/foreground';
 import { clearImageCache } from '../device/image-cache';
 import { keepStorage, prepareInstall } from '../device/install';
@@ -25,7 +26,13 @@ let cleanup = null;
 
 function clearPhone() {
   const photos = draftsWritten().then(() => removeUnusedPhotos({ spareRecent: false }));
-  return Promise.allSettled([clearPush(), clearImageCache(), cancelBackgroundWork(), photos]);
+  return Promise.allSettled([
+    clearPush(),
+    clearImageCache(),
+    clearDocuments(),
+    cancelBackgroundWork(),
+    photos,
+  ]);
 }
 
 function followSession(session, previous) {

@@ -8,7 +8,7 @@ import { isForeground, onForegroundChange, RUNS_IN_BACKGROUND } from '../device/
 import { onNetworkChange } from '../device/network';
 import { createFeed } from '../feed';
 import { startLanguage } from '../i18n';
-import { drainOutbox, loadOutbox, openOutbox, outboxItems } from '../outbox';
+import { drainOutbox, loadOutbox, openOutbox } from '../outbox';
 import { readPermission } from '../push';
 import { applyReminders } from '../push/reminders';
 import { keepPushCurrent } from '../push/upkeep';
@@ -71,7 +71,7 @@ export function startSessionSync(session) {
   }, HEAD_START_MS);
 
   const stops = [
-    openOutbox(session, kinds(), feed.sendFrame),
+    openOutbox(session, kinds()),
     onRefetch(refetch),
     onForegroundChange(followForeground),
     onNetworkChange(reconnect),
@@ -86,18 +86,11 @@ export function startSessionSync(session) {
   scheduleBackgroundWork().catch(reportCrash);
   if (wantsSocket()) feed.open();
 
-  async function sendFrames() {
-    if (stopped || wantsSocket() || !outboxItems().some((item) => kinds()[item.kind].usesSocket)) return;
-    await feed.open();
-    await drainOutbox();
-    if (!wantsSocket()) feed.close();
-  }
-
   /** One round of the background task. Its time is short, so what the user made doesn't wait for the rest. */
   async function syncOnce() {
     await started;
     const receive = () => feed.catchUp().then(saveCache).then(refetchAll);
-    const results = await Promise.allSettled([drainOutbox().then(sendFrames), receive()]);
+    const results = await Promise.allSettled([drainOutbox(), receive()]);
     await Promise.all([saveCache(), applyReminders()]);
     const failure = results.find(({ status }) => status === 'rejected');
     if (failure) throw failure.reason;

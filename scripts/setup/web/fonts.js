@@ -14,8 +14,8 @@ const LETTERS = `${range(0x20, 0x7e)}${range(0x410, 0x44f)}Ёё\u00a0\u00ad\u201
 /** The icons whose names stand in quotes anywhere in the app's source, as `[name, code point]`. */
 async function iconsInUse() {
   const glyphs = JSON.parse(await readFile(join(ICONS, 'glyphmaps/Ionicons.json'), 'utf8'));
-  const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))].filter((file) =>
-    /(?<!\.test)\.js$/.test(file),
+  const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))].filter(
+    (file) => file.endsWith('.js') && !/\.test\.js$|[\\/](locales|testing)[\\/]/.test(file),
   );
   const texts = await Promise.all(sources.map((file) => readFile(file, 'utf8')));
   const quoted = new Set(texts.join().match(/(?<=['"])[a-z-]+(?=['"])/g));

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import MetersConcern from '@/components/meters/MetersConcern';
 import Sheet from '@/components/modals/Sheet';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
@@ -74,7 +75,9 @@ export default function ApartmentHeader() {
               select(option.id);
               setChoosing(false);
             }}
-          />
+          >
+            <MetersConcern apartmentId={option.id} />
+          </ListRow>
         ))}
       </Sheet>
     </View>

@@ -3,6 +3,7 @@ import AboveKeyboard from '@/components/ui/AboveKeyboard';
 import FormScroll from '@/components/ui/FormScroll';
 import OfflineStrip from '@/components/ui/OfflineStrip';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useBackButton } from '@/services/device/back-button';
 import { useSession } from '@/stores/session';
 import { sizes, space } from '@/styles/theme';
 import Header from './Header';
@@ -24,6 +25,7 @@ export default function Screen({
   onRefresh,
   children,
 }) {
+  useBackButton(onBack);
   const { inTabs, safeArea, gutter, covered } = usePageFrame();
   const signedIn = useSession((session) => session.status === 'signedIn');
   const refreshControl = useRefreshControl(onRefresh);

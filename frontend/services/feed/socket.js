@@ -1,10 +1,8 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { backoffMs } from './backoff.js';
-import { noAnswer, refusal } from './request-error.js';
+import { backoffMs } from '../delivery/backoff';
 
 const IDLE_MS = 25 * SECOND_MS;
 const DEADLINE_MS = 10 * SECOND_MS;
-const ANSWER_MS = 15 * SECOND_MS;
 const TOKEN_REFUSED = 4401;
 
 /**
@@ -12,7 +10,6 @@ const TOKEN_REFUSED = 4401;
  * backlog as one batch, and each later event alone. `onTime(now, askedAt)` hears the server's clock.
  */
 export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime, onDown, onTokenRefused }) {
-  const unanswered = new Map();
   let link = null;
   let timer = null;
   let failures = 0;
@@ -30,13 +27,6 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime
     after(DEADLINE_MS, fail);
   }
 
-  function answer({ clientId }, settle) {
-    const waiting = unanswered.get(clientId);
-    unanswered.delete(clientId);
-    clearTimeout(waiting?.timeout);
-    if (waiting) settle(waiting);
-  }
-
   function becomeReady({ seq, reset }) {
     failures = 0;
     link.ready = true;
@@ -52,9 +42,6 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime
     if (frame.now) onTime?.(frame.now, link.askedAt);
     if (frame.type === 'ready') becomeReady(frame);
     else if (frame.type === 'pong') onPong();
-    else if (frame.type === 'ack') answer(frame, ({ resolve }) => resolve(frame.data));
-    else if (frame.type === 'error')
-      answer(frame, ({ reject }) => reject(refusal(frame.status, frame.error)));
     else if (link.ready) onEvents({ events: [frame], seq: frame.seq });
     else link.backlog.push(frame);
   }
@@ -66,7 +53,6 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime
     link.socket.close();
     link.settle();
     link = null;
-    [...unanswered.keys()].forEach((clientId) => answer({ clientId }, ({ reject }) => reject(noAnswer())));
   }
 
   function fail({ code } = {}) {
@@ -94,14 +80,5 @@ export function createSocket({ connect, hello, onEvents, onReady, onPong, onTime
     return link.settled;
   }
 
-  /** Resolves with the `data` of the frame's `ack`. Fails at once while the connection is down. */
-  function sendFrame(frame) {
-    return new Promise((resolve, reject) => {
-      if (!link?.ready) return reject(noAnswer());
-      unanswered.set(frame.clientId, { resolve, reject, timeout: setTimeout(fail, ANSWER_MS) });
-      link.socket.send(JSON.stringify(frame));
-    });
-  }
-
-  return { open, close, ping, sendFrame };
+  return { open, close, ping };
 }

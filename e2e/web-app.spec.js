@@ -129,7 +129,7 @@ test('the emergency number and the text size are on the first screen, with no si
 }) => {
   await building.manager.patch('/settings', { emergencyPhone: '+74951234567' });
   const page = await openApp(null);
-  const emergency = button(page, 'Emergency service: call +7 495 123-45-67');
+  const emergency = page.getByRole('button', { name: /^Emergency service.*495 123-45-67/ });
   const labelSize = () => page.getByText('Text size').evaluate((label) => getComputedStyle(label).fontSize);
   await expect(emergency).toBeInViewport();
   await press(page, 'Larger');

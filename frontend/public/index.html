@@ -58,7 +58,7 @@
   </head>
   <body>
     <noscript>Включите JavaScript. Turn on JavaScript to use this app.</noscript>
-    <div id="splash" aria-hidden="true">%WEB_TITLE%</div>
+    <div id="splash" aria-hidden="true">Наш дом</div>
     <div id="root"></div>
   </body>
 </html>

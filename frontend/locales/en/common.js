@@ -52,7 +52,7 @@ export default {
     storeroom: { long: 'Storeroom', short: 'Storeroom' },
     commercial: { long: 'Premises', short: 'Premises' },
   },
-  emergency: { label: 'Emergency service', spoken: 'Emergency service: call {{phone}}' },
+  emergency: 'Emergency service',
   textSize: { label: 'Text size', smaller: 'Smaller', larger: 'Larger' },
   install: {
     title: 'Add the app to your home screen',

@@ -13,12 +13,6 @@ export default {
     extras: { title: 'Extra services', text: 'Prices and orders' },
     rate: { title: 'Rate', text: 'How is the association doing?' },
   },
-  setUp: {
-    title: 'Set up your building',
-    text: 'Residents get in once their phones are linked to apartments. One file can add apartments, phones and meters together.',
-    fromFile: 'Start from a file',
-    byHand: 'Add by hand',
-  },
   staff: {
     sections: { daily: 'Every day', residents: 'Residents', money: 'Money', building: 'Building' },
     inbox: { title: 'Inbox', text: 'Chats with residents' },

@@ -52,7 +52,7 @@ export default {
     storeroom: { long: 'Кладовая', short: 'Клад.' },
     commercial: { long: 'Нежилое помещение', short: 'Н/п' },
   },
-  emergency: { label: 'Аварийная служба', spoken: 'Аварийная служба: позвонить {{phone}}' },
+  emergency: 'Аварийная служба',
   textSize: { label: 'Размер текста', smaller: 'Мельче', larger: 'Крупнее' },
   install: {
     title: 'Добавьте приложение на экран телефона',

@@ -12,14 +12,10 @@ export default function EmergencyCall() {
   const { t } = useTranslation();
   const phone = useSettings()?.emergencyPhone || '112';
   return (
-    <Tappable
-      aria-label={t('emergency.spoken', { phone: formatPhone(phone) })}
-      onPress={() => openLink(`tel:${phone}`)}
-      style={styles.row}
-    >
+    <Tappable onPress={() => openLink(`tel:${phone}`)} style={styles.row}>
       <Icon name="call" size={20} tone="danger" />
       <Text variant="smallLabel" style={styles.label}>
-        {t('emergency.label')}
+        {t('emergency')}
       </Text>
       <Text variant="smallLabel" tone="danger">
         {formatPhone(phone)}

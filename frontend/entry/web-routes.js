@@ -1,6 +1,6 @@
 import { onDemand } from '@/components/navigation/OnDemand';
 import { loadSharedCode } from '@/services/device/shared-code';
-import { loadSyncing } from '@/services/runtime/syncing';
+import { loadSyncing } from '@/services/runtime/syncing.web';
 
 // A browser starts with the layouts. Every screen is a file that it fetches when needed.
 const first = require.context('../app', true, /\/(_layout|\+not-found)\.js$/);

@@ -66,7 +66,7 @@ test('Home shows the emergency number, Requests and Bills without scrolling', as
 });
 
 for (const { language, width, height, textSize, axe } of VIEWS) {
-  for (const [who, stops] of Object.entries(STOPS)) {
+  for (const [who, stops] of Object.entries(STOPS).filter(([, stops]) => stops.length > 0)) {
     test(`screens of the ${who} in ${language} at ${width} dp and ${textSize}% text`, async ({
       demo,
       openApp,

@@ -9,7 +9,9 @@ import news from './stops/news.js';
 import requests from './stops/requests.js';
 
 const LOCALES = new URL('../../frontend/locales/', import.meta.url);
-const FEATURES = [home, building, news, meters, money, requests, chat, imports];
+const BY_FEATURE = { home, building, news, meters, money, requests, chat, imports };
+// TOUR=news visits one feature's screens only.
+const FEATURES = process.env.TOUR ? [BY_FEATURE[process.env.TOUR]] : Object.values(BY_FEATURE);
 const VISITORS = ['visitor', 'newcomer', 'ownerOfTwo', 'resident', 'manager'];
 
 /*

@@ -3,6 +3,7 @@ import { removeDrafts } from './drafts';
 import { http } from './http';
 import { outboxPrefix } from './delivery/outbox/records';
 import { beginSession, endSession } from './session';
+import { revokeSoon } from './sign-in/revoking';
 import { removeUnder } from './storage';
 
 export async function requestCode(phone) {
@@ -15,11 +16,10 @@ export async function signInWithCode(phone, code) {
   return data;
 }
 
-/** Works offline too: the phone forgets the token whether or not the server hears of it. */
+/** Works offline too: the server hears of it at the next connection. */
 export async function signOut() {
-  const { userId } = useSession.getState();
-  http.post('/auth/sign-out').catch(() => {});
-  await Promise.all([removeDrafts(userId), endSession()]);
+  const { userId, token } = useSession.getState();
+  await Promise.all([revokeSoon(token), removeDrafts(userId), endSession()]);
 }
 
 export async function deleteAccount() {

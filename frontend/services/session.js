@@ -7,6 +7,8 @@ import { clearCredentials, loadCredentials, saveCredentials } from './device/cre
 import { restoreDrafts } from './drafts';
 import { meQuery } from './me';
 import { restorePreferences } from './preferences';
+import { restoreAttempt } from './sign-in/attempt';
+import { revokeEndedTokens } from './sign-in/revoking';
 
 const inTurn = createMutex();
 
@@ -18,8 +20,9 @@ export function restoreSession() {
   return inTurn(async () => {
     if (useSession.getState().status !== 'loading') return;
     const [credentials] = await Promise.all([loadCredentials(), restoreClock()]);
+    revokeEndedTokens();
     if (!credentials) {
-      await wipeCache();
+      await Promise.all([wipeCache(), restoreAttempt()]);
       return useSession.setState(SIGNED_OUT);
     }
     await loadUserData(credentials.userId);

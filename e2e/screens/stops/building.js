@@ -10,6 +10,7 @@ export default {
     { route: '(staff)/staff/apartments/[id]', id: apartment },
     { route: '(staff)/staff/apartments/[id]', id: apartment, press: 'building:link.add' },
     { route: '(staff)/staff/apartments/[id]', id: apartment, press: 'building:apartments.edit' },
+    { route: '(staff)/staff/invite' },
     { route: '(staff)/staff/roles' },
     { route: '(staff)/staff/roles', press: 'building:staff.add' },
     { route: '(staff)/staff/settings' },

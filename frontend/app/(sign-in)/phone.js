@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import SignInFailure from '@/components/sign-in/SignInFailure';
 import SignInFrame from '@/components/sign-in/SignInFrame';
 import Button from '@/components/ui/Button';
+import EmergencyCall from '@/components/ui/EmergencyCall';
 import FormField from '@/components/ui/FormField';
+import InstallHint from '@/components/ui/InstallHint';
 import LanguageSwitch from '@/components/ui/LanguageSwitch';
+import TextSizeSwitch from '@/components/ui/TextSizeSwitch';
 import { usePhoneForm } from '@/hooks/sign-in/usePhoneForm';
 import { useSettings } from '@/hooks/useSettings';
 import { openLink } from '@/services/device/links';
@@ -12,9 +15,14 @@ import { openLink } from '@/services/device/links';
 export default function PhoneEntry() {
   const { t } = useTranslation('signIn');
   const privacyUrl = useSettings()?.privacyUrl;
-  const { form, failure, lockedFor } = usePhoneForm(() => router.navigate('/code'));
-  const problem = form.touched.phone && form.errors.phone;
+  const { form, failure, lockedFor, enterOwnCode } = usePhoneForm(() => router.navigate('/code'));
 
+  const next = (
+    <>
+      <EmergencyCall />
+      <TextSizeSwitch center />
+    </>
+  );
   const below = (
     <>
       <LanguageSwitch />
@@ -23,13 +31,19 @@ export default function PhoneEntry() {
       ) : null}
     </>
   );
+  // The install hint comes first, since an app installed on an iPhone doesn't share the browser's sign-in.
   return (
-    <SignInFrame title={t('phone.title')} text={t('phone.text')} below={below}>
+    <SignInFrame
+      title={t('phone.title')}
+      text={t('phone.text')}
+      above={<InstallHint />}
+      next={next}
+      below={below}
+    >
       <FormField
         form={form}
         name="phone"
         label={t('phone.label')}
-        error={problem ? t(`errors.${problem}`) : undefined}
         icon="call-outline"
         placeholder="+7 900 000-00-00"
         inputMode="tel"
@@ -43,6 +57,7 @@ export default function PhoneEntry() {
         disabled={lockedFor > 0}
         onPress={form.submitForm}
       />
+      {enterOwnCode && <Button variant="secondary" label={t('phone.haveCode')} onPress={enterOwnCode} />}
     </SignInFrame>
   );
 }

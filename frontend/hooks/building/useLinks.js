@@ -1,46 +1,70 @@
+import { LIMITS } from '@ras/rules/limits';
 import { formatPhone, parsePhone } from '@ras/rules/phone';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { limitedText, phoneText } from '@/hooks/field-rules';
 import { useAction } from '@/hooks/useAction';
-import { linkPhone, unlinkUser } from '@/services/building';
-import { confirm, showToast } from '@/stores/feedback';
-import { phoneText } from '@/hooks/field-rules';
-import { useServerForm } from '@/hooks/useServerForm';
+import { only, useServerForm } from '@/hooks/useServerForm';
+import { changeLink, endLink, linkPhone } from '@/services/building';
+import { showToast } from '@/stores/feedback';
 
-const namesOf = (apartment, phone) => ({ number: apartment.number, phone: formatPhone(phone) });
+const shown = (typed) => formatPhone(parsePhone(typed) ?? typed);
 
-/** Links `phone`, or else the one that is typed, after asking: a slip would show a stranger the apartment. */
-export function useLinkForm({ apartment, phone: knownPhone = '', onSaved }) {
+const namesOf = (t, { number }, phone) => ({ premises: t('apartment', { number }), phone: shown(phone) });
+
+/**
+ * Corrects `link`, or else links `phone` or the one that is typed. It asks before any new phone gets access, since a
+ * slip would show a stranger the apartment.
+ */
+export function useLinkForm({ apartment, link, phone: knownPhone = '', onSaved }) {
   const { t } = useTranslation('building');
   return useServerForm({
-    draftKey: `link:${apartment.id}:${knownPhone}`,
-    saved: { phone: knownPhone, kind: 'owner' },
-    schema: object({ phone: phoneText(t) }),
-    async submit({ phone: typed, kind }) {
-      const phone = parsePhone(typed);
-      const agreed = await confirm({
-        title: t('link.question', namesOf(apartment, phone)),
-        message: t('link.effect'),
-        confirmLabel: t('link.confirm'),
-      });
-      return agreed && linkPhone(apartment.id, { phone, kind });
+    draftKey: `link:${apartment.id}:${link?.userId ?? knownPhone}`,
+    saved: {
+      phone: formatPhone(link?.phone ?? knownPhone),
+      name: link?.name ?? '',
+      kind: link?.kind ?? 'owner',
     },
+    version: link?.version,
+    describe: ({ phone, name, kind }) => [shown(phone), name, t([`kinds.${kind}`, 'unknownValue'])],
+    schema: object({ phone: phoneText(t), name: limitedText(t, LIMITS.name) }),
+    namespace: 'building',
+    fieldOfError: { already_linked: 'phone' },
+    question: ({ phone }) =>
+      parsePhone(phone) !== link?.phone && {
+        title: t('link.question', namesOf(t, apartment, phone)),
+        message: link ? t('link.takesOver', { phone: shown(link.phone) }) : t('link.effect'),
+        confirmLabel: t('link.confirm'),
+      },
+    submit: (values, { clientId, version, edited }) =>
+      link
+        ? changeLink(link, { clientId, version, ...only(edited, values) })
+        : linkPhone(apartment.id, { clientId, ...values }),
+    amend: link
+      ? undefined
+      : (stored, values, { clientId }) =>
+          changeLink(stored, { clientId, version: stored.version, ...values }),
     onSaved({ phone }) {
       onSaved();
-      showToast(t('link.done', namesOf(apartment, phone)));
+      showToast(link ? t('saved') : t('link.done', namesOf(t, apartment, phone)));
     },
   });
 }
 
-export function useUnlink(apartment) {
+export function useUnlink(apartment, onLastOwnerGone) {
   const { t } = useTranslation('building');
   return useAction({
     question: ({ phone }) => ({
-      title: t('unlink.question', namesOf(apartment, phone)),
+      title: t('unlink.question', namesOf(t, apartment, phone)),
       message: t('unlink.effect'),
       confirmLabel: t('unlink.confirm'),
       destructive: true,
     }),
-    run: ({ userId }) => unlinkUser(apartment.id, userId).then(() => t('unlink.done')),
+    async run(link) {
+      await endLink({ ...link, apartmentId: apartment.id });
+      const owners = apartment.residents.filter(({ kind }) => kind === 'owner');
+      if (link.kind === 'owner' && owners.length === 1) onLastOwnerGone();
+      return t('unlink.done');
+    },
   }).start;
 }

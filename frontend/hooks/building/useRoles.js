@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useMe } from '@/hooks/useMe';
 import { setRole, staffQuery } from '@/services/building';
-import { confirm, showToast } from '@/stores/feedback';
+import { showToast } from '@/stores/feedback';
 import { phoneText } from '@/hooks/field-rules';
 import { useServerForm } from '@/hooks/useServerForm';
 
@@ -16,23 +16,26 @@ export function useRoleForm(person, onSaved) {
   const { t } = useTranslation('building');
   const ownPhone = useMe().data.user.phone;
 
-  function ask(phone, role) {
-    const stepsDown = phone === ownPhone && !isManager(role);
-    return confirm({
-      title: t(`staff.question.${role}`, { phone: formatPhone(phone) }),
-      message: t(stepsDown ? 'staff.steppingDown' : `staff.rights.${role}`),
-      destructive: stepsDown || !isStaff(role),
-    });
-  }
-
   return useServerForm({
     draftKey: `role:${person?.id ?? 'new'}`,
     saved: { phone: person?.phone ?? '', role: person?.role ?? 'dispatcher' },
+    version: person?.version,
+    describe: ({ phone, role }) => [
+      formatPhone(parsePhone(phone) ?? phone),
+      t([`roles.${role}`, 'unknownValue']),
+    ],
     schema: object({ phone: phoneText(t) }),
-    async submit({ phone: typed, role }) {
+    namespace: 'profile',
+    question({ phone: typed, role }) {
       const phone = parsePhone(typed);
-      return (await ask(phone, role)) && setRole(phone, role);
+      const stepsDown = phone === ownPhone && !isManager(role);
+      return {
+        title: t([`staff.question.${role}`, 'confirm'], { phone: formatPhone(phone) }),
+        message: t([stepsDown ? 'staff.steppingDown' : `staff.rights.${role}`, 'unknownValue']),
+        destructive: stepsDown || !isStaff(role),
+      };
     },
+    submit: (values, { clientId, version }) => setRole({ clientId, version, ...values }),
     onSaved() {
       onSaved();
       showToast(t('saved'));

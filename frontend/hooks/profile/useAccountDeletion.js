@@ -1,24 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '@/hooks/useAction';
 import { deleteAccount } from '@/services/auth';
-import { confirm, showToast } from '@/stores/feedback';
+import { openRequestsWarning } from '@/services/requests/leaving';
 
+/** Asks the server about open requests first, so that the question can name them. */
 export function useAccountDeletion() {
   const { t } = useTranslation('profile');
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: deleteAccount,
-    onSuccess: () => showToast(t('deletion.done')),
-  });
-
-  async function ask() {
-    const agreed = await confirm({
+  const deletion = useAction({
+    namespace: 'profile',
+    question: (warning) => ({
       title: t('deletion.question'),
-      message: t('deletion.effect'),
+      message: [warning, t('deletion.effect')].filter(Boolean).join('\n\n'),
       confirmLabel: t('deletion.confirm'),
       destructive: true,
-    });
-    if (agreed) mutate();
-  }
-
-  return { ask, isPending, error };
+    }),
+    run: () => deleteAccount().then(() => t('deletion.done')),
+  });
+  return useAction({ run: async () => deletion.start(await openRequestsWarning()) });
 }

@@ -1,53 +1,54 @@
 import { SIGN_IN } from '@ras/rules/sign-in';
-import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { useAction } from '@/hooks/useAction';
+import { useServerForm } from '@/hooks/useServerForm';
 import { hapticError } from '@/services/device/haptics';
 import { enterCode, sendCode } from '@/services/sign-in';
 import { useSignInAttempt } from '@/stores/sign-in';
 import { useSecondsLeft } from './useSecondsLeft';
 
-const validationSchema = object({ code: string().required().length(SIGN_IN.codeLength) });
+const schema = object({ code: string().required().length(SIGN_IN.codeLength) });
 
-export function useCodeForm(onResent) {
-  const { phone, resend, lock } = useSignInAttempt();
-  const [resending, setResending] = useState(false);
-  const form = useFormik({
-    initialValues: { code: '' },
-    validationSchema,
-    onSubmit: ({ code }, { setStatus, setFieldValue }) =>
-      enterCode(phone, code).catch((error) => {
-        hapticError();
-        setStatus(error);
-        // A code that the server never judged is kept for another try.
-        if (error.status === 400 || error.status === 423) setFieldValue('code', '');
-      }),
+// A code that the server never judged is kept for another try.
+const wasJudged = (failure) => failure?.status === 400 || failure?.status === 423;
+
+export function useCodeForm() {
+  const { t } = useTranslation('signIn');
+  const { phone, text, resend, lock } = useSignInAttempt();
+  const form = useServerForm({
+    saved: { code: '' },
+    schema,
+    submit: (values) => enterCode(phone, values.code),
+    onRefused: hapticError,
   });
+  const code = wasJudged(form.status) ? '' : form.values.code;
 
-  async function type(text) {
-    if (form.isSubmitting) return;
-    const code = text.replace(/\D/g, '').slice(0, SIGN_IN.codeLength);
-    if (code === form.values.code) return;
+  async function type(typed) {
+    const digits = typed.replace(/\D/g, '').slice(0, SIGN_IN.codeLength);
+    if (form.isSubmitting || digits === code) return;
     form.setStatus(undefined);
-    await form.setFieldValue('code', code);
-    if (code.length === SIGN_IN.codeLength) await form.submitForm();
+    await form.change({ code: digits });
+    if (digits.length === SIGN_IN.codeLength) await form.submitForm();
   }
 
-  async function sendAgain() {
-    setResending(true);
-    form.resetForm();
-    await sendCode(phone).then(onResent, form.setStatus);
-    setResending(false);
-  }
+  const resending = useAction({
+    namespace: 'signIn',
+    async run() {
+      form.setStatus(undefined);
+      await form.change({ code: '' });
+      return (await sendCode(phone)) === 'sent' && t('code.resent');
+    },
+  });
 
   return {
     phone,
-    code: form.values.code,
+    text,
+    code,
     type,
-    submit: form.submitForm,
+    submit: () => code && form.submitForm(),
     checking: form.isSubmitting,
     failure: form.status,
-    sendAgain,
     resending,
     resendIn: useSecondsLeft(resend),
     lockedFor: useSecondsLeft(lock),

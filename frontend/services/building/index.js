@@ -1,25 +1,44 @@
 import { pagedList, refresh, updateCached } from '../cache';
 import { getJson, sendJson } from '../http';
+import { meQuery } from '../me';
+import { buildingKeys } from './keys';
 
-export const apartmentsQuery = (search) =>
-  pagedList(['building', 'apartments', search], '/apartments', { q: search || undefined });
+const apartmentList = (filter) => pagedList(buildingKeys.apartments(filter), '/apartments', filter);
+
+export const apartmentsQuery = (search) => apartmentList({ q: search || undefined });
+export const apartmentsWithoutAppQuery = apartmentList({ hasApp: false });
 
 export const apartmentQuery = (id) => ({
-  queryKey: ['building', 'apartment', id],
+  queryKey: buildingKeys.apartment(id),
   queryFn: () => getJson(`/apartments/${encodeURIComponent(id)}`),
 });
 
-export const staffQuery = pagedList(['building', 'staff'], '/staff');
+export const staffQuery = pagedList(buildingKeys.staff, '/staff');
+export const reachQuery = { queryKey: buildingKeys.reach, queryFn: () => getJson('/reach') };
 
-const change = (method, url, data) => sendJson(method, url, data).finally(() => refresh(['building']));
+const change = (method, url, data) => sendJson(method, url, data).finally(() => refresh(buildingKeys.all));
 
 export const addApartment = (fields) => change('POST', '/apartments', fields);
 export const changeApartment = (id, fields) => change('PATCH', `/apartments/${id}`, fields);
-export const linkPhone = (id, link) => change('POST', `/apartments/${id}/residents`, link);
-export const unlinkUser = (id, userId) => change('DELETE', `/apartments/${id}/residents/${userId}`);
-export const setRole = (phone, role) => change('PUT', '/staff', { phone, role });
+
+export const deleteApartment = (id) =>
+  change('DELETE', `/apartments/${id}`).catch((error) => {
+    // An earlier try, whose answer was lost, has done it.
+    if (error.status !== 404) throw error;
+  });
+
+const linkUrl = ({ apartmentId, userId }) => `/apartments/${apartmentId}/residents/${userId}`;
+
+export const linkPhone = (id, fields) => change('POST', `/apartments/${id}/residents`, fields);
+export const changeLink = (link, fields) => change('PATCH', linkUrl(link), fields);
+export const endLink = (link) => change('DELETE', linkUrl(link));
+export const setRole = (fields) => change('PUT', '/staff', fields);
 
 export async function changeSettings(changes) {
   const settings = await sendJson('PATCH', '/settings', changes);
-  updateCached(['me'], (me) => ({ ...me, settings }));
+  // A repeat gets the first answer, which must not replace newer settings.
+  updateCached(meQuery.queryKey, (me) =>
+    me.settings.version === changes.version ? { ...me, settings } : me,
+  );
+  return settings;
 }

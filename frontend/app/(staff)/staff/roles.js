@@ -8,6 +8,7 @@ import ListRow from '@/components/ui/ListRow';
 import PagedList from '@/components/ui/PagedList';
 import Screen from '@/components/ui/Screen';
 import { useStaffList } from '@/hooks/building/useRoles';
+import { listItems } from '@/services/cache';
 import { useSession } from '@/stores/session';
 
 export default function Roles() {
@@ -15,6 +16,8 @@ export default function Roles() {
   const userId = useSession((session) => session.userId);
   const query = useStaffList();
   const [editing, setEditing] = useState(null);
+  const edited =
+    editing && (listItems(query.data).find(({ id }) => id === editing.person?.id) ?? editing.person);
   return (
     <Screen
       scroll={false}
@@ -28,13 +31,18 @@ export default function Roles() {
             icon={isManager(person.role) ? 'shield-checkmark' : 'headset'}
             tone={isManager(person.role) ? 'brand' : 'info'}
             title={formatPhone(person.phone)}
-            subtitle={t(`roles.${person.role}`)}
+            subtitle={[
+              t([`roles.${person.role}`, 'unknownValue']),
+              !person.hasSignedIn && t('link.neverSignedIn'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             meta={person.id === userId && t('staff.you')}
             onPress={() => setEditing({ person })}
           />
         )}
       />
-      {editing && <RoleSheet person={editing.person} onClose={() => setEditing(null)} />}
+      {editing && <RoleSheet person={edited} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

@@ -35,6 +35,12 @@ export default function Settings() {
       <Card>
         <FormField {...field('associationName')} />
         <FormField
+          {...field('emergencyPhone')}
+          inputMode="tel"
+          autoComplete="off"
+          hint={t('settings.emergencyHint')}
+        />
+        <FormField
           {...field('contactText')}
           multiline
           limit={LIMITS.contactText}

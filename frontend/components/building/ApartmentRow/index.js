@@ -1,18 +1,29 @@
+import { premisesOf } from '@ras/rules/apartment';
 import { formatPhone } from '@ras/rules/phone';
 import { useTranslation } from 'react-i18next';
 import ListRow from '@/components/ui/ListRow';
+import Text from '@/components/ui/Text';
 
-export default function ApartmentRow({ apartment: { number, entrance, residents }, onPress }) {
+const ICONS = { apartment: 'home', parking: 'car', storeroom: 'cube', commercial: 'storefront' };
+
+const lineOf = ({ phone, name }) => [formatPhone(phone), name].filter(Boolean).join(' · ');
+
+export default function ApartmentRow({ apartment: { number, entrance, residents, hasApp }, onPress }) {
   const { t } = useTranslation('building');
   return (
     <ListRow
-      icon="home"
-      tone={residents.length > 0 ? 'brand' : 'neutral'}
+      icon={ICONS[premisesOf(number).kind]}
+      tone={hasApp ? 'brand' : 'neutral'}
       title={t('apartment', { number })}
       meta={entrance && t('entrance', { number: entrance })}
-      subtitle={residents.map(({ phone }) => formatPhone(phone)).join('\n') || t('link.none')}
-      subtitleLines={3}
+      subtitle={residents.map(lineOf).join('\n') || t('link.none')}
       onPress={onPress}
-    />
+    >
+      {residents.length > 0 && !hasApp && (
+        <Text variant="small" tone="warning">
+          {t('link.neverSignedIn')}
+        </Text>
+      )}
+    </ListRow>
   );
 }

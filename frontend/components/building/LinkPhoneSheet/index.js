@@ -26,10 +26,16 @@ function Matches({ apartments, onChoose }) {
 }
 
 /** Links a known phone to the apartment that the manager finds. */
-export default function LinkPhoneSheet({ phone, onClose }) {
+export default function LinkPhoneSheet({ phone, onLinked, onClose }) {
   const { t } = useTranslation('building');
   const { query, ...search } = useApartmentSearch();
   const [apartment, setApartment] = useState(null);
+
+  function finish() {
+    onLinked?.();
+    onClose();
+  }
+
   return (
     <Sheet visible onClose={onClose} title={formatPhone(phone)}>
       {apartment ? (
@@ -38,7 +44,7 @@ export default function LinkPhoneSheet({ phone, onClose }) {
             title={t('apartment', { number: apartment.number })}
             action={{ label: t('edit'), onPress: () => setApartment(null) }}
           />
-          <LinkForm apartment={apartment} phone={phone} onSaved={onClose} />
+          <LinkForm apartment={apartment} phone={phone} onSaved={finish} />
         </>
       ) : (
         <>

@@ -21,7 +21,7 @@ export default function RoleSheet({ person, onClose }) {
         values={person ? ROLES : ROLES.filter(isStaff)}
         labelOf={(role) => t(isStaff(role) ? `roles.${role}` : 'staff.notStaff')}
       />
-      <Text tone="secondary">{t(`staff.rights.${form.values.role}`)}</Text>
+      <Text tone="secondary">{t([`staff.rights.${form.values.role}`, 'unknownValue'])}</Text>
       <FormActions form={form} />
     </Sheet>
   );

@@ -5,14 +5,14 @@ import NotificationToggles from '@/components/profile/NotificationToggles';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Contacts from '@/components/ui/Contacts';
+import InstallHint from '@/components/ui/InstallHint';
 import LanguageSwitch from '@/components/ui/LanguageSwitch';
 import ListRow from '@/components/ui/ListRow';
-import Notice from '@/components/ui/Notice';
+import TextSizeSwitch from '@/components/ui/TextSizeSwitch';
 import { useAccountDeletion } from '@/hooks/profile/useAccountDeletion';
 import { useMe } from '@/hooks/useMe';
 import { useSignOut } from '@/hooks/useSignOut';
 import { openLink } from '@/services/device/links';
-import { errorText } from '@/services/format';
 
 export default function ProfileSections() {
   const { t } = useTranslation('profile');
@@ -30,7 +30,7 @@ export default function ProfileSections() {
           icon="person"
           tone="brand"
           title={formatPhone(user.phone)}
-          subtitle={t(`roles.${user.role}`)}
+          subtitle={t([`roles.${user.role}`, 'unknownValue'])}
         />
         {apartments.map((apartment) => (
           <ListRow
@@ -39,16 +39,18 @@ export default function ProfileSections() {
             icon="home"
             tone="info"
             title={t('apartment', { number: apartment.number })}
-            meta={t(`kinds.${apartment.kind}`)}
+            meta={t([`kinds.${apartment.kind}`, 'unknownValue'])}
           >
             <ApartmentFacts apartment={apartment} variant="small" />
           </ListRow>
         ))}
       </Card>
-      <NotificationToggles />
+      <InstallHint />
       <Card>
+        <TextSizeSwitch />
         <LanguageSwitch showLabel />
       </Card>
+      <NotificationToggles />
       {settings.contactText ? (
         <Card>
           <Contacts title={settings.associationName || t('contacts')} />
@@ -64,13 +66,12 @@ export default function ProfileSections() {
         />
       ) : null}
       <Button variant="secondary" icon="log-out-outline" label={t('signOut')} onPress={signOut} />
-      {deletion.error && <Notice tone="danger" text={errorText(deletion.error, 'profile')} />}
       <Button
         variant="danger"
         icon="trash-outline"
         label={t('deletion.label')}
-        busy={deletion.isPending}
-        onPress={deletion.ask}
+        busy={deletion.busy}
+        onPress={() => deletion.start()}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useSettings } from '@/hooks/useSettings';
 import styles from './styles';
 
-export default function SignInFrame({ title, text, below, children }) {
+export default function SignInFrame({ title, text, above, next, below, children }) {
   const { t } = useTranslation('signIn');
   const settings = useSettings();
   const keyboardOpen = useKeyboardOpen();
@@ -28,6 +28,7 @@ export default function SignInFrame({ title, text, below, children }) {
             </Text>
           </View>
         )}
+        {!keyboardOpen && above}
         <Card style={styles.card}>
           <View style={styles.words}>
             <Text variant="heading">{title}</Text>
@@ -35,6 +36,7 @@ export default function SignInFrame({ title, text, below, children }) {
           </View>
           {children}
         </Card>
+        {next}
         <Contacts center title={t('help')} />
         <View style={styles.brand}>{below}</View>
       </View>

@@ -44,12 +44,6 @@ export async function apartmentsByKey(db, keys) {
   return new Map(rows.map((row) => [row.numberKey, row]));
 }
 
-/** Maps the `accountKey` of each personal account to the rows that have it: one, unless the office has repeated it. */
-export async function apartmentsByAccount(db) {
-  const rows = await db.selectFrom('apartments').selectAll().where('accountNo', '!=', '').execute();
-  return Map.groupBy(rows, (row) => accountKey(row.accountNo));
-}
-
 /** Sets fields of `[{ id, entrance?, areaM2?, accountNo? }]`, already checked. Takes a few thousand. */
 export async function updateApartments(tx, apartments) {
   if (apartments.length === 0) return;

@@ -1,12 +1,6 @@
 export { describeViewer } from './account.js';
 export { userAnswer, viewerAnswer } from './answers.js';
-export {
-  addApartments,
-  apartmentsByAccount,
-  apartmentsByKey,
-  replaceResidents,
-  updateApartments,
-} from './apartments.js';
+export { addApartments, apartmentsByKey, replaceResidents, updateApartments } from './apartments.js';
 export {
   activeLinks,
   addLinks,

@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  accountKey,
-  apartmentKey,
-  apartmentSortKey,
-  parseApartmentNumber,
-  parseArea,
-} from '@ras/rules/apartment';
+import { apartmentKey, apartmentSortKey, parseApartmentNumber, parseArea } from '@ras/rules/apartment';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { findRow, insertMany } from '../../platform/database/queries.js';
 import { Refusal, notFound } from '../../platform/refusal.js';

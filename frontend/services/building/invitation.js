@@ -8,11 +8,11 @@ const POSTER_STYLE = `
   body { font-size: 17pt; text-align: center; }
   h1 { font-size: 30pt; line-height: 1.15; margin: 0 0 4mm; }
   p { margin: 0 0 3mm; }
-  figure { width: 80mm; height: 80mm; margin: 4mm auto 2mm; }
+  figure { width: 90mm; height: 90mm; margin: 4mm auto 2mm; }
   ol { text-align: left; margin: 5mm 0; }
   li { margin-bottom: 2mm; }
   .address { font-size: 22pt; font-weight: bold; }
-  .help { font-size: 12pt; }
+  .help { font-size: 14pt; }
 `;
 
 const words = (key, values) => i18n.t(`building:invitation.${key}`, values);

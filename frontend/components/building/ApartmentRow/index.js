@@ -6,7 +6,7 @@ import Text from '@/components/ui/Text';
 
 const ICONS = { apartment: 'home', parking: 'car', storeroom: 'cube', commercial: 'storefront' };
 
-const lineOf = ({ phone, name }) => [formatPhone(phone), name].filter(Boolean).join(' · ');
+const linesOf = ({ phone, name }) => [name, formatPhone(phone)].filter(Boolean);
 
 export default function ApartmentRow({ apartment: { number, entrance, residents, hasApp }, onPress }) {
   const { t } = useTranslation('building');
@@ -16,7 +16,7 @@ export default function ApartmentRow({ apartment: { number, entrance, residents,
       tone={hasApp ? 'brand' : 'neutral'}
       title={t('apartment', { number })}
       meta={entrance && t('entrance', { number: entrance })}
-      subtitle={residents.map(lineOf).join('\n') || t('link.none')}
+      subtitle={residents.flatMap(linesOf).join('\n') || t('link.none')}
       onPress={onPress}
     >
       {residents.length > 0 && !hasApp && (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Notice from '@/components/ui/Notice';
@@ -10,6 +11,7 @@ import { appAddress } from '@/services/building/address';
 import { invitationPoster, invitationText } from '@/services/building/invitation';
 import { copyText } from '@/services/device/clipboard';
 import { printHtml } from '@/services/device/sharing';
+import styles from './styles';
 
 /** The poster and the message, with whatever would keep residents from following them. */
 export default function Invitation({ reach }) {
@@ -18,10 +20,13 @@ export default function Invitation({ reach }) {
   const address = appAddress(settings);
   const printing = useAction({ run: async () => void (await printHtml(invitationPoster(settings))) });
   const copying = useAction({ run: () => copyText(invitationText(settings)).then(() => t('invite.copied')) });
-  const obstacles = [
-    reach?.withPhone === 0 && t('invite.noPhones'),
+  const ofServer = [
     reach?.textsSetUp === false && t('invite.noTexts'),
     !address.startsWith('https:') && t('invite.noAddress'),
+  ].filter(Boolean);
+  const obstacles = [
+    reach?.withPhone === 0 && t('invite.noPhones'),
+    ofServer.length > 0 && [...ofServer, t('invite.askOperator')].join(' '),
   ].filter(Boolean);
 
   return (
@@ -35,7 +40,9 @@ export default function Invitation({ reach }) {
       )}
       <Card gradient>
         <Text>{t('invite.text')}</Text>
-        <QrCode text={address} label={t('invite.code')} size={160} />
+        <View style={styles.code}>
+          <QrCode text={address} label={t('invite.code')} size={160} />
+        </View>
         <Text variant="small" center selectable>
           {address}
         </Text>

@@ -5,6 +5,7 @@ import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { formatDate } from '@/services/format';
+import styles from './styles';
 
 export default function LinkRow({ link, canChange, onEdit, onUnlink }) {
   const { t } = useTranslation('building');
@@ -19,7 +20,7 @@ export default function LinkRow({ link, canChange, onEdit, onUnlink }) {
         {t(link.hasSignedIn ? 'link.signedIn' : 'link.neverSignedIn')}
       </Text>
       {canChange && (
-        <Stack row gap="sm">
+        <Stack row gap="sm" style={styles.buttons}>
           <Button
             compact
             variant="secondary"

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@ras/rules/durations';
 import { readConfig } from './platform/config.js';
 import { createLog } from './platform/log.js';
 import { startServer } from './server.js';
+import { archivesIn } from './testing/backups.js';
 import { startBuilding } from './testing/building.js';
 import { say } from './testing/chat.js';
 import { clientFor } from './testing/client.js';
@@ -159,7 +159,7 @@ test(
       assert.equal((await residents[0].get(`/orders/${order.id}`)).status, 'cancelled');
       const { items: events } = await residents[0].get(`/events?after=${seq}`);
       assert.equal(events.filter(({ type }) => type === 'request.changed').length, 1);
-      assert.equal((await readdir(readConfig(env).backupDir)).length, 2);
+      assert.equal((await archivesIn(readConfig(env).backupDir)).length, 2);
       assert.equal(logged.filter((message) => message === 'made a backup').length, 2);
     } finally {
       await second.stop();

@@ -1,4 +1,4 @@
-import { access, constants, mkdir, open, readdir } from 'node:fs/promises';
+import { access, constants, mkdir, open, opendir } from 'node:fs/promises';
 import { SettingError } from './config.js';
 
 /** Makes the folder that a setting names, for the server's user alone. */
@@ -23,4 +23,10 @@ export async function flushFolder(folder) {
 export const ifMissing = (value) => (error) =>
   ['ENOENT', 'ENOTDIR'].includes(error.code) ? value : Promise.reject(error);
 
-export const namesIn = (folder) => readdir(folder).catch(ifMissing([]));
+/** A Set, read in batches: years of photos at once would hold up the server. */
+export async function namesIn(folder) {
+  const names = new Set();
+  for await (const { name } of await opendir(folder, { bufferSize: 1000 }).catch(ifMissing([])))
+    names.add(name);
+  return names;
+}

@@ -91,8 +91,8 @@ test('one start with the clock over a year ahead', TRIAL, async (t) => {
   });
 
   await t.test('leaves later messages in order, and dated rightly', async () => {
-    const { createdAt } = await write(manager, resident, 'After');
-    assert.match(createdAt, /^2027-01-20/);
+    const { sentAt } = await write(manager, resident, 'After');
+    assert.match(sentAt, /^2027-01-20/);
     assert.deepEqual(await textsAt(resident, chatOf(resident)), ['After', 'During', 'Before']);
   });
 

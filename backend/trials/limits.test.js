@@ -120,6 +120,11 @@ test('a socket frame is taken up to 64 KB, and a longer one closes the socket wi
   assert.equal(code, 1009);
 });
 
+test('an address past 16 KB is refused in the usual shape', async (t) => {
+  const { manager } = await startBuilding(t);
+  assertNames(await manager.refused('431 address_too_long', 'GET', `/news?q=${'a'.repeat(17_000)}`), 16);
+});
+
 test('/health has no limit, since every outbox behind one address asks it', async (t) => {
   const { anonymous } = await startBuilding(t, { env: { RAS_RATE_LIMITS: 'on' } });
   for (let round = 0; round < 13; round++) {

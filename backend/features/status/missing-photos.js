@@ -1,5 +1,7 @@
-import { listPhotos } from '../../platform/backup/photo-list.js';
-import { namesIn } from '../../platform/folders.js';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import { storedPhotos } from '../../platform/backup/photo-list.js';
+import { ifMissing, namesIn } from '../../platform/folders.js';
 import { photoFolder } from '../../platform/media/store.js';
 import { readNote, writeNote } from '../../platform/server-notes.js';
 
@@ -9,14 +11,19 @@ const acceptedAsLost = async (db) => (await readNote(db, ACCEPTED)) ?? [];
 
 /** `missing` has the first file name of each photo that lacks a file, unless its loss was accepted. */
 export async function findMissingPhotos(db, config) {
-  // Rows first: a photo's files are on disk before its row is.
-  const photos = await listPhotos(db);
-  const present = new Set(await namesIn(photoFolder(config.dataDir)));
+  const folder = photoFolder(config.dataDir);
+  const present = await namesIn(folder);
   const accepted = new Set(await acceptedAsLost(db));
-  const missing = photos
-    .filter((names) => !names.every((name) => present.has(name)) && !accepted.has(names[0]))
-    .map(([name]) => name);
-  return { stored: photos.length, missing };
+  // One that was not in the listing may have been uploaded since.
+  const isThere = async (name) =>
+    present.has(name) || Boolean(await stat(path.join(folder, name)).catch(ifMissing(null)));
+  const found = { stored: 0, missing: [] };
+  for await (const names of storedPhotos(db)) {
+    found.stored += 1;
+    if (!accepted.has(names[0]) && (await Promise.all(names.map(isThere))).includes(false))
+      found.missing.push(names[0]);
+  }
+  return found;
 }
 
 /** Ends the warning about the photos that are missing now, so that the next one is noticed. Gives their number. */

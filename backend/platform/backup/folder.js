@@ -19,7 +19,7 @@ export const lastNight = (timeZone) => dateIn(timeZone, Date.now() - NIGHTLY_AT_
  * as does one that a wrong clock dated after `today`.
  */
 export async function listBackups(backupDir, today) {
-  const backups = (await namesIn(backupDir))
+  const backups = [...(await namesIn(backupDir))]
     .filter((name) => name.endsWith('.tar.gz'))
     .map((name) => {
       const [, kind, stamp] = AUTOMATIC.exec(name) ?? [];
@@ -48,5 +48,5 @@ export async function removeFiles(folder, names) {
 /** A killed backup leaves its draft. */
 export async function removeDrafts(backupDir) {
   const isDraft = (name) => AUTOMATIC.test(name) && name.endsWith(UNFINISHED);
-  await removeFiles(backupDir, (await namesIn(backupDir)).filter(isDraft));
+  await removeFiles(backupDir, [...(await namesIn(backupDir))].filter(isDraft));
 }

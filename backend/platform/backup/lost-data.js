@@ -24,7 +24,7 @@ export async function refuseIfDataLost(config, tx, isNew) {
   // A building with nobody in it yet may have been upgraded, or backed up by hand.
   const backups = (await backupsOf(config).catch(() => [])).filter(({ kind }) => isNew || kind === 'nightly');
   const traces = [
-    (await namesIn(photos)).length > 0 && `photos in ${photos}`,
+    (await namesIn(photos)).size > 0 && `photos in ${photos}`,
     backups.length > 0 && `backups in ${config.backupDir}`,
   ].filter(Boolean);
   if (traces.length === 0) return;

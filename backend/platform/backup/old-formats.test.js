@@ -4,12 +4,14 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { clientFor } from '../../testing/client.js';
-import { contentsOf, rowCounts, scratchData } from '../../testing/data.js';
+import { contentsOf, onPostgres, rowCounts, scratchData, withDatabase } from '../../testing/data.js';
 import { STAND_IN } from '../../testing/money.js';
 import { clockAt, ras, serve } from '../../testing/server-process.js';
+import { readConfig } from '../config.js';
 import { sqliteFile } from '../database/index.js';
 import { readArchive } from './archive.js';
 import { photoOfEntry } from './format.js';
+import { checkBackup, restoreBackup } from './restore.js';
 
 const FIXTURES = path.join(import.meta.dirname, 'fixtures');
 
@@ -57,6 +59,17 @@ for (const format of await readdir(FIXTURES)) {
     }
     await assertWhole(env, expected);
   });
+
+  test(
+    `a PostgreSQL database of ${format} opens whole`,
+    { skip: !onPostgres && 'needs PostgreSQL' },
+    async (t) => {
+      const env = await scratchData(t);
+      const unmigrated = { ...(await checkBackup(file('backup.tar.gz'))), missing: [] };
+      await withDatabase(env, (database) => restoreBackup({ config: readConfig(env), database }, unmigrated));
+      await assertWhole(env, expected);
+    },
+  );
 
   test(`a backup of ${format} restores whole`, async (t) => {
     const env = await scratchData(t);

@@ -3,9 +3,8 @@ import { mediaFileNames } from '../media/store.js';
 
 const PAGE_ROWS = 1000;
 
-/** The file names of each stored photo or document. */
-export async function listPhotos(db) {
-  const photos = [];
+/** Yields the file names of each stored photo or document. */
+export async function* storedPhotos(db) {
   for (let after = ''; ;) {
     const rows = await db
       .selectFrom('media')
@@ -14,9 +13,15 @@ export async function listPhotos(db) {
       .orderBy('id')
       .limit(PAGE_ROWS)
       .execute();
-    photos.push(...rows.map(mediaFileNames));
-    if (rows.length < PAGE_ROWS) return photos;
+    yield* rows.map(mediaFileNames);
+    if (rows.length < PAGE_ROWS) return;
     after = rows.at(-1).id;
     await nextTurn();
   }
+}
+
+export async function listPhotos(db) {
+  const photos = [];
+  for await (const names of storedPhotos(db)) photos.push(names);
+  return photos;
 }

@@ -86,7 +86,7 @@ export function sharedPhotos({ dataDir, backupDir, earlier, room, signal }) {
     async store(names) {
       const lacking = () => names.filter((name) => checksums[name] === undefined);
       await mkdir(folder, { recursive: true, mode: 0o700 });
-      present = new Set(await namesIn(folder));
+      present = await namesIn(folder);
       await keepOldCopies(names);
       await copy(lacking());
       await salvage(lacking());
@@ -104,6 +104,6 @@ export async function dropUnsharedPhotos(backupDir, manifests) {
   const isNamed = (name) => manifests.some((manifest) => manifest?.sharedPhotos?.[name] !== undefined);
   await removeFiles(
     folder,
-    (await namesIn(folder)).filter((name) => PHOTO_NAME.test(name) && !isNamed(name)),
+    [...(await namesIn(folder))].filter((name) => PHOTO_NAME.test(name) && !isNamed(name)),
   );
 }

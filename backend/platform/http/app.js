@@ -9,7 +9,7 @@ import Fastify, { LogController } from 'fastify';
 import { scope } from '../access/rules.js';
 import { notFound } from '../refusal.js';
 import { anyObject, compileSerializer, string } from './answers.js';
-import { sendError } from './errors.js';
+import { refuseUnparsed, sendError } from './errors.js';
 import { registerRateLimits } from './rate-limits.js';
 import { routeBuilder } from './routes.js';
 import { object } from './schemas.js';
@@ -68,6 +68,7 @@ function createFastify({ config, log }) {
     return503OnClosing: false,
     schemaErrorFormatter: schemaRefusal,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnparsed,
   });
   const parseJson = app.getDefaultJsonParser('error', 'error');
   // Many clients name JSON as the type of a POST that has no body.

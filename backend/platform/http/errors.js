@@ -1,3 +1,4 @@
+import { STATUS_CODES, maxHeaderSize } from 'node:http';
 import { LIMITS } from '@ras/rules/limits';
 import { isStorageFault } from '../database/faults.js';
 import { Refusal, malformed, notFound } from '../refusal.js';
@@ -28,4 +29,27 @@ export function sendError(error, request, reply) {
   if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
   stampAnswer(reply).code(refusal.status).type('application/json; charset=utf-8');
   return reply.send(JSON.stringify({ error: refusal }));
+}
+
+function unparsedRefusal({ code }) {
+  if (code === 'ERR_HTTP_REQUEST_TIMEOUT')
+    return new Refusal(408, 'too_slow', 'The request took too long to arrive.');
+  if (code !== 'HPE_HEADER_OVERFLOW') return malformed('This is not a whole HTTP request.');
+  const limit = maxHeaderSize / 1024;
+  return new Refusal(431, 'address_too_long', `The address and headers may be at most ${limit} KB.`, {
+    limit,
+  });
+}
+
+/** For a request that Node itself turns down, which has no reply object to answer with. */
+export function refuseUnparsed(error, socket) {
+  if (socket.writable && error.code !== 'ECONNRESET') {
+    const refusal = unparsedRefusal(error);
+    const body = JSON.stringify({ error: refusal });
+    const lines = [`HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`];
+    const head = { header: (name, value) => lines.push(`${name}: ${value}`) && head };
+    stampAnswer(head).header('content-type', 'application/json').header('content-length', body.length);
+    socket.write(`${lines.join('\r\n')}\r\nconnection: close\r\n\r\n${body}`);
+  }
+  socket.destroy();
 }

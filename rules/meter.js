@@ -1,10 +1,8 @@
 import { groupBy } from './lists.js';
 import { METER_KINDS, METER_UNITS, unitOf } from './meter-kinds.js';
 import { parseReading, parseUse } from './reading.js';
-import { monthsBetween } from './reading-window.js';
+import { mayFill, monthsBetween } from './reading-window.js';
 import { foldText } from './text.js';
-
-export { usualDial } from './meter-kinds.js';
 
 export const METER_LIMITS = { serial: 40, location: 60, reason: 500, minWholeDigits: 3 };
 export const VERIFICATION_NOTICE_DAYS = 60;
@@ -87,4 +85,12 @@ export function meterInPeriod(meter, period) {
 export function takesReading(meter, openPeriod) {
   const { period, later = [] } = meterInPeriod(meter, openPeriod);
   return period === openPeriod && later.length === 0;
+}
+
+/** Whether staff can type a value for a meter listed in some period. `periods` is what `periodsOn` gives. */
+export function takesStaffEntry(meter, role, { open, latest }) {
+  const { period, firstPeriod, current, retiredAt } = meter;
+  if (retiredAt) return false;
+  if (open && period === latest && takesReading(meter, period)) return true;
+  return period >= firstPeriod && (!current || current.source === 'paper') && mayFill(role, period, latest);
 }

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from './calendar.js';
-import { usualDial } from './meter.js';
+import { METER_TYPES, usualDial } from './meter-kinds.js';
 import { checkReading } from './reading-hints.js';
-import { METER_TYPES, formatReading, parseReading, rangeRefusal } from './reading.js';
+import { formatReading, parseReading, rangeRefusal } from './reading.js';
 
 const TODAY = '2027-01-20';
 const GAPS = [-3, 0, 1, 10, 31, 95, 365, 4000];

@@ -1,13 +1,14 @@
 // Replacements and handovers. Each falls in the open period, else the next, so a closed one never changes.
 import { formatReading } from '@ras/rules/reading';
 import { Refusal, notFound } from '../../platform/refusal.js';
+import { refuseIfMovedOn } from '../../platform/versions.js';
 import { readCalendar } from './calendar.js';
 import { laterOf } from './changes.js';
 import { appendEntry, entryRow, findEntry, metersChanged, supersede } from './entries.js';
 import { judgeNextReading } from './hints.js';
 import { loadMeter } from './load.js';
 import { changeMeter } from './meters.js';
-import { presentOwnEntry } from './present.js';
+import { detailsVersion, presentOwnEntry } from './present.js';
 import { alreadyDone, checkBelowNext, checkInUse, checkRange, valueOrRefuse } from './refusals.js';
 
 const periodForMark = ({ meter, ledger }, { coming }) =>
@@ -32,6 +33,7 @@ export async function replaceMeter(tx, { viewer, calendar, id: meterId }, body) 
   const loaded = await loadMeter(tx, meterId, calendar.coming);
   const { meter, ledger } = loaded;
   if ((body.generation ?? meter.generation) !== meter.generation) throw alreadyDone();
+  refuseIfMovedOn(body.version, detailsVersion(meter));
   const period = periodForMark(loaded, calendar);
   const values = dialValues(body, ledger.month(period));
   const {
@@ -41,7 +43,7 @@ export async function replaceMeter(tx, { viewer, calendar, id: meterId }, body) 
     decimalDigits = meter.decimalDigits,
   } = body;
   const device = { serial, verifyBy, wholeDigits, decimalDigits, generation: meter.generation + 1 };
-  const changed = await changeMeter(tx, meterId, { ...device, version: body.version });
+  const changed = await changeMeter(tx, meterId, device);
   const entry = await appendEntry(tx, {
     meterId,
     period,

@@ -5,16 +5,21 @@ import { pageOf, readCursor } from '../../platform/paging.js';
 import { WINDOW, acceptedReading, entry, history, meter } from './answers.js';
 import { entryScope, generation, meterIdScope, value } from './fields.js';
 import { listReadings, meterHistory } from './history.js';
-import { loadApartmentMeters } from './load.js';
+import { isInUse, loadApartmentMeters, loadApartments } from './load.js';
 import { changeReadingPhoto } from './photos.js';
 import { presentMeters } from './present.js';
 import { submitReading } from './readings.js';
 
+/** A named period also lists the meters that had a value in it and have been retired since. */
+async function metersIn(db, apartmentId, period, latest) {
+  if (!period) return loadApartmentMeters(db, apartmentId, latest);
+  const all = await loadApartments(db, [apartmentId], period);
+  return all.filter((one) => isInUse(one) || one.ledger.month(period).use !== null);
+}
+
 async function listMeters(db, { viewer, row, query }, { open, period, opensOn, latest, windows }) {
   const [after = ''] = readCursor(query.cursor, ['string']) ?? [];
-  const rest = (await loadApartmentMeters(db, row.id, query.period ?? latest)).filter(
-    ({ order }) => order > after,
-  );
+  const rest = (await metersIn(db, row.id, query.period, latest)).filter(({ order }) => order > after);
   const { items, next } = pageOf(rest, query.limit, ({ order }) => [order]);
   return {
     items: await presentMeters(db, viewer, items, { latest, period: query.period }),

@@ -1,27 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { findApartment } from '@/services/meters/staff';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { lookupQuery } from '@/services/meters/staff';
 
-/** Finds the apartment that a caller names. `apartment` is undefined before a search, and null when none matched. */
+/** Finds the apartment that a caller names. When several fit, they are the `choices`. */
 export function useApartmentLookup(initialText = '') {
   const [text, setText] = useState(initialText);
-  const { mutate, reset, data, error, isPending } = useMutation({
-    mutationFn: findApartment,
-  });
-  useEffect(() => {
-    if (initialText) mutate(initialText);
-  }, [initialText, mutate]);
+  const [asked, setAsked] = useState(initialText);
+  const [chosen, choose] = useState(null);
+  const { data: found, error, isFetching, refetch } = useQuery(lookupQuery(asked));
 
   return {
     text,
-    apartment: data,
-    error,
-    busy: isPending,
-    find: () => text.trim() && mutate(text),
+    apartment: found?.length === 1 ? found[0] : chosen,
+    choices: found?.length > 1 ? found : [],
+    isUnknown: found?.length === 0,
+    error: found ? null : error,
+    busy: isFetching,
+    choose,
+    find: () => (asked ? refetch() : setAsked(text.trim())),
     // Another number must never stand above the last apartment's meters.
     changeText(next) {
       setText(next);
-      reset();
+      setAsked('');
+      choose(null);
     },
   };
 }

@@ -1,21 +1,20 @@
 import { parseReading } from '@ras/rules/reading';
 import { object, string } from 'yup';
 import { useServerForm } from '@/hooks/useServerForm';
-import { useRepeatableSend } from '@/hooks/useRepeatableSend';
 import { withDialValues } from '@/services/meters/words';
 import { showToast } from '@/stores/feedback';
 
 export const dialValue = (t) =>
   string().test('value', t('meters:errors.invalid_value'), (text) => parseReading(text) !== null);
 
-/** A form about `meter`, whose `save(values)` also gets a `clientId` among them. */
-export function useMeterForm({ meter, fields, save, savedText, onSaved, ...form }) {
-  const sendRepeatably = useRepeatableSend(form.draftKey);
-  return useServerForm({
+/** A form about `meter`, whose refusals name values as its dial shows them. */
+export const useMeterForm = ({ meter, fields, submit, savedText, onSaved, ...form }) =>
+  useServerForm({
     ...form,
+    namespace: 'metersStaff',
     schema: object(fields),
-    submit: (values) =>
-      sendRepeatably(values, save).catch((error) => {
+    submit: (values, attempt) =>
+      submit(values, attempt).catch((error) => {
         throw withDialValues(error, meter);
       }),
     onSaved() {
@@ -23,4 +22,3 @@ export function useMeterForm({ meter, fields, save, savedText, onSaved, ...form 
       onSaved();
     },
   });
-}

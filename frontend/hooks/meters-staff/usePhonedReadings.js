@@ -3,8 +3,22 @@ import { formatReading, parseReading } from '@ras/rules/reading';
 import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
-import { newId } from '@/services/device/ids';
-import { sendPhonedReading } from '@/services/meters/staff';
+import { forgetAttempt, sendOnce } from '@/services/attempts';
+import { serverNow } from '@/services/clock';
+import { sendStaffReading } from '@/services/meters/staff';
+
+/** Gives the stored `value`, or the `earlier` one that a try with no answer had stored in its place. */
+async function sendLine(meter, { text, enteredAt, generation = meter.device.generation }) {
+  const key = `phoned:${meter.id}:${meter.period}`;
+  const { result, earlier } = await sendOnce(
+    key,
+    { content: { value: text, enteredAt, generation }, typed: text },
+    (content, { clientId }) => sendStaffReading(meter, { ...content, clientId }),
+  );
+  if (result) return { value: result.value };
+  await forgetAttempt(key);
+  return { earlier: earlier.result.value };
+}
 
 /**
  * One apartment's readings as they are dictated. Each line is checked and saved by itself, so the next can
@@ -13,7 +27,6 @@ import { sendPhonedReading } from '@/services/meters/staff';
 export function usePhonedReadings(meters) {
   const today = useToday();
   const [{ apartmentId, period }] = meters;
-  // The id belongs to the typed text, so that trying it again after a lost answer doubles nothing.
   const [typed, setTyped, clearTyped] = useDraft(`phoned:${apartmentId}:${period}`, {});
   const [states, setStates] = useState({});
   const sending = useRef(new Map());
@@ -28,43 +41,46 @@ export function usePhonedReadings(meters) {
     checkReading({ text, date: today, meter, neighbours: meters.map(withTyped) });
 
   function type(meter, text) {
-    const entry = { text, clientId: newId() };
+    const entry = {
+      text,
+      enteredAt: new Date(serverNow()).toISOString(),
+      generation: meter.device.generation,
+    };
     setTyped((old) => ({ ...old, [meter.id]: entry }));
     setState(meter.id, { stage: 'typing' });
     return entry;
   }
 
-  async function send(meter, { text, clientId }) {
+  async function send(meter, entry) {
     setState(meter.id, { stage: 'saving' });
-    try {
-      const { value } = await sendPhonedReading(meter, { clientId, value: text });
-      setTyped((old) => ({ ...old, [meter.id]: undefined }));
-      setState(meter.id, { stage: 'saved', value });
-      savedIds.current.add(meter.id);
-      return true;
-    } catch (error) {
-      setState(meter.id, { stage: 'checked', error });
+    const { value, ...stop } = await sendLine(meter, entry).catch((error) => ({ error }));
+    if (!value) {
+      sending.current.delete(meter.id);
+      setState(meter.id, { stage: 'checked', ...stop });
       return false;
     }
+    setTyped((old) => ({ ...old, [meter.id]: undefined }));
+    setState(meter.id, { stage: 'saved', value });
+    savedIds.current.add(meter.id);
+    return true;
   }
 
   /** Starts saving the line, and gives false if it needs an answer first. `insist` passes over a hint. */
   function submit(meter, { entry = typed[meter.id], insist = false } = {}) {
-    if (!entry?.text.trim() || states[meter.id]?.stage === 'saving') return true;
+    if (!entry?.text.trim() || sending.current.get(meter.id)?.entry === entry) return true;
     const { refusal, warnings } = check(meter, entry.text);
     if (refusal || (warnings.length > 0 && !insist)) {
       setState(meter.id, { stage: 'checked' });
       return false;
     }
-    sending.current.set(meter.id, send(meter, entry));
+    sending.current.set(meter.id, { entry, saved: send(meter, entry) });
     return true;
   }
 
   /** Saves every line that can be. Gives the count saved, and the first meter that still needs attention. */
-  async function finish(except) {
-    const stopped = meters.filter((meter) => meter !== except && !submit(meter));
-    const saved = await Promise.all(meters.map(({ id }) => sending.current.get(id) ?? true));
-    sending.current.clear();
+  async function finish(except = []) {
+    const stopped = meters.filter((meter) => !except.includes(meter) && !submit(meter));
+    const saved = await Promise.all(meters.map(({ id }) => sending.current.get(id)?.saved ?? true));
     const unfinished = meters.find((meter, at) => stopped.includes(meter) || !saved[at]);
     if (!unfinished) clearTyped();
     return { unfinished, savedCount: savedIds.current.size };

@@ -5,7 +5,7 @@ import { boardQuery } from '@/services/meters/staff';
 
 /** The board with its filter. With no `period` chosen, the server picks it. */
 export function useReadingsBoard() {
-  const [filter, setFilter] = useState({ period: undefined, show: 'missing', q: '' });
+  const [filter, keepFilter] = useState({ period: undefined, show: 'missing', q: '' });
   const query = useInfiniteQuery({ ...boardQuery(filter), placeholderData: keepPreviousData });
   const summary = query.data?.pages[0];
   return {
@@ -13,6 +13,6 @@ export function useReadingsBoard() {
     summary,
     apartments: listItems(query.data),
     filter: { ...filter, period: filter.period ?? summary?.window.period },
-    changeFilter: (changes) => setFilter((old) => ({ ...old, ...changes })),
+    setFilter: (changes) => keepFilter((old) => ({ ...old, ...changes })),
   };
 }

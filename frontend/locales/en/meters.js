@@ -151,13 +151,6 @@ export default {
       body: 'See the meter’s history for {{month}}.',
     },
   },
-  types: {
-    cold_water: 'Cold water',
-    hot_water: 'Hot water',
-    electricity: 'Electricity',
-    electricity_day: 'Electricity, day',
-    electricity_night: 'Electricity, night',
-  },
   hints: {
     missing_separator: 'The decimal point seems to be missing. Red digits go after it.',
     misplaced_separator: 'The decimal point seems to be in the wrong place.',

@@ -160,13 +160,6 @@ export default {
     },
     corrected: { title: 'ТСЖ исправило показание', body: 'Посмотрите историю счётчика за {{month}}.' },
   },
-  types: {
-    cold_water: 'Холодная вода',
-    hot_water: 'Горячая вода',
-    electricity: 'Электричество',
-    electricity_day: 'Электричество, день',
-    electricity_night: 'Электричество, ночь',
-  },
   hints: {
     missing_separator: 'Похоже, пропущена запятая. Красные цифры пишутся после неё.',
     misplaced_separator: 'Похоже, запятая стоит не на месте.',

@@ -29,7 +29,6 @@ export const meterHistoryQuery = (meterId) => ({
   staleTime: DAY_MS,
 });
 
-export const BOARD = meterKeys.board;
 export const refreshBoard = () => refresh(meterKeys.board);
 
 /** With no `meterId`, meters were added to the apartment. */

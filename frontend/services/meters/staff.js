@@ -1,20 +1,50 @@
-import { apartmentKey } from '@ras/rules/apartment';
+import { apartmentKey, premisesOf } from '@ras/rules/apartment';
 import { pagedList } from '../cache';
 import { saveFile } from '../device/sharing';
 import { getJson, http, sendJson } from '../http';
 import i18n from '../i18n';
-import { BOARD, refreshBoard, refreshMeters } from './index';
+import { meterKeys, refreshBoard, refreshMeters } from './index';
 
-export const boardQuery = (filter) => pagedList([...BOARD, filter], '/readings/board', filter);
+// These lie below the resident's keys, so the same events refresh them.
+const staffKeys = {
+  board: (filter) => [...meterKeys.board, filter],
+  reminder: [...meterKeys.board, 'reminder'],
+  inPeriod: (apartmentId, period) => [...meterKeys.list(apartmentId), period],
+  lookup: (text) => ['apartment-lookup', text],
+};
+const AFRESH = { refetchOnMount: 'always', gcTime: 0 };
 
-/** The apartment with exactly that number, else the only one with that account or resident's phone. */
-export async function findApartment(text) {
-  const { items } = await getJson('/apartments', { q: text });
+export const boardQuery = (filter) => pagedList(staffKeys.board(filter), '/readings/board', filter);
+
+export const reminderQuery = {
+  queryKey: staffKeys.reminder,
+  queryFn: () => getJson('/readings/reminders'),
+  ...AFRESH,
+};
+
+export const metersInPeriodQuery = (apartmentId, period) => ({
+  queryKey: staffKeys.inPeriod(apartmentId, period),
+  queryFn: () => getJson(`/apartments/${apartmentId}/meters`, { period }),
+  ...AFRESH,
+});
+
+/** The apartment with exactly that number, else all that the text fits by more than the start of their number. */
+async function findApartments(text) {
+  const { items } = await getJson('/apartments', { q: text, limit: 100 });
   const key = apartmentKey(text);
-  const exact = items.find(({ number }) => apartmentKey(number) === key);
-  const others = items.filter(({ number }) => !apartmentKey(number).startsWith(key));
-  return exact ?? (others.length === 1 ? others[0] : null);
+  const exact = items.filter(({ number }) => apartmentKey(number) === key);
+  const onlyStartsWith = ({ number }) =>
+    [number, premisesOf(number).number].map(apartmentKey).some((own) => own !== key && own.startsWith(key));
+  return exact.length > 0 ? exact : items.filter((apartment) => !onlyStartsWith(apartment));
 }
+
+export const lookupQuery = (text) => ({
+  queryKey: staffKeys.lookup(text),
+  queryFn: () => findApartments(text),
+  enabled: text !== '',
+  retry: false,
+  ...AFRESH,
+});
 
 // The change's event refreshes the same, but the person who made it should not depend on the socket.
 const change = ({ id: meterId, apartmentId }, method, url, data) =>
@@ -25,28 +55,28 @@ export const addMeter = (apartmentId, fields) =>
 export const editMeter = (meter, fields) => change(meter, 'PATCH', `/meters/${meter.id}`, fields);
 export const retireMeter = (meter) => change(meter, 'DELETE', `/meters/${meter.id}`);
 export const correctMeter = (meter, fields) =>
-  change(meter, 'POST', `/meters/${meter.id}/corrections`, fields);
+  change(meter, 'POST', `/meters/${meter.id}/corrections`, { ...fields, period: meter.period });
 export const replaceMeter = (meter, fields) =>
-  change(meter, 'POST', `/meters/${meter.id}/replacements`, { ...fields, generation: meter.generation });
+  change(meter, 'POST', `/meters/${meter.id}/replacements`, fields);
 export const correctReplacement = (meter, replacement, fields) =>
   change(meter, 'POST', `/replacements/${replacement.id}/corrections`, fields);
 export const reviewReading = (meter, readingId) => change(meter, 'POST', `/readings/${readingId}/review`);
 
-export const sendPhonedReading = (meter, fields) =>
-  change(meter, 'POST', `/meters/${meter.id}/readings`, {
-    ...fields,
-    period: meter.period,
-    generation: meter.generation,
-    phonedIn: true,
-  });
+export const sendStaffReading = (meter, fields) =>
+  change(meter, 'POST', `/meters/${meter.id}/readings`, { ...fields, period: meter.period, phonedIn: true });
 
-export const remindMissing = () => sendJson('POST', '/readings/reminders').finally(refreshBoard);
+export const remindMissing = (fields) =>
+  sendJson('POST', '/readings/reminders', fields).finally(refreshBoard);
 
-export async function exportReadings(period, format) {
-  const { data, headers } = await http.get('/readings/export', {
-    params: { period, format, language: i18n.language },
+async function download(url, name, { period, format, layout }) {
+  const { data, headers } = await http.get(url, {
+    params: { period, format, layout, language: i18n.language },
     responseType: 'arraybuffer',
   });
   const mimeType = headers['content-type'].split(';')[0];
-  await saveFile({ name: `readings-${period.slice(0, 7)}.${format}`, mimeType, content: data });
+  await saveFile({ name: `${name}-${period.slice(0, 7)}.${format}`, mimeType, content: data });
 }
+
+export const exportReadings = (options) =>
+  download('/readings/export', 'readings', options).finally(refreshBoard);
+export const saveRoundSheet = (options) => download('/readings/round-sheet', 'round', options);

@@ -13,10 +13,6 @@ const UNKNOWN_LOOK = { icon: 'speedometer-outline', tone: 'neutral' };
 /** The `icon` and `tone` of a meter's kind. */
 export const lookOf = ({ type }) => METER_KINDS[type]?.look ?? UNKNOWN_LOOK;
 
-export const METER_LOOKS = Object.fromEntries(
-  Object.keys(METER_KINDS).map((type) => [type, lookOf({ type })]),
-);
-
 export const meterName = (meter, neighbours) =>
   kindName(shownType(meter, neighbours), i18n.language) ?? t('unknownValue');
 

@@ -1,3 +1,4 @@
+import { devicesOf } from '@ras/rules/meter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CorrectionSheet from '@/components/meters-staff/CorrectionSheet';
@@ -11,7 +12,7 @@ import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useIsManager } from '@/hooks/useIsManager';
 import { useApartmentMeters } from '@/hooks/meters-staff/useApartmentMeters';
-import { meterName } from '@/services/meters/words';
+import { meterTitle } from '@/services/meters/words';
 
 const SHEETS = {
   history: HistorySheet,
@@ -25,18 +26,21 @@ export default function ApartmentMeters({ apartmentId }) {
   const { t } = useTranslation('metersStaff');
   const isManager = useIsManager();
   const query = useApartmentMeters(apartmentId);
-  const [{ action, ...subject }, setOpen] = useState({});
-  const OpenSheet = SHEETS[action];
+  const [{ action, meterId, replacement }, setOpen] = useState({});
+  const meters = query.data?.items ?? [];
+  // A list that the first release kept has no versions, and is being fetched again.
+  const chosen = meters.find(({ id, version }) => id === meterId && version);
+  const OpenSheet = (chosen || !meterId) && SHEETS[action];
   const add = { label: t('meter.add'), icon: 'add', onPress: () => setOpen({ action: 'edit' }) };
 
-  const card = (meter, _at, meters) => {
-    const name = meterName(meter, meters);
+  const card = (meter) => {
+    const name = meterTitle(meter, meters);
     return (
       <MeterCard
         key={meter.id}
         {...{ meter, name }}
         actions={isManager ? Object.keys(SHEETS) : ['history']}
-        onAction={(chosen) => setOpen({ action: chosen, meter, name })}
+        onAction={(pressed) => setOpen({ action: pressed, meterId: meter.id })}
       />
     );
   };
@@ -47,7 +51,7 @@ export default function ApartmentMeters({ apartmentId }) {
       <QueryState query={query}>
         {({ items }) =>
           items.length > 0 ? (
-            items.map(card)
+            devicesOf(items).flat().map(card)
           ) : (
             <Text tone="secondary">{t(isManager ? 'meter.noneYet' : 'meter.noneAskManager')}</Text>
           )
@@ -55,9 +59,10 @@ export default function ApartmentMeters({ apartmentId }) {
       </QueryState>
       {OpenSheet && (
         <OpenSheet
-          apartmentId={apartmentId}
-          {...subject}
-          onMendReplacement={(replacement) => setOpen({ ...subject, action: 'replace', replacement })}
+          {...{ apartmentId, replacement }}
+          meter={chosen}
+          name={chosen && meterTitle(chosen, meters)}
+          onMendReplacement={(entry) => setOpen({ action: 'replace', meterId, replacement: entry })}
           onClose={() => setOpen({})}
         />
       )}

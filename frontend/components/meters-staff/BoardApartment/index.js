@@ -7,11 +7,11 @@ import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
 import Stack from '@/components/ui/Stack';
 
-export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
+export default function BoardApartment({ apartment, period, canEnter, onCorrect }) {
   const { t } = useTranslation('metersStaff');
   const { id, number, entrance, phones, meters } = apartment;
   const title = t('apartment', { number });
-  const enter = () => router.push({ pathname: '/staff/readings/phoned', params: { number } });
+  const enter = () => router.push({ pathname: '/staff/readings/phoned', params: { number, period } });
 
   return (
     <Card role="group" aria-label={title}>
@@ -22,9 +22,13 @@ export default function BoardApartment({ apartment, windowOpen, onCorrect }) {
         onPress={() => router.push(`/staff/apartments/${id}`)}
       />
       {meters.map((meter) => (
-        <BoardLine key={meter.id} meter={meter} onCorrect={onCorrect} />
+        <BoardLine
+          key={meter.id}
+          {...{ meter, onCorrect }}
+          hasTwin={meters.some((other) => other !== meter && other.type === meter.type)}
+        />
       ))}
-      {windowOpen && meters.some(({ current }) => !current) && (
+      {canEnter && meters.some(({ current, retiredAt }) => !current && !retiredAt) && (
         <Stack row spread gap="sm">
           <Button
             compact

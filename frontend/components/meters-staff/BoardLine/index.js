@@ -1,3 +1,4 @@
+import { kindName, monthsMissed, tariffName } from '@ras/rules/meter';
 import { parseUse } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,26 +7,45 @@ import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
-import { METER_LOOKS, amountText, dialText } from '@/services/meters/words';
+import { monthUseText, sourceText } from '@/services/meters/staff-words';
+import { amountText, dialText, lookOf, meterPlace } from '@/services/meters/words';
 import styles from './styles';
 
-export default function BoardLine({ meter, onCorrect }) {
-  const { t } = useTranslation('metersStaff');
+function exportedText(meter, t) {
+  const { value, use } = meter.exported;
+  if (value === null) return t('board.exportedEmpty');
+  return t('board.exportedAs', { value: dialText(value, meter), amount: amountText(parseUse(use), meter) });
+}
+
+export default function BoardLine({ meter, hasTwin, onCorrect }) {
+  const { t, i18n } = useTranslation('metersStaff');
   const cramped = useCramped();
-  const { current, opening } = meter;
-  const name = t(`meters:types.${meter.shownType}`);
-  const { icon, tone } = METER_LOOKS[meter.type];
-  const from = dialText(opening.value, meter);
+  const { current, opening, waiting, late, shownType } = meter;
+  const tariff = tariffName(shownType, i18n.language);
+  const name =
+    (kindName(shownType, i18n.language) ?? t('common:unknownValue')) + (tariff ? `\u00a0(${tariff})` : '');
+  const missed = monthsMissed(meter);
+  const facts = [
+    current
+      ? `${dialText(opening.value, meter)} → ${dialText(current.value, meter)}`
+      : t('previous', { value: dialText(meter.previous.value, meter) }),
+    current && sourceText(current),
+    missed > 1 && t('board.missed', { number: missed }),
+    hasTwin && meterPlace(meter),
+  ];
+  const toReview = [current && meter.suspicious && 'suspicious', waiting && (late ? 'late' : 'disputed')];
 
   return (
     <Stack gap="sm" role="group" aria-label={name} style={styles.line}>
       <Stack row spread gap="xs">
         <View style={styles.name}>
-          {!cramped && <Icon name={icon} tone={tone} size={18} />}
+          {!cramped && <Icon name={lookOf(meter).icon} tone={lookOf(meter).tone} size={18} />}
           <Text style={styles.shrinking}>{name}</Text>
         </View>
         {current ? (
-          <Text variant="label">{amountText(parseUse(current.use), meter)}</Text>
+          <Text variant="label" tone={meter.suspicious ? 'warning' : undefined}>
+            {monthUseText(meter)}
+          </Text>
         ) : (
           <Text variant="smallLabel" tone="warning">
             {t('board.notSent')}
@@ -33,15 +53,16 @@ export default function BoardLine({ meter, onCorrect }) {
         )}
       </Stack>
       <Text variant="small" tone="secondary" style={styles.values}>
-        {current
-          ? `${from} → ${dialText(current.value, meter)} · ${t(`sources.${current.source}`)}`
-          : t('previous', { value: dialText(meter.previous.value, meter) })}
+        {facts.filter(Boolean).join(' · ')}
       </Text>
-      {['suspicious', 'late']
-        .filter((kind) => meter[kind])
-        .map((kind) => (
-          <ReadingToReview key={kind} {...{ kind, meter, name, onCorrect }} />
-        ))}
+      {meter.exported && (
+        <Text variant="small" tone="info" style={styles.values}>
+          {exportedText(meter, t)}
+        </Text>
+      )}
+      {toReview.filter(Boolean).map((kind) => (
+        <ReadingToReview key={kind} {...{ kind, meter, name, onCorrect }} />
+      ))}
     </Stack>
   );
 }

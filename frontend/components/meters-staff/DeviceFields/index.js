@@ -1,11 +1,10 @@
 import { METER_LIMITS } from '@ras/rules/meter';
 import { MAX_DECIMAL_DIGITS, MAX_WHOLE_DIGITS } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
-import Chips from '@/components/ui/Chips';
-import DateField from '@/components/ui/DateField';
+import FormChips from '@/components/ui/FormChips';
+import FormDate from '@/components/ui/FormDate';
 
-const counts = (least, most) =>
-  Array.from({ length: most - least + 1 }, (_, at) => ({ value: least + at, label: String(least + at) }));
+const counts = (least, most) => Array.from({ length: most - least + 1 }, (_, at) => least + at);
 
 const DIGITS = {
   wholeDigits: counts(METER_LIMITS.minWholeDigits, MAX_WHOLE_DIGITS),
@@ -15,23 +14,18 @@ const DIGITS = {
 export const deviceValues = ({ wholeDigits, decimalDigits, verifyBy }) => ({
   wholeDigits,
   decimalDigits,
-  verifyBy: verifyBy || null,
+  verifyBy: verifyBy ?? '',
 });
 
 /** The dial's digit counts and the verification date. */
 export default function DeviceFields({ form }) {
   const { t } = useTranslation('metersStaff');
-  const bound = (name) => ({
-    label: t(`form.${name}`),
-    value: form.values[name] ?? '',
-    onChange: (value) => form.setFieldValue(name, value),
-  });
   return (
     <>
-      {Object.entries(DIGITS).map(([name, options]) => (
-        <Chips key={name} showLabel options={options} {...bound(name)} />
+      {Object.entries(DIGITS).map(([name, values]) => (
+        <FormChips key={name} {...{ form, name, values }} label={t(`form.${name}`)} labelOf={String} />
       ))}
-      <DateField {...bound('verifyBy')} hint={t('form.verifyByHint')} />
+      <FormDate form={form} name="verifyBy" label={t('form.verifyBy')} hint={t('form.verifyByHint')} />
     </>
   );
 }

@@ -8,7 +8,8 @@ import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatMonth } from '@/services/format';
-import { METER_LOOKS, amountText, dialText, meterPlace, unitOf } from '@/services/meters/words';
+import { monthUseText, sourceText } from '@/services/meters/staff-words';
+import { lookOf, meterPlace, valueText } from '@/services/meters/words';
 
 const ICONS = {
   history: 'time-outline',
@@ -26,16 +27,19 @@ export default function MeterCard({ meter, name, actions, onAction }) {
 
   return (
     <Card role="group" aria-label={name}>
-      <ListRow plain title={name} subtitle={meterPlace(meter)} {...METER_LOOKS[meter.type]} />
+      <ListRow plain title={name} subtitle={meterPlace(meter)} {...lookOf(meter)} />
       <Stack gap="xs">
-        <Text variant="subheading">{`${dialText(meter.lastValue, meter)} ${unitOf(meter)}`}</Text>
+        <Text variant="subheading">{valueText(meter.lastValue, meter)}</Text>
         <Text variant="small" tone="secondary">
-          {`${t(`sources.${last.source}`)} · ${formatDate(last.date)}`}
+          {`${sourceText(last)} · ${formatDate(last.date)}`}
         </Text>
       </Stack>
       <Stack row gap="sm">
         {current && (
-          <StatusPill tone="brand" label={`${month}: ${amountText(parseUse(current.use), meter)}`} />
+          <StatusPill
+            tone={parseUse(current.use) < 0 ? 'warning' : 'brand'}
+            label={`${month}: ${monthUseText(meter)}`}
+          />
         )}
         {!current && meter.opening.period < period && (
           <StatusPill tone="warning" label={t('meter.missingIn', { month })} />

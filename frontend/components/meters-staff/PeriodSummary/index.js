@@ -9,39 +9,31 @@ import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
 import { useCramped } from '@/hooks/useCramped';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
-import { remindMissing } from '@/services/meters/staff';
+import { monthText } from '@/services/meters/words';
 import styles from './styles';
 
-function windowPill({ open, opensOn, closesOn }, t, today) {
+const ICONS = { remind: 'notifications-outline', round: 'walk-outline', export: 'download-outline' };
+
+function windowPill({ period, open, opensOn, closesOn }, t, today) {
   if (open) return { tone: 'brand', label: t('board.openUntil', { date: formatDate(closesOn) }) };
   if (opensOn > today) return { tone: 'info', label: t('board.opensOn', { date: formatDate(opensOn) }) };
-  return { tone: 'neutral', label: t('board.closedOn', { date: formatDate(closesOn) }) };
+  return { tone: 'neutral', label: t('board.closed', { month: monthText(period) }) };
 }
 
-export default function PeriodSummary({ summary, period, onChangePeriod, onExport }) {
+export default function PeriodSummary({ summary, period, canEnter, onChangePeriod, onOpen }) {
   const { t } = useTranslation('metersStaff');
   const now = useNow();
   const cramped = useCramped();
-  const { counts, window, remindedAt } = summary;
+  const { counts, window, remindedAt, exportedAt } = summary;
   const sent = counts.all - counts.missing;
   const progress = t('board.progress', { sent, count: counts.all });
 
-  const remind = useAction({
-    namespace: 'metersStaff',
-    question: () => ({
-      title: t('remind.title'),
-      message: t('remind.text', { count: counts.apartmentsMissing }),
-      confirmLabel: t('remind.confirm'),
-    }),
-    async run() {
-      const { reminded, unreachable } = await remindMissing();
-      return t(unreachable > 0 ? 'remind.donePartly' : 'remind.done', { reminded, unreachable });
-    },
-  });
+  const hasGaps = counts.missing > 0;
+  const isEntryMain = window.open || (canEnter && hasGaps);
+  const sheets = [window.open && hasGaps && 'remind', hasGaps && 'round', 'export'].filter(Boolean);
   const step = (months) => () => onChangePeriod(addMonths(period, months));
 
   return (
@@ -73,37 +65,39 @@ export default function PeriodSummary({ summary, period, onChangePeriod, onExpor
         </Stack>
       </Stack>
       <Stack row gap="sm">
-        {window.open && (
+        {isEntryMain && (
           <Button
-            icon="call"
-            label={t('phoned.open')}
+            icon={window.open ? 'call' : 'create-outline'}
+            label={t(window.open ? 'phoned.open' : 'phoned.fill')}
             style={styles.mainAction}
-            onPress={() => router.push('/staff/readings/phoned')}
+            onPress={() =>
+              router.push({ pathname: '/staff/readings/phoned', params: { period: window.period } })
+            }
           />
         )}
-        {window.open && counts.missing > 0 && (
+        {sheets.map((name) => (
           <Button
-            compact
-            variant="secondary"
-            icon="notifications-outline"
-            label={t('remind.action')}
-            busy={remind.busy}
+            key={name}
+            compact={isEntryMain}
             half
-            onPress={remind.start}
+            variant={name === 'export' && !isEntryMain ? 'primary' : 'secondary'}
+            icon={ICONS[name]}
+            label={t(`${name}.open`)}
+            onPress={() => onOpen(name)}
           />
-        )}
-        <Button
-          compact={window.open}
-          variant={window.open ? 'secondary' : 'primary'}
-          icon="download-outline"
-          label={t('export.open')}
-          half
-          onPress={onExport}
-        />
+        ))}
       </Stack>
-      {remindedAt && (
+      {remindedAt && window.open && (
         <Text variant="small" tone="secondary">
           {t('remind.last', { time: formatMoment(remindedAt, now) })}
+        </Text>
+      )}
+      {exportedAt && (
+        <Text variant="small" tone={counts.changed > 0 ? 'warning' : 'secondary'}>
+          {t(counts.changed > 0 ? 'export.changed' : 'export.unchanged', {
+            time: formatMoment(exportedAt, now),
+            number: counts.changed,
+          })}
         </Text>
       )}
     </Card>

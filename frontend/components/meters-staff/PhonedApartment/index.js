@@ -1,18 +1,20 @@
-import { meterInPeriod } from '@ras/rules/meter';
-import { windowAt } from '@ras/rules/reading-window';
+import { devicesOf, takesStaffEntry } from '@ras/rules/meter';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import PhonedForm from '@/components/meters-staff/PhonedForm';
 import Notice from '@/components/ui/Notice';
 import QueryState from '@/components/ui/QueryState';
-import { useApartmentMeters } from '@/hooks/meters-staff/useApartmentMeters';
-import { useNow } from '@/hooks/useNow';
-import { formatDate } from '@/services/format';
+import { usePeriods } from '@/hooks/meters-staff/usePeriods';
+import { useMe } from '@/hooks/useMe';
+import { metersInPeriodQuery } from '@/services/meters/staff';
+import { monthText } from '@/services/meters/words';
 
-export default function PhonedApartment({ apartment, onDone }) {
+export default function PhonedApartment({ apartment, period, onDone }) {
   const { t } = useTranslation('metersStaff');
-  const query = useApartmentMeters(apartment.id);
-  const now = useNow();
+  const query = useQuery(metersInPeriodQuery(apartment.id, period));
+  const periods = usePeriods();
+  const role = useMe().data?.user.role;
   const title = t('apartment', { number: apartment.number });
   const action = {
     label: t('phoned.openMeters'),
@@ -21,15 +23,15 @@ export default function PhonedApartment({ apartment, onDone }) {
 
   return (
     <QueryState query={query}>
-      {({ items, windows }) => {
-        const window = windowAt(now, windows);
-        if (items.length === 0) return <Notice title={title} text={t('phoned.noMeters')} action={action} />;
-        if (!window?.open) {
-          const text = t('phoned.closed', { date: window && formatDate(window.opensOn) });
-          return <Notice tone="warning" title={title} text={text} action={action} />;
-        }
-        const meters = items.map((meter) => meterInPeriod(meter, window.period));
-        return <PhonedForm {...{ title, meters, onDone }} />;
+      {({ items }) => {
+        const all = devicesOf(items).flat();
+        const meters = all.filter((meter) => takesStaffEntry(meter, role, periods));
+        if (meters.length > 0) return <PhonedForm {...{ title, meters, all, onDone }} />;
+        const why =
+          all.length === 0 ? 'noMeters' : all.some(({ current }) => current) ? 'noGaps' : 'notAsked';
+        return (
+          <Notice title={title} text={t(`phoned.${why}`, { month: monthText(period) })} action={action} />
+        );
       }}
     </QueryState>
   );

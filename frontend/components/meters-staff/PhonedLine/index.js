@@ -5,7 +5,8 @@ import Field from '@/components/ui/Field';
 import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
-import { METER_LOOKS, amountText, dialText, meterPlace, refusalText, unitOf } from '@/services/meters/words';
+import { devicePlace, hintText } from '@/services/meters/staff-words';
+import { amountText, dialText, lookOf, refusalText, unitOf } from '@/services/meters/words';
 
 function pillOf({ meter, state }, t) {
   if (state.stage === 'saving') return { tone: 'info', label: t('phoned.saving') };
@@ -14,17 +15,18 @@ function pillOf({ meter, state }, t) {
   return value && { tone: 'brand', icon: 'checkmark', label: t(key, { value: dialText(value, meter) }) };
 }
 
-export default function PhonedLine({ line, name, onType, onSubmit, onKeep, onTake, ...input }) {
+export default function PhonedLine({ line, name, otherName, onType, onSubmit, onKeep, onTake, ...input }) {
   const { t } = useTranslation('metersStaff');
   const { meter, text, use, refusal, warnings, state } = line;
   const isChecked = state.stage === 'checked';
   const failure = isChecked && (state.error ?? (refusal && { code: refusal }));
-  const hint = isChecked && !state.error && warnings[0];
+  const hint = isChecked && !state.error && !state.earlier && warnings[0];
   const suggestion = hint?.suggestion && dialText(hint.suggestion, meter);
   const pill = pillOf(line, t);
   const facts = [
-    meterPlace(meter),
+    devicePlace(meter),
     t('previous', { value: dialText(meter.previous.value, meter) }),
+    meter.waiting && t('phoned.waiting', { value: dialText(meter.waiting.value, meter) }),
     !refusal && t('use', { amount: amountText(use, meter) }),
   ];
 
@@ -33,7 +35,7 @@ export default function PhonedLine({ line, name, onType, onSubmit, onKeep, onTak
       <Field
         {...VALUE_INPUT}
         label={name}
-        icon={METER_LOOKS[meter.type].icon}
+        icon={lookOf(meter).icon}
         suffix={unitOf(meter)}
         value={text}
         hint={facts.filter(Boolean).join(' · ')}
@@ -45,13 +47,23 @@ export default function PhonedLine({ line, name, onType, onSubmit, onKeep, onTak
         onSubmitEditing={onSubmit}
         {...input}
       />
+      {state.earlier && (
+        <Notice
+          tone="warning"
+          text={t('phoned.earlier', { value: dialText(state.earlier, meter) })}
+          action={{ label: t('phoned.saveAs', { value: text }), onPress: onKeep }}
+        />
+      )}
       {hint && (
-        <Notice tone="warning" text={t(`meters:hints.${hint.code}`)}>
+        <Notice
+          tone="warning"
+          text={otherName ? t('phoned.otherMeter', { name: otherName }) : hintText(hint)}
+        >
           <Stack row gap="sm">
             {suggestion && (
               <Button
                 compact
-                label={t('phoned.saveAs', { value: suggestion })}
+                label={otherName ? t('phoned.swap') : t('phoned.saveAs', { value: suggestion })}
                 onPress={() => onTake(suggestion)}
               />
             )}

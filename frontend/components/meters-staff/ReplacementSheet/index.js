@@ -1,19 +1,22 @@
 import { METER_LIMITS } from '@ras/rules/meter';
 import { parseReading } from '@ras/rules/reading';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FormActions from '@/components/ui/FormActions';
 import DeviceFields, { deviceValues } from '@/components/meters-staff/DeviceFields';
 import ValueField from '@/components/meters-staff/ValueField';
 import Sheet from '@/components/modals/Sheet';
+import FormActions from '@/components/ui/FormActions';
 import FormField from '@/components/ui/FormField';
 import Text from '@/components/ui/Text';
 import { requiredText } from '@/hooks/field-rules';
 import { dialValue, useMeterForm } from '@/hooks/meters-staff/useMeterForm';
-import { amountText, dialText, meterPlace } from '@/services/meters/words';
+import { usePeriods } from '@/hooks/meters-staff/usePeriods';
 import { correctReplacement, replaceMeter } from '@/services/meters/staff';
+import { amountText, dialText, meterPlace } from '@/services/meters/words';
 
 const FIELD_OF_ERROR = {
   below_last: 'finalValue',
+  below_reading: 'finalValue',
   above_limit: 'finalValue',
   above_next: 'firstValue',
   meter_exists: 'serial',
@@ -22,15 +25,11 @@ const FIELD_OF_ERROR = {
 const bothValues = (t) => ({ finalValue: dialValue(t), firstValue: dialValue(t) });
 
 const recording = (t, meter) => ({
-  draftKey: `replacement:${meter.id}:${meter.generation}`,
-  saved: {
-    finalValue: '',
-    firstValue: '',
-    serial: '',
-    ...deviceValues({ ...meter, verifyBy: null }),
-  },
+  draftKey: `replacement:${meter.id}`,
+  saved: { finalValue: '', firstValue: '', serial: '', ...deviceValues({ ...meter, verifyBy: null }) },
+  version: meter.version,
   fields: { ...bothValues(t), serial: requiredText(t, METER_LIMITS.serial) },
-  save: (values) => replaceMeter(meter, { ...values, ...deviceValues(values) }),
+  send: (fields) => replaceMeter(meter, { ...fields, verifyBy: fields.verifyBy || null }),
 });
 
 const mending = (t, meter, replacement) => ({
@@ -40,27 +39,49 @@ const mending = (t, meter, replacement) => ({
     firstValue: dialText(replacement.value, meter),
   },
   fields: bothValues(t),
-  save: (values) => correctReplacement(meter, replacement, values),
+  send: (fields) => correctReplacement(meter, replacement, fields),
 });
 
 /** Records a replacement, or mends the two values of the one given. */
 export default function ReplacementSheet({ meter, name, replacement, onClose }) {
   const { t } = useTranslation('metersStaff');
+  const { coming } = usePeriods();
+  const { send, ...kind } = replacement ? mending(t, meter, replacement) : recording(t, meter);
+  // The server names a reading that the list doesn't show.
+  const [named, setNamed] = useState(null);
+  const month = replacement ? null : [meter, ...meter.later].find(({ period }) => period >= coming);
+  const reading = named ?? (month?.current?.readingId && month.current.value);
+  const isBelowReading = ({ finalValue }) =>
+    Boolean(reading) && parseReading(finalValue) < parseReading(reading);
+
   const form = useMeterForm({
-    ...(replacement ? mending(t, meter, replacement) : recording(t, meter)),
+    ...kind,
     meter,
+    describe: ({ finalValue, firstValue, serial }) => [
+      finalValue && `${finalValue} → ${firstValue}`,
+      meterPlace({ serial: serial || meter.serial }),
+    ],
     fieldOfError: FIELD_OF_ERROR,
+    question: (values) =>
+      isBelowReading(values) && {
+        title: t('replacement.belowTitle'),
+        message: t('replacement.belowText', { value: values.finalValue, reading: dialText(reading, meter) }),
+        confirmLabel: t('phoned.saveAs', { value: values.finalValue }),
+      },
+    submit: (values, { clientId, version }) =>
+      send({ ...values, clientId, version, belowReading: isBelowReading(values) }),
+    onRefused: ({ code, details }) => code === 'below_reading' && setNamed(details.reading),
     savedText: t(replacement ? 'saved' : 'replacement.done'),
     onSaved: onClose,
   });
   const finalValue = parseReading(form.values.finalValue);
   const lastValue = t('lastValue', { value: dialText(meter.lastValue, meter) });
   const since = finalValue !== null && amountText(finalValue - parseReading(meter.lastValue), meter);
-  const finalHint = since ? `${lastValue} · ${t('use', { amount: since })}` : lastValue;
+  const finalHint = since ? `${lastValue} · ${t('replacement.since', { amount: since })}` : lastValue;
 
   return (
     <Sheet visible onClose={onClose} title={t(replacement ? 'replacement.mend' : 'replacement.title')}>
-      <Text tone="secondary">{`${name} · ${meterPlace(meter)}`}</Text>
+      <Text tone="secondary">{[name, meterPlace(meter)].filter(Boolean).join(' · ')}</Text>
       <ValueField
         {...{ form, meter }}
         name="finalValue"

@@ -1,9 +1,14 @@
 import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { readSheet } from 'read-excel-file/node';
 import { meterMaker } from '../backend/testing/meters.js';
 import { uploadPhoto } from '../backend/testing/photos.js';
 import { expect, expectAccessible, test } from './support/index.js';
 import { field, press } from './support/locators.js';
+
+test.use({
+  serverEnv: { RAS_SMS: fileURLToPath(new URL('../backend/testing/sms-printer.js', import.meta.url)) },
+});
 
 const group = (within, name) => within.getByRole('group', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();

@@ -145,3 +145,45 @@ test('a suggestion differs from the value and is one that the rules allow', () =
     { seed: 4, numRuns: 1500 },
   );
 });
+
+test('a value a little below the previous one is offered no invented higher value', () => {
+  assert.deepEqual(hints('128.3', meterAt('130.5', { uses: [...WATER, 10] })), []);
+  assert.deepEqual(hints('128.3', meterAt('130.5')), []);
+  assert.deepEqual(hints('125', meterAt('150', { uses: WATER, useBefore: '29.500' })), []);
+});
+
+test('64 after 64.250 is taken for no change, on asking', () => {
+  for (const text of ['64', '64.2']) {
+    assert.deepEqual(hints(text, meterAt('64.250')), [{ code: 'no_change', suggestion: '64.250' }]);
+  }
+});
+
+test('heat is not questioned when the season starts, in any unit, and is in July', () => {
+  const year = [0.9, 1.2, 1.4, 1.3, 1, 0.6, 0.1, 0, 0, 0, 0];
+  for (const [unit, scale] of Object.entries({ gcal: 1, gj: 4.187, kwh: 1163 })) {
+    const usage = year.map((use, at) => ({
+      use: (use * scale).toFixed(3),
+      days: 30,
+      date: addDays('2026-11-20', at * 30),
+    }));
+    const codes = (use, date) => {
+      const meter = {
+        ...meterAt('50', { type: 'heat' }),
+        unit,
+        usage,
+        previous: { value: '50', date: addDays(date, -30) },
+      };
+      return checkReading({ text: (50 + use * scale).toFixed(3), date, meter }).warnings.length;
+    };
+    assert.deepEqual(
+      [codes(0.8, '2027-10-20'), codes(1.8, '2028-01-20'), codes(1.8, '2028-07-20')],
+      [0, 0, 1],
+      unit,
+    );
+  }
+});
+
+test('a kind that this release does not know gets the range rules and no hints', () => {
+  const meter = { ...meterAt('120.5'), type: 'steam' };
+  assert.deepEqual(check('1253', meter), { value: 1_253_000, use: 1_132_500, refusal: null, warnings: [] });
+});

@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween } from './calendar.js';
+import { daysBetween } from './calendar.js';
 import { METER_KINDS, unitOf } from './meter-kinds.js';
 import { UNIT, parseReading } from './reading.js';
 
@@ -25,10 +25,12 @@ function useOfKind(meter) {
 function monthsOfUse({ type }, days, until) {
   const { season } = METER_KINDS[type];
   if (!season || !until) return days / MONTH_DAYS;
+  // Counted in months from the start of the year, which is near enough and far quicker than dates.
+  const end = Number(until.slice(5, 7)) - 1 + Math.min(Number(until.slice(8)) / MONTH_DAYS, 1);
+  const start = end - days / MONTH_DAYS;
   let months = 0;
-  for (let from = addDays(until, -Math.round(days)); from < until; from = addMonths(from, 1)) {
-    const inMonth = Math.min(daysBetween(from, addMonths(from, 1)), daysBetween(from, until));
-    months += (season[Number(from.slice(5, 7)) - 1] * inMonth) / MONTH_DAYS;
+  for (let month = Math.floor(start); month < end; month += 1) {
+    months += season.at(month % 12) * (Math.min(month + 1, end) - Math.max(month, start));
   }
   return months;
 }

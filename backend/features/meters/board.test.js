@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS } from '@ras/rules/durations';
 import { startBuilding } from '../../testing/building.js';
@@ -95,4 +96,37 @@ test('a building set up between two windows finds its meters on the board', asyn
   await meterMaker(manager, await addResident())({});
   const { window, counts } = await manager.get('/readings/board');
   assert.deepEqual([window.period, window.open, counts.all], ['2027-02-01', false, 1]);
+});
+
+test('a reminder by text is counted first, and reaches a person once a month while they still owe', async (t) => {
+  const { meter, resident, manager, addResident, addMeter, addApartment, inbox, runJobs } =
+    await startWithMeter(t);
+  const quick = await addResident();
+  const quicksMeter = await addMeter({}, quick);
+  const withoutApp = '+79005550101';
+  for (const phone of [withoutApp, resident.phone]) {
+    const apartment = await addApartment();
+    await addMeter({}, { apartment });
+    await manager.post(`/apartments/${apartment.id}/residents`, { phone, kind: 'owner' });
+  }
+  const { withApp, unreachable, toText } = await manager.get('/readings/reminders');
+  assert.deepEqual([withApp, unreachable, toText], [3, 1, 3]);
+
+  inbox.texts.length = 0;
+  await manager.post('/readings/reminders');
+  const byText = { clientId: randomUUID(), byText: true };
+  const answer = await manager.post('/readings/reminders', byText);
+  assert.deepEqual(
+    [answer, await manager.post('/readings/reminders', byText)],
+    [{ reminded: 0, unreachable: 1, texts: 3 }, answer],
+  );
+  await quicksMeter.send('125');
+  await meter.send('125');
+  await runJobs();
+  advanceClock(HOUR_MS);
+  assert.equal((await manager.post('/readings/reminders', { byText: true })).texts, 0);
+  await runJobs();
+  assert.deepEqual(inbox.texts.map(({ phone }) => phone).sort(), [resident.phone, withoutApp].sort());
+  assert.match(inbox.texts[0].text, /^Передайте показания счётчиков до 25 января\./);
+  assert.equal((await manager.get('/readings/reminders')).texts.sent, 2);
 });

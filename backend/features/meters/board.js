@@ -1,5 +1,6 @@
 import { apartmentKey } from '@ras/rules/apartment';
 import { groupBy } from '@ras/rules/lists';
+import { LRUCache } from 'lru-cache';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { activeLinks } from '../building/api.js';
 import { exportedAs } from './export/record.js';
@@ -8,12 +9,9 @@ import { FILTERS } from './progress.js';
 import { lastReminder } from './reminders.js';
 import { sheetOf } from './sheet.js';
 
-async function presentApartments(db, viewer, apartments, { period, show, exported }) {
+async function presentApartments(db, viewer, apartments, { period, exported }) {
   if (apartments.length === 0) return [];
-  const sheet = (await sheetOf(db, apartments, period)).map(({ apartment, lines }) => ({
-    apartment,
-    lines: lines.filter((line) => FILTERS[show](line, exported)),
-  }));
+  const sheet = await sheetOf(db, apartments, period);
   const shown = sheet.flatMap(({ lines }) => lines.flatMap((line) => entriesShown(line, period)));
   const phones = await phonesOf(db, shown);
   const ids = apartments.map(({ id }) => id);
@@ -32,6 +30,7 @@ async function presentApartments(db, viewer, apartments, { period, show, exporte
       return {
         ...presentDetails(line.meter),
         ...month,
+        lists: Object.keys(FILTERS).filter((name) => FILTERS[name](line, exported)),
         serial: line.serial,
         shownType: line.shownType,
         suspicious: line.suspicious,
@@ -43,6 +42,26 @@ async function presentApartments(db, viewer, apartments, { period, show, exporte
   });
 }
 
+// Open boards ask again after every reading, and all staff are shown the same. An apartment gets new `counts`
+// whenever its meters change, and a new `apartment` whenever the building's people do.
+const presented = new LRUCache({ max: 400 });
+
+async function presentHomes(db, viewer, homes, facts) {
+  const kept = homes.map(({ apartment, counts }) => {
+    const found = presented.get(counts);
+    return { apartment, counts, item: found?.apartment === apartment ? found.item : null };
+  });
+  const fresh = kept.filter(({ item }) => !item);
+  const items = await presentApartments(
+    db,
+    viewer,
+    fresh.map(({ apartment }) => apartment),
+    facts,
+  );
+  fresh.forEach((home, at) => presented.set(home.counts, Object.assign(home, { item: items[at] })));
+  return kept.map(({ item }) => item);
+}
+
 /** A period's progress, and a page of the apartments that have meters to `show`. */
 export async function readingsBoard({ db, progress }, viewer, calendar, query) {
   const { period = await progress.usualPeriod(calendar), show, q = '', limit, cursor } = query;
@@ -52,10 +71,11 @@ export async function readingsBoard({ db, progress }, viewer, calendar, query) {
   const found = [];
   for (const { apartment, counts: own } of homes) {
     if (own[show] > 0 && apartment.sortKey > after && apartment.numberKey.startsWith(prefix))
-      found.push(apartment);
+      found.push({ apartment, counts: own });
     if (found.length > limit) break;
   }
-  const page = pageOf(found, limit, ({ sortKey }) => [sortKey]);
+  const page = pageOf(found, limit, ({ apartment }) => [apartment.sortKey]);
+  const items = await presentHomes(db, viewer, page.items, { period, exported });
   return {
     window: { ...calendar.windowOf(period), open: calendar.isOpenFor(period) },
     latestPeriod: calendar.latest,
@@ -63,7 +83,10 @@ export async function readingsBoard({ db, progress }, viewer, calendar, query) {
     counts,
     remindedAt: await lastReminder(db, period),
     exportedAt: exported.exportedAt,
-    items: await presentApartments(db, viewer, page.items, { period, show, exported }),
+    items: items.map((item) => ({
+      ...item,
+      meters: item.meters.filter(({ lists }) => lists.includes(show)),
+    })),
     next: page.next,
   };
 }

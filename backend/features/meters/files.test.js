@@ -90,3 +90,12 @@ test('readings from a file are planned under the range rules, and replace a valu
   await store(true);
   assert.equal((await sent.listed()).current.value, '125.000');
 });
+
+test('a building that moves in after the window can load that month, if its starting values are older', async (t) => {
+  const { meter, manager, addMeter, context } = await startWithMeter(t, {}, { now: '2027-01-27T09:00:00Z' });
+  const fresh = await addMeter({ lastAt: '2027-01-27' });
+  await meter.correct('121');
+  const rows = [meter, fresh].map(({ apartmentId, serial }) => ({ apartmentId, serial, value: 125_000 }));
+  const plan = await context().write((tx) => storeReadings(tx, { viewer: manager, period: JANUARY }, rows));
+  assert.deepEqual([outcomes(plan), (await meter.month(JANUARY)).use], [['new', 'before_start'], '4.000']);
+});

@@ -37,7 +37,8 @@ function meterFor({ type, serial, location, isWholeDevice }, all, period) {
 function refusalOf({ meter, ledger }, value, period, calendar) {
   if (meter.retiredAt !== null) return 'meter_retired';
   if (period > calendar.latest) return 'period_ahead';
-  if (period < meter.firstPeriod) return 'before_start';
+  // A building that moves in after a window can still load that month, if its starting values are older.
+  if (period < meter.firstPeriod && meter.startDate >= calendar.dayFor(period)) return 'before_start';
   if (value > ceilingOf(ledger.after(period)[0])) return 'above_next';
   return rangeRefusal(value, ledger.month(period).base.value);
 }

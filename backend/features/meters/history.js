@@ -1,13 +1,20 @@
 import { addMonths } from '@ras/rules/calendar';
 import { groupBy } from '@ras/rules/lists';
 import { selectPage } from '../../platform/paging.js';
-import { HISTORY_MONTHS, loadMeter } from './load.js';
+import { HISTORY_MONTHS, horizon, loadMeter } from './load.js';
 import { formatOrNull, phonesOf, presenterFor } from './present.js';
 
 // Bounds the answer, whatever a household has sent.
 const MOST_ENTRIES = 500;
 
-const entriesOf = (db, meter) => db.selectFrom('meterEntries').selectAll().where('meterId', '=', meter.id);
+function entriesOf(db, meter) {
+  const { tomorrow, thisMonth } = horizon();
+  return db
+    .selectFrom('meterEntries')
+    .selectAll()
+    .where('meterId', '=', meter.id)
+    .where((eb) => eb('createdAt', '<=', tomorrow).or('period', '<=', thisMonth));
+}
 
 export async function listReadings(db, viewer, meter, paging) {
   const readings = entriesOf(db, meter).where('kind', '=', 'reading');

@@ -67,7 +67,8 @@ export function ledgerOf(meter, standing, from, undecided = []) {
   const start = startOf(meter);
   const valueBefore = (period) => entries.findLast((entry) => entry.period < period) ?? start;
   const entriesIn = (period) => entries.filter((entry) => entry.period === period);
-  const after = (period) => entries.filter((entry) => entry.period > period);
+  const after = (period) =>
+    entries.filter((entry) => entry.period > period && entry.period >= meter.firstPeriod);
   const monthsOf = (some) =>
     [...new Set(some.map((entry) => entry.period))].filter((one) => one >= meter.firstPeriod).map(month);
 

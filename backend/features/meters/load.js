@@ -42,11 +42,15 @@ const valuesOnly = (query) => query.select(VALUE_COLUMNS).where(isStanding);
 const orderKey = ({ type, location, serial, id }) =>
   [METER_TYPES.indexOf(type), location, serial, id].join('\n');
 
+/** What a server stored while its clock was months ahead must not stand in the way of today's readings. */
+export function horizon() {
+  const tomorrow = instant(Date.now() + DAY_MS);
+  return { tomorrow, thisMonth: monthOf(tomorrow) };
+}
+
 /** Pairs meters, in the order in which they are shown, with their ledgers. */
 function withLedgers(meters, entries, from) {
-  // What a server stored while its clock was months ahead must not stand in the way of today's readings.
-  const tomorrow = instant(Date.now() + DAY_MS);
-  const thisMonth = monthOf(tomorrow);
+  const { tomorrow, thisMonth } = horizon();
   const isAhead = (createdAt, period) => createdAt > tomorrow && period > thisMonth;
   const byMeter = groupBy(
     entries.filter(({ createdAt, period }) => !isAhead(createdAt, period)),

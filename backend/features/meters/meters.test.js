@@ -159,7 +159,10 @@ test('a later resident sees earlier values without their authors, photos or reas
 test('a reading outlives its sender’s account, without the phone', async (t) => {
   const { meter, resident, manager } = await startWithMeter(t);
   await meter.send('125');
+  const onBoard = async () => JSON.stringify(await manager.get('/readings/board')).includes(resident.phone);
+  assert.ok(await onBoard());
   await resident.delete('/me');
+  assert.ok(!(await onBoard()));
   const [{ value, author }] = await meter.readings(manager);
   assert.deepEqual([value, author.phone], ['125.000', null]);
 });

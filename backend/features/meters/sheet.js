@@ -4,7 +4,7 @@ import { groupBy } from '@ras/rules/lists';
 import { devicesOf, shownType } from '@ras/rules/meter';
 import { loadPeriod } from './load.js';
 
-const APARTMENTS_A_TURN = 40;
+const APARTMENTS_A_TURN = 25;
 
 export async function allApartments(db) {
   const apartments = await db

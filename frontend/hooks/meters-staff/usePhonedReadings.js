@@ -4,8 +4,7 @@ import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
 import { forgetAttempt, sendOnce } from '@/services/attempts';
-import { serverNow } from '@/services/clock';
-import { sendStaffReading } from '@/services/meters/staff';
+import { sendStaffReading, typedNow } from '@/services/meters/staff';
 
 /** Gives the stored `value`, or the `earlier` one that a try with no answer had stored in its place. */
 async function sendLine(meter, { text, enteredAt, generation = meter.device.generation }) {
@@ -41,11 +40,7 @@ export function usePhonedReadings(meters) {
     checkReading({ text, date: today, meter, neighbours: meters.map(withTyped) });
 
   function type(meter, text) {
-    const entry = {
-      text,
-      enteredAt: new Date(serverNow()).toISOString(),
-      generation: meter.device.generation,
-    };
+    const entry = typedNow(meter, text);
     setTyped((old) => ({ ...old, [meter.id]: entry }));
     setState(meter.id, { stage: 'typing' });
     return entry;

@@ -1,5 +1,6 @@
 import { apartmentKey, premisesOf } from '@ras/rules/apartment';
 import { pagedList } from '../cache';
+import { serverNow } from '../clock';
 import { saveFile } from '../device/sharing';
 import { getJson, http, sendJson } from '../http';
 import i18n from '../i18n';
@@ -61,6 +62,13 @@ export const replaceMeter = (meter, fields) =>
 export const correctReplacement = (meter, replacement, fields) =>
   change(meter, 'POST', `/replacements/${replacement.id}/corrections`, fields);
 export const reviewReading = (meter, readingId) => change(meter, 'POST', `/readings/${readingId}/review`);
+
+/** Typed text with when, and for which device, it was typed. It may be sent much later. */
+export const typedNow = (meter, text) => ({
+  text,
+  enteredAt: new Date(serverNow()).toISOString(),
+  generation: meter.device.generation,
+});
 
 export const sendStaffReading = (meter, fields) =>
   change(meter, 'POST', `/meters/${meter.id}/readings`, { ...fields, period: meter.period, phonedIn: true });

@@ -1,8 +1,8 @@
-import { feedTitles, postAs } from '../backend/testing/news.js';
-import { plainImage } from '../backend/testing/photos.js';
-import { expect, expectAccessible, test } from './support/index.js';
-import { button } from './support/locators.js';
-import { expectTitles, rowsOf, shownText } from './support/news.js';
+import { OUTAGE, URGENT, feedTitles, pdfOf, postAs, updateAs } from '../backend/testing/news.js';
+import { uploadPhoto } from '../backend/testing/photos.js';
+import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
+import { button, heading, press } from './support/locators.js';
+import { chooseFile, downloaded, inStep, restartOffline, shownText } from './support/news.js';
 
 const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const toggle = (page, name) => page.getByRole('switch', { name }).click();
@@ -11,7 +11,7 @@ async function fillAll(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
-test('an urgent outage from a template: blanks, a draft across a restart, entrances, texts and reach', async ({
+test('an urgent outage from a template: blanks, a draft across a restart, entrances, texts that are not set up and reach', async ({
   building,
   openApp,
 }) => {
@@ -28,42 +28,40 @@ test('an urgent outage from a template: blanks, a draft across a restart, entran
   await expectAccessible(page);
   await fillAll(page, {
     '[the work being done]': 'a new valve',
-    'Start date': '2027-01-20',
+    'Start date': '2026-01-20',
     'Start time': '11:00',
-    'End date': '2027-01-20',
+    'End date': '2026-01-20',
     'End time': '18:00',
   });
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose/).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'a.png', mimeType: 'image/png', buffer: await plainImage().png().toBuffer() });
-  await expect(button(page, /^Remove/)).toBeVisible();
+  await expect(shownText(page, 'This time has passed. Check the date and the year.')).toBeVisible();
+  await field(page, 'Start date').fill('20277-01-20');
+  await expect(shownText(page, 'Check the year.')).toBeVisible();
+  await fillAll(page, { 'Start date': '2027-01-20', 'End date': '2027-01-20' });
   await page.getByRole('checkbox', { name: 'Entrance 1' }).click();
   await toggle(page, 'Urgent');
   await toggle(page, /^Text those/);
-  await expect(shownText(page, 'to 2 people at most')).toBeVisible();
+  await expect(shownText(page, 'Texts are not set up')).toBeVisible();
 
   await page.visit('/staff/news');
   await button(page, 'Continue the draft').click();
   await button(page, 'Preview').click();
-  await expect(shownText(page, 'Reaches 2 apartments')).toBeVisible();
+  await expect(heading(page, 'Preview')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Preview').click();
+  await expect(shownText(page, 'Reaches 2 apartments. With the app: 2.')).toBeVisible();
   await expect(shownText(page, 'Hot water will be off for a new valve.')).toBeVisible();
   await button(page, 'Publish').click();
-  await expect(shownText(page, 'Texts go out at 12:1')).toBeVisible();
+  await expect(shownText(page, 'Read in 0 of 2 apartments')).toBeVisible();
 
   const [post] = (await reader.get('/news')).items;
-  expect(post).toMatchObject({
-    urgent: true,
-    endsAt: '2027-01-20T15:00:00.000Z',
-    imageKey: expect.any(String),
-  });
+  expect(post).toMatchObject({ urgent: true, endsAt: '2027-01-20T15:00:00.000Z' });
   expect(await feedTitles(outsider)).toEqual([]);
   await reader.post(`/news/${post.id}/read`);
   await building.restart({ now: '2027-01-20T09:20:00Z' });
   await page.reload();
   await expect(shownText(page, 'Read in 1 of 2 apartments')).toBeVisible();
-  await expect(shownText(page, 'Texts sent: 1')).toBeVisible();
+  await expect(shownText(page, 'Texts are not set up')).toBeVisible();
+  await expect(shownText(page, 'Texts sent')).toBeHidden();
   await expect(shownText(page, `Apartment ${silent.apartment.number}`)).toBeVisible();
   await expectAccessible(page);
 
@@ -104,6 +102,15 @@ test('a manager schedules a post, sends it early, edits, unpins and withdraws it
   await expect(button(page, 'Withdraw')).toBeVisible();
   expect(await feed()).toEqual([]);
 
+  for (const text of ['In the yard.', 'On the roof.']) {
+    await button(page, 'Edit').click();
+    await field(page, 'Text').fill(text);
+    await save('Schedule');
+    await button(page, 'View').click();
+    await expect(shownText(page, text)).toBeVisible();
+    await page.goBack();
+  }
+
   await button(page, 'Edit').click();
   await toggle(page, 'Publish later');
   await save('Publish');
@@ -124,45 +131,113 @@ test('a manager schedules a post, sends it early, edits, unpins and withdraws it
   await expect.poll(feed).toEqual([]);
 });
 
-test('a lost answer keeps the draft, and publishing again makes one post with the latest words', async ({
+test('a stale editor neither undoes an extension nor claims to postpone a post that is out', async ({
   building,
   openApp,
 }) => {
-  const page = await openApp(building.manager, { path: '/staff/news/edit' });
-  await fillAll(page, { Title: 'First words', Text: 'Text' });
-  await button(page, 'Preview').click();
-  page.network.loseAnswer(/^POST \/news$/);
-  await button(page, 'Publish').click();
-  await expect(shownText(page, /can’t be reached/)).toBeVisible();
+  const { manager } = building;
+  const outage = await postAs(manager, 'Valve', OUTAGE);
+  const page = await openApp(manager, { path: `/staff/news/edit?id=${outage.id}` });
+  await field(page, 'Title').fill('New valve');
+  const { endsAt } = await updateAs(manager, outage, { endsAt: '2027-01-20T21:00:00+03:00' });
+  await page.reload();
+  await press(page, 'Preview');
+  await expect(shownText(page, /until 20 January 2027, 21:00/)).toBeVisible();
+  await press(page, 'Save anyway');
+  await expect(page).toHaveURL(new RegExp(`news/${outage.id}$`));
+  await expect.poll(() => manager.get(`/news/${outage.id}`)).toMatchObject({ title: 'New valve', endsAt });
 
-  await button(page, 'Back').click();
-  await field(page, 'Title').fill('Better words');
-  await button(page, 'Preview').click();
-  await button(page, 'Publish').click();
-  await expect.poll(() => feedTitles(building.manager)).toEqual(['Better words']);
+  const planned = await postAs(manager, 'Later', { publishAt: '2027-01-20T13:00:00+03:00' });
+  await page.visit(`/staff/news/edit?id=${planned.id}`);
+  await field(page, 'Publish at').fill('16:00');
+  await press(page, 'Preview');
+  await manager.patch(`/news/${planned.id}`, { publishAt: null });
+  await expect(shownText(page, /has gone out and can’t be postponed/)).toBeVisible();
+  await press(page, 'Save anyway');
+  await expect(shownText(page, /^Not saved/)).toBeVisible();
 });
 
-test('<b> and % stay text in the feed, the search and the lobby notice', async ({ building, openApp }) => {
+test('after a lost answer, a new announcement in the same draft goes out apart, even if the first was withdrawn', async ({
+  building: { manager },
+  openApp,
+}) => {
+  const page = await openApp(manager, { path: '/staff/news/edit' });
+  await fillAll(page, { Title: 'First words', Text: 'Text' });
+  await press(page, 'Preview');
+  page.network.loseAnswer(/^POST \/news$/);
+  await press(page, 'Publish');
+  await expect(shownText(page, /can’t be reached/)).toBeVisible();
+  await manager.delete(`/news/${(await manager.get('/news')).items[0].id}`);
+
+  await press(page, 'Back');
+  await field(page, 'Title').fill('Other news');
+  await press(page, 'Preview');
+  await press(page, 'Publish');
+  await press(page, 'Publish as a separate post');
+  await expect.poll(() => feedTitles(manager)).toEqual(['Other news']);
+});
+
+test('a meeting with a document, for chosen apartments: shared as text, opened after sign-in, kept offline', async ({
+  building,
+  openApp,
+}) => {
+  const { manager, addApartment, newPhone } = building;
+  const phone = newPhone();
+  await building.link(await addApartment(), phone);
+  for (let more = 0; more < 3; more++) await addApartment();
+  const desk = await openApp(manager, {
+    path: '/staff/news/edit',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await desk.getByRole('radio', { name: 'Meeting' }).click();
+  await fillAll(desk, { Title: 'Budget', Text: 'Come.', 'Start date': '2027-01-25', 'Start time': '19:00' });
+  await expect(shownText(desk, /less than 10 days away/)).toBeVisible();
+  await chooseFile(desk, 'Attach a document', 'Fake.pdf', Buffer.from('PK'));
+  await expect(shownText(desk, /This is not a PDF/)).toBeVisible();
+  await chooseFile(desk, 'Attach a document', 'Смета.pdf', pdfOf());
+  await expect(button(desk, 'Remove Смета.pdf')).toBeVisible();
+  await toggle(desk, 'Pin to the top');
+  await desk.getByRole('checkbox', { name: 'Chosen apartments' }).click();
+  await field(desk, 'Apartment numbers').fill('1-3, 40');
+  await expect(shownText(desk, 'The building has no such numbers: 40')).toBeVisible();
+  await field(desk, 'Apartment numbers').fill('1-3');
+  await expect(shownText(desk, 'Reaches 3 apartments. With the app: 0.')).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, 'Preview');
+  await press(desk, 'Publish');
+  await press(desk, 'Yes, it is');
+  await expect(shownText(desk, 'Pinned until 25 January, 22:00')).toBeVisible();
+  await press(desk, 'Share as text');
+  await expect(shownText(desk, /The text is copied/)).toBeVisible();
+  const text = await desk.evaluate(() => navigator.clipboard.readText());
+  expect(text).toMatch(/^Budget\n\n25 January 2027, 19:00\nApartments: 1–3\n\nCome\./);
+
+  const path = /\/app(\/news\/\S+)$/.exec(text)[1];
+  const page = await openApp(null, { path });
+  await signInThroughScreens(page, building, phone);
+  await expect(heading(page, 'Budget')).toBeVisible();
+  await expectAccessible(page);
+  const calendar = (await downloaded(page, 'Add to calendar')).content.toString();
+  expect(calendar).toMatch(/DTSTART:20270125T160000Z\r\n[^]*BEGIN:VALARM[^]*TRIGGER:-P1D/);
+  await downloaded(page, /Смета\.pdf/);
+  await inStep(page);
+  await restartOffline(page, path);
+  expect(await downloaded(page, /Смета\.pdf/)).toEqual({ name: 'Смета.pdf', content: pdfOf() });
+});
+
+test('the lobby notice has the image and the app’s code, and markup stays text', async ({
+  building: { manager },
+  openApp,
+}) => {
   const title = '<b>5%</b> & more';
   const body = 'One </p><script>x</script>\nTwo';
-  await postAs(building.manager, 'Plain 5 b');
-  const { id } = await postAs(building.manager, title, { body });
-
-  const phone = await openApp(await building.addResident(), { path: '/news' });
-  await expectTitles(phone, [title, 'Plain 5 b']);
-  for (const search of ['%', '<b>']) {
-    await phone.getByLabel('Search the news').fill(search);
-    await expectTitles(phone, [title]);
-  }
-  await expect(rowsOf(phone).locator('b')).toHaveCount(0);
-
-  const desk = await openApp(building.manager, { path: `/staff/news/${id}` });
-  await button(desk, 'Print for the lobby').click();
+  const { id } = await postAs(manager, title, { ...URGENT, body, imageKey: await uploadPhoto(manager) });
+  const desk = await openApp(manager, { path: `/staff/news/${id}` });
+  await press(desk, 'Print for the lobby');
   const notice = desk.frameLocator('#print');
   await expect(notice.locator('h1')).toHaveText(title);
   await expect(notice.locator('body > p')).toHaveText(body);
   await expect(notice.locator('b, script')).toHaveCount(0);
-  const download = desk.waitForEvent('download');
-  await button(desk, 'Share the notice').click();
-  expect((await download).suggestedFilename()).toBe('notice-2027-01-20.html');
+  await expect(notice.locator('img')).toHaveJSProperty('naturalWidth', 64);
+  await expect(notice.locator('footer:has(svg)')).toContainText('/app/');
 });

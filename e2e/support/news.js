@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { button } from './locators.js';
 
 export const rowsOf = (page) => page.getByTestId('post-row').filter({ visible: true });
 
@@ -42,6 +44,21 @@ export const setHidden = (page, hidden) =>
 
 export const scrollFeed = (page, by) =>
   page.getByTestId('feed').evaluate((list, pixels) => (list.scrollTop += pixels), by);
+
+export async function chooseFile(page, label, name, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: name.endsWith('.png') ? 'image/png' : 'application/pdf', buffer });
+}
+
+export async function downloaded(page, label) {
+  const download = page.waitForEvent('download');
+  await button(page, label).click();
+  const file = await download;
+  return { name: file.suggestedFilename(), content: await readFile(await file.path()) };
+}
 
 export async function restartOffline(page, path) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -24,13 +24,12 @@ export const audienceOf = ({ entrances, apartmentIds }) => ({ entrances, apartme
 export const isSameAudience = (one, other) =>
   JSON.stringify(audienceOf(one)) === JSON.stringify(audienceOf(other));
 
-export async function isWider(db, before, post) {
-  if (isSameAudience(before, post)) return false;
-  const added = apartmentsIn(db, post)
-    .select('id')
-    .where('id', 'not in', apartmentsIn(db, before).select('id'));
-  return (await added.limit(1).executeTakeFirst()) !== undefined;
-}
+export const apartmentsAdded = (db, before, audience) =>
+  apartmentsIn(db, audience).where('id', 'not in', apartmentsIn(db, before).select('id'));
+
+export const isWider = async (db, before, post) =>
+  !isSameAudience(before, post) &&
+  Boolean(await apartmentsAdded(db, before, post).select('id').limit(1).executeTakeFirst());
 
 const allApartments = (db) =>
   db.selectFrom('apartments').select(['id', 'number']).orderBy('sortKey').execute();

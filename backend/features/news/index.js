@@ -12,7 +12,7 @@ import { postAnswer, presentPost } from './present.js';
 import { createReadTests, forgetReader, markAllRead, markRead, noteEarlierReader } from './reads.js';
 import { findPost } from './store.js';
 import { sendUrgentTexts } from './texts.js';
-import { catchUpPost, isOverdue } from './saving.js';
+import { endLapsedPin, hasLapsedPin, isDue, publishIfDue } from './saving.js';
 
 const EVERY_TEN_SECONDS = '*/10 * * * * *';
 const unreadAnswer = object({ editions: mapOf(whole) });
@@ -60,11 +60,9 @@ export default function news(context) {
     return unreadEditions(viewer);
   }
 
-  async function catchUpPosts() {
-    const { scheduled, everPinned } = await allPosts();
-    for (const { id } of [...scheduled, ...everPinned].filter(isOverdue))
-      await write((tx) => catchUpPost(tx, id));
-  }
+  const catchUp = (list, isOverdue, change) => async () => {
+    for (const { id } of (await allPosts())[list].filter(isOverdue)) await write((tx) => change(tx, id));
+  };
 
   return {
     routes: {
@@ -115,7 +113,17 @@ export default function news(context) {
     events: postPresenters(allPosts),
     photos: { post: async (viewer, id) => (await openPost(viewer, id)) !== null },
     jobs: [
-      { name: 'publish scheduled posts and end pins', every: EVERY_TEN_SECONDS, run: catchUpPosts },
+      {
+        name: 'publish scheduled posts',
+        every: EVERY_TEN_SECONDS,
+        run: catchUp('scheduled', isDue, publishIfDue),
+      },
+      {
+        name: 'end pins',
+        every: EVERY_TEN_SECONDS,
+        purges: true,
+        run: catchUp('everPinned', hasLapsedPin, endLapsedPin),
+      },
       { name: 'text urgent posts', every: EVERY_TEN_SECONDS, run: () => sendUrgentTexts(context) },
     ],
     hooks: {

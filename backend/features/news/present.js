@@ -1,6 +1,8 @@
-import { isPinned } from '@ras/rules/news';
+import { MINUTE_MS } from '@ras/rules/durations';
+import { isPinned, placeOf } from '@ras/rules/news';
 import { many, moment, string, whole } from '../../platform/http/answers.js';
 import { flag, object, orNull } from '../../platform/http/schemas.js';
+import { instant } from '../../platform/time.js';
 import { versionOf } from '../../platform/versions.js';
 import { apartmentListOf } from './audience.js';
 
@@ -42,6 +44,13 @@ export const timelessAnswer = object(TIMELESS);
 export const postAnswer = object({ ...TIMELESS, pinned: flag, read: flag });
 export const managedAnswer = object(MANAGED_FIELDS);
 
+/** A post that went out while the clock ran ahead keeps its place, but is not dated in the future. */
+function datesOf(post) {
+  if (Date.parse(post.publishedAt) > Date.now() + MINUTE_MS)
+    return { publishedAt: instant(), orderedAt: placeOf(post) };
+  return { publishedAt: post.publishedAt, ...(post.orderedAt && { orderedAt: post.orderedAt }) };
+}
+
 /** What a reader is shown, but for `pinned`, which depends on the time. Only staff learn whom else it is for. */
 export const timelessFields = (post, toStaff) => ({
   id: post.id,
@@ -55,8 +64,7 @@ export const timelessFields = (post, toStaff) => ({
   isForChosen: post.apartmentIds !== null,
   ...(toStaff && { apartmentIds: post.apartmentIds }),
   pinnedUntil: post.pinnedUntil,
-  publishedAt: post.publishedAt,
-  ...(post.orderedAt && { orderedAt: post.orderedAt }),
+  ...datesOf(post),
   editedAt: post.editedAt,
   edition: post.edition,
   authorId: post.authorId,

@@ -4,7 +4,7 @@ import { many, moment, string, whole } from '../../platform/http/answers.js';
 import { flag, object, orNull } from '../../platform/http/schemas.js';
 import { TEXTS_FIELDS, areTextsSetUp, describeTexts } from '../../platform/texts/queue.js';
 import { apartmentsWithApp } from '../building/api.js';
-import { apartmentsIn, linksIn, readTypedApartments } from './audience.js';
+import { apartmentsAdded, apartmentsIn, linksIn, readTypedApartments } from './audience.js';
 import { managedAnswer, presentToManager } from './present.js';
 import { hasMarked, hasSeen } from './reads.js';
 import { findPost, requirePost } from './store.js';
@@ -16,6 +16,7 @@ export const audienceAnswer = object({
   apartments: whole,
   linkedApartments: whole,
   apartmentsWithApp: whole,
+  addedApartments: whole,
   people: whole,
   peopleToText: whole,
   areTextsSetUp: flag,
@@ -55,6 +56,7 @@ export async function describeAudience({ db, config }, { entrances = null, apart
     apartments: await countDistinct(apartmentsIn(db, audience), 'id'),
     linkedApartments: await countDistinct(linksIn(db, audience), 'apartmentId'),
     apartmentsWithApp: await countWithApp(db, audience),
+    addedApartments: post ? await countDistinct(apartmentsAdded(db, post, audience), 'id') : 0,
     people,
     peopleToText: post?.edition ? await countDistinct(stillToText(db, post, audience), 'userId') : people,
     areTextsSetUp: areTextsSetUp(config),

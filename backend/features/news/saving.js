@@ -73,13 +73,16 @@ export async function savePost(tx, before, changed, { writerId = before.authorId
   return post;
 }
 
-const hasLapsedPin = (post) => post.pinned && !isPinned(post, Date.now());
+export const hasLapsedPin = (post) => post.pinned && !isPinned(post, Date.now());
 
-export const isOverdue = (post) => (post.state === 'scheduled' ? isDue(post) : hasLapsedPin(post));
+// Each of these looks again, since another instance may have done it.
 
-/** Publishes a post whose time has come, or ends its pin, unless another instance has done so. */
-export async function catchUpPost(tx, id) {
-  const before = await findPost(tx, id);
-  if (!before || !isOverdue(before)) return;
-  await savePost(tx, before, hasLapsedPin(before) ? { ...before, pinned: false, pinnedUntil: null } : before);
+export async function publishIfDue(tx, id) {
+  const post = await findPost(tx, id);
+  if (post?.state === 'scheduled' && isDue(post)) await savePost(tx, post, post);
+}
+
+export async function endLapsedPin(tx, id) {
+  const post = await findPost(tx, id);
+  if (post && hasLapsedPin(post)) await savePost(tx, post, { ...post, pinned: false, pinnedUntil: null });
 }

@@ -7,6 +7,7 @@ export default {
     { route: '(staff)/staff/news/[id]', id: outage },
     { route: '(staff)/staff/news/[id]', id: outage, press: 'newsStaff:actions.update' },
     { route: '(staff)/staff/news/edit', query: (records) => `id=${records.outage.id}` },
+    { route: '(staff)/staff/news/preview', query: (records) => `id=${records.outage.id}` },
     { route: '(staff)/staff/news/edit', press: 'newsStaff:useTemplate' },
   ],
 };

@@ -1,16 +1,12 @@
 import { HOUR_MS } from '@ras/rules/durations';
-import { printToFileAsync } from 'expo-print';
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { signOut, signInWithCode } from '@/services/auth';
+import { saveDraft } from '@/services/drafts';
 import { useSession } from '@/stores/session';
 import { pass } from '@/testing/app';
-import { folderUri, phone } from '@/testing/phone';
 import { addAccount, server } from '@/testing/server';
-
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PHONE = '+79120000001';
 const inHours = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
@@ -40,10 +36,10 @@ async function press(role, name) {
   await settle();
 }
 
-async function start(role, initialUrl) {
+async function start(role, initialUrl, { items = [post], editions = { water: 7 } } = {}) {
   jest.useFakeTimers();
-  server.routes['GET /news'] = () => ({ items: [post], next: null });
-  server.routes['GET /news/unread'] = () => ({ editions: { water: 7 } });
+  server.routes['GET /news'] = () => ({ items, next: null });
+  server.routes['GET /news/unread'] = () => ({ editions });
   addAccount(PHONE).user.role = role;
   await signInWithCode(PHONE, '000000');
   // As at a cold start, the session is still to be read from the keychain.
@@ -65,19 +61,57 @@ test('on a phone, the outage on Home opens its post, marks it read and dials its
   expect(openURL).toHaveBeenCalledWith('tel:+79123456789');
 });
 
-test('on a phone, the manager shares the lobby notice as a PDF and previews an edit', async () => {
-  const uri = `${folderUri('cache')}/Print/random.pdf`;
-  phone.files.set(uri, 900);
-  printToFileAsync.mockResolvedValue({ uri, numberOfPages: 1 });
-  server.routes['GET /news/water/reach'] = () => ({ post, apartments: 2, readIn: 1, unread: [], texts: {} });
+test('on a phone, the manager shares a post as text with its link, and previews an edit', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const managed = { ...post, version: 'a', apartmentList: null };
+  const texts = { isSetUp: true, sent: 1, failed: 1, failedPhones: ['+79120000002'] };
+  server.routes['GET /news/water/reach'] = () => ({
+    post: managed,
+    apartments: 2,
+    readIn: 1,
+    unread: [],
+    texts,
+  });
   await start('manager', '/staff/news/water');
+  expect(screen.getByText('Texts that could not be sent: 1')).toBeTruthy();
+  expect(screen.getByText(/912.000-00-02/)).toBeTruthy();
 
-  await press('button', 'Share the notice');
-  expect(printToFileAsync.mock.calls[0][0].html).toContain('<h1>Valve</h1>');
-  const [shared, { mimeType }] = shareAsync.mock.calls[0];
-  expect([phone.files.get(shared), mimeType]).toEqual([900, 'application/pdf']);
+  await press('button', 'Share as text');
+  expect(share.mock.calls[0][0].message).toMatch(/^Valve\n[^]*\nhttps:\/\/dom\.example\/app\/news\/water$/);
 
   await press('button', 'Edit');
   await press('button', 'Preview');
   expect(screen.getByText('Nobody is notified')).toBeTruthy();
+});
+
+test('a post from before the link has no dot, and opening it still tells the server', async () => {
+  server.routes['POST /news/water/read'] = jest.fn();
+  await start('resident', '/news/water', { editions: {} });
+  expect(server.routes['POST /news/water/read']).toHaveBeenCalledTimes(1);
+});
+
+test('a kind or a service that the app does not know is drawn in neutral words', async () => {
+  const items = [
+    { ...post, service: 'internet' },
+    { ...post, id: 'poll', kind: 'poll', title: 'Vote', updates: [] },
+  ];
+  await start('resident', '/', { items });
+  expect(screen.getByText('An outage is under way')).toBeTruthy();
+  act(() => router.push('/news/poll'));
+  await settle();
+  expect(screen.getByRole('heading', { name: 'Other' })).toBeTruthy();
+});
+
+test('a first-release draft with an impossible year opens in the editor', async () => {
+  await start('manager', '/staff/news');
+  const draft = {
+    kind: 'outage',
+    title: 'Old',
+    clientId: 'a',
+    startsAt: { date: '20277-01-20', time: '09:00' },
+  };
+  await act(() => saveDraft(useSession.getState().userId, 'post:new', draft));
+  await press('button', 'Continue the draft');
+  await press('button', 'Preview');
+  expect(screen.getByText('Check the year.')).toBeTruthy();
 });

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
-import { useToday } from '@/hooks/useToday';
-import { printHtml, shareHtml } from '@/services/device/sharing';
+import { printHtml } from '@/services/device/sharing';
 import { goBack } from '@/services/navigation';
 import { lobbyNotice } from '@/services/news/notice';
+import { sharePost } from '@/services/news/passing-on';
 import { editPost, withdrawPost } from '@/services/news/staff';
 
 export function usePostActions(post) {
   const { t } = useTranslation('newsStaff');
-  const today = useToday();
   const settings = useSettings();
 
   const actions = {
-    print: () => printHtml(lobbyNotice(post, settings)),
-    share: () => shareHtml({ name: `notice-${today}`, html: lobbyNotice(post, settings) }),
-    async unpin() {
-      await editPost(post.id, { pinned: false });
+    print: async () => printHtml(await lobbyNotice(post, settings)),
+    share: () => sharePost(post, settings),
+    async unpin(clientId) {
+      await editPost(post.id, { clientId, version: post.version, pinned: false });
       return t('done.unpinned');
     },
     async withdraw() {
@@ -34,7 +33,8 @@ export function usePostActions(post) {
   };
   const { start, running } = useAction({
     question: (name) => name === 'withdraw' && withdrawal,
-    run: (name) => actions[name](),
+    run: (name, { clientId }) => actions[name](clientId),
+    namespace: 'newsStaff',
   });
   /** The props of an action's button. */
   return (name) => ({

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { useMe } from '@/hooks/useMe';
 import { reportCrash } from '@/services/device/crash-reports';
 import { isForeground, onForegroundChange } from '@/services/device/foreground';
 import { listedPosts, postQuery } from '@/services/news';
@@ -16,7 +17,11 @@ export function usePost(id) {
   const post = isGone ? undefined : (kept ?? data ?? listedPosts().find((listed) => listed.id === id));
 
   const { isUnread } = useUnread();
-  const edition = post && isUnread(post) ? post.edition : null;
+  // A post from before a person's link has no dot, and the manager must still learn that they saw it.
+  const apartments = useMe().data?.apartments ?? [];
+  const predatesLink =
+    apartments.length > 0 && apartments.every(({ linkedAt }) => post?.edition < Date.parse(linkedAt));
+  const edition = post && (isUnread(post) || predatesLink) ? post.edition : null;
   useFocusEffect(
     useCallback(() => {
       if (!edition) return undefined;

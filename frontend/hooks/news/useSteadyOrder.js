@@ -1,3 +1,4 @@
+import { placeOf } from '@ras/rules/news';
 import { useRef, useState } from 'react';
 
 const TOP_SLACK = 8;
@@ -5,8 +6,8 @@ const TOP_SLACK = 8;
 function inHeldOrder(held, posts) {
   const current = new Map(posts.map((post) => [post.id, post]));
   const heldIds = new Set(held.map((post) => post.id));
-  const oldest = held.at(-1)?.publishedAt;
-  const below = posts.filter((post) => !heldIds.has(post.id) && !(post.publishedAt > oldest));
+  const oldest = held.at(-1) && placeOf(held.at(-1));
+  const below = posts.filter((post) => !heldIds.has(post.id) && !(placeOf(post) > oldest));
   return [...held.map((post) => current.get(post.id)).filter(Boolean), ...below];
 }
 

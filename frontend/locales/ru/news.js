@@ -1,7 +1,7 @@
 const outageOf = (name, genitive, accusative) => ({
   name,
   planned: `Не будет ${genitive}`,
-  running: `Нет ${genitive} до {{time}}`,
+  running: `Нет ${genitive}`,
   ended: `Отключали ${accusative}`,
   restored: `Снова есть ${name.toLowerCase()}`,
 });
@@ -25,6 +25,18 @@ export default {
   urgent: 'Срочно',
   edited: 'изменено {{time}}',
   entrances: 'Подъезды {{number}}',
+  apartments: 'Квартиры: {{list}}',
+  chosenApartments: 'Отдельные квартиры',
+  from: 'с {{time}}',
+  since: 'с {{time}}',
+  until: 'до {{time}}',
+  tools: { calendar: 'Добавить в календарь', share: 'Поделиться' },
+  copied: 'Текст скопирован. Вставьте его в сообщение.',
+  documents: {
+    size: 'Документ, {{size}} МБ',
+    opening: 'Открываем…',
+    inApp: 'Документы в приложении: {{names}}',
+  },
   wholeBuilding: 'Весь дом',
   kinds: { notice: 'Объявление', outage: 'Отключение', meeting: 'Собрание' },
   chips: {
@@ -42,10 +54,16 @@ export default {
     electricity: outageOf('Электричество', 'электричества', 'электричество'),
     heating: outageOf('Отопление', 'отопления', 'отопление'),
     gas: outageOf('Газ', 'газа', 'газ'),
+    other: {
+      planned: 'Будет отключение',
+      running: 'Идёт отключение',
+      ended: 'Было отключение',
+      restored: 'Всё снова работает',
+    },
     lift: {
       name: 'Лифт',
       planned: 'Лифт не будет работать',
-      running: 'Лифт не работает до {{time}}',
+      running: 'Лифт не работает',
       ended: 'Лифт останавливали',
       restored: 'Лифт снова работает',
     },

@@ -1,11 +1,34 @@
 import { printAsync } from 'expo-print';
-import { Linking } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 import { useFeedback } from '@/stores/feedback';
+import { phone } from '@/testing/phone';
 import { openLink } from './links';
-import { printHtml } from './sharing';
+import { openFile, printHtml, saveFile } from './sharing';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.useFakeTimers();
+
+const pdf = { name: 'a/b#1.pdf', mimeType: 'application/pdf', content: 'x' };
+
+test('a share sheet that never settles keeps nobody waiting, and one that fails says so', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  const saving = saveFile(pdf);
+  await jest.advanceTimersByTimeAsync(1000);
+  await saving;
+  expect(shareAsync.mock.lastCall[0]).toMatch(/cache\/a_b_1\.pdf$/);
+  shareAsync.mockRejectedValueOnce(new Error('No room'));
+  await expect(saveFile(pdf)).rejects.toThrow('No room');
+});
+
+test('Android opens a file in its viewer; with none, and on iOS, the share sheet takes it', async () => {
+  shareAsync.mockClear();
+  await openFile(pdf);
+  await openFile({ ...pdf, mimeType: 'application/x-unheard-of' });
+  const counts = [phone.intents.length, shareAsync.mock.calls.length];
+  expect(counts).toEqual(Platform.OS === 'android' ? [1, 1] : [0, 2]);
+});
 
 test('closing the print window is no failure, but a broken printer is', async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });

@@ -11,51 +11,61 @@ import {
   updateCached,
 } from '../cache';
 import { serverNow } from '../clock';
+import { reportCrash } from '../device/crash-reports';
+import { removeDocument } from '../device/documents-kept';
 import { getJson } from '../http';
 import { prefetchPhotos } from '../photos';
+import { newsKeys } from './keys';
 
 const POSTS_KEPT = 200;
 const IMAGES_KEPT = 20;
 // Even at the longest, this many posts fit one row of the phone's storage.
 const RECENT_PAGE = 50;
-const LISTS = ['news', 'list'];
 
 const isEnough = (pages) => listItems({ pages }).filter((post) => !post.pinned).length >= POSTS_KEPT;
 
 /** The part of the feed that is kept on the phone: every pinned post and the newest of the rest. */
 export const recentPostsQuery = {
-  ...pagedList([...LISTS, 'recent'], '/news', { limit: RECENT_PAGE }),
+  ...pagedList(newsKeys.recent, '/news', { limit: RECENT_PAGE }),
   ...keptOffline(PRIORITY.high),
   getNextPageParam: (page, pages) => (isEnough(pages) ? null : page.next),
 };
 
 /** Goes on where the kept part ends, once the reader scrolls that far. */
 export const olderPostsQuery = (cursor) => ({
-  ...pagedList([...LISTS, 'older', cursor], '/news', { limit: 100 }),
+  ...pagedList(newsKeys.older(cursor), '/news', { limit: 100 }),
   initialPageParam: cursor,
   enabled: (query) => query.state.data !== undefined,
   staleTime: Infinity,
 });
 
 export const foundPostsQuery = (filter) =>
-  pagedList([...LISTS, 'found', filter], '/news', { ...filter, limit: 50 });
+  pagedList(newsKeys.found(filter), '/news', { ...filter, limit: 50 });
 
 export const postQuery = (id) => ({
-  queryKey: ['news', 'post', id],
+  queryKey: newsKeys.post(id),
   queryFn: () => getJson(`/news/${encodeURIComponent(id)}`),
 });
 
-export const STAFF_VIEWS = ['news', 'staff'];
-export const refreshStaffViews = () => refresh(STAFF_VIEWS);
+export const refreshStaffViews = () => refresh(newsKeys.staff);
 
 export const listedPosts = () =>
-  queryClient.getQueriesData({ queryKey: LISTS }).flatMap(([, data]) => listItems(data));
+  queryClient.getQueriesData({ queryKey: newsKeys.lists }).flatMap(([, data]) => listItems(data));
 
 const recentPosts = () => listItems(queryClient.getQueryData(recentPostsQuery.queryKey));
 
+/** Removes the kept copies of a post's documents, but for those that it still has. */
+function dropDocuments(id, left = []) {
+  const known = listedPosts().find((post) => post.id === id) ?? queryClient.getQueryData(newsKeys.post(id));
+  for (const { key } of known?.files ?? []) {
+    if (!left.some((file) => file.key === key)) removeDocument(key).catch(reportCrash);
+  }
+}
+
 export function keepPost(post) {
+  dropDocuments(post.id, post.files);
   updateCached(
-    LISTS,
+    newsKeys.lists,
     changeItems((items) => items.map((item) => (item.id === post.id ? post : item))),
   );
   updateCached(postQuery(post.id).queryKey, post);
@@ -70,8 +80,9 @@ export function keepPost(post) {
 }
 
 export function forgetPost(id) {
+  dropDocuments(id);
   updateCached(
-    LISTS,
+    newsKeys.lists,
     changeItems((items) => items.filter((post) => post.id !== id)),
   );
   queryClient.resetQueries({ queryKey: postQuery(id).queryKey });

@@ -1,49 +1,57 @@
-import { escapeHtml } from '@ras/rules/text';
-import { formatDate, formatTime } from '../format';
+import { isOutageOver } from '@ras/rules/news';
+import { appAddress } from '../building/address';
+import { serverNow } from '../clock';
+import { formatDate } from '../format';
+import { http } from '../http';
 import i18n from '../i18n';
-import { entrancesText } from './words';
+import { markup, printablePage, trusted } from '../print';
+import { qrSvg } from '../qr';
+import { lastingFacts, lastingText } from './passing-on';
 
 const STYLE = `
-  @page { size: A4; margin: 10mm; }
-  body { font: 17pt/1.4 Arial, sans-serif; margin: 8mm; overflow-wrap: anywhere; }
-  p { white-space: pre-wrap; margin: 0 0 7mm; }
+  body { font-size: 17pt; }
+  p { margin: 0 0 6mm; }
   header { border-bottom: 2pt solid; padding-bottom: 3mm; font-size: 14pt; font-weight: bold; }
-  h1 { font-size: 34pt; line-height: 1.15; margin: 10mm 0 8mm; }
-  .facts { border: 3pt solid; padding: 5mm; font-size: 21pt; font-weight: bold; }
-  footer { border-top: 1pt solid; padding-top: 3mm; font-size: 12pt; break-inside: avoid; }
+  h1 { font-size: 32pt; line-height: 1.15; margin: 8mm 0 6mm; }
+  img { display: block; max-width: 100%; max-height: 60mm; margin: 0 auto 6mm; }
+  .facts { border: 3pt solid; padding: 4mm 5mm; font-size: 21pt; line-height: 1.25; font-weight: bold; }
+  footer { display: flex; gap: 4mm; align-items: center; border-top: 1pt solid; padding-top: 2mm; font-size: 12pt; break-inside: avoid; }
+  footer p { margin: 0; }
+  footer svg { flex: none; width: 34mm; height: 34mm; }
 `;
 
-const lines = (texts, separator = '\n') => escapeHtml(texts.filter(Boolean).join(separator));
-
-// Paper hangs for days, so it never says "today" or "tomorrow".
-const fullTime = (instant) => `${formatDate(instant, { year: true })}, ${formatTime(instant)}`;
-
-function factsOf({ kind, service, startsAt, endsAt, restoredAt, entrances }) {
-  const when =
-    kind === 'outage'
-      ? [
-          i18n.t(`news:outage.${service}.${restoredAt ? 'restored' : 'planned'}`),
-          i18n.t('newsStaff:notice.from', { time: fullTime(startsAt) }),
-          i18n.t('newsStaff:notice.until', { time: fullTime(restoredAt ?? endsAt) }),
-        ]
-      : [startsAt && fullTime(startsAt)];
-  return lines([...when, entrances && entrancesText(entrances)]);
+/** A printed page can't send the token, so the picture goes into it whole. */
+async function embeddedImage(key) {
+  const { data } = await http.get(`/media/${encodeURIComponent(key)}`, { responseType: 'blob' });
+  const reader = new FileReader();
+  await new Promise((resolve, reject) => {
+    Object.assign(reader, { onload: resolve, onerror: reject }).readAsDataURL(data);
+  });
+  return reader.result;
 }
 
-/** A post as one sheet for the lobby, in large black type. */
-export function lobbyNotice(post, { associationName, contactText }) {
-  const facts = factsOf(post);
-  const updates = post.updates.filter(({ text }) => text).map(({ at, text }) => `${fullTime(at)}: ${text}`);
-  const published = formatDate(post.publishedAt ?? post.publishAt, { year: true });
-  return `<!doctype html>
-<html lang="${i18n.language}">
-<head><meta charset="utf-8"><title>${escapeHtml(post.title)}</title><style>${STYLE}</style></head>
-<body>
-<header>${lines([associationName, post.urgent && i18n.t('news:urgent')], ' · ')}</header>
-<h1>${escapeHtml(post.title)}</h1>
-${facts && `<p class="facts">${facts}</p>`}
-<p>${lines([post.body, ...updates], '\n\n')}</p>
-<footer><p>${lines([contactText, published])}</p></footer>
-</body>
-</html>`;
+/** A post as a sheet for the lobby, in large black type. */
+export async function lobbyNotice(post, settings) {
+  const image = post.imageKey && (await embeddedImage(post.imageKey));
+  const facts = lastingFacts(post);
+  const address = appAddress(settings);
+  const isUrgent = post.urgent && !isOutageOver(post, serverNow());
+  const header = [settings.associationName, isUrgent && i18n.t('news:urgent')];
+  const footer = [
+    i18n.t('newsStaff:notice.app'),
+    address,
+    settings.contactText,
+    formatDate(post.publishedAt ?? post.publishAt, { year: true }),
+  ];
+  return printablePage({
+    title: post.title,
+    style: STYLE,
+    body: markup`
+<header>${header.filter(Boolean).join(' · ')}</header>
+<h1>${post.title}</h1>
+${facts && markup`<p class="facts">${facts}</p>`}
+<p>${lastingText(post)}</p>
+${image && markup`<img alt="" src="${image}">`}
+<footer>${trusted(qrSvg(address))}<p>${footer.filter(Boolean).join('\n')}</p></footer>`,
+  });
 }

@@ -1,33 +1,54 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { pagedList } from '../cache';
-import { getJson, sendJson } from '../http';
-import { refreshStaffViews, STAFF_VIEWS } from './index';
+import { DOCUMENT_LIMITS } from '@ras/rules/news-input';
+import { pagedList, refresh, updateCached } from '../cache';
+import { refusal } from '../delivery/request-error';
+import { getJson, postFile, sendJson } from '../http';
+import { refreshStaffViews } from './index';
+import { newsKeys } from './keys';
 
 // Residents' reading raises no event for staff, so these figures are asked for again while on screen.
 const LIVE = { staleTime: 0, refetchInterval: 20 * SECOND_MS };
 
-export const managedPostsQuery = { ...pagedList([...STAFF_VIEWS, 'posts'], '/news/managed'), staleTime: 0 };
+export const managedPostsQuery = { ...pagedList(newsKeys.managed, '/news/managed'), staleTime: 0 };
 
 export const reachQuery = (id) => ({
-  queryKey: [...STAFF_VIEWS, 'reach', id],
+  queryKey: newsKeys.reach(id),
   queryFn: () => getJson(`/news/${encodeURIComponent(id)}/reach`),
   ...LIVE,
 });
 
 export const entrancesQuery = {
-  queryKey: ['building', 'entrances'],
+  queryKey: newsKeys.entrances,
   queryFn: async () => (await getJson('/entrances')).items,
+  staleTime: 0,
 };
 
-export const audienceQuery = (entrances) => ({
-  queryKey: ['building', 'audience', entrances],
+export const audienceQuery = ({ entrances, apartmentList, postId }) => ({
+  queryKey: newsKeys.audience({ entrances, apartmentList, postId }),
   queryFn: () =>
-    getJson(`/news/audience?${(entrances ?? []).map((entrance) => `entrances=${entrance}`).join('&')}`),
+    getJson(`/news/audience?${(entrances ?? []).map((entrance) => `entrances=${entrance}`).join('&')}`, {
+      apartmentList: apartmentList ?? undefined,
+      postId,
+    }),
+  staleTime: 0,
 });
 
 const change = (method, url, data) => sendJson(method, url, data).finally(refreshStaffViews);
 
+/** The next form must start from the version that this one made, before any refetch. */
+function remember(post) {
+  updateCached(newsKeys.reach(post.id), (reach) => ({ ...reach, post }));
+  refresh(newsKeys.post(post.id));
+  return post;
+}
+
 export const createPost = (fields) => change('POST', '/news', fields);
-export const editPost = (id, fields) => change('PATCH', `/news/${id}`, fields);
+export const editPost = (id, fields) => change('PATCH', `/news/${id}`, fields).then(remember);
 export const withdrawPost = (id) => change('DELETE', `/news/${id}`);
-export const addOutageUpdate = (id, fields) => change('POST', `/news/${id}/updates`, fields);
+export const addOutageUpdate = (id, fields) => change('POST', `/news/${id}/updates`, fields).then(remember);
+
+/** Takes what `pickDocument` gave, and gives `{ key, name, bytes }`. */
+export async function uploadDocument({ size, file }) {
+  if (size > DOCUMENT_LIMITS.bytes) throw refusal(413, { code: 'document_too_large' });
+  return postFile('/media?as=document', file);
+}

@@ -1,7 +1,9 @@
+import { isOutageOver } from '@ras/rules/news';
 import { isStaff } from '@ras/rules/roles';
 import { queryClient, refresh } from '../cache';
-import i18n from '../i18n';
+import { serverNow } from '../clock';
 import { forgetPost, keepPost, listedPosts, prefetchPosts, refreshStaffViews } from './index';
+import { newsKeys } from './keys';
 import {
   keepCountCurrent,
   noteRead,
@@ -12,7 +14,7 @@ import {
   unreadNow,
   unreadQuery,
 } from './unread';
-import { excerptOf, postUrl, updateHeadline } from './words';
+import { postUrl, summaryOf } from './words';
 
 // More than a tray shows apart; a longer backlog is one summary.
 const TRAY_SIZE = 20;
@@ -23,12 +25,6 @@ function takeNews(post) {
   refreshStaffViews();
 }
 
-function bodyOf(post) {
-  const update = post.updates.at(-1);
-  const text = update ? [updateHeadline(update), update.text].filter(Boolean).join('. ') : post.body;
-  return excerptOf(post.urgent ? `${i18n.t('news:urgent')}. ${text}` : text);
-}
-
 const announce = (post) =>
   post.read
     ? []
@@ -37,9 +33,9 @@ const announce = (post) =>
           id: notificationId(post.id, post.edition),
           category: 'news',
           title: post.title,
-          body: bodyOf(post),
+          body: summaryOf(post, serverNow()),
           url: postUrl(post),
-          urgent: post.urgent,
+          urgent: post.urgent && !isOutageOver(post, serverNow()),
         },
       ];
 
@@ -69,11 +65,19 @@ export default {
       noteRead({ id, edition: Infinity });
       refreshStaffViews();
     },
-    'news.planned': refreshStaffViews,
+    'news.planned': ({ id }) => {
+      refresh(newsKeys.post(id));
+      refreshStaffViews();
+    },
     'news.read': noteRead,
   },
   notifications: {
     'news.published': announce,
+    // Restored with no new notification: the one in the tray would still say that it is off.
+    'news.changed': (post) =>
+      post.restoredAt && post.edition < Date.parse(post.restoredAt)
+        ? [{ withdraw: notificationId(post.id) }]
+        : [],
     'news.renewed': (post) => [{ withdraw: notificationId(post.id) }, ...announce(post)],
     'news.withdrawn': ({ id }) => ({ withdraw: notificationId(id) }),
     'news.read': withdrawRead,

@@ -1,16 +1,17 @@
 import { useOutboxStore } from '@/stores/outbox';
-import { keptOffline, PRIORITY, queryClient, updateCached } from '../cache';
+import { keptOffline, onCached, PRIORITY, queryClient, updateCached } from '../cache';
 import { getJson } from '../http';
 import { getMe, meQuery, onMeChange } from '../me';
 import { enqueue, markStep, outboxItems } from '../outbox';
 import { PushService } from '../push';
+import { newsKeys } from './keys';
 
 // Every dot and count comes from one map, `{ postId: edition }`, less the marks that wait in the outbox.
 // A mark is `{ id, edition }` for one post, or `{ upTo }` for all of them.
 export const READ_MARK = 'newsRead';
 
 export const unreadQuery = {
-  queryKey: ['news', 'unread'],
+  queryKey: newsKeys.unread,
   queryFn: async () => (await getJson('/news/unread')).editions,
   ...keptOffline(PRIORITY.essential),
 };
@@ -69,11 +70,5 @@ export function keepCountCurrent() {
     if (me && me.unreadNews !== unreadNews) updateCached(meQuery.queryKey, { ...me, unreadNews });
   }
   recount();
-  return [
-    onMeChange(recount),
-    useOutboxStore.subscribe(recount),
-    queryClient.getQueryCache().subscribe(({ query, action }) => {
-      if (action?.type === 'success' && query.queryKey[1] === 'unread') recount();
-    }),
-  ];
+  return [onMeChange(recount), useOutboxStore.subscribe(recount), onCached(newsKeys.unread, recount)];
 }

@@ -1,4 +1,4 @@
-import { outageState } from '@ras/rules/news';
+import { isOutageOver, latestNote, outageState } from '@ras/rules/news';
 import { formatDateTime, formatDay, formatMoment, formatRange, formatTime } from '../format';
 import i18n from '../i18n';
 
@@ -8,6 +8,7 @@ const KIND_LOOKS = {
   meeting: { icon: 'people-outline', tone: 'info' },
   outage: { icon: 'construct-outline', tone: 'warning' },
 };
+const UNKNOWN_LOOK = { icon: 'newspaper-outline', tone: 'neutral' };
 const SERVICE_ICONS = {
   hot_water: 'water',
   cold_water: 'water-outline',
@@ -25,10 +26,12 @@ export const OUTAGE_TONES = {
   restored: 'brand',
 };
 
-export const lookOf = ({ kind, service }) => ({
-  icon: SERVICE_ICONS[service] ?? KIND_LOOKS[kind].icon,
-  tone: KIND_LOOKS[kind].tone,
-});
+export function lookOf({ kind, service }) {
+  const { icon, tone } = KIND_LOOKS[kind] ?? UNKNOWN_LOOK;
+  return { icon: SERVICE_ICONS[service] ?? icon, tone };
+}
+
+export const kindName = (kind) => i18n.t([`news:kinds.${kind}`, 'unknownValue']);
 
 export const postUrl = ({ id }) => `/news/${id}`;
 
@@ -42,17 +45,35 @@ export function excerptOf(text) {
   return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
 }
 
-/** `No hot water until 18:00`, and the like for the other states. */
-export function outageHeadline(post, now) {
-  const state = outageState(post, now);
-  const phrase = state === 'near' ? 'planned' : state;
-  return i18n.t(`news:outage.${post.service}.${phrase}`, { time: formatMoment(post.endsAt, now) });
+export const outagePhrase = ({ service }, state) =>
+  i18n.t([service, 'other'].map((name) => `news:outage.${name}.${state === 'near' ? 'planned' : state}`));
+
+function outageTime({ startsAt, endsAt, restoredAt }, state, now) {
+  if (state === 'running') return i18n.t('news:until', { time: formatMoment(endsAt, now) });
+  if (state === 'restored') return i18n.t('news:since', { time: formatMoment(restoredAt, now) });
+  return formatRange(startsAt, endsAt, now);
 }
 
-/** When a meeting starts, or from when to when an outage lasts. */
-export function eventTime({ kind, startsAt, endsAt, restoredAt }, now) {
-  if (kind === 'meeting') return `${formatDay(startsAt, { weekday: true, now })}, ${formatTime(startsAt)}`;
-  return formatRange(startsAt, restoredAt > startsAt ? restoredAt : endsAt, now);
+/** What every screen says of an outage or a meeting, such as `No hot water` and `until 18:00`. Null for others. */
+export function eventWords(post, now) {
+  const state = outageState(post, now);
+  if (state)
+    return { what: outagePhrase(post, state), when: outageTime(post, state, now), tone: OUTAGE_TONES[state] };
+  if (post.kind !== 'meeting' || !post.startsAt) return null;
+  const when = `${formatDay(post.startsAt, { weekday: true, now })}, ${formatTime(post.startsAt)}`;
+  return { what: kindName(post.kind), when, tone: lookOf(post).tone };
+}
+
+/** The line under a notification's title. It tells the post's state now, whatever led to it. */
+export function summaryOf(post, now) {
+  const event = eventWords(post, now);
+  const joint = ['running', 'restored'].includes(outageState(post, now)) ? ' ' : ': ';
+  const parts = [
+    post.urgent && !isOutageOver(post, now) && i18n.t('news:urgent'),
+    event && event.what + joint + event.when,
+    post.updates.length > 0 ? latestNote(post) : post.body,
+  ];
+  return excerptOf(parts.filter(Boolean).join('. '));
 }
 
 export function updateHeadline({ restored, endsAt }) {
@@ -60,7 +81,16 @@ export function updateHeadline({ restored, endsAt }) {
   return endsAt ? i18n.t('news:update.newEnd', { time: formatDateTime(endsAt) }) : i18n.t('news:update.note');
 }
 
-export const entrancesText = (entrances) =>
-  entrances
-    ? i18n.t(entrances.length > 1 ? 'news:entrances' : 'entrance', { number: entrances.join(', ') })
-    : i18n.t('news:wholeBuilding');
+export const isForEveryone = (post) => !post.entrances && !post.isForChosen;
+
+/** Only a manager is sent the `apartmentList`. */
+export function audienceText(post) {
+  const { entrances, isForChosen, apartmentList: list } = post;
+  if (isForEveryone(post)) return i18n.t('news:wholeBuilding');
+  const parts = [
+    entrances &&
+      i18n.t(entrances.length > 1 ? 'news:entrances' : 'entrance', { number: entrances.join(', ') }),
+    isForChosen && (list ? i18n.t('news:apartments', { list }) : i18n.t('news:chosenApartments')),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

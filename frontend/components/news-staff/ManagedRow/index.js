@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import PostMarks from '@/components/news/PostMarks';
 import ListRow from '@/components/ui/ListRow';
 import { formatDateTime, formatRelative } from '@/services/format';
-import { entrancesText, lookOf } from '@/services/news/words';
+import { audienceText, lookOf } from '@/services/news/words';
 
 export default function ManagedRow({ post, now }) {
   const { t } = useTranslation('newsStaff');
-  const { publishedAt, publishAt, entrances, reach } = post;
+  const { publishedAt, publishAt, reach } = post;
   const { icon, tone } = publishedAt ? lookOf(post) : { icon: 'time-outline', tone: 'neutral' };
-  const notes = [publishedAt && formatRelative(publishedAt, now), entrancesText(entrances)];
+  const notes = [publishedAt && formatRelative(publishedAt, now), audienceText(post)];
   return (
     <ListRow
       icon={icon}

@@ -5,24 +5,31 @@ import TimeField from '@/components/ui/TimeField';
 import { useCramped } from '@/hooks/useCramped';
 import styles from './styles';
 
-/** A date and a time side by side. `name` picks their labels, and `problem` shows under the half at fault. */
-export default function MomentField({ name, value, onChange, problem }) {
+/**
+ * A date and a time side by side, bound to one value of `form`. Its error shows under the half at fault.
+ * `implies` are the switches that a typed moment relies on, whatever becomes of the saved post meanwhile.
+ */
+export default function MomentField({ form, name, implies }) {
   const { t } = useTranslation('newsStaff');
   const cramped = useCramped();
-  const error = problem ? t(`problems.${problem}`) : undefined;
+  const value = form.values[name];
+  const error = form.errorOf(name);
+  const lacksTime = value.date && !value.time;
+  const change = (half) => form.change({ [name]: { ...value, ...half }, ...implies });
   return (
     <Stack gap="ms" style={!cramped && styles.row}>
       <DateField
         label={t(`fields.${name}`)}
         value={value.date}
-        onChange={(date) => onChange({ ...value, date })}
-        error={value.date && !value.time ? undefined : error}
+        onChange={(date) => change({ date })}
+        onProblem={(problem) => form.setUnreadable(name, problem)}
+        error={lacksTime ? undefined : error}
         style={!cramped && styles.date}
       />
       <TimeField
         label={t(`times.${name}`)}
         value={value.time}
-        onChange={(time) => onChange({ ...value, time })}
+        onChange={(time) => change({ time })}
         error={value.time ? undefined : error}
         style={!cramped && styles.time}
       />

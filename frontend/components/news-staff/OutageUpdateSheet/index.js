@@ -2,59 +2,44 @@ import { UPDATE_LIMITS } from '@ras/rules/news-input';
 import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/modals/Sheet';
 import MomentField from '@/components/news-staff/MomentField';
-import Button from '@/components/ui/Button';
 import Chips from '@/components/ui/Chips';
-import Field from '@/components/ui/Field';
-import Notice from '@/components/ui/Notice';
+import FormActions from '@/components/ui/FormActions';
+import FormField from '@/components/ui/FormField';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { useOutageUpdate } from '@/hooks/news-staff/useOutageUpdate';
-import { errorText } from '@/services/format';
 import { showToast } from '@/stores/feedback';
 
-const TYPES = ['newEnd', 'restored', 'note'];
+// Each type with the key of its label.
+const WHILE_OFF = { newEnd: 'newEnd', restored: 'restored', note: 'note' };
+const ONCE_RESTORED = { note: 'note', newEnd: 'offAgain' };
 
 export default function OutageUpdateSheet({ post, onClose }) {
   const { t } = useTranslation('newsStaff');
-  const { form, change, problems, sending, send } = useOutageUpdate(post, () => {
+  const form = useOutageUpdate(post, () => {
     onClose();
     showToast(t('done.updated'));
   });
-  const limit = UPDATE_LIMITS.text;
-  const footer = (
-    <>
-      {sending.error && <Notice tone="danger" text={errorText(sending.error, 'newsStaff')} />}
-      <Button label={t('publish')} busy={sending.isPending} onPress={send} />
-    </>
-  );
+  const types = Object.entries(post.restoredAt ? ONCE_RESTORED : WHILE_OFF);
   return (
-    <Sheet visible onClose={onClose} title={t('update.title')} footer={footer}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t('update.title')}
+      footer={<FormActions form={form} label={t('publish')} />}
+    >
       <Chips
         label={t('update.title')}
-        options={TYPES.map((value) => ({ value, label: t(`update.${value}`) }))}
-        value={form.type}
-        onChange={(type) => change({ type })}
+        options={types.map(([value, key]) => ({ value, label: t(`update.${key}`) }))}
+        value={form.values.type}
+        onChange={(type) => form.change({ type })}
       />
-      {form.type === 'newEnd' && (
-        <MomentField
-          name="endsAt"
-          value={form.endsAt}
-          problem={problems.endsAt}
-          onChange={(endsAt) => change({ endsAt })}
-        />
-      )}
-      <Field
-        multiline
-        label={t('update.text')}
-        limit={limit}
-        value={form.text}
-        onChangeText={(text) => change({ text })}
-        error={problems.text ? t(`problems.${problems.text}`, { limit }) : undefined}
-      />
+      {form.values.type === 'newEnd' && <MomentField form={form} name="endsAt" />}
+      <FormField multiline form={form} name="text" label={t('update.text')} limit={UPDATE_LIMITS.text} />
       <SwitchRow
         label={t('fields.notify')}
         hint={t('hints.notify')}
-        value={form.notify}
-        onChange={(notify) => change({ notify })}
+        value={form.values.notify}
+        onChange={(notify) => form.change({ notify })}
       />
     </Sheet>
   );

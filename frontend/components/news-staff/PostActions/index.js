@@ -32,7 +32,7 @@ export default function PostActions({ post, now }) {
           onPress={() => router.push(postUrl(post))}
         />
         <Button {...minor} icon="print-outline" {...action('print')} />
-        <Button {...minor} icon="share-outline" {...action('share')} />
+        {post.publishedAt && <Button {...minor} icon="share-social-outline" {...action('share')} />}
         {isPinned(post, now) && <Button {...minor} icon="pin-outline" {...action('unpin')} />}
         <Button {...minor} variant="danger" icon="trash-outline" {...action('withdraw')} />
       </Stack>

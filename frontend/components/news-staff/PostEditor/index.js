@@ -1,79 +1,66 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import PostForm from '@/components/news-staff/PostForm';
-import PostPreview from '@/components/news-staff/PostPreview';
+import Content from '@/components/news-staff/PostForm/Content';
+import Delivery from '@/components/news-staff/PostForm/Delivery';
+import Documents from '@/components/news-staff/PostForm/Documents';
+import Templates from '@/components/news-staff/PostForm/Templates';
 import Button from '@/components/ui/Button';
-import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
+import { useDocumentPicker } from '@/hooks/news-staff/useDocumentPicker';
 import { usePostEditor } from '@/hooks/news-staff/usePostEditor';
-import { hapticError, hapticSuccess } from '@/services/device/haptics';
-import { errorText } from '@/services/format';
-import { showToast } from '@/stores/feedback';
+import { draftOf } from '@/hooks/useDraft';
+import { hapticError } from '@/services/device/haptics';
+import { usePreparingPhoto } from '@/stores/photos';
 
-/** Writing, then the preview. Nothing is sent before the manager has seen it and whom it reaches. */
+/** Nothing is sent from here: the manager first sees the post, and whom it reaches, in the preview. */
 export default function PostEditor({ post }) {
   const { t } = useTranslation('newsStaff');
-  const [isPreview, setPreview] = useState(false);
-  const editor = usePostEditor(post, (saved) => {
-    hapticSuccess();
-    showToast(post ? t('saved') : t(saved.publishedAt ? 'done.published' : 'done.scheduled'));
-    if (post) router.dismissTo(`/staff/news/${saved.id}`);
-    else router.replace(`/staff/news/${saved.id}`);
-  });
-  const { form, problems, saving, isPublished } = editor;
+  const editor = usePostEditor(post);
+  const { form, draftKey, audience } = editor;
+  const isPreparingPhoto = usePreparingPhoto(draftKey);
+  // The list may have changed while the file went up.
+  const picker = useDocumentPicker((file) =>
+    form.change({ files: [...(draftOf(draftKey)?.files ?? form.values.files), file] }),
+  );
 
-  function onceChecked(proceed) {
-    const isValid = editor.check();
-    setPreview(isValid);
-    if (isValid) proceed();
+  async function preview() {
+    if (await editor.check()) router.navigate(`/staff/news/preview${post ? `?id=${post.id}` : ''}`);
     else hapticError();
   }
 
-  if (isPreview) {
-    const label = isPublished ? t('save') : t(form.later ? 'schedule' : 'publish');
-    const footer = (
-      <>
-        {saving.error && <Notice tone="danger" text={errorText(saving.error, 'newsStaff')} />}
-        <Button
-          icon="send"
-          label={label}
-          busy={saving.isPending}
-          onPress={() => onceChecked(saving.mutate)}
-        />
-      </>
-    );
-    return (
-      <Screen key="preview" title={t('preview')} onBack={() => setPreview(false)} footer={footer}>
-        <PostPreview editor={editor} post={post} />
-      </Screen>
-    );
-  }
-
-  const faulty = Object.keys(problems).map((name) => t(`fields.${name}`));
+  const faulty = Object.keys({
+    ...form.errors,
+    ...(audience?.unknown.length > 0 && { apartmentList: true }),
+  });
   const footer = (
     <>
-      {faulty.length > 0 && (
+      {form.submitCount > 0 && faulty.length > 0 && (
         <Text variant="small" tone="danger" role="alert" numberOfLines={2}>
-          {t('check', { fields: faulty.join(', ') })}
+          {t('check', { fields: faulty.map((name) => t(`fields.${name}`)).join(', ') })}
         </Text>
       )}
       <Button
         icon="eye-outline"
         label={t('preview')}
-        busy={editor.isPreparingPhoto}
-        onPress={() => onceChecked(saving.reset)}
+        busy={isPreparingPhoto || picker.isUploading}
+        onPress={preview}
       />
     </>
   );
   return (
     <Screen
       title={t(post ? 'editPost' : 'newPost')}
-      subtitle={editor.hasDraft && t('draftSaved')}
+      subtitle={form.isEdited && t('draftSaved')}
       footer={footer}
     >
-      <PostForm editor={editor} postId={post?.id} />
+      {!post && <Templates form={form} />}
+      <Content editor={editor} />
+      <Documents form={form} picker={picker} />
+      <Delivery editor={editor} />
+      {form.isEdited && (
+        <Button variant="ghost" icon="trash-outline" label={t('discardDraft')} onPress={form.discard} />
+      )}
     </Screen>
   );
 }

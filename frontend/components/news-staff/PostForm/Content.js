@@ -8,15 +8,17 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Chips from '@/components/ui/Chips';
 import Field from '@/components/ui/Field';
+import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { openBlanks } from '@/services/news/draft';
 import { lookOf } from '@/services/news/words';
 import styles from './styles';
 
-function Blanks({ editor: { form, change, problems } }) {
+function Blanks({ form }) {
   const { t } = useTranslation('newsStaff');
-  const blanks = openBlanks(form);
+  const { answers } = form.values;
+  const blanks = openBlanks(form.values);
   if (blanks.length === 0) return null;
   return (
     <Card>
@@ -25,30 +27,25 @@ function Blanks({ editor: { form, change, problems } }) {
         <Field
           key={blank}
           label={`[${blank}]`}
-          value={form.answers[blank]}
-          onChangeText={(answer) => change({ answers: { ...form.answers, [blank]: answer } })}
-          error={problems.answers && !form.answers[blank].trim() ? t('required') : undefined}
+          value={answers[blank]}
+          onChangeText={(answer) => form.change({ answers: { ...answers, [blank]: answer } })}
+          error={form.errorOf('answers') && !answers[blank].trim() ? t('required') : undefined}
         />
       ))}
     </Card>
   );
 }
 
-export default function Content({ editor, postId }) {
+export default function Content({ editor }) {
   const { t } = useTranslation('newsStaff');
-  const { form, change, problems } = editor;
-  const moment = (name) => ({
-    name,
-    value: form[name],
-    problem: problems[name],
-    onChange: (value) => change({ [name]: value }),
-  });
+  const { form, post, draftKey, doubt } = editor;
+  const { values, change } = form;
   const text = (name, limit) => ({
     label: t(`fields.${name}`),
-    value: form[name],
+    value: values[name],
     limit,
     onChangeText: (value) => change({ [name]: value }),
-    error: problems[name] && t(`problems.${problems[name]}`, { limit }),
+    error: form.errorOf(name),
   });
 
   return (
@@ -60,27 +57,28 @@ export default function Content({ editor, postId }) {
           label: t(`news:kinds.${kind}`),
           icon: lookOf({ kind }).icon,
         }))}
-        value={form.kind}
+        value={values.kind}
         onChange={(kind) => change({ kind })}
       />
       <Field {...text('title', LIMITS.postTitle)} />
       <Field {...text('body', LIMITS.postBody)} multiline inputStyle={styles.body} />
-      <Blanks editor={editor} />
-      {form.kind === 'outage' && (
+      <Blanks form={form} />
+      {values.kind === 'outage' && (
         <Chips
           showLabel
           label={t('fields.service')}
           options={OUTAGE_SERVICES.map((value) => ({ value, label: t(`news:outage.${value}.name`) }))}
-          value={form.service}
+          value={values.service}
           onChange={(service) => change({ service })}
-          error={problems.service && t('problems.no_service')}
+          error={form.errorOf('service') && t('problems.no_service')}
         />
       )}
-      {form.kind !== 'notice' && <MomentField {...moment('startsAt')} />}
-      {form.kind === 'outage' && <MomentField {...moment('endsAt')} />}
-      {form.imageKey ? (
+      {values.kind !== 'notice' && <MomentField form={form} name="startsAt" />}
+      {values.kind === 'outage' && <MomentField form={form} name="endsAt" />}
+      {doubt && <Notice tone="warning" text={doubt} />}
+      {values.imageKey ? (
         <Stack row>
-          <PhotoThumb photoKey={form.imageKey} />
+          <PhotoThumb photoKey={values.imageKey} />
           <Button
             variant="secondary"
             compact
@@ -91,9 +89,9 @@ export default function Content({ editor, postId }) {
         </Stack>
       ) : (
         <PhotoPicker
-          id={editor.draftId}
-          returnTo={postId && `/staff/news/edit?id=${postId}`}
-          value={form.photos}
+          id={draftKey}
+          returnTo={post && `/staff/news/edit?id=${post.id}`}
+          value={values.photos}
           onChange={(photos) => change({ photos })}
         />
       )}

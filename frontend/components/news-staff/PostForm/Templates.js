@@ -7,7 +7,7 @@ import { TEMPLATES, templateValues } from '@/services/news/draft';
 import { lookOf } from '@/services/news/words';
 import { confirm } from '@/stores/feedback';
 
-export default function Templates({ editor: { form, change } }) {
+export default function Templates({ form }) {
   const { t } = useTranslation('newsStaff');
   const [open, setOpen] = useState(false);
 
@@ -17,8 +17,10 @@ export default function Templates({ editor: { form, change } }) {
       message: t('replace.message'),
       confirmLabel: t('replace.confirm'),
     };
-    if ((form.title || form.body) && !(await confirm(question))) return;
-    change(templateValues(name, { title: t(`templates.${name}.title`), body: t(`templates.${name}.body`) }));
+    if ((form.values.title || form.values.body) && !(await confirm(question))) return;
+    form.change(
+      templateValues(name, { title: t(`templates.${name}.title`), body: t(`templates.${name}.body`) }),
+    );
     setOpen(false);
   }
 

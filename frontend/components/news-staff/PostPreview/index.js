@@ -1,53 +1,48 @@
-import { urgentText } from '@ras/rules/news-input';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import PostView from '@/components/news/PostView';
-import Card from '@/components/ui/Card';
-import ListRow from '@/components/ui/ListRow';
-import { useSettings } from '@/hooks/useSettings';
-import { formatDateTime } from '@/services/format';
-import { fieldsOf } from '@/services/news/draft';
-import { entrancesText } from '@/services/news/words';
+import FormActions from '@/components/ui/FormActions';
+import Notice from '@/components/ui/Notice';
+import Screen from '@/components/ui/Screen';
+import { usePostEditor } from '@/hooks/news-staff/usePostEditor';
+import { hapticSuccess } from '@/services/device/haptics';
+import { formProblems } from '@/services/news/draft';
+import { showToast } from '@/stores/feedback';
+import Plan from './Plan';
 
-/** Who will get the post and when, then the post as they will see it. */
-export default function PostPreview({ editor: { form, audience, isPublished }, post }) {
+export default function PostPreview({ post }) {
   const { t } = useTranslation('newsStaff');
-  const settings = useSettings();
-  const fields = fieldsOf(form);
-  const quiet = isPublished && !form.notify;
-  const when = fields.publishAt
-    ? t('goesOut', { time: formatDateTime(fields.publishAt) })
-    : t(quiet ? 'noNotice' : 'noticeNow');
+  const toEditor = () => router.dismissTo(`/staff/news/edit${post ? `?id=${post.id}` : ''}`);
+  const editor = usePostEditor(post, (saved) => {
+    hapticSuccess();
+    showToast(post?.publishedAt ? t('saved') : t(saved.publishedAt ? 'done.published' : 'done.scheduled'));
+    // Neither the editor nor its preview stays behind the post.
+    if (router.canDismiss()) router.dismiss();
+    router.dismissTo(`/staff/news/${saved.id}`);
+  });
+  const { form, made, doubt, now } = editor;
+  // Time passes, and the post may move on, while this is open.
+  const problems = formProblems(form.values, post, now);
+  const faults = Object.entries(problems).map(
+    ([name, problem]) => `${t(`fields.${name}`)}. ${t(`problems.${problem}`)}`,
+  );
+  const label = post?.publishedAt ? t('save') : t(form.values.later ? 'schedule' : 'publish');
+  const labels = post ? undefined : { amend: t('amend'), anew: t('anew') };
+  const isDrawable = !problems.startsAt && !problems.endsAt;
+
   return (
-    <>
-      <Card gradient>
-        <ListRow
-          plain
-          icon="home-outline"
-          title={entrancesText(fields.entrances)}
-          subtitle={
-            audience && t('audience', { count: audience.apartments, linked: audience.linkedApartments })
-          }
+    <Screen title={t('preview')} onBack={toEditor} footer={<FormActions {...{ form, label, labels }} />}>
+      {faults.length > 0 && (
+        <Notice tone="warning" text={faults.join('\n')} action={{ label: t('edit'), onPress: toEditor }} />
+      )}
+      {doubt && <Notice tone="warning" text={doubt} />}
+      {isDrawable && <Plan editor={editor} />}
+      {isDrawable && (
+        <PostView
+          post={{ ...made, publishedAt: made.publishedAt ?? made.publishAt }}
+          photoName={form.values.photos[0]}
         />
-        <ListRow
-          plain
-          icon={quiet ? 'notifications-off-outline' : 'notifications-outline'}
-          title={when}
-          subtitle={fields.pinnedUntil && t('pinnedUntil', { time: formatDateTime(fields.pinnedUntil) })}
-        />
-        {fields.textUnread && audience && (
-          <ListRow
-            plain
-            icon="chatbox-ellipses-outline"
-            tone="warning"
-            title={t('hints.textUnread', { count: audience.people })}
-            subtitle={urgentText(fields, settings)}
-          />
-        )}
-      </Card>
-      <PostView
-        post={{ updates: [], publishedAt: fields.publishAt, ...post, ...fields }}
-        photoName={form.photos[0]}
-      />
-    </>
+      )}
+    </Screen>
   );
 }

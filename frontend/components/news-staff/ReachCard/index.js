@@ -5,20 +5,22 @@ import Card from '@/components/ui/Card';
 import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
-import { formatDateTime, formatMoment } from '@/services/format';
-import { entrancesText } from '@/services/news/words';
+import { formatDateTime } from '@/services/format';
+import { audienceText } from '@/services/news/words';
 import styles from './styles';
 
-export default function ReachCard({ reach: { post, readIn, apartments, texts }, now }) {
+export default function ReachCard({
+  reach: { post, readIn, latestReadIn, apartments, apartmentsWithApp },
+  now,
+}) {
   const { t } = useTranslation('newsStaff');
   const summary = t('readIn', { read: readIn, count: apartments });
   const details = [
-    texts.dueAt && t('texts.due', { time: formatMoment(texts.dueAt, now) }),
-    texts.sent > 0 && t('texts.sent', { number: texts.sent }),
-    texts.failed > 0 && t('texts.failed', { number: texts.failed }),
+    t('withApp', { number: apartmentsWithApp }),
+    latestReadIn < readIn && t('latestReadIn', { number: latestReadIn }),
     post.pinned && post.pinnedUntil && t('pinnedUntil', { time: formatDateTime(post.pinnedUntil) }),
   ];
-  const notes = [post.publishedAt && formatDateTime(post.publishedAt), entrancesText(post.entrances)];
+  const notes = [post.publishedAt && formatDateTime(post.publishedAt), audienceText(post)];
   return (
     <Card gradient>
       <Text variant="heading">{post.title}</Text>

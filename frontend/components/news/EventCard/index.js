@@ -1,21 +1,37 @@
-import { outageState } from '@ras/rules/news';
-import { useTranslation } from 'react-i18next';
-import Notice from '@/components/ui/Notice';
-import { eventTime, lookOf, OUTAGE_TONES, outageHeadline } from '@/services/news/words';
+import { View } from 'react-native';
+import Icon from '@/components/ui/Icon';
+import Tappable from '@/components/ui/Tappable';
+import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
+import { eventWords, lookOf } from '@/services/news/words';
+import { tones } from '@/styles/theme';
+import styles from './styles';
 
-/** When an outage or a meeting is. */
-export default function EventCard({ post, now }) {
-  const { t } = useTranslation('news');
-  const { icon, tone } = lookOf(post);
-  const when = eventTime(post, now);
-  if (post.kind === 'meeting')
-    return <Notice icon={icon} tone={tone} title={t('kinds.meeting')} text={when} />;
+/** An outage or a meeting, with its time as the largest thing. Draws nothing for another post. */
+export default function EventCard({ post, now, note, onPress }) {
+  const cramped = useCramped();
+  const event = eventWords(post, now);
+  if (!event) return null;
+  const Frame = onPress ? Tappable : View;
   return (
-    <Notice
-      icon={icon}
-      tone={OUTAGE_TONES[outageState(post, now)]}
-      title={outageHeadline(post, now)}
-      text={when}
-    />
+    <Frame
+      testID="event-card"
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: tones[event.tone].tint }]}
+    >
+      {!cramped && <Icon name={lookOf(post).icon} size={28} tone={event.tone} />}
+      <View style={styles.words}>
+        <Text variant="label">{event.what}</Text>
+        <Text variant="heading" role={undefined} aria-level={undefined}>
+          {event.when}
+        </Text>
+        {note ? (
+          <Text variant="small" numberOfLines={2}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {onPress && <Icon name="chevron-forward" size={18} />}
+    </Frame>
   );
 }

@@ -1,33 +1,22 @@
-import { currentOutages, outageState } from '@ras/rules/news';
+import { currentOutages, latestNote } from '@ras/rules/news';
 import { router } from 'expo-router';
-import ListRow from '@/components/ui/ListRow';
+import EventCard from '@/components/news/EventCard';
 import { useRecentPosts } from '@/hooks/news/useRecentPosts';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { formatRange } from '@/services/format';
-import { lookOf, OUTAGE_TONES, outageHeadline, postUrl } from '@/services/news/words';
-import styles from './styles';
+import { audienceText, isForEveryone, postUrl } from '@/services/news/words';
 
 export default function HomeOutages() {
-  const apartments = useMe().data?.apartments ?? [];
   const now = useNow();
-  return currentOutages(useRecentPosts(), apartments, now).map((post) => {
-    const state = outageState(post, now);
-    return (
-      <ListRow
-        key={post.id}
-        icon={lookOf(post).icon}
-        tone={OUTAGE_TONES[state]}
-        title={outageHeadline(post, now)}
-        subtitle={
-          state === 'near'
-            ? formatRange(post.startsAt, post.endsAt, now)
-            : post.updates.at(-1)?.text || post.title
-        }
-        subtitleLines={3}
-        onPress={() => router.push(postUrl(post))}
-        style={styles[state]}
-      />
-    );
-  });
+  const apartments = useMe().data?.apartments ?? [];
+  const placeOf = (post) => apartments.length > 1 && !isForEveryone(post) && audienceText(post);
+  return currentOutages(useRecentPosts(), apartments, now).map((post) => (
+    <EventCard
+      key={post.id}
+      post={post}
+      now={now}
+      note={[placeOf(post), latestNote(post)].filter(Boolean).join(' · ')}
+      onPress={() => router.push(postUrl(post))}
+    />
+  ));
 }

@@ -1,4 +1,4 @@
-import { isOutageOver } from '@ras/rules/news';
+import { isEventAhead } from '@ras/rules/news';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +10,14 @@ import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
 import { formatRelative } from '@/services/format';
-import { eventTime, excerptOf, lookOf, postUrl } from '@/services/news/words';
+import { eventWords, excerptOf, lookOf, postUrl } from '@/services/news/words';
 import styles from './styles';
 
 function PostRow({ post, unread, now }) {
   const { t } = useTranslation('news');
   const cramped = useCramped();
   const { icon, tone } = lookOf(post);
-  const isAhead = post.kind === 'outage' ? !isOutageOver(post, now) : Date.parse(post.startsAt) > now;
+  const event = isEventAhead(post, now) && eventWords(post, now);
   return (
     <Tappable
       testID="post-row"
@@ -30,9 +30,9 @@ function PostRow({ post, unread, now }) {
           <Text variant="label" numberOfLines={cramped ? 6 : 4}>
             {post.title}
           </Text>
-          {isAhead && (
-            <Text variant="smallLabel" tone={tone}>
-              {eventTime(post, now)}
+          {event && (
+            <Text variant="subheading" tone={event.tone}>
+              {event.when}
             </Text>
           )}
         </View>

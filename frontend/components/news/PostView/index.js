@@ -1,5 +1,7 @@
+import { standingUpdates } from '@ras/rules/news';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import DocumentRow from '@/components/news/DocumentRow';
 import EventCard from '@/components/news/EventCard';
 import PostMarks from '@/components/news/PostMarks';
 import PhotoThumb from '@/components/photos/PhotoThumb';
@@ -7,9 +9,10 @@ import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import Timeline from '@/components/ui/Timeline';
+import { useDocumentOpener } from '@/hooks/news/usePostTools';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime, formatMoment } from '@/services/format';
-import { entrancesText, updateHeadline } from '@/services/news/words';
+import { audienceText, isForEveryone, updateHeadline } from '@/services/news/words';
 import styles from './styles';
 
 // The link finder is large, and a browser would otherwise load it before Home.
@@ -26,9 +29,11 @@ const stepOf = (update) => ({
 export default function PostView({ post, photoName }) {
   const { t } = useTranslation('news');
   const now = useNow();
+  const opener = useDocumentOpener();
+  const updates = standingUpdates(post);
   const notes = [
     formatDateTime(post.publishedAt ?? now),
-    post.entrances && entrancesText(post.entrances),
+    !isForEveryone(post) && audienceText(post),
     post.editedAt && t('edited', { time: formatMoment(post.editedAt, now) }),
   ];
   return (
@@ -39,10 +44,10 @@ export default function PostView({ post, photoName }) {
         </Text>
         <PostMarks post={post} now={now} note={notes.filter(Boolean).join(' · ')} showsOutage={false} />
       </Stack>
-      {post.startsAt && <EventCard post={post} now={now} />}
-      {post.updates.length > 0 && (
+      <EventCard post={post} now={now} />
+      {updates.length > 0 && (
         <Card>
-          <Timeline items={post.updates.map(stepOf).reverse()} />
+          <Timeline items={updates.map(stepOf).reverse()} />
         </Card>
       )}
       {(photoName || post.imageKey) && (
@@ -51,6 +56,14 @@ export default function PostView({ post, photoName }) {
       <Suspense fallback={<Text variant="reading">{post.body}</Text>}>
         <LinkedText>{post.body}</LinkedText>
       </Suspense>
+      {post.files?.map((file) => (
+        <DocumentRow
+          key={file.key}
+          file={file}
+          isOpening={opener.running?.key === file.key}
+          onPress={() => opener.start(file)}
+        />
+      ))}
     </Stack>
   );
 }

@@ -89,12 +89,12 @@ export function monthText(period) {
 export const openingText = ({ opensOn }) => t('opensOn', { day: dayText(opensOn), date: dateText(opensOn) });
 
 /** What to do about the month's readings, as a `title` and a `line` under it. */
-export function windowWords({ window, period, sent, total, due }) {
+export function windowWords({ window, period, sent, total, due, waiting }) {
   if (!window) return { title: t('windowUnknown') };
   const month = monthText(period);
   if (!window.open) return { title: t('closed', { month }), line: openingText(window) };
   const progress = t('progress', { month, sent, total });
-  if (due > 0) return { title: t('sendBy', { date: dateText(window.closesOn) }), line: progress };
+  if (due + waiting > 0) return { title: t('sendBy', { date: dateText(window.closesOn) }), line: progress };
   if (sent < total) return { title: t('allEntered'), line: progress };
   return { title: t('allSent'), line: t('readingsFor', { month }) };
 }

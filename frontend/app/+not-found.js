@@ -12,6 +12,7 @@ export default function NotFound() {
   return (
     <Screen centered>
       <EmptyState
+        heading
         icon="compass-outline"
         title={t('notFound.title')}
         text={t('notFound.text')}

@@ -19,6 +19,7 @@ export default function CrashScreen({ error, retry, onDiscard }) {
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
+        heading
         icon="alert-circle-outline"
         tone="danger"
         title={t('crash.title')}

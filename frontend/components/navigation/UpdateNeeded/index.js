@@ -11,6 +11,7 @@ export default function UpdateNeeded() {
   return (
     <Screen centered>
       <EmptyState
+        heading
         icon="cloud-download-outline"
         title={t('update.title')}
         text={t(inBrowser ? 'update.inBrowser' : 'update.onPhone')}

@@ -212,7 +212,7 @@ test('A signs out with a request in flight and B signs in: nothing of A appears,
   const borisPhone = building.newPhone();
   await link(await addApartment({ entrance: 2 }), borisPhone);
   await postAs(manager, 'For everyone');
-  const page = await openApp(anna, { path: '/news', serviceWorkers: 'block', ...NOTIFIED });
+  const page = await openApp(anna, { path: '/news', ...NOTIFIED });
   await inStep(page);
   await setHidden(page, true);
   await postAs(manager, 'Only for Anna', { entrances: [1] });
@@ -220,7 +220,7 @@ test('A signs out with a request in flight and B signs in: nothing of A appears,
   await setHidden(page, false);
 
   let held;
-  await page.route(/\/news\?/, async (route) => (held = { route, response: await route.fetch() }), {
+  await page.context().route(/\/news\?/, async (route) => (held = { route, response: await route.fetch() }), {
     times: 1,
   });
   await manager.patch('/settings', { contactText: 'Makes every app refetch' });

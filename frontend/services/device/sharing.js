@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -36,16 +36,10 @@ export async function openFile({ mimeType, ...source }) {
   await handOver(startActivityAsync('android.intent.action.VIEW', intent).catch(() => share(file, mimeType)));
 }
 
-/** Gives `copied` when the text went to the clipboard for want of a share sheet, which a phone always has. */
+/** Gives `{ copied }`, which only a browser with no share sheet makes true. */
 export async function shareText(text) {
   await handOver(Share.share({ message: text }));
   return { copied: false };
-}
-
-/** Shares a page as a PDF. */
-export async function shareHtml({ name, html }) {
-  const { uri } = await printToFileAsync({ html, ...A4_POINTS });
-  await saveFile({ name: `${name}.pdf`, mimeType: 'application/pdf', content: await new File(uri).bytes() });
 }
 
 export async function printHtml(html) {

@@ -21,10 +21,6 @@ export async function shareText(text) {
   return { copied: false };
 }
 
-/** A browser makes a PDF only in its print window, so the page itself is saved. */
-export const shareHtml = ({ name, html }) =>
-  saveFile({ name: `${name}.html`, mimeType: 'text/html', content: html });
-
 export async function printHtml(html) {
   document.getElementById('print')?.remove();
   const frame = Object.assign(document.createElement('iframe'), { id: 'print', srcdoc: html, hidden: true });

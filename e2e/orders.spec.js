@@ -38,10 +38,10 @@ test('an order asks for a date, keeps what was typed, and is paid', async ({ bui
   await page.getByRole('textbox', { name: /^Comment/ }).fill('Three windows');
   await press(page, 'Order and pay');
   await expect(shown(page, 'Choose the day for the service.')).toBeVisible();
-  await page.getByLabel('Date').fill('20277-01-25');
-  await expect(shown(page, 'Check the year.')).toBeVisible();
   await page.getByLabel('Date').fill('2027-01-19');
   await expect(shown(page, 'Choose today or a later day.')).toBeVisible();
+  await page.getByLabel('Date').fill('20277-01-25');
+  await expect(shown(page, 'Check the year.')).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();

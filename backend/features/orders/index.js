@@ -5,7 +5,7 @@ import { scope } from '../../platform/access/rules.js';
 import { page } from '../../platform/http/answers.js';
 import { editing, filledText, flag, integer, paging, repeatable } from '../../platform/http/schemas.js';
 import { addCatalogItem, catalogItem, changeCatalogItem, listCatalog } from './catalog.js';
-import { describeOrder, describeOrders, moveOrder, orderAnswer } from './orders.js';
+import { describeOrder, orderAnswer } from './orders.js';
 
 const title = filledText(LIMITS.name);
 const priceKop = integer(PRICE_KOP.least, PRICE_KOP.most);
@@ -51,6 +51,5 @@ export default function orders(context) {
         handler: ({ row }) => describeOrder(context.db, row.id),
       },
     },
-    hooks: { moveOrder, describeOrders },
   };
 }

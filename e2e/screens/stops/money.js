@@ -14,6 +14,11 @@ export default {
     { route: '(staff)/staff/refunds' },
     { route: '(staff)/staff/bank' },
     { route: '(staff)/staff/bank', press: 'moneyStaff:tracking.title' },
+    {
+      route: '(staff)/staff/apartments/[id]',
+      id: (records) => records.apartment.id,
+      press: 'building:owner.change',
+    },
     { route: '(staff)/staff/debts' },
     { route: '(staff)/staff/loaded-files' },
     { route: '(staff)/staff/unmatched-payments' },

@@ -98,7 +98,7 @@ export default {
     empty: 'Every payment is matched',
     emptyText: 'Bank payments with an unknown account come here.',
     whose: 'Whose payment is it?',
-    search: 'Number, account or phone',
+    search: 'Apartment or phone',
     notFound: 'Nothing found. Check the number.',
     question: 'Assign {{amount}}?',
     confirm: 'Assign',

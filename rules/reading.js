@@ -5,8 +5,6 @@ export const MAX_RISE = 10_000 * UNIT;
 export const MAX_WHOLE_DIGITS = 9;
 export const MAX_DECIMAL_DIGITS = 3;
 
-export const isWater = (type) => type === 'cold_water' || type === 'hot_water';
-
 const VALUE = /^(\d*|\d{1,3}(?:\s\d{3})+)(?:[.,](\d{0,3}))?$/;
 
 /** Thousandths for `125`, `0125,5` or `1 250.500`. Null for anything that is not a plain value. */

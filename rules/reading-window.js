@@ -19,6 +19,9 @@ export function windowOf(period, { meterWindowStart, meterWindowEnd }) {
   };
 }
 
+/** The day on which a value that staff enter today for a period is taken to have been read. */
+export const readingDay = (period, today, days) => [today, windowOf(period, days).closesOn].sort()[0];
+
 /**
  * Where a day stands among the windows.
  * - `period`: the open one, else the calendar month. A reading that names none is for this one.

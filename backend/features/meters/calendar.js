@@ -1,5 +1,5 @@
 import { addDays, addMonths } from '@ras/rules/calendar';
-import { periodsOn, windowOf } from '@ras/rules/reading-window';
+import { periodsOn, readingDay, windowOf } from '@ras/rules/reading-window';
 import { readSettings } from '../../platform/settings.js';
 import { dateIn, instant, startOfDay } from '../../platform/time.js';
 
@@ -22,8 +22,7 @@ function calendarOn(today, settings) {
     ...periods,
     today,
     windowOf: (period) => windowOf(period, settings),
-    /** The day on which a value for the period is taken to have been read. */
-    dayFor: (period) => [today, windowOf(period, settings).closesOn].sort()[0],
+    dayFor: (period) => readingDay(period, today, settings),
     isOpenFor: (period) => periods.open && period === periods.period,
     windows: Array.from({ length: WINDOWS_SENT }, (_, ahead) =>
       windowWithInstants(addMonths(periods.latest, ahead), settings),

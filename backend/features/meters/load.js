@@ -32,12 +32,20 @@ function entriesSince(db, from) {
     .where('meterEntries.period', '>=', sql`coalesce(${periodBefore}, ${from})`);
 }
 
-const VALUE_COLUMNS = [
-  ...['id', 'meterId', 'period', 'position', 'kind', 'state', 'source'],
-  ...['value', 'finalValue', 'date', 'enteredAt', 'createdAt'],
-].map((column) => `meterEntries.${column}`);
+const VALUE_COLUMNS = ['meterId', 'period', 'position', 'kind', 'value', 'finalValue', 'date'];
+const RECENT_COLUMNS = ['id', 'source', 'enteredAt', 'createdAt'];
 const wholeEntries = (query) => query.selectAll('meterEntries').where(isStandingOrUndecided);
-const valuesOnly = (query) => query.select(VALUE_COLUMNS).where(isStanding);
+
+/** Of the months before `period`, only what adds up to their use. */
+const valuesOnly = (query, period) =>
+  query
+    .select(VALUE_COLUMNS.map((column) => `meterEntries.${column}`))
+    .select(
+      RECENT_COLUMNS.map((column) =>
+        sql`case when "period" >= ${period} then ${sql.ref(`meterEntries.${column}`)} end`.as(column),
+      ),
+    )
+    .where(isStanding);
 
 const orderKey = ({ type, location, serial, id }) =>
   [METER_TYPES.indexOf(type), location, serial, id].join('\n');
@@ -60,8 +68,14 @@ function withLedgers(meters, entries, from) {
     .map((row) => {
       const startsAhead = isAhead(row.createdAt, row.firstPeriod);
       const meter = startsAhead ? { ...row, firstPeriod: thisMonth, startsAhead } : row;
-      const byState = groupBy(byMeter.get(meter.id) ?? [], 'state');
-      const ledger = ledgerOf(meter, byState.get('standing') ?? [], from, byState.get('rejected'));
+      const own = byMeter.get(meter.id) ?? [];
+      const standing = own.filter(({ state }) => state !== 'rejected');
+      const ledger = ledgerOf(
+        meter,
+        standing,
+        from,
+        own.filter(({ state }) => state === 'rejected'),
+      );
       return { meter, order: orderKey(meter), ledger };
     })
     .sort((a, b) => (a.order < b.order ? -1 : 1));
@@ -69,10 +83,12 @@ function withLedgers(meters, entries, from) {
 
 function ledgersBy(column, select) {
   const selectMeters = prepared((db, { id }) => db.selectFrom('meters').selectAll().where(column, '=', id));
-  const selectEntries = prepared((db, { id, from }) => select(entriesSince(db, from)).where(column, '=', id));
+  const selectEntries = prepared((db, { id, from, period }) =>
+    select(entriesSince(db, from), period).where(column, '=', id),
+  );
   return async (db, id, period) => {
     const from = addMonths(period, -HISTORY_MONTHS);
-    return withLedgers(await selectMeters(db, { id }), await selectEntries(db, { id, from }), from);
+    return withLedgers(await selectMeters(db, { id }), await selectEntries(db, { id, from, period }), from);
   };
 }
 const valuesOfMeter = ledgersBy('meters.id', valuesOnly);
@@ -110,5 +126,5 @@ export const loadPeriod = (db, apartmentIds, period) =>
 /** Some meters with the values of the year before a period. */
 export const loadYearBefore = (db, meterIds, period) =>
   loadWhere(db, ['meters.id', meterIds], addMonths(period, -HISTORY_MONTHS), (query) =>
-    valuesOnly(query).where('period', '<', period),
+    valuesOnly(query, period).where('period', '<', period),
   );

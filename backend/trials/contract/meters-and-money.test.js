@@ -49,6 +49,11 @@ test('meters and readings', async (t) => {
     { value: '124.000', status: 'rejected', rejectReason: 'window_closed' },
   ]);
   assertHas((await resident.get(meters)).items, [{ lastValue: '125.000', lastAt: '2027-01-20' }]);
+  const earlier = withId({ value: '126.000', enteredAt: '2027-01-19T09:00:00Z' });
+  await resident.refused('422 superseded', 'POST', readings, earlier);
+  for (const type of ['electricity_half_peak', 'heat', 'gas']) {
+    await create(manager, meters, { type, serial: '7', lastValue: '1.000', lastAt: '2026-12-20' }, { type });
+  }
 
   const exported = async (format) =>
     String(await manager.get(`/readings/export?period=${JANUARY}&format=${format}`));

@@ -1,14 +1,13 @@
-import { addMonths } from '@ras/rules/calendar';
 import { METER_LIMITS, monthUseAt } from '@ras/rules/meter';
 import { formatReading, parseReading, parseUse } from '@ras/rules/reading';
 import { readingHints } from '@ras/rules/reading-hints';
 import { useTranslation } from 'react-i18next';
 import { requiredText } from '@/hooks/field-rules';
-import { useToday } from '@/hooks/useToday';
 import { correctMeter } from '@/services/meters/staff';
 import { devicePlace, hintText } from '@/services/meters/staff-words';
 import { amountText, dialText, monthText } from '@/services/meters/words';
 import { dialValue, useMeterForm } from './useMeterForm';
+import { useReadingDay } from './usePeriods';
 
 /** The meter without an earlier correction of the month, which the new one takes the place of. */
 function beforeCorrections(meter) {
@@ -18,7 +17,7 @@ function beforeCorrections(meter) {
 }
 
 /** What the typed text would do: the month's `use`, the next month's, and the `doubts` to put to the manager. */
-function effectOf(text, { meter, neighbours, today, t }) {
+function effectOf(text, { meter, neighbours, date, t }) {
   const value = parseReading(text);
   if (value === null) return { use: null, doubts: [] };
   const next = meter.later.find(({ current }) => current);
@@ -29,7 +28,6 @@ function effectOf(text, { meter, neighbours, today, t }) {
   if (meter.period < meter.firstPeriod) return { use: null, nextText, doubts: [] };
 
   const use = monthUseAt(meter, value);
-  const date = meter.current?.date ?? [today, addMonths(meter.period, 1)].sort()[0];
   const [hint] = readingHints({ value, date, meter: beforeCorrections(meter), neighbours });
   const doubts = [use < 0 && t('correction.negative'), hint && hintText(hint)].filter(Boolean);
   return { use, nextText, doubts, suggestion: hint?.suggestion };
@@ -38,8 +36,9 @@ function effectOf(text, { meter, neighbours, today, t }) {
 /** Corrects the value of the period that `meter` is listed in. With `late`, takes that reading. */
 export function useCorrectionForm({ meter, neighbours, late, onSaved }) {
   const { t } = useTranslation('metersStaff');
-  const today = useToday();
-  const effect = (text) => effectOf(text, { meter, neighbours, today, t });
+  const day = useReadingDay(meter.period);
+  const date = meter.current?.date ?? day;
+  const effect = (text) => effectOf(text, { meter, neighbours, date, t });
   const standing = meter.period < meter.firstPeriod ? meter.opening : meter.current;
   const standingText = standing && t('correction.standing', { value: dialText(standing.value, meter) });
 

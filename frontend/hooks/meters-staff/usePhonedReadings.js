@@ -2,9 +2,9 @@ import { checkReading } from '@ras/rules/reading-hints';
 import { formatReading, parseReading } from '@ras/rules/reading';
 import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
-import { useToday } from '@/hooks/useToday';
 import { forgetAttempt, sendOnce } from '@/services/attempts';
 import { sendStaffReading, typedNow } from '@/services/meters/staff';
+import { useReadingDay } from './usePeriods';
 
 /** Gives the stored `value`, or the `earlier` one that a try with no answer had stored in its place. */
 async function sendLine(meter, { text, enteredAt, generation = meter.device.generation }) {
@@ -24,8 +24,8 @@ async function sendLine(meter, { text, enteredAt, generation = meter.device.gene
  * be typed meanwhile. A line's `state.stage` is `typing`, `checked` (stopped by a rule or a hint), `saving` or `saved`.
  */
 export function usePhonedReadings(meters) {
-  const today = useToday();
   const [{ apartmentId, period }] = meters;
+  const date = useReadingDay(period);
   const [typed, setTyped, clearTyped] = useDraft(`phoned:${apartmentId}:${period}`, {});
   const [states, setStates] = useState({});
   const sending = useRef(new Map());
@@ -36,8 +36,7 @@ export function usePhonedReadings(meters) {
     const value = parseReading(typed[meter.id]?.text);
     return value === null ? meter : { ...meter, current: { value: formatReading(value) } };
   };
-  const check = (meter, text) =>
-    checkReading({ text, date: today, meter, neighbours: meters.map(withTyped) });
+  const check = (meter, text) => checkReading({ text, date, meter, neighbours: meters.map(withTyped) });
 
   function type(meter, text) {
     const entry = typedNow(meter, text);

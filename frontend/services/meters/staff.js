@@ -49,7 +49,10 @@ export const lookupQuery = (text) => ({
 
 // The change's event refreshes the same, but the person who made it should not depend on the socket.
 const change = ({ id: meterId, apartmentId }, method, url, data) =>
-  sendJson(method, url, data).finally(() => refreshMeters({ apartmentId, meterId }));
+  sendJson(method, url, data).finally(() => {
+    refreshMeters({ apartmentId, meterId });
+    refreshBoard();
+  });
 
 export const addMeter = (apartmentId, fields) =>
   change({ apartmentId }, 'POST', `/apartments/${apartmentId}/meters`, fields);

@@ -44,11 +44,14 @@ export function readText(column, value, limit) {
   return value;
 }
 
-/** An account, a serial or an operation's code. A spreadsheet may have grouped its digits or added a fraction. */
-export const readCode = (column, value, limit) =>
-  withoutZeroFraction(readText(column, value, limit)).replace(/^\d{1,3}(?:,\d{3})+$/, (code) =>
-    code.replaceAll(',', ''),
+/** Undoes what a spreadsheet's number format does to a code: grouped digits and a zero fraction. */
+export const plainCode = (text) =>
+  withoutZeroFraction(text).replace(/^[1-9]\d{0,2}([ .,])\d{3}(?:\1\d{3})*$/, (code) =>
+    code.replace(/\D/g, ''),
   );
+
+/** An account, a serial or an operation's number. */
+export const readCode = (column, value, limit) => plainCode(readText(column, value, limit));
 
 export function readDate(column, value, parse = parseDate) {
   const { date, problem } = parse(value);

@@ -1,5 +1,6 @@
 import { premisesOf } from '@ras/rules/apartment';
-import { HINTS, messageDetails, MESSAGES, ROLE_NAMES } from '@ras/rules/import-messages';
+import { messageDetails } from '@ras/rules/import-details';
+import { HINTS, MESSAGES, ROLE_NAMES } from '@ras/rules/import-messages';
 import { kindName } from '@ras/rules/meter';
 import { formatRubles } from '@ras/rules/money';
 import { Refusal } from '../../platform/refusal.js';

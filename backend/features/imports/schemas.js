@@ -68,6 +68,7 @@ const layout = object({
   houses: many(string),
   unit: orNull(string),
   month: orNull(string),
+  'benefit?': string,
   isRemembered: flag,
 });
 

@@ -3,6 +3,7 @@ const BLANKS = /[\s\p{Cc}]+/gu;
 // How people keep a spreadsheet from dropping leading zeros: ="0012" and '0012.
 const KEPT_AS_TEXT = /^="(.*)"$|^'([+\d].*)$/;
 const DASHES_ONLY = /^[-\u2010-\u2015\u2212]+$/;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const PLAIN = /^[\w.,]*$/;
 
 /** What a cell of dashes becomes. It says "nothing", where an empty cell may have been forgotten. */
@@ -12,6 +13,7 @@ export const MOST_COLUMNS = 500;
 
 export function cleanCell(cell) {
   if (PLAIN.test(cell)) return cell;
-  const text = cell.normalize('NFC').replace(INVISIBLE, '').replace(BLANKS, ' ').trim();
+  const narrow = cell.replace(FULL_WIDTH, (sign) => sign.normalize('NFKC'));
+  const text = narrow.normalize('NFC').replace(INVISIBLE, '').replace(BLANKS, ' ').trim();
   return DASHES_ONLY.test(text) ? DASH : text.replace(KEPT_AS_TEXT, '$1$2');
 }

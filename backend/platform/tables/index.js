@@ -1,4 +1,3 @@
-import { csvSheet } from './csv.js';
 import { TableRefusal } from './refusal.js';
 
 const startsWith = (bytes, hex) => bytes.toString('hex', 0, hex.length / 2) === hex;
@@ -12,7 +11,7 @@ const [ZIP, OLE, PDF] = ['504b0304', 'd0cf11e0', '25504446'];
 export async function openSheets(bytes) {
   if (startsWith(bytes, OLE)) throw new TableRefusal('old_workbook');
   if (startsWith(bytes, PDF)) throw new TableRefusal('not_a_table');
-  if (!startsWith(bytes, ZIP)) return [csvSheet(bytes)];
-  const { workbookSheets } = await import('./workbook.js');
-  return workbookSheets(bytes);
+  // Each file is read in a fresh thread, which need not load the other format's libraries.
+  if (startsWith(bytes, ZIP)) return (await import('./workbook.js')).workbookSheets(bytes);
+  return [(await import('./csv.js')).csvSheet(bytes)];
 }

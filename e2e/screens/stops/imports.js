@@ -1,3 +1,3 @@
-export default {
-  manager: [{ route: '(staff)/staff/import-bills' }, { route: '(staff)/staff/import-register' }],
-};
+import { IMPORT_KINDS } from '@ras/rules/imports';
+
+export default { manager: IMPORT_KINDS.map((kind) => ({ route: `(staff)/staff/import-${kind}` })) };

@@ -1,48 +1,73 @@
 import { useRef, useState } from 'react';
+import { useAction } from '@/hooks/useAction';
 import { pickDocument } from '@/services/device/documents';
 import { hapticError, hapticSuccess } from '@/services/device/haptics';
 import { sendImport } from '@/services/imports';
 
+function outcomeOf(error) {
+  if (error.code === 'needs_choice')
+    return { questions: error.details.questions, layout: error.details.layout };
+  hapticError();
+  return { failure: { step: 'preview', error } };
+}
+
 /**
- * One import from picking a file to its result. `running` and `failure.step` are `preview` or `confirm`;
- * `report` is the preview until `isDone`.
+ * One import from picking a file to its result. Each answer brings a new preview: a `report`, or `questions`, and
+ * either way the `layout`. `report` is the preview until `isDone`.
  */
 export function useImport(kind) {
-  const [state, setState] = useState({});
-  const [replace, setReplace] = useState(false);
-  const isSending = useRef(false);
+  const [state, setState] = useState({ answers: {} });
+  const latest = useRef(null);
+  const { picked, answers, report } = state;
 
-  async function send(step, before, params) {
-    if (isSending.current) return;
-    isSending.current = true;
-    setState({ ...before, running: step });
-    const after = await sendImport(kind, before.picked, params).then(
-      (report) => ({ report, isDone: step === 'confirm' }),
-      (error) => ({ failure: { step, error } }),
+  async function preview(next, meanwhile) {
+    latest.current = next;
+    setState({ ...meanwhile, ...next, failure: undefined, isPreviewing: true });
+    const outcome = await sendImport(kind, next.picked, { ...next.answers, dryRun: true }).then(
+      (previewed) => ({ report: previewed, layout: previewed.layout }),
+      // The columns stay, so that an answer that made the file unreadable can be changed.
+      (error) => ({ layout: meanwhile?.layout, ...outcomeOf(error) }),
     );
-    isSending.current = false;
-    if (after.failure) hapticError();
-    if (after.isDone) hapticSuccess();
-    setState({ ...before, ...after });
+    if (latest.current === next) setState({ ...next, ...outcome });
   }
-
-  const preview = (picked) => send('preview', { picked }, { dryRun: true });
 
   async function choose() {
-    const picked = await pickDocument().catch((error) => setState({ failure: { step: 'choose', error } }));
-    if (!picked) return;
-    setReplace(false);
-    await preview(picked);
+    const file = await pickDocument().catch((error) =>
+      setState({ answers: {}, failure: { step: 'choose', error } }),
+    );
+    if (file) await preview({ picked: file, answers: {} });
   }
 
-  const { picked, report } = state;
+  const confirming = useAction({
+    namespace: 'imports',
+    async run(query, { clientId }) {
+      try {
+        const stored = await sendImport(kind, picked, { ...query, clientId });
+        hapticSuccess();
+        setState({ picked, answers, report: stored, isDone: true });
+      } catch (error) {
+        if (error.code === 'moved_on') return preview({ picked, answers, wasStale: true }, state);
+        setState({ ...state, failure: { step: 'confirm', error } });
+        throw error;
+      }
+      return undefined;
+    },
+  });
+
+  function answer(given) {
+    // What was said of one sheet's columns says nothing of another's.
+    const kept = 'sheet' in given ? {} : answers;
+    const columns = given.columns && { columns: { ...answers.columns, ...given.columns } };
+    if (!confirming.busy) preview({ picked, answers: { ...kept, ...given, ...columns } }, state);
+  }
+
   return {
     ...state,
-    replace,
-    setReplace,
-    toStore: report ? report.imported + (replace ? report.changed : 0) : 0,
+    isConfirming: confirming.busy,
+    toStore: report ? report.imported + report.replaced + (report.newUnmatched ?? 0) : 0,
     choose,
-    previewAgain: () => preview(picked),
-    confirm: () => send('confirm', { picked, report }, { replace }),
+    answer,
+    previewAgain: () => answer({}),
+    confirm: () => confirming.start({ ...answers, version: report.version }),
   };
 }

@@ -22,9 +22,10 @@ const HEADINGS = {
 };
 
 const OWED = holding(
-  'долг\\S*|задолж\\S*|сальдо|остаток|недоплата|баланс|debt|arrears|balance|brought forward',
+  'долг\\S*|задолж\\S*|сальдо|остаток|недоплата|debt|arrears|(?:opening|closing|previous) balance|brought forward',
 );
-const OVERPAID = holding('переплат\\S*|аванс\\S*|предоплат\\S*|кредит|кт|credit|overpa\\S+');
+const OVERPAID = holding('переплат\\S*|аванс\\S*|предоплат\\S*|overpa\\S+');
+const CREDIT_SIDE = holding('кредит|кт|credit');
 const DEBIT = holding('долг\\S*|задолж\\S*|дебет|дт');
 const OPENING = holding('начал\\S*|нач|вх|вход\\S*|предыдущ\\S*|прошл\\S*|opening|previous|brought forward');
 const CLOSING = holding('конец|конечн\\S*|кон|исх|исход\\S*|итого\\S*|closing');
@@ -32,9 +33,7 @@ const PENALTY = holding('пен[ия]|penalt(?:y|ies)');
 
 // Words that say what a figure is. The first that fits wins, and the words left over name its service.
 const FIGURES = {
-  skip: holding(
-    'дата|date|норматив\\S*|показани\\S+|ндс(?<!с ндс|без ндс)|в т ч|в том числе(?= ндс)|справочно',
-  ),
+  skip: holding('дата|date|^номер|(?<!по |сверх )(?:норматив\\S*|показани\\S+)'),
   paid: holding(
     'оплачено|уплачено|поступ\\S+|внесено|получено|оплаты(?<=сумма оплаты)|^оплат[аы](?=$| за| в)|платежи|paid|payments',
   ),
@@ -42,7 +41,7 @@ const FIGURES = {
     'льгот\\S*(?<!(?:учетом|без) льгот\\S*)|субсиди\\S+|скидк\\S+|benefits?|discounts?|subsid\\S+',
   ),
   total: holding(
-    'итого?|всего|итоговая|общая(?= сумма)|к оплате|(?:по )?(?:счета|счету|квитанции)|total|due',
+    'итого?|всего|итоговая|общая(?= сумма)|к оплате|(?<=сумма )(?:по )?(?:счета|счету|квитанции)|total|due',
   ),
   tariff: holding('(?<!по )тариф|цена|ставка|tariff|rate|price'),
   volume: holding('объем\\S*|кол во|количество|расход|потреблени\\S+|volume|quantity|qty'),
@@ -51,6 +50,11 @@ const FIGURES = {
 };
 const FILLER = holding(
   'за|по|на|в|с|г|года?|месяц|период|тарифу|строки|текущий|услуг[иа]?|услугам|том|числе|жку|жкх|ндс|без|учетом|bill|grand|\\d+',
+);
+// Figures that may lie within another column's, or come on top of it.
+const PART = holding('^ндс|в т ч|в том числе|из них|справочно');
+const ABOUT_PREMISES = holding(
+  'общая|общ|жилая|отапливаемая|кол во|количество|число|всего|номер|помещения|квартиры|s',
 );
 export const ADJUSTMENT = holding(
   'перерасчет\\S*|корректировк\\S+|доначислени\\S+|пен[ия]|recalculation|adjustment|penalt(?:y|ies)',
@@ -64,7 +68,7 @@ const subjectOf = (words, ...patterns) =>
 
 /** What a heading or a row's name says of a balance: `debt`, `credit`, `due`, `dueCredit`, or undefined. */
 export function balanceRoleOf(words) {
-  const isOverpaid = OVERPAID.test(words) && !DEBIT.test(words);
+  const isOverpaid = (OVERPAID.test(words) || CREDIT_SIDE.test(words)) && !DEBIT.test(words);
   if (!OWED.test(words) && !OVERPAID.test(words)) return undefined;
   // A penalty on a debt is a charge, while a debt of penalties is a debt.
   if (PENALTY.test(words.split(' ')[0])) return undefined;
@@ -79,7 +83,7 @@ export const withoutUnit = (heading) => heading.replace(/[, (]+(?:в )?(?:руб
 
 // The heading's own words for a line: those of its parts that say more than "charged".
 function lineNameOf(parts) {
-  const naming = parts.filter((part) => subjectOf(namingWords(part), FIGURES.amount, FIGURES.total));
+  const naming = parts.filter((part) => subjectOf(namingWords(part), FIGURES.amount, FIGURES.total, PART));
   return naming.map(withoutUnit).join(': ');
 }
 
@@ -100,8 +104,10 @@ export function identify(parts) {
       subject: service ? words : '',
       isUndated: !OPENING.test(words) && !CLOSING.test(words),
     };
-  if (NAME_HEADING.test(words) || (!service && HARMLESS.test(words) && !FIGURES.amount.test(words)))
-    return { role: 'skip' };
+  const isHarmless = HARMLESS.test(words) && !without(words, HARMLESS, ABOUT_PREMISES);
+  if (isHarmless || NAME_HEADING.test(words)) return { role: 'skip' };
+  if (/^№ ?\p{L}/u.test(heading) && !/^счета?$/.test(words)) return { role: 'skip' };
+  if (PART.test(words) || (service && /^оплата /.test(words))) return { name, subject: words };
 
   const role = figureRoleOf(words) ?? (service && (MEASURE.test(wordsOf(heading)) ? 'volume' : 'amount'));
   if (!role) return { name };

@@ -19,6 +19,8 @@ function decimalIn(text) {
 function roleOfRow(name) {
   const words = wordsOf(name);
   const role = balanceRoleOf(words) ?? figureRoleOf(words);
+  // "Оплата за домофон" is what is charged for it.
+  if (role === 'paid' && /^оплата /.test(words) && categoryOf(words)) return 'amount';
   return ['debt', 'credit', 'due', 'dueCredit', 'paid', 'benefit'].includes(role) ? role : 'amount';
 }
 
@@ -64,6 +66,7 @@ export function lineReader(table, amounts, session) {
     if (!benefit && !isBenefitAsked)
       session.ask('ask_benefit_rows', { line: row.line, value: textIn(row, service) });
     isBenefitAsked = true;
+    session.layout.benefit = benefit;
     return { subtract: -1, skip: 0, add: 1 }[benefit] ?? 0;
   }
 

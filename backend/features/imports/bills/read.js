@@ -13,7 +13,8 @@ import { categoryOf } from './services.js';
 import { refine } from './settle.js';
 import { billWarnings } from './warnings.js';
 
-const BALANCE = ['debt', 'credit', 'paid', 'due', 'dueCredit'];
+const STATED = ['debt', 'credit', 'due', 'dueCredit'];
+const BALANCE = [...STATED, 'paid'];
 const MONEY = ['amount', 'benefit', 'total', ...BALANCE];
 const FIXED_ORDER = ['apartment', 'month', 'category', 'amount', 'total', 'label', 'dueDate'];
 const NAMES_A_BILL = /кв|счет|л с/;
@@ -27,6 +28,7 @@ const WHOLE_BILL = anyOf(
 class BillRows {
   #sumKop = 0;
   #previousDraft = null;
+  #ownerlessLine = null;
   #billsSinceTotals = 0;
 
   constructor(table, rows, amounts, session) {
@@ -50,8 +52,13 @@ class BillRows {
     // A row that may belong to another apartment, or whose month is unknown, could leave a bill short.
     if (found.draft) found.draft.isRejected = true;
     else if (found.apartment) this.drafts.rejectApartment(found.apartment);
-    else if (this.service && !row.place.number && !row.place.account && this.#previousDraft)
-      this.#previousDraft.doubtedBy ??= row.line;
+    else if (this.service || this.charges.length === 1) this.#doubtNeighbours(row);
+  }
+
+  #doubtNeighbours({ line, place, continues }) {
+    if (!continues && (place.number || /^[\d -]+$/.test(place.account))) return;
+    if (this.#previousDraft) this.#previousDraft.doubtedBy ??= line;
+    this.#ownerlessLine = continues ? null : line;
   }
 
   #peek(read) {
@@ -88,7 +95,14 @@ class BillRows {
     this.#peek(() => {
       const charged = this.#netOf(row);
       const kopecks = this.#sumIn(row, this.table.columnsOf('total')) ?? charged;
-      if (!this.service || !WHOLE_BILL.test(words) || !isOfOneBill || !row.month?.date) return;
+      if (
+        !this.service ||
+        !(words || row.continues) ||
+        !WHOLE_BILL.test(words) ||
+        !isOfOneBill ||
+        !row.month?.date
+      )
+        return;
       // Under the last bill, a total with no apartment may be the whole file's.
       if (kopecks === undefined || (row.continues && charged === this.#sumKop)) return;
       const draft = this.drafts.draftFor(this.find(row.place), row.month.date, row.line);
@@ -129,6 +143,8 @@ class BillRows {
     const { draft } = found;
     if (draft !== this.#previousDraft) this.#billsSinceTotals += 1;
     this.#previousDraft = draft;
+    draft.doubtedBy ??= this.#ownerlessLine;
+    this.#ownerlessLine = null;
     if (!this.service) this.#refuseSecondRow(row, draft);
     const ownKop = this.#takeLines(row, draft);
     for (const columns of this.stating) {
@@ -191,6 +207,7 @@ function read(table, session, kind) {
   for (const row of rows) reader.take(row);
   const bills = reader.drafts.finish();
   session.warnings.push(...billWarnings(bills, table, amounts, session), ...reader.totalWarnings(rows));
+  if (table.column('paid') && !STATED.some(table.column)) session.warnings.push({ code: 'paid_alone' });
   const months = [...new Set(bills.map(({ month }) => month))].sort();
   const stating = bills.filter((bill) => (bill.broughtForwardKop ?? bill.amountDueKop) !== undefined);
   return {
@@ -243,8 +260,6 @@ export const BILLS = {
 
   missing: (table) => [
     ...(BILLS.keys.some(table.column) ? [] : ['apartment']),
-    ...(table.column('amount') || (!table.column('category') && BALANCE.some(table.column))
-      ? []
-      : ['amount']),
+    ...(table.column('amount') || (!table.column('category') && STATED.some(table.column)) ? [] : ['amount']),
   ],
 };

@@ -183,6 +183,20 @@ test('merged cells continue the bill above, unless an apartment was forgotten', 
   );
 });
 
+test('a row whose apartment can’t be read holds back the bills that it may belong to', () =>
+  assertRead(
+    [
+      HEADER,
+      '7б;1226;water;1',
+      '12;1226;water;10',
+      '#REF!;1226;heating;20',
+      '40;1226;water;5',
+      '12а;1226;water;6',
+    ],
+    ['7б: 1', '12а: 6'],
+    ['3 bill_held_back', '4 formula_error', '5 bill_held_back'],
+  ));
+
 test('two due dates for one bill reject it', () =>
   assertRead(
     [`${HEADER};due`, '12;1226;water;1;15.01.2027', '12;1226;heating;1;20.01.2027'],

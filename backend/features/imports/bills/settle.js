@@ -4,6 +4,7 @@ import { textIn } from '../cells.js';
 import { parseRubles } from '../table/amounts.js';
 import { doubt, mostly, settle } from '../table/columns.js';
 import { monthsIn } from '../table/months.js';
+import { moneyUnitOf } from '../table/vocabulary.js';
 import { ADJUSTMENT } from './headings.js';
 import { categoryOf } from './services.js';
 
@@ -58,6 +59,16 @@ function settleCharges(table) {
   }
   const months = new Set(table.columnsOf('amount').flatMap(({ heading }) => monthsIn(heading)));
   if (months.size > 1) table.columnsOf('amount').forEach((column) => doubt(column));
+}
+
+// A service that has only a volume or a rate may be a charge, as under "Содержание, 25 руб./м²".
+function doubtLoneMeasures(table) {
+  const charged = table.columnsOf('amount').map(({ subject }) => categoryOf(subject ?? ''));
+  for (const column of ['volume', 'tariff'].flatMap(table.columnsOf)) {
+    const category = categoryOf(column.subject ?? '');
+    const isPriced = moneyUnitOf(column.heading) && column.role === 'volume';
+    if (category && (isPriced || !charged.includes(category))) doubt(column);
+  }
 }
 
 function settleBalances(table) {
@@ -137,6 +148,7 @@ export function refine(table) {
   if (table.roles) return;
   settleNames(table);
   settleCharges(table);
+  doubtLoneMeasures(table);
   settleBalances(table);
   settleTotals(table);
   settleByTotal(table);

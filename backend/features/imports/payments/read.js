@@ -2,7 +2,7 @@ import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
 import { parseDate } from '@ras/rules/written-date';
 import { anyOf, holding, keywordOf } from '../../../platform/tables/words.js';
-import { readCode, readDate, textIn, unreadable } from '../cells.js';
+import { plainCode, readCode, readDate, textIn, unreadable } from '../cells.js';
 import { RowProblem } from '../problems.js';
 import { amountReader } from '../table/amounts.js';
 import { settle } from '../table/columns.js';
@@ -71,7 +71,7 @@ function read(table, session, kind) {
       paidOn: readDate('date', text('date'), parseBankDate),
       amountKop: amount.kopecks,
       operationId: readCode('operation', text('operation'), LONGEST_OPERATION) || undefined,
-      month: monthInCell(text('month')).date,
+      month: monthInCell(plainCode(text('month'))).date,
       payer: [...table.columnsOf('name').map((column) => textIn(row, column)), text('address')]
         .filter(Boolean)
         .join(', ')

@@ -42,8 +42,9 @@ function reshape(records) {
 
 /** The layout of Sberbank's daily register, if the row is one of its payments. Its later fields vary. */
 export function sberbankLayout({ cells }) {
-  const isPayment = cells.length > COMMON.length && /^\d[\d./-]{4,9}$/.test(cells[0]) && TIME.test(cells[1]);
-  if (!isPayment) return null;
+  // A first row with one bad cell is still a payment, not a title.
+  const signs = [/^\d[\d./-]{4,9}$/.test(cells[0]), TIME.test(cells[1]), paidAt(cells)];
+  if (cells.length <= COMMON.length || signs.filter(Boolean).length < 2) return null;
   // Where the amounts can't be told, the manager is asked about the columns that follow.
   return paidAt(cells)
     ? { roles: ROLES, reshape }

@@ -105,6 +105,7 @@ test('premises of one number stay apart, however the file tells their kind', asy
   for (const lines of [
     ['Номер помещения;Тип помещения;Телефон', '3;Квартира;89000000001', '3;Машино-место;89000000002'],
     ['Номер;Тип;Телефон', '3;квартира;89000000001', '3;м/м;89000000002'],
+    ['Тип;Помещение;Телефон', 'Квартира;3;89000000001', 'Машино-место;2;', ';3;89000000002'],
     ['Помещение;Телефон', 'кв. 3;89000000001', 'машино-место 3;89000000002'],
     ['Квартира;Телефон', '3;89000000001', 'Паркинг', '3;89000000002'],
   ]) {
@@ -122,6 +123,12 @@ test('two houses, or an unknown column that tells premises apart, are a question
     (await read(['Квартира;Телефон', 'Дом 5', '1;89000000001', 'Дом 7', '1;89000000002'])).questions,
     ['ask_house'],
   );
+  for (const lines of [
+    ['Дом 5', 'Квартира;Телефон', '1;89000000001', 'Дом 7', '1;89000000002'],
+    ['Корпус;Квартира;Телефон', ';1;89000000001', '2;1;89000000002'],
+  ]) {
+    assert.deepEqual((await read(lines)).questions, ['ask_house'], lines[0]);
+  }
   assert.deepEqual((await read(['Секция;Квартира;Телефон', ...rows])).questions, ['ask_column 1']);
   assert.deepEqual(peopleOf(await read(['Дом;Квартира;Телефон', ...rows], { house: '5' })), ['1 01']);
   assert.equal((await read(['Дом;Квартира;Площадь', '5;1;40', '7;2;40'], { house: '*' })).records.length, 2);

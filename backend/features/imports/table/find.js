@@ -26,16 +26,21 @@ function startIn(rows, kind) {
     if (width < 2 || row.hasBrokenQuotes || isNumberingRow(row)) continue;
     const headless = { first: index, body: index, headingRows: [], parts: [] };
     const headed = headedStart(rows, index, kind);
+    const alikeBelow = ({ body }) =>
+      rows
+        .slice(body)
+        .filter((other) => other.cells.length > width / 2 && other.cells.length > 1 && !isWordy(other));
     const mayBeHeadings = isWordy(row) || areKnown(headingParts([row]), kind);
-    if (mayBeHeadings && areKnown(headed.parts, kind)) return { ...headed, score: SURE };
+    if (mayBeHeadings && areKnown(headed.parts, kind))
+      return { ...headed, score: SURE + alikeBelow(headed).length };
 
     // Under headings that aren't understood, the columns' order can't be assumed.
     const isUnderHeadings = guess?.parts.length > 0 && guess.width > 3;
     const fixed = !isUnderHeadings && kind.withoutHeadings?.(row);
-    if (fixed) return { ...headless, ...fixed, score: SURE };
+    if (fixed) return { ...headless, ...fixed, score: SURE + alikeBelow(headless).length };
 
     const start = isWordy(row) ? headed : headless;
-    const alike = rows.slice(start.body).filter((other) => other.cells.length >= width && !isWordy(other));
+    const alike = alikeBelow(start);
     if (alike.length > 0 && (!guess || (isWordy(row) && width > guess.width)))
       guess = { ...start, width, score: alike.length };
   }

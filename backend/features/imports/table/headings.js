@@ -1,3 +1,4 @@
+import { DASH } from '../../../platform/tables/cells.js';
 import { isNumber } from '../cells.js';
 import { monthsIn } from './months.js';
 import { isPremises } from './premises.js';
@@ -57,7 +58,7 @@ export function headingParts(rows) {
       if (cells[at] || !hasOwnPart || above.some(isFilled(at))) group = '';
       const part = cells[at] || group;
       if (cells[at] && hasOwnPart) group = cells[at];
-      if (part && part !== column.at(-1)) column.push(part);
+      if (part && part !== DASH && part !== column.at(-1)) column.push(part);
     });
   });
   return parts;

@@ -17,6 +17,8 @@ const HOUSE_TITLE = anyOf(
 );
 const MOST_HOUSES = 50;
 const ALL_HOUSES = '*';
+// Its key is empty, like that of the rows which name no house.
+const UNNAMED_HOUSE = '—';
 
 export const isTotalsWord = (text) => /\p{L}{3}/u.test(text) && TOTALS.test(wordsOf(text));
 
@@ -38,6 +40,14 @@ function sectionAfter(section, title, isNested) {
     ...(month && { month }),
     ...(house && { house }),
   };
+}
+
+/** Reads a column row by row. Where it starts filled and never repeats itself, an empty cell is a merged one. */
+function mergedDown({ records }, column) {
+  const texts = column ? records.map((row) => textIn(row, column)) : [];
+  const isMerged = texts[0] && !texts.some((text, at) => text && text === texts[at - 1]);
+  let above = '';
+  return (row) => (above = textIn(row, column) || (isMerged ? above : ''));
 }
 
 function placeMaker(table) {
@@ -73,10 +83,16 @@ export function placedRows(table, kind) {
     data.some((column) => leadsWithDigits(textIn(row, column)) || isErrorCell(textIn(row, column))) ||
     Boolean(kind.isRecord?.(row, table));
 
+  const [kindIn, ...housePartsIn] = [premisesKind, ...houses].map((column) => mergedDown(table, column));
+  const keyAt = (apartment ?? account ?? address).index;
+
   const rows = [];
-  let section = {};
+  // The titles just above the headings open the first section. What they say of the month and kind is for all.
+  const { entrance, house } = table.titles
+    .slice(-2)
+    .reduce((opened, title) => sectionAfter(opened, title), {});
+  let section = { entrance, house };
   let above = null;
-  let houseAbove = [];
   let isUnderTitle = false;
   for (const row of table.rows) {
     const where = parted(textIn(row, address));
@@ -84,9 +100,8 @@ export function placedRows(table, kind) {
     const ownAccount = textIn(row, account);
     const isKeyed = namesPremises(text) || (!text && leadsWithDigits(ownAccount));
     const fault = faultOf(row.cells);
-    const isTotals = isKeyed
-      ? namesTotals(textIn(row, category))
-      : row.cells.some((cell) => cell && namesTotals(cell));
+    const words = isKeyed ? [...row.cells.slice(0, keyAt), textIn(row, category)] : row.cells;
+    const isTotals = words.some((cell) => cell && namesTotals(cell));
 
     if (!isKeyed && !isTotals && fault?.code !== 'other_separator' && !holdsData(row)) {
       const filled = filledCells(row);
@@ -95,25 +110,16 @@ export function placedRows(table, kind) {
       continue;
     }
 
-    const isBare = !text && (!ownAccount || ownAccount === above?.account);
+    const isBare = !text && (!ownAccount || (apartment && ownAccount === above?.account));
     const continues = isBare && Boolean(above) && !fault && (!isUnderTitle || Boolean(ownAccount));
-    const ownHouse = houses.map((column) => textIn(row, column));
-    // Only the leftmost cells are merged: an empty "корпус" beside a filled "дом" means none.
-    const start = ownHouse.findIndex(Boolean);
-    const house = ownHouse.map((part, at) => (start === -1 || at < start ? (houseAbove[at] ?? '') : part));
-    const houseText = [text === where.house ? '' : where.house, ...house].filter(Boolean).join(', ');
-    const place = continues
-      ? above
-      : placeOf(
-          text,
-          textIn(row, premisesKind),
-          ownAccount,
-          houseText || (section.house ?? ''),
-          section.kind ?? '',
-        );
+    const houseParts = [
+      text === where.house ? '' : where.house,
+      ...housePartsIn.map((partIn) => partIn(row)),
+    ];
+    const houseText = houseParts.filter(Boolean).join(', ') || (section.house ?? '');
+    const place = continues ? above : placeOf(text, kindIn(row), ownAccount, houseText, section.kind ?? '');
     rows.push(Object.assign(row, { place, section, fault, isTotals, continues }));
     above = isTotals && !category ? null : place;
-    houseAbove = house;
     isUnderTitle = false;
   }
   return rows;
@@ -124,19 +130,21 @@ export function rowsOfOurHouse(rows, session) {
   const { answers, layout, warnings } = session;
   const keyOf = memoize(houseKey);
   const houses = new Map();
-  for (const { place, isTotals } of rows)
-    if (!isTotals && place.house && !houses.has(keyOf(place.house)))
-      houses.set(keyOf(place.house), place.house);
+  const places = new Set(rows.filter((row) => !row.isTotals).map((row) => row.place));
+  for (const { house, number } of places)
+    if ((number || house) && !houses.has(keyOf(house))) houses.set(keyOf(house), house || UNNAMED_HOUSE);
   if (houses.size < 2) return rows;
 
   // Several buildings may be one association, if they number their premises through.
-  const homes = groupBy(new Set(rows.filter((row) => !row.isTotals).map((row) => row.place)), 'number');
+  const homes = groupBy(places, 'number');
   const areDistinct = [...homes].every(
-    ([number, places]) => !number || places.every(({ house }) => keyOf(house) === keyOf(places[0].house)),
+    ([number, own]) => !number || own.every(({ house }) => keyOf(house) === keyOf(own[0].house)),
   );
   layout.houses = [...[...houses.values()].slice(0, MOST_HOUSES), ...(areDistinct ? [ALL_HOUSES] : [])];
   const ours =
-    answers.house === ALL_HOUSES && areDistinct ? ALL_HOUSES : houses.get(keyOf(answers.house ?? ''));
+    answers.house === ALL_HOUSES && areDistinct
+      ? ALL_HOUSES
+      : answers.house && houses.get(keyOf(answers.house));
   layout.house = ours ?? null;
   if (!ours) session.ask('ask_house', { options: layout.houses });
   if (!ours || ours === ALL_HOUSES) return rows;

@@ -13,16 +13,19 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const REPORT = {
   imported: 2,
+  replaced: 0,
   newApartments: 2,
-  errors: [],
-  errorCount: 0,
+  version: 'seen',
+  layout: { columns: [] },
   warnings: [],
-  ignoredHeadings: [],
+  errorGroups: [],
+  changeGroups: [],
+  noteGroups: [],
 };
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => pass(100));
+  await act(() => pass(700));
 }
 
 // Android gives no `mimeType` for a file whose provider names none.
@@ -60,7 +63,7 @@ test('a picked file is previewed, survives a cancelled second pick, and is sent 
   expect(screen.getByText('The register is imported')).toBeOnTheScreen();
   expect(sent).toEqual([
     { name: 'register.csv', dryRun: true },
-    { name: 'register.csv', replace: false },
+    { name: 'register.csv', version: 'seen', clientId: expect.any(String) },
   ]);
 });
 
@@ -71,15 +74,23 @@ test('a file over the limit is refused without being sent', async () => {
 });
 
 test('a file whose every row is bad is not called a file with nothing new', async () => {
-  const errors = [{ line: 2, code: 'missing_value', column: 'apartment' }];
-  server.routes['POST /imports/register'] = () => ({
-    ...REPORT,
-    imported: 0,
-    newApartments: 0,
-    errors,
-    errorCount: 1,
-  });
+  const items = [{ line: 2, code: 'missing_value', column: 'apartment' }];
+  const errorGroups = [{ code: 'missing_value', count: 1, items }];
+  server.routes['POST /imports/register'] = () => ({ ...REPORT, imported: 0, errorGroups });
   await choose(300);
   expect(screen.getByText(/First fix the errors/)).toBeOnTheScreen();
   expect(screen.queryByText(/nothing new/)).toBeNull();
+});
+
+test('a role, a meter and a problem that a newer server knows are still drawn', async () => {
+  server.routes['POST /imports/register'] = () => ({
+    ...REPORT,
+    layout: { columns: [{ number: 1, heading: 'Steam', samples: ['7'], readAs: 'pressure.steam' }] },
+    noteGroups: [
+      { code: 'leak', count: 1, items: [{ line: 2, code: 'leak', meter: 'steam', message: 'It leaks.' }] },
+    ],
+  });
+  await choose(300);
+  expect(screen.getByText('Other: Other')).toBeOnTheScreen();
+  expect(screen.getByText('It leaks.')).toBeOnTheScreen();
 });

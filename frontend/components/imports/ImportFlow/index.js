@@ -1,13 +1,17 @@
+import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import FileGuide from '@/components/imports/FileGuide';
+import FileLayout from '@/components/imports/FileLayout';
 import ImportReport from '@/components/imports/ImportReport';
+import Questions from '@/components/imports/Questions';
 import Button from '@/components/ui/Button';
+import ListRow from '@/components/ui/ListRow';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import { useImport } from '@/hooks/imports/useImport';
 import { errorText } from '@/services/format';
-import { refusalText } from '@/services/imports';
+import { isRevocable, refusalText } from '@/services/imports';
 import { goBack } from '@/services/navigation';
 import { useConnection } from '@/stores/connection';
 
@@ -27,44 +31,66 @@ function Failure({ failure: { step, error }, onRetry }) {
   return <Notice tone="danger" title={t('refusedTitle')} text={refusal ?? errorText(error)} action={retry} />;
 }
 
-/** The screen of one import, `bills` or `register`: pick a file, check its preview, confirm. */
+/** What the footer offers once a file is read, if anything. */
+function nextStepOf(kind, { report, isDone, toStore, isPreviewing, isConfirming, confirm }, online, t) {
+  if (report?.unmatched > 0 && (isDone || toStore === 0))
+    return {
+      label: t('payments.assign'),
+      icon: 'arrow-forward',
+      onPress: () => router.replace('/staff/unmatched-payments'),
+    };
+  if (isDone) return { label: t('done'), onPress: goBack };
+  if (toStore === 0) return null;
+  const label = t(`${kind}.confirm`, { count: toStore });
+  return {
+    label,
+    icon: 'checkmark',
+    busy: isPreviewing || isConfirming,
+    disabled: !online,
+    onPress: confirm,
+  };
+}
+
+/** The screen of any import: pick a file, answer what is unclear, check the preview, confirm. */
 export default function ImportFlow({ kind }) {
   const { t } = useTranslation('imports');
   const online = useConnection((connection) => connection.online);
   const flow = useImport(kind);
-  const { picked, report, failure, running, isDone, toStore } = flow;
+  const { picked, report, questions, layout, failure, isDone, wasStale } = flow;
   const scrollRef = useRef(null);
+  const isAsking = Boolean(questions);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [report, failure]);
+  }, [picked, isAsking, isDone, wasStale, failure]);
 
+  const nextStep = nextStepOf(kind, flow, online, t);
   const chooseProps = {
     label: t(picked ? 'chooseAnother' : 'choose'),
     icon: 'document-attach',
-    busy: running === 'preview',
-    disabled: !online || running === 'confirm',
+    variant: nextStep || isAsking || report?.changed > 0 ? 'secondary' : undefined,
+    busy: !nextStep && flow.isPreviewing,
+    disabled: !online || flow.isConfirming,
     onPress: flow.choose,
   };
-  const confirmProps = toStore > 0 && {
-    label: t(`${kind}.confirm`, { count: toStore }),
-    icon: 'checkmark',
-    busy: running === 'confirm',
-    disabled: !online,
-    onPress: flow.confirm,
-  };
-  const nextStep = isDone ? { label: t('done'), onPress: goBack } : confirmProps;
 
   return (
     <Screen
       title={t(`${kind}.title`)}
       subtitle={picked?.name}
       scrollRef={scrollRef}
-      footer={<Button {...(nextStep || chooseProps)} />}
+      footer={<Button {...(nextStep ?? chooseProps)} />}
     >
       {failure && <Failure failure={failure} onRetry={flow.previewAgain} />}
       {!online && <Notice tone="warning" text={t('offline')} />}
-      {report ? <ImportReport kind={kind} flow={flow} /> : <FileGuide kind={kind} />}
-      {nextStep && <Button variant="secondary" {...chooseProps} />}
+      {wasStale && <Notice tone="danger" title={t('staleTitle')} text={t('staleText')} />}
+      {questions && <Questions kind={kind} flow={flow} />}
+      {report && <ImportReport kind={kind} flow={flow} />}
+      {layout && <FileLayout kind={kind} flow={flow} />}
+      {!layout && !report && <FileGuide kind={kind} />}
+      {isRevocable(kind) && (isDone || !picked) && (
+        <ListRow icon="arrow-undo" title={t('takeBack')} onPress={() => router.push('/staff/loaded-files')} />
+      )}
+      {nextStep && <Button {...chooseProps} />}
     </Screen>
   );
 }

@@ -7,21 +7,44 @@ import { formatMoney, formatMonth } from '@/services/format';
 import styles from './styles';
 
 const COUNTS = {
+  register: ['newApartments', 'newLinks', 'newMeters', 'filled', 'replaced', 'changed', 'unchanged'],
   bills: ['imported', 'replaced', 'changed', 'unchanged'],
-  register: ['newApartments', 'newLinks', 'newMeters', 'unchanged'],
+  readings: ['imported', 'replaced', 'changed', 'unchanged'],
+  payments: ['imported', 'unmatched', 'unchanged'],
 };
 
-function GrandTotal({ report: { totalKop, firstMonth, lastMonth, unit, unitAssumed } }) {
+function Headline({
+  kind,
+  report: { totalKop, firstMonth, lastMonth, unit, unitAssumed, statedBalances, carriedKop },
+}) {
   const { t } = useTranslation('imports');
-  const months = [...new Set([firstMonth, lastMonth])].map((month) => formatMonth(month)).join(' – ');
+  const months =
+    firstMonth && [...new Set([firstMonth, lastMonth])].map((month) => formatMonth(month)).join(' – ');
+  const hasTotal = kind === 'payments' || (kind === 'bills' && Boolean(months));
+  if (!months && !hasTotal) return null;
   return (
     <Stack gap="xs">
-      <Text variant="label">{months}</Text>
-      <Text variant="small" tone="secondary">
-        {t('grandTotal')}
-      </Text>
-      <Text variant="heading">{formatMoney(totalKop)}</Text>
-      <Text tone={unitAssumed ? 'warning' : 'secondary'}>{t(`unit.${unitAssumed ? 'assumed' : unit}`)}</Text>
+      {months && <Text variant="label">{months}</Text>}
+      {hasTotal && (
+        <>
+          <Text variant="small" tone="secondary">
+            {t(`${kind}.grandTotal`)}
+          </Text>
+          <Text variant="heading">{formatMoney(totalKop)}</Text>
+          {unit === 'kopecks' && (
+            <Text tone={unitAssumed ? 'warning' : 'secondary'}>
+              {t(unitAssumed ? 'kopecksAssumed' : 'inKopecks')}
+            </Text>
+          )}
+        </>
+      )}
+      {statedBalances > 0 && (
+        <Text tone="secondary">
+          {t(carriedKop < 0 ? 'bills.creditCarried' : 'bills.debtCarried', {
+            amount: formatMoney(Math.abs(carriedKop)),
+          })}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -36,7 +59,7 @@ export default function Summary({ kind, report, problemCount }) {
   return (
     <Card gradient>
       <Stack gap="ms">
-        {report.firstMonth && <GrandTotal report={report} />}
+        <Headline kind={kind} report={report} />
         {counts.map(({ label, count, tone }) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${count}`} style={styles.count}>
             <Text tone={tone} style={styles.countLabel}>

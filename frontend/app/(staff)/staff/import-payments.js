@@ -1,0 +1,5 @@
+import ImportFlow from '@/components/imports/ImportFlow';
+
+export default function ImportPaymentsScreen() {
+  return <ImportFlow kind="payments" />;
+}

@@ -1,0 +1,5 @@
+import ImportFlow from '@/components/imports/ImportFlow';
+
+export default function ImportReadingsScreen() {
+  return <ImportFlow kind="readings" />;
+}

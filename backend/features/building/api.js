@@ -8,7 +8,6 @@ export {
   endLinks,
   linkResident,
   linksOfApartments,
-  newLinksAmong,
   updateLinks,
 } from './links.js';
 export { knownPhones, noteSignIn, phoneOrRefuse, setRole, typedPhone, userWithPhone } from './users.js';

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY_MS } from '@ras/rules/durations';
+import { sqliteFile } from '../../platform/database/index.js';
 import { digest } from '../../platform/secrets.js';
 import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
@@ -88,6 +90,18 @@ test('a deleted account leaves neither its phone, nor a hash of it, nor its name
   const returned = await signIn(phone);
   assert.notEqual(returned.id, resident.id);
   assert.deepEqual((await returned.get('/me')).apartments, []);
+});
+
+test("a deleted account's phone is not left in the database's file either", async (t) => {
+  const { addResident, restart, env } = await startBuilding(t);
+  if (env.DATABASE_URL) return t.skip('PostgreSQL clears dead rows in its own time');
+  const [leaving, staying] = [await addResident(), await addResident()];
+  await restart();
+  await leaving.delete('/me');
+  await restart(async () => {
+    const bytes = await readFile(sqliteFile(env.RAS_DATA_DIR));
+    assert.deepEqual([bytes.includes(leaving.phone), bytes.includes(staying.phone)], [false, true]);
+  });
 });
 
 test('a repeated form stores once, and an edit of what has moved on is refused', async (t) => {

@@ -127,7 +127,7 @@ export async function changeLink(tx, { apartmentId, userId }, { version, ...chan
 }
 
 /** Those of `[{ apartmentId, phone }]` that have never existed, each once. Takes a few thousand. */
-export async function newLinksAmong(db, links) {
+async function newLinksAmong(db, links) {
   const known = await linksOfApartments(db, [...new Set(links.map((link) => link.apartmentId))]);
   return distinctBy(links, keyOf, known.map(keyOf));
 }

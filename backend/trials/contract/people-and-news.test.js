@@ -30,6 +30,7 @@ test('sign-in, settings, staff, apartments and links', async (t) => {
     meterWindowStart: 16,
     meterWindowEnd: 26,
     contactText: 'Звоните',
+    emergencyPhone: '+74951234567',
     timeZone: 'Asia/Omsk',
   };
   assertHas(await manager.patch('/settings', settings), settings);

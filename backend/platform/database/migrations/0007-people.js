@@ -51,6 +51,8 @@ async function markPremises(tx) {
 
 /** A phone has so few digits that it could be found again from the link's hash by trying them all. */
 async function forgetDeletedPhones(tx) {
+  // PostgreSQL only hides a dropped column's values.
+  await tx.updateTable('residencies').set({ fingerprint: '' }).execute();
   await tx.schema.alterTable('residencies').dropColumn('fingerprint').execute();
   const users = await tx.selectFrom('users').select('phone').execute();
   const phones = new Set(users.map((user) => user.phone));

@@ -24,10 +24,6 @@ export default {
   },
   locked: 'Too many wrong codes',
   lockedFor: 'Try again in {{wait}}.',
-  awaiting: {
-    title: 'Awaiting link',
-    text: '{{phone}} is not linked to an apartment yet. Tell the dispatcher your name and apartment number. Everything opens here as soon as they link it.',
-  },
   leave: { title: 'Sign out?', text: 'To come back you will need a new code by text message.' },
   errors: {
     not_mobile: 'No text is sent to this number. Enter a Russian mobile number, or contact the association.',

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@ras/rules/lists';
 import { wantsTexts } from '@ras/rules/news';
 import { many, moment, string, whole } from '../../platform/http/answers.js';
@@ -105,12 +106,14 @@ export async function describeReach(context, id) {
   const { db } = context;
   // The cached post doesn't follow its texts.
   const post = await requirePost(db, id);
-  return {
-    post: await presentToManager(db, post),
+  const counts = {
     ...(await countReach(db, post)),
     apartmentsWithApp: await countWithApp(db, post),
     latestReadIn: await countReaders(db, post, hasMarked(post.edition)),
-    unread: post.edition ? await unreadApartments(db, post) : [],
-    texts: { dueAt: await textsDueAt(db, post), ...(await describeTexts(context, topicOf(post))) },
   };
+  const texts = { dueAt: await textsDueAt(db, post), ...(await describeTexts(context, topicOf(post))) };
+  // SQLite answers without yielding, and the list goes over the whole building again.
+  await nextTurn();
+  const unread = post.edition ? await unreadApartments(db, post) : [];
+  return { post: await presentToManager(db, post), ...counts, unread, texts };
 }

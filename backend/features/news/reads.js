@@ -42,16 +42,17 @@ export function createReadTests({ db, feed }) {
   const isMark = ({ type }) => type === READ;
   const slotOf = cachedByUser(feed, isMark, async () => ({}));
   // Carrying marks over changes everyone's at once.
-  const currentEra = feed.cached([MARKS_CARRIED], async () => Symbol());
+  let carries = 0;
+  feed.listen((events) => (carries += events.filter(({ type }) => type === MARKS_CARRIED).length));
 
-  async function marksOf(userId) {
-    const [slot, era] = [await slotOf(userId), await currentEra()];
-    if (slot.era !== era) Object.assign(slot, { marks: await loadMarks(db, userId), era });
-    return slot.marks;
+  async function reload(slot, userId) {
+    const loadedAfter = carries;
+    return Object.assign(slot, await loadMarks(db, userId), { loadedAfter });
   }
 
   return async (viewer) => {
-    const { upTo, editions } = await marksOf(viewer.id);
+    const slot = await slotOf(viewer.id);
+    const { upTo, editions } = slot.loadedAfter === carries ? slot : await reload(slot, viewer.id);
     const joined = joinedAt(viewer);
     const now = Date.now();
     return (post) =>

@@ -29,6 +29,8 @@ export async function openPhotoStore({ config, write }) {
   async function keep(fields, contents) {
     const row = { id: randomUUID(), createdAt: instant(), ...fields };
     try {
+      // The folder may have been deleted. Not recursive, so that a deleted data folder is still refused.
+      await mkdir(folder).catch((error) => error.code === 'EEXIST' || Promise.reject(error));
       for (const [index, file] of pathsOf(row).entries())
         await writeFile(file, contents[index], { flush: true });
       await flushFolder(folder);

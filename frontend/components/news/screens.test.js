@@ -55,7 +55,7 @@ test('on a phone, the outage on Home opens its post, marks it read and dials its
   server.routes['POST /news/water/read'] = jest.fn();
   await start('resident', '/');
 
-  await press('button', /No hot water until/);
+  await press('button', 'No hot water');
   expect(server.routes['POST /news/water/read'].mock.calls).toMatchObject([[{ body: { edition: 7 } }]]);
   await press('link', '+7 912 345-67-89');
   expect(openURL).toHaveBeenCalledWith('tel:+79123456789');

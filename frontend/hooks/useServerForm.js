@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attemptKey, forgetAttempt, sendOnce } from '@/services/attempts';
 import { refresh } from '@/services/cache';
@@ -8,6 +8,8 @@ import { useDrafts } from '@/stores/drafts';
 import { confirm } from '@/stores/feedback';
 import { useEdits } from './forms/useEdits';
 import { useTurn } from './forms/useTurn';
+
+const ALL_READABLE = {};
 
 const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
 
@@ -44,22 +46,26 @@ export function useServerForm({
   const isUnanswered = useDrafts((drafts) => Boolean(drafts[attemptKey(draftKey)]));
   const [earlier, setEarlier] = useState(null);
   const [outrun, setOutrun] = useState(null);
-  const unreadable = useRef({});
+  const [unreadable, setUnreadable] = useState(ALL_READABLE);
   const turn = useTurn();
   const form = useFormik({
     initialValues: { ...saved, ...edits },
     validationSchema: schema,
-    validate: (values) => ({ ...validate?.(values), ...unreadable.current }),
+    validate: (values) => ({ ...validate?.(values), ...unreadable }),
     // Formik checks the values; `whenValid` sends them.
     onSubmit: async (values) => ({ values: schema ? schema.cast(values) : values }),
   });
 
   // Fields that were not edited follow the server. Formik's own reinitialising would also hide the errors.
-  const { setValues } = form;
+  const { setValues, validateForm } = form;
   const shown = JSON.stringify({ ...saved, ...edits });
   useEffect(() => {
     setValues(JSON.parse(shown), false);
   }, [shown, setValues]);
+
+  useEffect(() => {
+    if (unreadable !== ALL_READABLE) validateForm();
+  }, [unreadable, validateForm]);
 
   function reset() {
     draft.clear();
@@ -178,10 +184,11 @@ export function useServerForm({
     setFieldValue: (name, value) => change({ [name]: value }),
     errorOf: (name) => (form.submitCount > 0 ? form.errors[name] : undefined),
     /** For a field that holds text which gives no value. The form is not sent until `problem` is cleared. */
-    setUnreadable(name, problem) {
-      const { [name]: _earlier, ...others } = unreadable.current;
-      unreadable.current = problem ? { ...others, [name]: problem } : others;
-    },
+    setUnreadable: (name, problem) =>
+      setUnreadable((problems) => {
+        const { [name]: _earlier, ...others } = problems;
+        return problem ? { ...others, [name]: problem } : others;
+      }),
   };
 }
 

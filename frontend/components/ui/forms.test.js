@@ -76,6 +76,7 @@ test.each(['20277-01-25', '2207-01-25', '0027-01-25'])(
 
     await type('2027-01-25');
     await pass(600);
+    expect(screen.queryByText('Check the year.')).toBeNull();
     await press('Save');
     await pass(10);
     expect(submit.mock.calls).toMatchObject([[{ date: '2027-01-25' }, {}]]);

@@ -1,5 +1,5 @@
 import { isPlausibleDate, plausibleDates } from '@ras/rules/calendar';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import FieldFrame from '@/components/ui/FieldFrame';
@@ -36,10 +36,15 @@ export default function DateField({
   const { first, last } = isDate ? plausibleDates(today) : {};
   const { min = first, max = last } = range;
 
+  const report = useRef(null);
   useEffect(() => {
-    onProblem?.(problem);
-    return () => onProblem?.(undefined);
-  }, [problem, onProblem]);
+    report.current = onProblem;
+  });
+  useEffect(() => {
+    if (!problem) return undefined;
+    report.current?.(problem);
+    return () => report.current?.(undefined);
+  }, [problem]);
 
   function take(text) {
     setSlip(isSlip(text) ? text : '');

@@ -7,18 +7,20 @@ const METER = ['meter', 'meterTariff', 'serial', 'value', 'date'];
 /** What a column can be read as, in each import. */
 export const COLUMN_ROLES = {
   register: [
+    'skip',
     ...PLACE,
     ...['entrance', 'area', 'phone', 'name', 'kind'],
     ...METER,
-    ...['previous', 'unit', 'location', 'verifyBy', 'skip'],
+    ...['previous', 'unit', 'location', 'verifyBy'],
   ],
   bills: [
+    'skip',
     ...['amount', 'benefit', 'total', 'debt', 'credit', 'paid', 'due', 'dueCredit'],
     ...PLACE,
-    ...['month', 'year', 'category', 'label', 'volume', 'unit', 'tariff', 'dueDate', 'skip'],
+    ...['month', 'year', 'category', 'label', 'volume', 'unit', 'tariff', 'dueDate'],
   ],
-  readings: [...PLACE, ...METER, 'month', 'year', 'location', 'skip'],
-  payments: ['date', 'payment', 'account', 'apartment', 'operation', 'month', 'name', 'address', 'skip'],
+  readings: ['skip', ...PLACE, ...METER, 'month', 'year', 'location'],
+  payments: ['skip', 'date', 'payment', 'account', 'apartment', 'operation', 'month', 'name', 'address'],
 };
 
 export const IMPORT_KINDS = Object.keys(COLUMN_ROLES);

@@ -3,6 +3,7 @@ import { runInNewContext } from 'node:vm';
 import { createMutex } from '@ras/rules/support/mutex';
 
 const inTurn = createMutex();
+let wasInThread = true;
 
 function collectGarbage() {
   setFlagsFromString('--expose-gc');
@@ -13,8 +14,10 @@ function collectGarbage() {
  * For whatever can take hundreds of megabytes: decoding a large photo, or importing a file.
  * That work is outside this heap, so the heap would see no reason to let go of what the last one left.
  */
-export const inLargeMemoryTurn = (work) =>
+export const inLargeMemoryTurn = (work, { isInThread = false } = {}) =>
   inTurn(() => {
-    collectGarbage();
+    // A thread leaves nothing behind, and collecting holds up every request.
+    if (!isInThread || !wasInThread) collectGarbage();
+    wasInThread = isInThread;
     return work();
   });

@@ -16,7 +16,7 @@ export default function imports(context) {
     query: importQuery(kind.name),
     upload: LIMITS.importBytes,
     returns: importReport(kind),
-    handler: (request) => inLargeMemoryTurn(() => runImport(context, kind, request)),
+    handler: (request) => inLargeMemoryTurn(() => runImport(context, kind, request), { isInThread: true }),
   });
 
   return {

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
-import { cleanCell, MOST_COLUMNS, OPENING_ROWS } from './cells.js';
+import { cleanCell, MOST_COLUMNS, OPENING_ROWS, sharing } from './cells.js';
 import { TableRefusal } from './refusal.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
@@ -39,6 +39,7 @@ function withPlainQuoting(text, delimiter) {
 
 function splitRows(text, delimiter, most = Infinity) {
   const rows = [];
+  const clean = sharing(cleanCell);
   let nextLine = 1;
   Papa.parse(withPlainQuoting(text, delimiter), {
     delimiter,
@@ -46,7 +47,7 @@ function splitRows(text, delimiter, most = Infinity) {
     // Fast mode splits the whole text at once, however few rows are wanted.
     fastMode: false,
     step({ data, errors }, parser) {
-      const row = { line: nextLine, cells: data.slice(0, MOST_COLUMNS).map(cleanCell) };
+      const row = { line: nextLine, cells: data.slice(0, MOST_COLUMNS).map(clean) };
       const breaks = data.reduce((sum, cell) => sum + countOf(cell, '\n'), 0);
       nextLine += 1 + breaks;
       if (errors.length > 0 || (breaks > 0 && data.some((cell) => hidesRows(cell, data.length, delimiter))))

@@ -1,5 +1,5 @@
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
-import { cleanCell, MOST_COLUMNS, OPENING_ROWS } from './cells.js';
+import { cleanCell, MOST_COLUMNS, OPENING_ROWS, sharing } from './cells.js';
 import { TableRefusal } from './refusal.js';
 import { checkedWorkbook } from './unpack.js';
 
@@ -39,8 +39,9 @@ async function orDamaged(read) {
 
 async function rowsOf(workbook, sheet, most = Infinity) {
   const rows = [];
+  const textOf = sharing(cellText);
   for await (const { index, values } of streamXlsxRows(workbook, { sheet })) {
-    const texts = values.slice(0, MOST_COLUMNS).map(cellText);
+    const texts = values.slice(0, MOST_COLUMNS).map(textOf);
     const cells = texts.slice(0, texts.findLastIndex(Boolean) + 1);
     if (cells.length > 0 && rows.push({ line: index + 1, cells }) === most) break;
   }

@@ -63,7 +63,7 @@ test('a line keeps its volume, unit and tariff', async () => {
     ['Кв.;Услуга;Объём;Ед.;Тариф;Начислено', '12;ХВС;4,5;м3;60,00;270,00'],
     ['Кв.;ХВС;;;ГВС;;', ';Объём, м3;Тариф;Сумма;Объём, м3;Тариф;Сумма', '12;4,5;60,00;270,00;1;200;200'],
   ]) {
-    assert.deepEqual((await read(lines)).records[0].lines[0], expected);
+    assert.deepEqual((await read(lines)).records[0].lines[0], { line: lines.length + 1, ...expected });
   }
 });
 

@@ -89,7 +89,7 @@ export function billDrafts(problems) {
       return report({ code: 'wrong_due', statedKop: amountDueKop, sumKop });
     return {
       ...{ line, apartmentId, apartment, month, totalKop, dueDate: draft.due?.date },
-      lines: lines.map(({ line: _line, isRounded: _isRounded, ...kept }) => kept),
+      lines,
       broughtForwardKop,
       amountDueKop: isNothingDue ? undefined : amountDueKop,
     };

@@ -80,7 +80,8 @@ export function lineReader(table, amounts, session) {
       if (!amount || (amount.kopecks === 0 && charge !== main)) continue;
       const sign = signOf(row, charge, amount.kopecks, role);
       if (sign === 0) continue;
-      const line = { line: row.line, ...namesOf(row, charge), amountKop: sign * amount.kopecks };
+      const { category, label: name } = namesOf(row, charge);
+      const line = { line: row.line, category, label: name, amountKop: sign * amount.kopecks };
       lines.push(Object.assign(line, detailsOf(row, charge), amount.isRounded && { isRounded: true }));
     }
     const isLeftEmpty = main && !textIn(row, main) && row.cells[main.index] !== DASH;

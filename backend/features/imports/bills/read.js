@@ -30,6 +30,8 @@ class BillRows {
   #previousDraft = null;
   #ownerlessLine = null;
   #billsSinceTotals = 0;
+  #totalsRows = 0;
+  #lastRow = null;
 
   constructor(table, rows, amounts, session) {
     Object.assign(this, { table, amounts, problems: session.problems });
@@ -44,6 +46,7 @@ class BillRows {
   }
 
   take(row) {
+    this.#lastRow = row;
     if (row.isTotals) return this.#takeTotals(row);
     if (this.#isBareSum(row)) return;
     const found = {};
@@ -92,6 +95,7 @@ class BillRows {
       : isPremises(row.place.text) || row.place.account;
     const isOfOneBill = isNamed || (row.continues && this.#billsSinceTotals === 1);
     this.#billsSinceTotals = 0;
+    this.#totalsRows += 1;
     this.#peek(() => {
       const charged = this.#netOf(row);
       const kopecks = this.#sumIn(row, this.table.columnsOf('total')) ?? charged;
@@ -114,13 +118,12 @@ class BillRows {
     });
   }
 
-  /** Tells of a last row whose total is not the file's, as when rows were lost or hidden by a filter. */
-  totalWarnings(rows) {
-    const last = rows.at(-1);
-    const isSole = last?.isTotals && rows.filter((row) => row.isTotals).length === 1;
-    const statedKop =
-      isSole && this.problems.state.count === 0 ? this.#peek(() => this.#netOf(last)) : undefined;
-    if (statedKop === undefined || Math.abs(statedKop - this.#sumKop) <= rows.length) return [];
+  /** Tells of a sole, last total that is not the file's, as when rows were lost or hidden by a filter. */
+  totalWarnings() {
+    const isSole = this.#totalsRows === 1 && this.#lastRow.isTotals && this.problems.state.count === 0;
+    const statedKop = isSole ? this.#peek(() => this.#netOf(this.#lastRow)) : undefined;
+    // Each row may have been rounded.
+    if (statedKop === undefined || Math.abs(statedKop - this.#sumKop) <= this.#lastRow.line) return [];
     return [{ code: 'total_differs', statedKop, sumKop: this.#sumKop }];
   }
 
@@ -204,9 +207,11 @@ function read(table, session, kind) {
   session.stopIfAsked();
 
   const reader = new BillRows(table, rows, amounts, session);
-  for (const row of rows) reader.take(row);
+  // Each row is let go once read: the largest file's rows and bills would not fit in the thread together.
+  table.rows.length = table.records.length = 0;
+  for (rows.reverse(); rows.length > 0;) reader.take(rows.pop());
   const bills = reader.drafts.finish();
-  session.warnings.push(...billWarnings(bills, table, amounts, session), ...reader.totalWarnings(rows));
+  session.warnings.push(...billWarnings(bills, table, amounts, session), ...reader.totalWarnings());
   if (table.column('paid') && !STATED.some(table.column)) session.warnings.push({ code: 'paid_alone' });
   const months = [...new Set(bills.map(({ month }) => month))].sort();
   const stating = bills.filter((bill) => (bill.broughtForwardKop ?? bill.amountDueKop) !== undefined);

@@ -18,7 +18,9 @@ async function assertRead(lines, totals, problems = [], answers = {}) {
 
 test('without a header the columns go on with total, label and due date', async () => {
   const { records } = await read(['12,2026-12,water,84050,84050,"Вода, декабрь",20.01.2027']);
-  assert.deepEqual(records[0].lines, [{ category: 'water', label: 'Вода, декабрь', amountKop: 84050 }]);
+  assert.deepEqual(records[0].lines, [
+    { line: 1, category: 'water', label: 'Вода, декабрь', amountKop: 84050 },
+  ]);
   assert.equal(records[0].dueDate, '2027-01-20');
 });
 

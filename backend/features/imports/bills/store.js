@@ -23,7 +23,7 @@ async function importBatch(db, bills, { load, today, replace, add, statedOn, cou
 
 export const BILLS_IMPORT = {
   name: 'bills',
-  batchSize: { mostRecords: BILLS_A_BATCH, mostRows: 500 },
+  batchSize: { mostRecords: BILLS_A_BATCH, mostRows: 150 },
   counts: ['imported', 'unchanged', 'replaced', 'changed'],
   importBatch,
 };

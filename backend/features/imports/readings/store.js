@@ -9,7 +9,12 @@ const written = (value) => (value === null || value === undefined ? undefined : 
 function take(row, { replace, count, problems, changes, notes }) {
   const { line, apartment, month, outcome, code, meter, warnings } = row;
   const about = {
-    ...{ apartment, month, meter: meter?.type ?? row.type, value: row.serial },
+    ...{
+      apartment,
+      month,
+      meter: row.isWholeDevice ? 'electricity' : (meter?.type ?? row.type),
+      value: row.serial,
+    },
     ...{ reading: written(row.value), previous: written(row.previous), next: written(row.next) },
   };
   if (outcome === 'refused') return problems.add(line, { code, ...about });
@@ -39,7 +44,7 @@ async function importBatch(db, records, options) {
 
 export const READINGS_IMPORT = {
   name: 'readings',
-  batchSize: { mostRecords: 15, mostRows: 15 },
+  batchSize: { mostRecords: 10, mostRows: 10 },
   counts: ['imported', 'unchanged', 'replaced', 'changed'],
   importBatch,
 };

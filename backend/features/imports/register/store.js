@@ -142,7 +142,7 @@ async function importBatch(db, batch, options) {
 
 export const REGISTER_IMPORT = {
   name: 'register',
-  batchSize: { mostRecords: 25, mostRows: 60 },
+  batchSize: { mostRecords: 25, mostRows: 45 },
   counts: [
     'imported',
     'unchanged',

@@ -14,7 +14,11 @@ function Verdict({ kind, flow: { report, isDone, toStore }, hasProblems }) {
     return <Notice tone="warning" title={t(`${kind}.done`)} text={t('doneWithProblems')} />;
   if (isDone) return <Notice tone="brand" title={t(`${kind}.done`)} text={t(`${kind}.doneText`)} />;
   if (toStore > 0 || report.changed > 0) return <Notice title={t('previewTitle')} text={t('previewText')} />;
-  return hasProblems ? <Notice tone="warning" text={t('onlyProblems')} /> : <Notice text={t('nothingNew')} />;
+  return hasProblems && !report.unchanged ? (
+    <Notice tone="warning" text={t('onlyProblems')} />
+  ) : (
+    <Notice text={t('nothingNew')} />
+  );
 }
 
 /** What a file holds: the preview before it is confirmed, and the result after. */
@@ -34,7 +38,7 @@ export default function ImportReport({ kind, flow }) {
         report.warnings.map((warning) => (
           <Notice key={warning.code} tone="warning" text={problemText(warning)} />
         ))}
-      <Summary kind={kind} report={report} problemCount={problemCount} />
+      <Summary kind={kind} report={report} problemCount={problemCount - (report.unmatched ?? 0)} />
       <Changes kind={kind} flow={flow} />
       {problemCount > 0 && (
         <>

@@ -56,6 +56,13 @@ const inputsOf = ({ parameters = [], requestBody }) => [
   ...fieldsOf('body', requestBody?.content['application/json']?.schema),
 ];
 
+// A route that reads or writes a table starts a thread for each call, which would be most of the run.
+function roundsFor({ requestBody, responses }) {
+  const handlesFile =
+    requestBody?.content['multipart/form-data'] || !responses[200]?.content?.['application/json'];
+  return handlesFile && !isFull ? 3 : ROUNDS;
+}
+
 test("random changes to every route's valid call give an answer or a refusal", TRIAL, async (t) => {
   const scene = await startWatched(t);
   const { building, people, ids, check } = scene;
@@ -68,14 +75,17 @@ test("random changes to every route's valid call give an answer or a refusal", T
       route,
       callers: [people.manager, allowed.includes('resident') ? people.resident : people.manager],
       valid: await call?.(people.resident, 'resident'),
-      changes: fields.length > 0 ? sample(changesTo(fields, ids), ROUNDS, calls.length) : [],
+      changes:
+        fields.length > 0
+          ? sample(changesTo(fields, ids), roundsFor(published.get(route)), calls.length)
+          : [],
     });
   }
   // What was let in is also delivered, read back, and met by the jobs.
   const sockets = [await people.manager.socket(), await people.resident.socket()];
 
   for (let round = 0; round < ROUNDS; round++) {
-    for (const { route, callers, valid, changes } of calls.filter(({ changes }) => changes.length > 0)) {
+    for (const { route, callers, valid, changes } of calls.filter(({ changes }) => round < changes.length)) {
       check(
         route,
         changes[round],

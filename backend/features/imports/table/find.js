@@ -18,7 +18,10 @@ function headedStart(rows, index, kind) {
   return { first, body: last + 1, headingRows, parts: headingParts(headingRows) };
 }
 
-/** Where a table starts among a sheet's opening rows. `score` is at least SURE when it is of this import's kind. */
+/**
+ * Where a table starts among a sheet's opening rows. `score` is at least SURE when it is of this import's kind,
+ * and higher with headings than without.
+ */
 function startIn(rows, kind) {
   let guess = null;
   for (const [index, row] of rows.entries()) {
@@ -32,7 +35,7 @@ function startIn(rows, kind) {
         .filter((other) => other.cells.length > width / 2 && other.cells.length > 1 && !isWordy(other));
     const mayBeHeadings = isWordy(row) || areKnown(headingParts([row]), kind);
     if (mayBeHeadings && areKnown(headed.parts, kind))
-      return { ...headed, score: SURE + alikeBelow(headed).length };
+      return { ...headed, score: 2 * SURE + alikeBelow(headed).length };
 
     // Under headings that aren't understood, the columns' order can't be assumed.
     const isUnderHeadings = guess?.parts.length > 0 && guess.width > 3;

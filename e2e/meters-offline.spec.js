@@ -83,7 +83,11 @@ test('a proxy that answers 200 in the server’s place loses no reading and brea
   const { resident, meter } = await addHousehold(building);
   const page = await openApp(resident, { path: meter.path });
   await expect(dial(page)).toBeEditable();
-  await page.route(API, (route) => route.fulfill({ json: { ok: true } }));
+  // The server's own answer to /health lets the reading set out.
+  await page.route(
+    (url) => API(url) && url.pathname !== '/health',
+    (route) => route.fulfill({ json: { ok: true } }),
+  );
   const answered = page.waitForResponse(/\/readings$/);
   await enterReading(page, '125');
   await answered;

@@ -1,5 +1,5 @@
 import { daysBetween } from '@ras/rules/calendar';
-import { DAY_MS } from '@ras/rules/durations';
+import { DAY_MS, SECOND_MS } from '@ras/rules/durations';
 import { meterInPeriod, monthUseAt } from '@ras/rules/meter';
 import { formatReading, parseReading } from '@ras/rules/reading';
 import { keptOffline, PRIORITY, refresh } from '../cache';
@@ -31,11 +31,21 @@ export const meterHistoryQuery = (meterId) => ({
 
 export const refreshBoard = () => refresh(meterKeys.board);
 
+let boardTimer = null;
+
+/** While readings pour in, an open board asks again only once a second. */
+function refreshBoardSoon() {
+  boardTimer ??= setTimeout(() => {
+    boardTimer = null;
+    refreshBoard();
+  }, SECOND_MS);
+}
+
 /** With no `meterId`, meters were added to the apartment. */
 export function refreshMeters({ apartmentId, meterId }) {
   refresh(meterKeys.list(apartmentId));
   refresh(meterId ? meterKeys.history(meterId) : meterKeys.histories);
-  refreshBoard();
+  refreshBoardSoon();
 }
 
 /** The list with an accepted or disputed reading in place, unless the meter already shows a newer one. */

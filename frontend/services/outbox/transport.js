@@ -6,9 +6,9 @@ import { postPhoto } from '../photos/upload';
 export function createTransport({ token }) {
   let probe = null;
 
-  // Asks only while the server is thought to be out of reach, once for all that waits.
-  function reach() {
-    if (useConnection.getState().online) return undefined;
+  // The signal may have gone since the last answer, so `verify` asks even when the app seems online.
+  function reach({ verify }) {
+    if (!verify && useConnection.getState().online) return undefined;
     probe ??= http.get('/health', { token }).finally(() => {
       probe = null;
     });

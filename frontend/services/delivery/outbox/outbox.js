@@ -44,10 +44,10 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     if (!stopped) waits.start(key, error);
   }
 
-  // No item is marked as attempted while the server is out of reach, so edits made offline still collapse.
-  async function reachServer() {
+  // An item is marked as attempted only once the server answers, so edits made offline still collapse.
+  async function reachServer(verify) {
     try {
-      await transport.reach();
+      await transport.reach({ verify });
       if (!reachable && !stopped) {
         reachable = true;
         onChange?.(list());
@@ -60,8 +60,8 @@ export function createOutbox({ userId, kinds, storage, lock, transport, files, c
     return reachable;
   }
 
-  async function attempt({ id }) {
-    if (!(await reachServer())) return;
+  async function attempt({ id, kind, attempted }) {
+    if (!(await reachServer(!attempted && Boolean(kinds[kind].supersedes)))) return;
     try {
       const item = await records.edit((editor) => claim(editor, id));
       if (item && !stopped) await runStep(item);

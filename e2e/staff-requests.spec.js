@@ -17,7 +17,7 @@ test('at a desk a new request notifies the dispatcher and moves through the colu
   await expect(column('New')).toContainText('No requests');
 
   const request = await addRequest(resident);
-  await expect(shown(page, 'New request from apartment 1')).toBeVisible();
+  await expect(shown(page, 'Apartment 1: new request')).toBeVisible();
   await expect(column('New')).toContainText(request.description);
   await expectAccessible(page);
   await press(column('New'), 'Confirm');

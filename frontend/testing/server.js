@@ -19,7 +19,6 @@ const freshState = () => ({
   otherRoutes() {
     throw { status: 404, code: 'not_found' };
   },
-  onFrame: (frame) => ({ type: 'ack', clientId: frame.clientId, data: frame }),
   requests: [],
   sockets: new Set(),
 });
@@ -118,7 +117,7 @@ class Socket {
   send(text) {
     const frame = JSON.parse(text);
     if (frame.type === 'hello') this.greet(frame);
-    else if (server.online) this.push(frame.type === 'ping' ? { type: 'pong' } : server.onFrame(frame));
+    else if (frame.type === 'ping') this.push({ type: 'pong' });
   }
 
   drop(code) {

@@ -135,7 +135,9 @@ for (const { platform, file } of phoneBundles()) {
               while (app.sheet() || app.canPress(await word('common:back'))) await goBack(app, platform);
               assert.deepEqual(app.seen.crashReports, []);
             } catch (error) {
-              faults.push(`${[stop.route, stop.press].filter(Boolean).join(', ')}: ${error.message}`);
+              faults.push(
+                `${[stop.route, stop.press].filter(Boolean).join(', ')}: ${error.message.slice(0, 1000)}`,
+              );
               app.kill();
               app = null;
             }

@@ -5,7 +5,7 @@ export default {
   requestNumber: 'Заявка №\u00a0{{number}}',
   orderNumber: 'Заказ №\u00a0{{number}}',
   emergency: 'Авария',
-  authorGone: 'Автор удалил аккаунт',
+  authorGone: 'Автор удалил учётную запись',
   missed: {
     status: 'Время пропущено',
     text: 'Диспетчер не подтвердил визит вовремя. Договоритесь с ним о новом времени или отмените заявку.',
@@ -75,13 +75,13 @@ export default {
   },
   earlier: { replace: 'Заменить новым вариантом', separate: 'Отправить ещё одной заявкой' },
   notify: {
-    newRequest: 'Новая заявка из квартиры {{number}}',
-    emergency: 'Авария в квартире {{number}}',
+    newRequest: '{{number, longPremises}}: новая заявка',
+    emergency: '{{number, longPremises}}: авария',
     openedForYou: 'Диспетчер записал вашу заявку № {{number}}',
-    newOrder: 'Новый заказ из квартиры {{number}}',
-    orderPaid: 'Квартира {{number}} оплатила заказ',
-    requestCancelled: 'Квартира {{number}} отменила заявку',
-    orderCancelled: 'Квартира {{number}} отменила заказ',
+    newOrder: '{{number, longPremises}}: новый заказ',
+    orderPaid: '{{number, longPremises}}: заказ оплачен',
+    requestCancelled: '{{number, longPremises}}: заявка отменена',
+    orderCancelled: '{{number, longPremises}}: заказ отменён',
   },
   rate: {
     title: 'Оценка',

@@ -47,7 +47,7 @@ test('one’s own step, a payment or rating, and a flatmate’s new request rais
 
 test('staff hear of a request only while it is new, and not of each other’s moves', () => {
   expect(raised(step({ kind: 'opened', status: 'new' }), dispatcher)).toMatchObject([
-    { title: 'New request from apartment 12', url: '/staff/requests/r1' },
+    { title: 'Apartment 12: new request', url: '/staff/requests/r1' },
   ]);
   expect(raised(step({ kind: 'opened' }), dispatcher)).toEqual([]);
   expect(raised(step(), dispatcher)).toEqual([]);
@@ -85,6 +85,6 @@ test('residents hear of a request that staff opened for them, and staff of an em
   const opened = step({ kind: 'opened', status: 'new', actor: 'staff', number: 41, emergency: true });
   expect([resident, dispatcher].map((reader) => raised(opened, reader)[0].title)).toEqual([
     'The dispatcher opened request No. 41 for you',
-    'Emergency in apartment 12',
+    'Apartment 12: emergency',
   ]);
 });

@@ -11,7 +11,7 @@ export default function CloseThread({ thread }) {
   return (
     <Button
       compact
-      variant="ghost"
+      variant="secondary"
       icon="checkmark-done"
       label={t('closing.action')}
       busy={busy}

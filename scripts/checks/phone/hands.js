@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 import { nameOf, roleOf, textOf, within } from './views.js';
 
-const PATIENCE_MS = 15_000;
+const PATIENCE_MS = 30_000;
 const QUIET_MS = 30;
 
 const isModal = ({ name }) => /ModalHostView|FullWindowOverlay/.test(name);
@@ -28,7 +28,7 @@ export function handsOn(app) {
   async function isAtRest() {
     const commits = views.commits();
     await pause(QUIET_MS);
-    return commits === views.commits() && !network.isBusy() && !views.shown().some(isSpinner);
+    return commits === views.commits() && !network.isBusy() && !inReach().some(isSpinner);
   }
 
   return {

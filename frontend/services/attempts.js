@@ -4,7 +4,7 @@ import { isTemporary } from './delivery/request-error';
 import { newId } from './device/ids';
 import { saveDraft } from './drafts';
 import { sendJson } from './http';
-import { uploadPhoto } from './photos';
+import { uploadPhoto } from './photos/upload';
 
 export const attemptKey = (draftKey) => `${draftKey}:unanswered`;
 

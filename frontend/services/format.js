@@ -1,7 +1,6 @@
 import { addDays } from '@ras/rules/calendar';
 import { HOUR_MS, MINUTE_MS } from '@ras/rules/durations';
 import { formatRubles } from '@ras/rules/money';
-import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import { buildingOffsetMinutes, buildingSettings, serverNow } from './clock';
@@ -11,7 +10,7 @@ import i18n from './i18n';
 // Instants are read on the building's clock, whatever the phone's zone.
 
 const LOCALES = { ru, en: enUS };
-const WEEKDAYS = { ru: 'EEEEEE, ', en: 'EEE, ' };
+const WEEKDAY_WIDTHS = { ru: 'short', en: 'abbreviated' };
 const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
 
 const offsetMs = () => buildingOffsetMinutes() * MINUTE_MS;
@@ -24,24 +23,24 @@ export const today = () => toDate(serverNow());
 export const toInstant = (date, time = '00:00') =>
   new Date(Date.parse(`${date}T${time}Z`) - offsetMs()).toISOString();
 
-function formatAs(value, pattern) {
-  const [year, month, day] = toDate(value).split('-').map(Number);
-  return format(new Date(year, month - 1, day, 12), pattern, { locale: LOCALES[i18n.language] });
-}
+const words = () => LOCALES[i18n.language].localize;
+const monthName = (date, options) => words().month(Number(date.slice(5, 7)) - 1, options);
+const weekdayName = (date) =>
+  words().day(new Date(date).getUTCDay(), { width: WEEKDAY_WIDTHS[i18n.language] });
+const withYear = (text, date, year) => (year ? `${text} ${date.slice(0, 4)}` : text);
 
 /** `15 January`, with the year when it is not this one. */
 export function formatDate(
   value,
   { year = toDate(value).slice(0, 4) !== today().slice(0, 4), weekday, short } = {},
 ) {
-  return formatAs(
-    value,
-    `${weekday ? WEEKDAYS[i18n.language] : ''}d ${short ? 'MMM' : 'MMMM'}${year ? ' y' : ''}`,
-  );
+  const date = toDate(value);
+  const month = monthName(date, { width: short ? 'abbreviated' : 'wide', context: 'formatting' });
+  return withYear(`${weekday ? `${weekdayName(date)}, ` : ''}${Number(date.slice(8))} ${month}`, date, year);
 }
 
 export const formatMonth = (value, { year = true } = {}) =>
-  capitalised(formatAs(value, year ? 'LLLL y' : 'LLLL'));
+  withYear(capitalised(monthName(toDate(value), { width: 'wide' })), toDate(value), year);
 
 /** Names the building's zone, for a phone that lives in another. */
 function zoneNote() {

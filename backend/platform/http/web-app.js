@@ -6,6 +6,9 @@ import { sendError } from './errors.js';
 
 const ROOT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+// These rule a page, and mean nothing on its scripts and fonts.
+const FOR_PAGES =
+  /^(content-security-policy|cross-origin-opener|origin-agent|referrer|x-(dns|download|frame|permitted|xss))/;
 const LOOKS_LIKE_A_FILE = /\.\w{2,5}$/;
 
 const directives = {
@@ -22,10 +25,16 @@ const directives = {
 /** Serves the web build. A path that is no file is one of the app's own screens. */
 export async function webApp(app) {
   await app.register(helmet, { contentSecurityPolicy: { directives }, hsts: { includeSubDomains: false } });
-  // A browser keeps a stored answer's headers through a 304, and the app asks for a new release at each resume.
-  app.addHook('onSend', async (_request, { statusCode, raw }) => {
-    if (statusCode !== 304) return;
-    for (const name of raw.getHeaderNames()) if (name !== 'cache-control') raw.removeHeader(name);
+  app.addHook('onSend', async (request, { statusCode, raw }) => {
+    // A browser keeps a stored answer's headers through a 304, and the app asks for a new release at each resume.
+    const isDropped =
+      statusCode === 304
+        ? (name) => name !== 'cache-control'
+        : (name) => FOR_PAGES.test(name) && NAMED_BY_CONTENT.test(request.url);
+    raw
+      .getHeaderNames()
+      .filter(isDropped)
+      .forEach((name) => raw.removeHeader(name));
   });
   await app.register(serveFiles, {
     root: ROOT,

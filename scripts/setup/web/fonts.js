@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import subsetFont from 'subset-font';
 import { filesIn } from '../files.js';
 import { FRONTEND, ROOT } from '../paths.js';
@@ -11,37 +11,51 @@ const range = (first, last) =>
 // Any other letter is drawn in the system's typeface.
 const LETTERS = `${range(0x20, 0x7e)}${range(0x410, 0x44f)}Ёё\u00a0\u00ad\u2011\u202f«»„“”‘’–—…№₽²³°±×·•−≈→§`;
 
-/** The icons whose names stand in quotes anywhere in the app's source, as `[name, code point]`. */
-async function iconsInUse() {
+const isSource = (file) => file.endsWith('.js') && !/\.test\.js$|[\\/](locales|testing)[\\/]/.test(file);
+const isForSignIn = (file) => /sign-in|[\\/]ui[\\/]/.test(relative(FRONTEND, file));
+
+/** The icons whose names stand in quotes in these files, as `[name, code point]`. */
+async function iconsIn(files) {
   const glyphs = JSON.parse(await readFile(join(ICONS, 'glyphmaps/Ionicons.json'), 'utf8'));
-  const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))].filter(
-    (file) => file.endsWith('.js') && !/\.test\.js$|[\\/](locales|testing)[\\/]/.test(file),
-  );
-  const texts = await Promise.all(sources.map((file) => readFile(file, 'utf8')));
+  const texts = await Promise.all(files.map((file) => readFile(file, 'utf8')));
   const quoted = new Set(texts.join().match(/(?<=['"])[a-z-]+(?=['"])/g));
   return Object.entries(glyphs).filter(([name]) => quoted.has(name));
 }
 
-async function fontTags(family, file, text, display) {
+async function addFace(family, file, text, descriptors) {
   const font = await subsetFont(await readFile(file), text, { targetFormat: 'woff2' });
   const address = await addFile(family, 'woff2', font);
-  return (
-    `<link rel="preload" as="font" type="font/woff2" crossorigin href="${address}">` +
-    `<style>@font-face{font-family:${family};src:url(${address});font-display:${display}}</style>`
-  );
+  return { address, rule: `@font-face{font-family:${family};src:url(${address});${descriptors}}` };
 }
 
-/** Cuts the fonts down to what the app draws, and gives the tags that load them beside the script. */
+const addTypeface = (family) =>
+  addFace(family, join(FRONTEND, `assets/fonts/${family}.ttf`), LETTERS, 'font-display:swap');
+
+function addIconFace(icons) {
+  const codes = icons.map(([, code]) => code);
+  const descriptors = `font-display:block;unicode-range:${codes.map((code) => `U+${code.toString(16)}`)}`;
+  return addFace('Ionicons', join(ICONS, 'Fonts/Ionicons.ttf'), String.fromCodePoint(...codes), descriptors);
+}
+
+/** Cuts the fonts down to what the app draws, and gives the tags that load the first screen's beside the script. */
 export async function addFonts() {
-  const icons = await iconsInUse();
-  const typeface = (family) =>
-    fontTags(family, join(FRONTEND, `assets/fonts/${family}.ttf`), LETTERS, 'swap');
-  const glyphs = String.fromCodePoint(...icons.map(([, code]) => code));
-  const rules = icons.map(([name, code]) => `[data-icon=${name}]:before{content:"\\${code.toString(16)}"}`);
+  const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))].filter(isSource);
+  const icons = await iconsIn(sources);
+  const firstIcons = await iconsIn(sources.filter(isForSignIn));
+  const first = [
+    await addTypeface('GolosText-Regular'),
+    await addTypeface('GolosText-SemiBold'),
+    await addIconFace(firstIcons),
+  ];
+  const later = await addIconFace(icons.filter(([name]) => !firstIcons.some(([other]) => other === name)));
+  const rules = [
+    ...[...first, later].map(({ rule }) => rule),
+    ...icons.map(([name, code]) => `[data-icon=${name}]:before{content:"\\${code.toString(16)}"}`),
+  ];
   return [
-    await typeface('GolosText-Regular'),
-    await typeface('GolosText-SemiBold'),
-    await fontTags('Ionicons', join(ICONS, 'Fonts/Ionicons.ttf'), glyphs, 'block'),
+    ...first.map(
+      ({ address }) => `<link rel="preload" as="font" type="font/woff2" crossorigin href="${address}">`,
+    ),
     `<style>${rules.join('')}</style>`,
   ];
 }

@@ -3,7 +3,16 @@ import { test } from 'node:test';
 import { uploadPhoto } from '../testing/photos.js';
 import { addRequest, finishRequest } from '../testing/requests.js';
 import { openSocket } from '../testing/socket.js';
-import { ANYONE, APARTMENT, MANAGER, MEMBERS, SIGNED_IN, STAFF, WITNESSES } from './access/callers.js';
+import {
+  ANYONE,
+  APARTMENT,
+  HOUSEHOLD,
+  MANAGER,
+  MEMBERS,
+  SIGNED_IN,
+  STAFF,
+  WITNESSES,
+} from './access/callers.js';
 import { startScene } from './access/scene.js';
 import { ENDS_THE_SESSION, eventTable, routeTable } from './access/tables/index.js';
 import { callRoute, publishedRoutes } from './support/routes.js';
@@ -80,7 +89,7 @@ test('rights that depend on what is asked for', async (t) => {
     ['GET /news/:id', MANAGER, () => ({ id: earlier.scheduledPost.id })],
     ['POST /requests/:id/status', STAFF, confirming],
     ['POST /ratings', ['resident'], () => ({ body: { stars: 5, requestId: request.id } })],
-    ['POST /payments', ['resident'], async () => ({ body: { orderId: (await make.order()).id } })],
+    ['POST /payments', HOUSEHOLD, async () => ({ body: { orderId: (await make.order()).id } })],
     ['POST /messages/:id/read', ['unlinked', ...STAFF], () => ({ id: earlier.personal.id })],
     ['POST /messages/:id/read', STAFF, () => ({ id: earlier.message.id, body: { asStaff: true } })],
     [

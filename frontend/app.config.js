@@ -46,7 +46,7 @@ module.exports = () => {
         backgroundColor: PAGE,
       },
     },
-    web: { output: 'single', favicon: './assets/images/favicon.png', lang: 'ru', themeColor: PAGE },
+    web: { output: 'single', lang: 'ru', themeColor: PAGE },
     experiments: { reactCompiler: true, baseUrl: '/app' },
     plugins: [
       ['expo-router', { sitemap: false }],

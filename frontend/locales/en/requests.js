@@ -27,9 +27,6 @@ export default {
   visitAt: 'Visit: {{visit}}',
   noSlot: 'Time to be agreed',
   orderedFor: 'Ordered for {{date}}',
-  price: 'Price',
-  pricePaid: 'Paid',
-  payBy: 'Pay by {{time}}, or the order will be cancelled.',
   history: 'History',
   steps: {
     new: 'Request sent',

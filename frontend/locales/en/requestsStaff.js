@@ -29,7 +29,7 @@ export default {
   authorGone: 'The author has deleted their account, so their phone is gone.',
   reschedule: 'Reschedule',
   currentVisit: 'Now: {{visit}}',
-  unpaid: 'The order can be confirmed once it is paid. If it is not paid by {{time}}, it will be cancelled.',
+  unpaid: 'The order can be confirmed once it is paid.',
   callResident: 'Call the resident',
   openChat: 'Open the apartment’s chat',
   slots: {

@@ -27,9 +27,6 @@ export default {
   visitAt: 'Визит: {{visit}}',
   noSlot: 'По договорённости',
   orderedFor: 'Заказ на {{date}}',
-  price: 'Стоимость',
-  pricePaid: 'Оплачено',
-  payBy: 'Оплатите до {{time}}, иначе заказ отменится.',
   history: 'История',
   steps: {
     new: 'Заявка отправлена',

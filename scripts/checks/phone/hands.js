@@ -5,7 +5,7 @@ import { nameOf, roleOf, textOf, within } from './views.js';
 const PATIENCE_MS = 30_000;
 const QUIET_MS = 30;
 
-const isModal = ({ name }) => /ModalHostView|FullWindowOverlay/.test(name);
+const isModal = ({ name, props }) => /ModalHostView/.test(name) || props.accessibilityViewIsModal;
 const isEnabled = ({ props }) => !props.accessibilityState?.disabled;
 const isSpinner = ({ name }) => /ActivityIndicator|ProgressBar/.test(name);
 

@@ -1,20 +1,16 @@
 import { isMissed } from '@ras/rules/requests';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import PayButton from '@/components/money/PayButton';
 import RatingPrompt from '@/components/requests/RatingPrompt';
 import RequestHistory from '@/components/requests/RequestHistory';
 import RequestSummary from '@/components/requests/RequestSummary';
 import ResidentActions, { DispatcherNotice } from '@/components/requests/ResidentActions';
 import Stars from '@/components/requests/Stars';
 import ListRow from '@/components/ui/ListRow';
-import Notice from '@/components/ui/Notice';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
 import { useRequest } from '@/hooks/requests/useRequests';
 import { useNow } from '@/hooks/useNow';
-import { formatDateTime } from '@/services/format';
-import { isUnpaid } from '@/services/requests/words';
 
 export default function RequestDetail() {
   const { t } = useTranslation('requests');
@@ -36,12 +32,6 @@ export default function RequestDetail() {
             <RequestSummary request={request} />
             {isMissed(request, now) && (
               <DispatcherNotice tone="warning" request={request} text={t('missed.text')} />
-            )}
-            {isUnpaid(request) && (
-              <>
-                <Notice tone="warning" text={t('payBy', { time: formatDateTime(request.order.payBy) })} />
-                <PayButton subject={{ orderId: request.orderId }} />
-              </>
             )}
             {request.canRate && <RatingPrompt request={request} />}
             {request.stars !== null && (

@@ -7,7 +7,6 @@ import Stack from '@/components/ui/Stack';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { useEmergencyMark, useRequestMove } from '@/hooks/requests/useRequestMove';
 import { useNow } from '@/hooks/useNow';
-import { formatDateTime } from '@/services/format';
 import { isUnpaid } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
 import RescheduleSheet from './RescheduleSheet';
@@ -21,9 +20,7 @@ export default function StaffActions({ request }) {
   const mark = useEmergencyMark(request);
   const [next, cancellation] = nextStatuses(request.status);
   if (!next) return null;
-  const obstacle = isUnpaid(request)
-    ? t('unpaid', { time: formatDateTime(request.order.payBy) })
-    : missed && t('missed');
+  const obstacle = isUnpaid(request) ? t('unpaid') : missed && t('missed');
   return (
     <Stack gap="sm">
       {obstacle ? <Notice tone="warning" text={obstacle} /> : <Button {...buttonFor(next)} />}

@@ -1,23 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import OrderPayment from '@/components/money/OrderPayment';
 import PhotoThumb from '@/components/photos/PhotoThumb';
 import RequestMarks from '@/components/requests/RequestMarks';
 import Card from '@/components/ui/Card';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
-import { formatMoney } from '@/services/format';
-import { detailsOf, titleOf, visitOf } from '@/services/requests/words';
-
-function Fact({ label, value }) {
-  return (
-    <Stack gap="xs">
-      <Text variant="small" tone="secondary">
-        {label}
-      </Text>
-      <Text variant="label">{value}</Text>
-    </Stack>
-  );
-}
+import { detailsOf, isUnpaid, titleOf, visitOf } from '@/services/requests/words';
 
 export default function RequestSummary({ request }) {
   const { t } = useTranslation('requests');
@@ -30,7 +19,7 @@ export default function RequestSummary({ request }) {
         <Text variant="heading" aria-level={2}>
           {titleOf(request)}
         </Text>
-        <RequestMarks request={request} />
+        {!isUnpaid(request) && <RequestMarks request={request} />}
         {details ? <Text selectable>{details}</Text> : null}
         {photoKeys.length > 0 && (
           <Stack row gap="sm">
@@ -39,13 +28,13 @@ export default function RequestSummary({ request }) {
             ))}
           </Stack>
         )}
-        <Fact label={t('visit')} value={visitOf(request, now)} />
-        {order && (
-          <Fact
-            label={t(['paid', 'done'].includes(order.status) ? 'pricePaid' : 'price')}
-            value={formatMoney(order.priceKop)}
-          />
-        )}
+        <Stack gap="xs">
+          <Text variant="small" tone="secondary">
+            {t('visit')}
+          </Text>
+          <Text variant="label">{visitOf(request, now)}</Text>
+        </Stack>
+        {order && <OrderPayment order={order} />}
       </Stack>
     </Card>
   );

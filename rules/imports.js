@@ -1,4 +1,4 @@
-/** How much XML a workbook may unpack to: about 150,000 rows of ten columns. */
+/** How much XML a workbook may unpack to. */
 export const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
 
 const PLACE = ['apartment', 'premisesKind', 'account', 'address', 'house'];

@@ -43,9 +43,6 @@ export default function Invitation({ reach }) {
         <View style={styles.code}>
           <QrCode text={address} label={t('invite.code')} size={160} />
         </View>
-        <Text variant="small" center selectable>
-          {address}
-        </Text>
         <Button icon="print-outline" label={t('invite.print')} onPress={() => printing.start()} />
         <Button
           variant="secondary"

@@ -318,3 +318,20 @@ test('a manager adds a meter, edits it, replaces it, mends that, and takes it ou
   await page.getByRole('button', { name: 'Take out of use' }).last().click();
   await expect(page.getByText(/^No meters yet/)).toBeVisible();
 });
+
+test('at a desk, a search returns the list to its top', async ({ building, openApp }) => {
+  const addMeter = meterMaker(building.manager);
+  for (let number = 10; number < 20; number += 1) {
+    await addMeter({}, { apartment: await building.addApartment({ number: String(number) }) });
+  }
+  const page = await openApp(building.manager, {
+    path: '/staff/readings',
+    viewport: { width: 1280, height: 600 },
+    isMobile: false,
+  });
+  await group(page, 'Apartment 10').hover();
+  await page.mouse.wheel(0, 900);
+  await expect(group(page, 'Apartment 10')).not.toBeInViewport();
+  await page.getByRole('searchbox').fill('1');
+  await expect(group(page, 'Apartment 10')).toBeInViewport();
+});

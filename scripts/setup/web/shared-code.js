@@ -8,7 +8,7 @@ const SCRIPTS = '_expo/static/js/web';
 const isNamed =
   (...names) =>
   (file) =>
-    names.some((name) => file.startsWith(`${name}-`));
+    names.includes(file.replace(/-\w{32}\.js$/, ''));
 const isShared = isNamed('__common');
 
 /** Expo's tag for the one file into which it puts all that two lazy files share. */
@@ -37,7 +37,7 @@ function reachedFrom(isStart, modules) {
 
 /**
  * Parts the shared file by who needs it first, so that Phone entry does without Home's code, and Home without the
- * forms'. Gives the tags that name the parts, and that start fetching Phone entry for a visitor who is signed out.
+ * forms'. Gives the tags that name the parts, and that fetch the likely first screen beside the page's script.
  */
 export async function splitSharedCode(page) {
   const lazyFiles = (await readdir(join(WEB_BUILD, SCRIPTS))).filter(
@@ -63,8 +63,13 @@ export async function splitSharedCode(page) {
   };
   await rm(join(WEB_BUILD, SCRIPTS, lazyFiles.find(isShared)));
 
-  const early = [parts['sign-in'], addressOf(`${SCRIPTS}/${lazyFiles.find(isNamed('phone'))}`)];
-  const preloading = `if(!localStorage.session)for(const href of ${JSON.stringify(early)})document.head.append(Object.assign(document.createElement('link'),{rel:'preload',as:'script',href}))`;
+  const listOf = (part, ...names) =>
+    JSON.stringify([
+      part,
+      ...lazyFiles.filter(isNamed(...names)).map((file) => addressOf(`${SCRIPTS}/${file}`)),
+    ]);
+  const early = `localStorage.session?${listOf(parts.home, 'home-screen', 'session-sync', 'ru')}:${listOf(parts['sign-in'], 'phone')}`;
+  const preloading = `for(const href of ${early})document.head.append(Object.assign(document.createElement('link'),{rel:'preload',as:'script',href}))`;
   return [
     ...Object.entries(parts).map(
       ([name, address]) => `<meta name="shared-code:${name}" content="${address}">`,

@@ -42,7 +42,7 @@ async function goBack(app, platform) {
     // A modal is a window of its own, and takes the press itself.
     if (app.sheet()) app.views.dispatch(app.sheet(), 'topRequestClose');
     else app.emit('hardwareBackPress');
-  } else if (app.sheet()) app.closeSheet(await word('common:close'));
+  } else if (app.sheet()) await app.closeSheet(await word('common:close'));
   else await app.press(await word('common:back'));
   await app.until('the way back', () => state() !== before || app.seen.hasLeft);
   assert.ok(!app.seen.hasLeft, 'Back left the app');

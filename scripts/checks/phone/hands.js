@@ -55,9 +55,13 @@ export function handsOn(app) {
     },
 
     /** A sheet's cross comes before its other buttons, and a dialog's refusal after them. */
-    closeSheet(closeName) {
-      const buttons = inReach().filter((node) => roleOf(node) === 'button');
-      views.dispatch(buttons.find((node) => nameOf(node) === closeName) ?? buttons.at(-1), 'topClick');
+    async closeSheet(closeName) {
+      function wayOut() {
+        const buttons = inReach().filter((node) => roleOf(node) === 'button');
+        const button = buttons.find((node) => nameOf(node) === closeName) ?? buttons.at(-1);
+        return isEnabled(button) && button;
+      }
+      views.dispatch(await until('a way to close the sheet', wayOut), 'topClick');
     },
 
     async type(words) {

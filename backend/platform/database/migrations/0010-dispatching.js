@@ -50,5 +50,7 @@ export async function up(tx) {
   await changeRequests(tx);
   await numberRows(tx, 'ratings', 'ordinal');
   await tx.schema.dropIndex('ratingsInOrder').execute();
+  // Finds the slots that a new one would overlap without reading every past one.
+  await tx.schema.createIndex('slotsByEnd').on('slots').columns(['category', 'end']).execute();
   await createAllowances(tx);
 }

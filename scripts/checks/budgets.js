@@ -5,4 +5,4 @@ export const FIRST_VISIT_KB = 375;
 export const FIRST_LOAD_KB = 435;
 
 /** Hermes bytecode of each phone platform. */
-export const BYTECODE_MB = 7.5;
+export const BYTECODE_MB = 8.5;

@@ -18,7 +18,7 @@ function schemaOf({ summary, role, scope, query, body, returns }, feature) {
     security: role === 'anyone' ? [] : [{ bearer: [] }],
     ...(query && { querystring: object(query) }),
     ...(body && { body: object(body) }),
-    ...(returns && { response: { 200: returns, default: failure } }),
+    response: { 200: returns, default: failure },
   };
 }
 
@@ -26,7 +26,9 @@ function schemaOf({ summary, role, scope, query, body, returns }, feature) {
 export function routeBuilder({ db, feed, viewers }, { limiterOf, usualLimiter }) {
   return (feature, name, declaration) => {
     const { role, scope, body, upload, rate, handler } = declaration;
-    if (!isKnownRole(role) || !scope?.name) throw new Error(`${name} must declare its role and its scope.`);
+    if (!isKnownRole(role) || !scope?.name || !declaration.returns) {
+      throw new Error(`${name} must declare its role, its scope and its answer.`);
+    }
     const [method, url] = name.split(' ');
     const limit = rate ? limiterOf(rate) : usualLimiter;
     const isLimited = rate !== false;

@@ -22,13 +22,14 @@ function parseFrame(bytes) {
 
 function frameHandlers(frames) {
   const compile = ([type, { role, body, returns, handler }]) => {
-    if (!isKnownRole(role)) throw new Error(`The frame "${type}" must declare its role.`);
+    if (!isKnownRole(role) || !returns)
+      throw new Error(`The frame "${type}" must declare its role and its answer.`);
     return [
       type,
       {
         role,
         check: checkerOf(object(body)),
-        toJson: returns ? serializerOf(returns) : JSON.stringify,
+        toJson: serializerOf(returns),
         handler,
       },
     ];

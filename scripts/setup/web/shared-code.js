@@ -47,6 +47,12 @@ export async function splitSharedCode(page) {
   const forSignIn = reachedFrom(isNamed('phone', 'code'), modules);
   const forHome = reachedFrom(isNamed('home-screen', 'session-sync'), modules);
   const shared = modules.filter(({ file }) => isShared(file));
+  const forStrings = reachedFrom(isNamed('ru', 'en', 'ru-staff', 'en-staff'), modules);
+  if (shared.some((module) => forStrings.has(module))) {
+    throw new Error(
+      'Strings may load before any shared code, so they may import nothing that a screen does.',
+    );
+  }
   const addPart = (name, isIn) =>
     addFile(
       `${SCRIPTS}/shared-${name}`,

@@ -1,4 +1,4 @@
-import { queryClient } from '../cache';
+import { queryClient, refresh } from '../cache';
 import { formatDate, formatMoney, formatMonth } from '../format';
 import i18n from '../i18n';
 import { refreshMe } from '../me';
@@ -24,7 +24,7 @@ function billNotification(bill, { me }) {
   };
 }
 
-// The manager's counts of refunds and unmatched payments come with `/me`.
+// The manager's count of unmatched payments comes with `/me`.
 function refreshWithCounts() {
   refreshMoney();
   refreshMe();
@@ -36,7 +36,8 @@ export default {
     'balance.changed': refreshAccount,
     'tracking.changed': refreshMoney,
     'accounts.changed': refreshWithCounts,
-    'refunds.changed': refreshWithCounts,
+    // A refund is rare, and shows in the balance, on its order's request and in the manager's count.
+    'refunds.changed': () => refresh([]),
     'catalog.changed': refreshCatalog,
   },
   notifications: {

@@ -90,6 +90,20 @@ test('a reminder reaches only the apartments that still owe a reading when it is
   await manager.refused('422 window_closed', 'POST', '/readings/reminders');
 });
 
+test('a resident whose reading waits for staff is not reminded, until it is turned down', async (t) => {
+  const { meter, resident, manager, inbox, runJobs } = await startWithMeter(t);
+  const toRemind = async () => (await manager.get('/readings/reminders')).withApp;
+  const { seq } = await resident.get('/events');
+  inbox.texts.length = 0;
+  await manager.post('/readings/reminders', { byText: true });
+  const { reading } = await meter.refused('422 below_last', '119', { disputed: true });
+  await runJobs();
+  const types = (await resident.get(`/events?after=${seq}`)).items.map(({ type }) => type);
+  assert.deepEqual([await toRemind(), types.includes('meters.reminder'), inbox.texts], [0, false, []]);
+  await manager.post(`/readings/${reading.id}/review`);
+  assert.equal(await toRemind(), 1);
+});
+
 test('a building set up between two windows finds its meters on the board', async (t) => {
   const { manager, addResident } = await startBuilding(t);
   goTo('2027-02-06');

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { hasEarlyReadings, usualPeriod } from './calendar.js';
 import { METERS_CHANGED } from './entries.js';
 import { EXPORTED, exportedAs, lastExport } from './export/record.js';
-import { allApartments, inTurns, isMissing, sheetOf } from './sheet.js';
+import { allApartments, inTurns, isMissing, isOwed, sheetOf } from './sheet.js';
 
 const PERIODS_KEPT = 4;
 
@@ -65,14 +65,15 @@ export function trackProgress({ db, feed }) {
       ids.forEach((id) => tally.stale.delete(id));
       const some = ids.flatMap((id) => tally.homes.get(id)?.apartment ?? []);
       for (const { apartment, lines } of await sheetOf(db, some, period)) {
-        tally.homes.get(apartment.id).counts = countLines(lines, tally.exported);
+        const counts = countLines(lines, tally.exported);
+        Object.assign(tally.homes.get(apartment.id), { counts, owes: lines.some(isOwed) });
       }
     }
     tally.counts = totalsOf(tally.list);
   }
 
   return {
-    /** The period's `counts`, its last `exported` file, and `homes`: `[{ apartment, counts }]` in order. */
+    /** The period's `counts`, its last `exported` file, and `homes`: `[{ apartment, counts, owes }]` in order. */
     async of(period, { today }) {
       // Which entries count depends on the month, should the clock ever have run ahead.
       const key = `${period} ${monthOf(today)}`;

@@ -10,7 +10,7 @@ import { activeLinks } from '../building/api.js';
 import { calendarNow } from './calendar.js';
 import { loadApartmentMeters } from './load.js';
 import { windowClosed } from './refusals.js';
-import { inTurns, isMissing, sheetOf } from './sheet.js';
+import { inTurns, isOwed, sheetOf } from './sheet.js';
 
 export const REMINDER = 'meters.reminder';
 export const TEXT_KIND = 'reminder';
@@ -35,9 +35,7 @@ const pauseEnd = (remindedAt) => (remindedAt ? Date.parse(remindedAt) + PAUSE_MS
 async function whomToRemind({ db, progress }, calendar) {
   if (!calendar.open) throw windowClosed(calendar);
   const { homes } = await progress.of(calendar.period, calendar);
-  const owing = new Set(
-    homes.filter(({ counts }) => counts.missing > 0).map(({ apartment }) => apartment.id),
-  );
+  const owing = new Set(homes.filter(({ owes }) => owes).map(({ apartment }) => apartment.id));
   const links = await activeLinks(db).select(['apartmentId', 'userId', 'hasSignedIn']).execute();
   const theirs = links.filter(({ apartmentId }) => owing.has(apartmentId));
   const texted = new Set(
@@ -116,7 +114,8 @@ export async function remindMissing(context, calendar, request) {
   return answer;
 }
 
-const isAsked = (ledger, period) => !ledger.month(period).sent && ledger.after(period).length === 0;
+const isAsked = (ledger, period) =>
+  !ledger.month(period).sent && !ledger.waitingIn(period) && ledger.after(period).length === 0;
 
 /** A phone that catches up later isn't reminded of what is in by then, or can no longer be sent. */
 export const reminderAtDelivery =
@@ -141,7 +140,7 @@ export async function composeTexts(tx, period, userIds) {
     .select(['apartments.id', 'userId'])
     .where('userId', 'in', userIds)
     .execute();
-  const owing = (await sheetOf(tx, links, period)).filter(({ lines }) => lines.some(isMissing));
+  const owing = (await sheetOf(tx, links, period)).filter(({ lines }) => lines.some(isOwed));
   const people = groupBy(
     owing.map(({ apartment }) => apartment),
     'userId',

@@ -62,6 +62,9 @@ export async function sheetOf(db, apartments, period) {
 
 export const isMissing = ({ meter, month }) => !month.sent && meter.retiredAt === null;
 
+/** Whoever waits for staff's verdict has sent their reading, and is not reminded. */
+export const isOwed = (line) => isMissing(line) && line.waiting === null;
+
 /** What the accountant bills from, as `[value, use]`. Both are null while the month has neither. */
 export const figuresOf = ({ month }) =>
   month.use === null ? [null, null] : [month.closing.value, month.use];

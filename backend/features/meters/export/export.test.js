@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
-import { JANUARY, goTo, startWithMeter } from '../../../testing/meter-building.js';
+import { FEBRUARY, JANUARY, goTo, startWithMeter } from '../../../testing/meter-building.js';
 
-async function csvRows(person, query = '') {
-  const file = await person.get(`/readings/export?format=csv&period=${JANUARY}${query}`);
+async function csvRows(person, query = '', period = JANUARY) {
+  const file = await person.get(`/readings/export?format=csv&period=${period}${query}`);
   assert.deepEqual([...file.subarray(0, 3)], [0xef, 0xbb, 0xbf]);
   return Papa.parse(file.toString(), { delimiter: ';', newline: '\r\n', skipEmptyLines: true }).data;
 }
@@ -124,6 +124,14 @@ test('a missing value comes with its average and the months missed, in both layo
     Отметки: 'Холодная вода: Не передано',
     Месяц: '2027-05',
   });
+});
+
+test('the average spreads a first reading over the months since its starting value was read', async (t) => {
+  const { meter, manager } = await startWithMeter(t, { lastValue: '100', lastAt: '2026-07-22' });
+  await meter.send('130');
+  goTo('2027-02-20');
+  const [, row] = await csvRows(manager, '', FEBRUARY);
+  assert.deepEqual(row.slice(-3), ['5,000', '1', '2027-02']);
 });
 
 test('the board says when the month was exported, and what has changed since', async (t) => {

@@ -1,3 +1,4 @@
+import { monthOf } from '@ras/rules/calendar';
 import { sumOf } from '@ras/rules/lists';
 import { kindName, unitName } from '@ras/rules/meter';
 import { formatShort } from '@ras/rules/reading';
@@ -26,11 +27,15 @@ function flagsOf({ meter, month, suspicious, waiting }, closesOn, words) {
   return flags.filter(Boolean).join('. ');
 }
 
+/** A starting value may have been read long before the meter was added. */
+const countedFrom = ({ source, date, period }) =>
+  source === 'start' && monthOf(date) < period ? monthOf(date) : period;
+
 /** The use of the year before, over the months that it was counted in. Null for a meter that has none. */
 function averageUse(ledger, period) {
   const months = ledger.monthsBefore(period);
   if (months.length === 0) return null;
-  const span = monthsBetween(months[0].opening.period, months.at(-1).period);
+  const span = monthsBetween(countedFrom(months[0].opening), months.at(-1).period);
   return Math.max(Math.round(sumOf(months, 'use') / span), 0);
 }
 

@@ -18,7 +18,8 @@ function typeWhole(dial, typed, { wholeDigits, decimalDigits }) {
     return { whole, decimals, box: 'decimals', isGuessed: true };
   }
   // The red digits go with a number that was erased or typed over, and stay while one digit is mended.
-  const isNewNumber = typed === '' || typed.length < dial.whole.length - 1;
+  // Typing over a selection leaves one digit, however short the old number was.
+  const isNewNumber = dial.whole !== '' && (typed.length <= 1 || typed.length < dial.whole.length - 1);
   return { whole: typed, decimals: isNewNumber ? '' : dial.decimals, box: 'whole' };
 }
 

@@ -32,8 +32,15 @@ test('mending a black digit keeps the red ones', () => {
   assert.equal(shown(typeInDial(dialOf('125,35'), 'whole', '126', WATER)), '126,35');
 });
 
-test('typing over the selected black digits drops the red ones', () => {
-  assert.equal(shown(typeInDial(dialOf('23610,4'), 'whole', '2', ELECTRICITY)), '2');
+test('typing over the selected black digits drops the red ones, however few they were', () => {
+  for (const over of ['23610,4', '12,5', '7,25']) {
+    const overSelection = typeInDial(dialOf(over), 'whole', '1', WATER);
+    assert.equal(shown(press(overSelection, '3', WATER)), '13');
+  }
+});
+
+test('red digits that were typed first stay', () => {
+  assert.equal(shown(press({ ...dialOf(',4'), box: 'whole' }, '125', WATER)), '125,4');
 });
 
 test('a second mark among the red digits is left for the form to refuse', () => {

@@ -3,6 +3,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 const folder = () => new Directory(Paths.document, 'documents');
 const fileOf = (key) => new File(folder(), key);
 
+/** Where a file is copied for another app to open. */
+export const handedOverFolder = () => new Directory(Paths.cache, 'handed-over');
+// expo-document-picker leaves its copy of each chosen file here.
+const pickedFolder = () => new Directory(Paths.cache, 'DocumentPicker');
+
+const deleteAll = (...items) => items.filter(({ exists }) => exists).forEach((item) => item.delete());
+
 export const readDocument = async (key) => (fileOf(key).exists ? fileOf(key).bytes() : undefined);
 
 export async function keepDocument(key, content) {
@@ -19,10 +26,7 @@ export const listDocuments = async () =>
     keptAt: file.modificationTime,
   }));
 
-export async function removeDocument(key) {
-  if (fileOf(key).exists) fileOf(key).delete();
-}
+// A copy bears the document's name, not its key, so all the copies go.
+export const removeDocument = async (key) => deleteAll(fileOf(key), handedOverFolder());
 
-export async function clearDocuments() {
-  for (const { key } of await listDocuments()) await removeDocument(key);
-}
+export const clearDocuments = async () => deleteAll(folder(), handedOverFolder(), pickedFolder());

@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { handedOverFolder } from './documents-kept';
 
 // Without it expo-print lays a page out as US Letter.
 const A4_POINTS = { width: 595, height: 842 };
@@ -14,8 +15,9 @@ const handOver = (opening) =>
   Promise.race([opening, new Promise((resolve) => setTimeout(resolve, SECOND_MS))]);
 
 function cachedFile({ name, content }) {
+  handedOverFolder().create({ idempotent: true });
   // The name becomes part of a URI.
-  const file = new File(Paths.cache, name.replace(/[/\\:*?"<>|#%[\]]/g, '_'));
+  const file = new File(handedOverFolder(), name.replace(/[/\\:*?"<>|#%[\]]/g, '_'));
   file.create({ overwrite: true });
   file.write(typeof content === 'string' ? content : new Uint8Array(content));
   return file;

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { useFeedback } from '@/stores/feedback';
 import { phone } from '@/testing/phone';
+import { clearDocuments, removeDocument } from './documents-kept';
 import { openLink } from './links';
 import { openFile, printHtml, saveFile } from './sharing';
 
@@ -17,7 +18,7 @@ test('a share sheet that never settles keeps nobody waiting, and one that fails 
   const saving = saveFile(pdf);
   await jest.advanceTimersByTimeAsync(1000);
   await saving;
-  expect(shareAsync.mock.lastCall[0]).toMatch(/cache\/a_b_1\.pdf$/);
+  expect(shareAsync.mock.lastCall[0]).toMatch(/cache\/handed-over\/a_b_1\.pdf$/);
   shareAsync.mockRejectedValueOnce(new Error('No room'));
   await expect(saveFile(pdf)).rejects.toThrow('No room');
 });
@@ -28,6 +29,17 @@ test('Android opens a file in its viewer; with none, and on iOS, the share sheet
   await openFile({ ...pdf, mimeType: 'application/x-unheard-of' });
   const counts = [phone.intents.length, shareAsync.mock.calls.length];
   expect(counts).toEqual(Platform.OS === 'android' ? [1, 1] : [0, 2]);
+});
+
+test.each([
+  ['a sign-out', clearDocuments],
+  ['the withdrawal of a document', () => removeDocument('key')],
+])('%s leaves no copy of an opened file', async (_, clear) => {
+  const copies = () => [...phone.files.keys()].filter((uri) => uri.endsWith('.pdf'));
+  await openFile(pdf);
+  expect(copies()).toHaveLength(1);
+  await clear();
+  expect(copies()).toEqual([]);
 });
 
 test('closing the print window is no failure, but a broken printer is', async () => {

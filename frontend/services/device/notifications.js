@@ -57,7 +57,12 @@ export const schedule = (notification, phoneTime) =>
 
 export async function listPresented() {
   const presented = await Notifications.getPresentedNotificationsAsync();
-  return presented.map(({ request }) => ({ id: request.identifier, data: request.content.data ?? {} }));
+  return presented.map(({ request: { identifier, content } }) => ({
+    id: identifier,
+    title: content.title,
+    body: content.body,
+    data: content.data ?? {},
+  }));
 }
 
 export async function listScheduled() {

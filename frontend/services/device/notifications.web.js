@@ -59,7 +59,7 @@ export async function schedule(notification, phoneTime) {
 }
 
 export const listPresented = async () =>
-  (await inTray()).map(({ tag, data }) => ({ id: tag, data: data ?? {} }));
+  (await inTray()).map(({ tag, title, body, data }) => ({ id: tag, title, body, data: data ?? {} }));
 export const listScheduled = async () => [...timers.keys()];
 export const setBadge = async (count) => navigator.setAppBadge?.(count);
 

@@ -25,6 +25,8 @@ function takeNews(post) {
   refreshStaffViews();
 }
 
+const wordsOf = (post) => ({ title: post.title, body: summaryOf(post, serverNow()) });
+
 const announce = (post) =>
   post.read
     ? []
@@ -32,8 +34,7 @@ const announce = (post) =>
         {
           id: notificationId(post.id, post.edition),
           category: 'news',
-          title: post.title,
-          body: summaryOf(post, serverNow()),
+          ...wordsOf(post),
           url: postUrl(post),
           urgent: post.urgent && !isOutageOver(post, serverNow()),
         },
@@ -73,11 +74,7 @@ export default {
   },
   notifications: {
     'news.published': announce,
-    // Restored with no new notification: the one in the tray would still say that it is off.
-    'news.changed': (post) =>
-      post.restoredAt && post.edition < Date.parse(post.restoredAt)
-        ? [{ withdraw: notificationId(post.id) }]
-        : [],
+    'news.changed': (post) => ({ reword: notificationId(post.id), ...wordsOf(post) }),
     'news.renewed': (post) => [{ withdraw: notificationId(post.id) }, ...announce(post)],
     'news.withdrawn': ({ id }) => ({ withdraw: notificationId(id) }),
     'news.read': withdrawRead,

@@ -84,6 +84,28 @@ test('"mark all read" from another device leaves only what came after it', async
   expect([inTray(), phone.badge]).toEqual([['Newer'], badgeFor(1)]);
 });
 
+test('an outage changed without notifying has its present state in the tray, silently and only once', async () => {
+  const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+  const outage = { kind: 'outage', service: 'hot_water', startsAt: inHours(-1), endsAt: inHours(2) };
+  const post = await whileClosed(() => publish('Water', outage));
+  const change = (fields) => whileClosed(() => emitEvent('news.changed', Object.assign(post, fields)));
+  const shown = () => [...phone.tray.values()].map(({ content }) => content);
+  const [first] = shown();
+
+  for (const fields of [{ endsAt: inHours(5) }, { restoredAt: inHours(0) }]) {
+    await change(fields);
+    const body = require('./words').summaryOf(post, Date.now());
+    expect(body).not.toBe(first.body);
+    expect(shown()).toEqual([{ ...first, body, sound: false }]);
+  }
+  await change({ pinned: true });
+  expect(phone.presented).toHaveLength(3);
+
+  phone.tray.clear();
+  await change({ title: 'No water' });
+  expect(shown()).toEqual([]);
+});
+
 test('the longest posts are kept newest first, in rows that Android can read back', async () => {
   await whileClosed(() => {
     for (let count = 0; count < 200; count++) publish('Long', { body: 'я'.repeat(10_000) });

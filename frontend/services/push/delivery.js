@@ -40,6 +40,18 @@ async function withdraw(id, userId) {
   }
 }
 
+/** Gives what is on show its present words, without a sound. The open app has them on its screens already. */
+async function reword({ reword: id, title, body }) {
+  const isStale = (shownId, shown) => covers(id, shownId) && (shown.title !== title || shown.body !== body);
+  const { banner } = useFeedback.getState();
+  if (banner && isStale(banner.about ?? '', banner)) dismissFeedback('banner');
+  for (const shown of await device.listPresented()) {
+    if (!isStale(shown.id, shown)) continue;
+    if (isForeground()) await device.dismiss(shown.id);
+    else await device.present({ ...shown, title, body, channel: 'quiet' });
+  }
+}
+
 async function show(notification, userId) {
   const { url, urgent, quoted } = notification;
   if (!isForeground()) {
@@ -64,21 +76,27 @@ function raise(notifications, userId) {
   });
 }
 
-/** What is left of a batch once each withdrawal has cancelled what came before it. */
+/** What is left of a batch once each withdrawal and rewording has been applied to what came before it. */
 function standing(batch) {
   const byId = new Map();
+  const under = (group) => [...byId.values()].filter(({ id }) => covers(group, id));
   for (const entry of batch) {
-    if (!entry.withdraw) byId.set(entry.id, entry);
-    else [...byId.keys()].filter((id) => covers(entry.withdraw, id)).forEach((id) => byId.delete(id));
+    const { title, body } = entry;
+    if (entry.withdraw) under(entry.withdraw).forEach(({ id }) => byId.delete(id));
+    else if (entry.reword) under(entry.reword).forEach((old) => byId.set(old.id, { ...old, title, body }));
+    else byId.set(entry.id, entry);
   }
   return [...byId.values()].filter(({ category }) => !isMuted(category));
 }
 
-/** Takes the notifications and `{ withdraw: id }` entries that a batch of events gave, oldest first. */
+/** Takes the notifications and the `withdraw` and `reword` entries that a batch of events gave, oldest first. */
 export async function deliver(batch, userId) {
   if (batch.length === 0) return;
   await inTurn(async () => {
-    for (const entry of batch) if (entry.withdraw) await withdraw(entry.withdraw, userId);
+    for (const entry of batch) {
+      if (entry.withdraw) await withdraw(entry.withdraw, userId);
+      if (entry.reword) await reword(entry);
+    }
     const notifications = standing(batch);
     // A hidden tab that can't notify leaves the notification to a visible one.
     const canShow = isForeground() || (await device.getPermission()) === 'granted';

@@ -1,12 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { handedOverFolder, pickedFolder } from './cache-folders';
 
 const folder = () => new Directory(Paths.document, 'documents');
 const fileOf = (key) => new File(folder(), key);
-
-/** Where a file is copied for another app to open. */
-export const handedOverFolder = () => new Directory(Paths.cache, 'handed-over');
-// expo-document-picker leaves its copy of each chosen file here.
-const pickedFolder = () => new Directory(Paths.cache, 'DocumentPicker');
 
 const deleteAll = (...items) => items.filter(({ exists }) => exists).forEach((item) => item.delete());
 

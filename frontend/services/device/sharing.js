@@ -4,7 +4,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
-import { handedOverFolder } from './documents-kept';
+import { handedOverFolder } from './cache-folders';
 
 // Without it expo-print lays a page out as US Letter.
 const A4_POINTS = { width: 595, height: 842 };

@@ -23,9 +23,6 @@ async function settle() {
   for (let turn = 0; turn < 5; turn += 1) await act(() => pass(1000));
 }
 
-// With a cold cache, the test also waits for every screen to be compiled.
-jest.setTimeout(240_000);
-
 afterEach(() => act(signOut));
 
 test('a thread left open in the background is read only on return, and an offline reply is queued', async () => {

@@ -104,6 +104,18 @@ test('a resident whose reading waits for staff is not reminded, until it is turn
   assert.equal(await toRemind(), 1);
 });
 
+test('a late reading can still be taken after its meter went out of use', async (t) => {
+  const { meter, manager } = await startWithMeter(t);
+  goTo('2027-01-26');
+  const { reading } = await meter.refused('422 window_closed', '125', { period: JANUARY });
+  await manager.delete(meter.path);
+  const board = () => manager.get(`/readings/board?period=${JANUARY}`);
+  const listed = await manager.get(`/apartments/${meter.apartmentId}/meters?period=${JANUARY}`);
+  assert.deepEqual([(await board()).counts.late, listed.items.length], [1, 1]);
+  await meter.correct('125', { readingId: reading.id });
+  assert.equal((await board()).items[0].meters[0].current.use, '4.500');
+});
+
 test('a building set up between two windows finds its meters on the board', async (t) => {
   const { manager, addResident } = await startBuilding(t);
   goTo('2027-02-06');

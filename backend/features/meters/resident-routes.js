@@ -9,12 +9,13 @@ import { isInUse, loadApartmentMeters, loadApartments } from './load.js';
 import { changeReadingPhoto } from './photos.js';
 import { presentMeters } from './present.js';
 import { submitReading } from './readings.js';
+import { hasValueIn } from './sheet.js';
 
 /** A named period also lists the meters that had a value in it and have been retired since. */
 async function metersIn(db, apartmentId, period, latest) {
   if (!period) return loadApartmentMeters(db, apartmentId, latest);
   const all = await loadApartments(db, [apartmentId], period);
-  return all.filter((one) => isInUse(one) || one.ledger.month(period).use !== null);
+  return all.filter((one) => isInUse(one) || hasValueIn(one, period));
 }
 
 async function listMeters(db, { viewer, row, query }, { open, period, opensOn, latest, windows }) {

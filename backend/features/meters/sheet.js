@@ -36,10 +36,12 @@ function lineOf({ meter, ledger }, period, neighbours) {
   };
 }
 
-function belongs({ meter, month, waiting }) {
-  if (meter.retiredAt !== null) return month.use !== null;
-  return month.period >= meter.firstPeriod || waiting !== null;
-}
+/** Whether a period has a value of this meter, counted or waiting. That keeps a retired meter in it. */
+export const hasValueIn = ({ ledger }, period) =>
+  ledger.month(period).use !== null || ledger.waitingIn(period) !== null;
+
+const belongs = (line, period) =>
+  (line.meter.retiredAt === null && period >= line.meter.firstPeriod) || hasValueIn(line, period);
 
 /** `[{ apartment, lines }]` for a few dozen apartments. */
 export async function sheetOf(db, apartments, period) {
@@ -56,7 +58,7 @@ export async function sheetOf(db, apartments, period) {
     const lines = devicesOf(own)
       .flat()
       .map(({ id }) => lineOf(byId.get(id), period, inUse));
-    return { apartment, lines: lines.filter(belongs) };
+    return { apartment, lines: lines.filter((line) => belongs(line, period)) };
   });
 }
 

@@ -134,6 +134,16 @@ test('the average spreads a first reading over the months since its starting val
   assert.deepEqual(row.slice(-3), ['5,000', '1', '2027-02']);
 });
 
+test('a replacement in a month with no reading does not pass for a whole month in the average', async (t) => {
+  const { meter, manager } = await startWithMeter(t, { lastValue: '100' });
+  await meter.send('106');
+  goTo('2027-01-27');
+  await meter.replace('107', '0');
+  goTo('2027-03-20');
+  const [, row] = await csvRows(manager, '', '2027-03-01');
+  assert.equal(row.at(-3), '6,000');
+});
+
 test('the board says when the month was exported, and what has changed since', async (t) => {
   const { meter, manager, addMeter } = await startWithMeter(t);
   const [missing, steady] = [await addMeter(), await addMeter()];

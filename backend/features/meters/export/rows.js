@@ -33,7 +33,9 @@ const countedFrom = ({ source, date, period }) =>
 
 /** The use of the year before, over the months that it was counted in. Null for a meter that has none. */
 function averageUse(ledger, period) {
-  const months = ledger.monthsBefore(period);
+  const year = ledger.monthsBefore(period);
+  // Since the last reading there may be a replacement or a handover, which covers only part of its month.
+  const months = year.slice(0, year.findLastIndex(({ sent }) => sent) + 1);
   if (months.length === 0) return null;
   const span = monthsBetween(countedFrom(months[0].opening), months.at(-1).period);
   return Math.max(Math.round(sumOf(months, 'use') / span), 0);

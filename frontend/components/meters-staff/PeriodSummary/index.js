@@ -32,8 +32,10 @@ export default function PeriodSummary({ summary, period, canEnter, onChangePerio
   const progress = t('board.progress', { sent, count: counts.all });
 
   const hasGaps = counts.missing > 0;
-  const isEntryMain = window.open || (canEnter && hasGaps);
-  const sheets = [window.open && hasGaps && 'remind', hasGaps && 'round', 'export'].filter(Boolean);
+  const isEntryMain = (window.open && counts.all > 0) || (canEnter && hasGaps);
+  const sheets = [window.open && hasGaps && 'remind', hasGaps && 'round', counts.all > 0 && 'export'].filter(
+    Boolean,
+  );
   const step = (months) => () => onChangePeriod(addMonths(period, months));
 
   return (

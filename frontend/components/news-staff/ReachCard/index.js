@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import EventCard from '@/components/news/EventCard';
 import PostMarks from '@/components/news/PostMarks';
 import Card from '@/components/ui/Card';
 import ProgressRing from '@/components/ui/ProgressRing';
@@ -25,6 +26,7 @@ export default function ReachCard({
     <Card gradient>
       <Text variant="heading">{post.title}</Text>
       <PostMarks post={post} now={now} note={notes.filter(Boolean).join(' · ')} />
+      <EventCard post={post} now={now} />
       <Stack row>
         {post.publishedAt && (
           <ProgressRing value={readIn} total={apartments} label={summary}>

@@ -57,17 +57,21 @@ export default function ReadingsBoardScreen() {
         canEnter={canEnter}
         onOpen={setSheet}
       />
-      <Chips
-        label={t('board.show')}
-        options={FILTERS.filter(isOffered).map((value) => ({
-          value,
-          label: t(`filters.${value}`),
-          count: summary.counts[value],
-        }))}
-        value={filter.show}
-        onChange={(show) => changeFilter({ show })}
-      />
-      <SearchField label={t('board.search')} value={filter.q} onChangeText={(q) => changeFilter({ q })} />
+      {summary.counts.all > 0 && (
+        <>
+          <Chips
+            label={t('board.show')}
+            options={FILTERS.filter(isOffered).map((value) => ({
+              value,
+              label: t(`filters.${value}`),
+              count: summary.counts[value],
+            }))}
+            value={filter.show}
+            onChange={(show) => changeFilter({ show })}
+          />
+          <SearchField label={t('board.search')} value={filter.q} onChangeText={(q) => changeFilter({ q })} />
+        </>
+      )}
     </>
   );
 

@@ -114,11 +114,15 @@ export const MESSAGES = {
   unknown_apartment: '{{apartment}} is not in the register. Check the number, or import the register first.',
   unknown_account: 'No apartment has the account “{{value}}”. Check it, or import the register first.',
   shared_account: 'Several apartments have the account “{{value}}”. Add a column with the apartment.',
+  closed_account:
+    '{{apartment}}: “{{value}}” is the former owner’s account, closed from {{month}}, so the row is left out. The buyer’s charges need the new account.',
   account_mismatch: '{{apartment}} does not have the account “{{value}}”. Check both cells.',
 
   other_premises: `{{apartment}}: ${CELL} differs from line {{otherLine}}, so the row is left out. For other premises write their kind, like м/м 3.`,
   under_bad_row: 'The row belongs with line {{otherLine}}, which is left out. Mend that line.',
   unknown_status: 'The status “{{value}}” is not known, so a new phone is linked as a tenant’s.',
+  maybe_former:
+    '“{{value}}” may mean that someone has left, so this row’s phones are not linked. If they still live here, link them on the apartment’s page.',
   repeated_account: 'The account “{{value}}” is left out: {{apartment}} has it.',
   repeated_serial: 'The meter “{{value}}” is left out: another meter has that serial number.',
   two_values: '{{apartment}}: line {{otherLine}} gives this meter another reading, so the meter is left out.',
@@ -145,6 +149,7 @@ export const MESSAGES = {
   above_limit: `${METER}: {{reading}} is too far above the last reading, {{previous}}.`,
   above_next: `${METER}: {{reading}} is above a later reading, {{next}}.`,
 
+  undone_payment: 'The payment is marked “{{value}}”, so it is left out.',
   not_a_payment: 'The amount “{{value}}” is not above zero, so it is left out.',
   unmatched_payment:
     'No one apartment has the account “{{value}}”. The payment of {{total}} waits to be assigned.',
@@ -160,6 +165,8 @@ export const MESSAGES = {
   // Stored or not, these deserve a look.
   maybe_other_premises:
     '{{apartment}} may be other premises in this file. Its phones and meters wait until the changes are confirmed.',
+  maybe_sold:
+    '{{apartment}} has another owner’s phone in this file. If it was sold, record the change of owner on its page, or the buyer will see the seller’s bills.',
   phone_unlinked: '{{apartment}}: {{phone}} was unlinked, and stays so.',
   meter_has_readings: `${METER}: the meter has readings, so it is not changed to match the file.`,
   odd_reading: `${METER}: {{reading}} after {{previous}} looks unusual.`,

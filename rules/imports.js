@@ -20,7 +20,7 @@ export const COLUMN_ROLES = {
     ...['month', 'year', 'category', 'label', 'volume', 'unit', 'tariff', 'dueDate'],
   ],
   readings: ['skip', ...PLACE, ...METER, 'month', 'year', 'location'],
-  payments: ['skip', 'date', 'payment', 'account', 'apartment', 'operation', 'month', 'name', 'address'],
+  payments: ['skip', 'date', 'payment', ...PLACE, 'operation', 'month', 'name'],
 };
 
 export const IMPORT_KINDS = Object.keys(COLUMN_ROLES);

@@ -13,16 +13,24 @@ export const PAYMENTS_A_BATCH = 100;
 
 const LONGEST_TEXT = 200;
 
+/** The keys of sellers' accounts, each with its buyer's first month. */
+export const closedAccounts = (db) =>
+  db
+    .selectFrom('ownerChanges')
+    .select(['apartmentId', 'formerAccountKey as account', 'fromMonth'])
+    .where('formerAccountKey', 'is not', null)
+    .execute();
+
 /** Maps each account's key to its apartment, or to null where two share it. Sellers' accounts count too. */
 async function accountHolders(db) {
-  const closed = await db.selectFrom('ownerChanges').select(['apartmentId', 'formerAccountKey']).execute();
+  const closed = await closedAccounts(db);
   const apartments = await db.selectFrom('apartments').select(['id', 'accountNo']).execute();
   const holders = new Map();
   for (const { id, accountNo } of apartments) {
     const key = accountKey(accountNo);
     if (key) holders.set(key, holders.has(key) ? null : id);
   }
-  return new Map([...closed.map((change) => [change.formerAccountKey, change.apartmentId]), ...holders]);
+  return new Map([...closed.map(({ account, apartmentId }) => [account, apartmentId]), ...holders]);
 }
 
 /** Equal rows without the bank's number for the operation are separate payments, told apart by their count. */

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { columnsOfQuery } from '@ras/rules/imports';
+import { groupBy } from '@ras/rules/lists';
 import { once } from '../../platform/once.js';
 import { inThread } from '../../platform/threads.js';
 import { dateIn } from '../../platform/time.js';
 import { refuseIfMovedOn } from '../../platform/versions.js';
-import { startLoad } from '../bills/api.js';
+import { closedAccounts, startLoad } from '../bills/api.js';
 import { apartmentsByKey } from '../building/api.js';
 import { usualReadingPeriod } from '../meters/api.js';
 import { described } from './messages.js';
@@ -19,7 +20,13 @@ const NOT_YET = new Error('No import has this clientId yet.');
 async function readFile({ db }, { name, batchSize }, { uploadPath, query }, today) {
   const stored = [...(await apartmentsByKey(db)).values()];
   await nextTurn();
-  const apartments = stored.map(({ id, number, accountNo }) => ({ id, number, accountNo }));
+  const closed = groupBy(await closedAccounts(db), 'apartmentId');
+  const apartments = stored.map(({ id, number, accountNo }) => ({
+    id,
+    number,
+    accountNo,
+    formerAccounts: closed.get(id),
+  }));
   const given = Object.fromEntries(
     ANSWERS.filter((answer) => answer in query).map((answer) => [answer, query[answer]]),
   );

@@ -1,33 +1,52 @@
+import { inflateRawSync } from 'node:zlib';
 import { MOST_UNPACKED_BYTES } from '@ras/rules/imports';
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { Unzip, UnzipPassThrough, zipSync } from 'fflate';
 import { TableRefusal } from './refusal.js';
 
-// Deflate packs at most about a thousandfold, so one step can't overshoot the limit by much.
+// fflate recurses for each part within one step, so a step must not hold thousands of them.
 const STEP_BYTES = 8 * 1024;
 const RELATIONS = 'xl/_rels/workbook.xml.rels';
 const UNCOMPUTED =
   /<c((?: (?:r|s|t(?!="str"))="[^"]*")*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 
+// Node's own zlib inflates several times faster than fflate, and stops at a limit.
+class LeftDeflated extends UnzipPassThrough {
+  static compression = 8;
+}
+
+function inflated(packed, room) {
+  try {
+    return inflateRawSync(packed, { maxOutputLength: Math.max(room, 1) });
+  } catch (error) {
+    if (error.code !== 'ERR_BUFFER_TOO_LARGE') throw error;
+    throw new TableRefusal('unpacks_too_large', { limit: MOST_UNPACKED_BYTES / 2 ** 20 });
+  }
+}
+
 /** The XML parts by name. Their sizes are counted as they unpack, since the archive may lie about them. */
 function xmlParts(bytes) {
-  const chunks = new Map();
-  let size = 0;
+  const found = [];
   const archive = new Unzip((part) => {
     if (!/\.(?:xml|rels)$/i.test(part.name)) return;
-    chunks.set(part.name, []);
+    const chunks = [];
+    found.push({ part, chunks });
     part.ondata = (error, chunk) => {
       if (error) throw error;
-      size += chunk.length;
-      if (size > MOST_UNPACKED_BYTES)
-        throw new TableRefusal('unpacks_too_large', { limit: MOST_UNPACKED_BYTES / 2 ** 20 });
-      chunks.get(part.name).push(chunk);
+      chunks.push(chunk);
     };
     part.start();
   });
-  archive.register(UnzipInflate);
+  archive.register(LeftDeflated);
   for (let at = 0; at < bytes.length; at += STEP_BYTES)
     archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
-  return [...chunks].map(([name, pieces]) => [name, Buffer.concat(pieces.splice(0))]);
+
+  let room = MOST_UNPACKED_BYTES;
+  return found.map(({ part, chunks }) => {
+    const packed = Buffer.concat(chunks);
+    const xml = part.compression === LeftDeflated.compression ? inflated(packed, room) : packed;
+    room -= xml.length;
+    return [part.name, xml];
+  });
 }
 
 // A program that writes formulas without their results leaves cells that would pass for empty.

@@ -84,7 +84,8 @@ export default {
     question: 'Take this file back?',
     undoes: {
       bills: 'Its new bills go, and those it changed are restored. Payments for them stay on the accounts.',
-      payments: 'Its payments go, and the bills that they paid are unpaid again.',
+      payments:
+        'Its payments go, and the bills that they paid are unpaid again. If another file held some of them too, load that file again.',
     },
     confirm: 'Yes, take it back',
     done: 'The file is taken back',

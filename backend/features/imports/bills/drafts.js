@@ -1,18 +1,33 @@
 import { sumOf } from '@ras/rules/lists';
 import { RowProblem } from '../problems.js';
+import { subtotalSifter } from './subtotals.js';
 
 const MOST_LINES = 1000;
 const MOST_LINE_NUMBERS = 20;
+const BALANCE_ROLES = ['debt', 'credit', 'paid', 'due', 'dueCredit', 'payable'];
+
+const figuresOf = (draft, role) => (draft.figures ?? []).filter((figure) => figure.role === role);
+const areEqual = (figures) => figures.every(({ kopecks }) => kopecks === figures[0].kopecks);
 
 /**
  * A figure stated on a bill's rows is either the whole bill's, repeated or not, or each service's own.
  * Undefined when none is stated.
  */
-function stated(draft, role) {
-  const figures = (draft.figures ?? []).filter((figure) => figure.role === role);
+function stated(draft, role, ownRoles = []) {
+  const figures = figuresOf(draft, role);
   if (figures.length === 0) return undefined;
-  const isRepeated = figures.every(({ kopecks }) => kopecks === figures[0].kopecks);
-  return isRepeated ? figures[0].kopecks : sumOf(figures, 'kopecks');
+  return areEqual(figures) && !ownRoles.includes(role) ? figures[0].kopecks : sumOf(figures, 'kopecks');
+}
+
+/** The figures that most bills state for each service, so that two equal ones are no repetition either. */
+function rolesOfEachService(drafts) {
+  const stating = drafts.filter(({ figures }) => figures?.length > 1);
+  return BALANCE_ROLES.filter((role) => {
+    const telling = stating
+      .map((draft) => figuresOf(draft, role))
+      .filter((figures) => figures.length > 1 && figures.some(({ kopecks }) => kopecks !== 0));
+    return telling.length > 0 && telling.filter(areEqual).length * 2 <= telling.length;
+  });
 }
 
 // The accountant adds up unrounded charges, so their total may be a kopeck or two from ours.
@@ -24,7 +39,7 @@ function absorbRounding(draft, differenceKop) {
 }
 
 function wrongTotal(draft) {
-  const totals = (draft.figures ?? []).filter(({ role }) => role === 'total');
+  const totals = figuresOf(draft, 'total');
   const sumKop = sumOf(draft.lines, 'amountKop');
   const ownLines = totals.filter(({ kopecks, ownKop }) => kopecks === ownKop).map(({ line }) => line);
   const isEachRowsOwn = draft.lines.every(
@@ -42,15 +57,10 @@ function wrongTotal(draft) {
 const net = (owed, overpaid) =>
   (owed ?? overpaid) === undefined ? undefined : (owed ?? 0) - Math.abs(overpaid ?? 0);
 
-function balanceOf(draft) {
-  const [debt, credit, paid, due, dueCredit, payable] = [
-    'debt',
-    'credit',
-    'paid',
-    'due',
-    'dueCredit',
-    'payable',
-  ].map((role) => stated(draft, role));
+function balanceOf(draft, ownRoles) {
+  const [debt, credit, paid, due, dueCredit, payable] = BALANCE_ROLES.map((role) =>
+    stated(draft, role, ownRoles),
+  );
   const opening = net(debt, credit);
   return {
     broughtForwardKop: opening === undefined ? undefined : opening - Math.abs(paid ?? 0),
@@ -66,11 +76,17 @@ function settlePayable(draft) {
 }
 
 /** Gathers rows into one bill for each apartment and month, and gives out only the whole ones. */
-export function billDrafts(problems) {
+export function billDrafts(problems, { areNamedByService }) {
   const drafts = new Map();
   const rejectedApartments = new Set();
+  const sift = subtotalSifter();
 
-  function toBill(draft) {
+  function toBill(draft, ownRoles) {
+    if (areNamedByService) {
+      const { lines, totals } = sift(draft.lines);
+      draft.lines = lines;
+      if (totals.length > 0) draft.figures = totals.concat(draft.figures ?? []);
+    }
     const { apartmentId, apartment, month, line, lines, doubtedBy } = draft;
     const report = (problem) => problems.add(problem.line ?? line, { apartment, month, ...problem }) ?? [];
     if (draft.isRejected || rejectedApartments.has(apartmentId)) return [];
@@ -78,7 +94,7 @@ export function billDrafts(problems) {
     const wrong = wrongTotal(draft);
     if (wrong) return report(wrong);
 
-    const { isComplete, broughtForwardKop, amountDueKop } = balanceOf(draft);
+    const { isComplete, broughtForwardKop, amountDueKop } = balanceOf(draft, ownRoles);
     if (lines.length === 0 && (broughtForwardKop ?? amountDueKop) === undefined) return [];
     if (doubtedBy) return report({ code: 'bill_held_back', otherLine: doubtedBy });
     const totalKop = sumOf(lines, 'amountKop');
@@ -123,6 +139,10 @@ export function billDrafts(problems) {
       throw new RowProblem('conflicting_values', { column: 'dueDate', value, otherLine: draft.due.line });
     },
 
-    finish: () => [...drafts.values()].flatMap(toBill),
+    finish() {
+      const all = [...drafts.values()];
+      const ownRoles = rolesOfEachService(all);
+      return all.flatMap((draft) => toBill(draft, ownRoles));
+    },
   };
 }

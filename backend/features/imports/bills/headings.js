@@ -39,6 +39,7 @@ const FIGURES = {
   ),
   benefit: holding(
     'льгот\\S*(?<!(?:учетом|без) льгот\\S*)|субсиди\\S+|скидк\\S+|benefits?|discounts?|subsid\\S+',
+    'возврат\\S*|снижени\\S+|снято|вычет\\S*|(?<!плюс )минус(?! плюс)',
   ),
   total: holding(
     'итого?|всего|итоговая|общая(?= сумма)|к оплате|(?<=сумма )(?:по )?(?:счета|счету|квитанции)|total|due',
@@ -79,6 +80,26 @@ export function balanceRoleOf(words) {
 
 export const figureRoleOf = (words) => Object.keys(FIGURES).find((role) => FIGURES[role].test(words));
 
+/** True for «Начислено за месяц» or «Общая сумма», which name no service. */
+export const namesOnlyAFigure = (words) =>
+  ['total', 'amount'].includes(figureRoleOf(words)) && !subjectOf(words, FIGURES.total, FIGURES.amount);
+
+const BALANCE_SIGN = /\+|(?<=[(«"] ?)[-\u2010-\u2015\u2212]/g;
+const BALANCE_SIDE = /долг|задолж|переплат|аванс/gi;
+
+/** True for «Переплата (+) / долг (−)», under which a debt is written with a minus. */
+function writesDebtNegative(heading) {
+  const [signs, sides] = [BALANCE_SIGN, BALANCE_SIDE].map((pattern) => [...heading.matchAll(pattern)]);
+  if (signs.length === 0 || sides.length === 0) return false;
+  const [side] = (signs.length === 1 && sides.findLast(({ index }) => index < signs[0].index)) || sides[0];
+  const namesOnlyOneSide = sides.length === 1 && signs[0][0] === '+';
+  return !namesOnlyOneSide && /^[дз]/i.test(side) !== (signs[0][0] === '+');
+}
+
+/** What a column's figures are multiplied by. */
+export const signOfColumn = ({ role, isDebtNegative }) =>
+  isDebtNegative && ['debt', 'due'].includes(role) ? -1 : 1;
+
 export const withoutUnit = (heading) => heading.replace(/[, (]+(?:в )?(?:руб|коп|₽|rub)[\p{L}. ]*\)?$/iu, '');
 
 // The heading's own words for a line: those of its parts that say more than "charged".
@@ -102,6 +123,7 @@ export function identify(parts) {
     return {
       role: balance,
       subject: service ? words : '',
+      isDebtNegative: writesDebtNegative(heading),
       isUndated: !OPENING.test(words) && !CLOSING.test(words),
     };
   const isHarmless = HARMLESS.test(words) && !without(words, HARMLESS, ABOUT_PREMISES);

@@ -4,7 +4,7 @@ import { DASH } from '../../../platform/tables/cells.js';
 import { wordsOf } from '../../../platform/tables/words.js';
 import { isNumber, readText, textIn, unreadable } from '../cells.js';
 import { MEASURE } from '../table/vocabulary.js';
-import { balanceRoleOf, figureRoleOf, withoutUnit } from './headings.js';
+import { balanceRoleOf, figureRoleOf, namesOnlyAFigure, withoutUnit } from './headings.js';
 import { categoryOf, labelOf } from './services.js';
 
 const LONGEST_UNIT = 20;
@@ -19,6 +19,7 @@ function decimalIn(text) {
 function roleOfRow(name) {
   const words = wordsOf(name);
   const role = balanceRoleOf(words) ?? figureRoleOf(words);
+  if (/к оплате/.test(words) && namesOnlyAFigure(words)) return 'payable';
   // "Оплата за домофон" is what is charged for it.
   if (role === 'paid' && /^оплата /.test(words) && categoryOf(words)) return 'amount';
   return ['debt', 'credit', 'due', 'dueCredit', 'paid', 'benefit'].includes(role) ? role : 'amount';

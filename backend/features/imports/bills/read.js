@@ -7,7 +7,7 @@ import { monthInCell, withMonths } from '../table/months.js';
 import { placedRows, rowsOfOurHouse } from '../table/places.js';
 import { isPremises, premisesFinder } from '../table/premises.js';
 import { billDrafts } from './drafts.js';
-import { identify } from './headings.js';
+import { identify, signOfColumn } from './headings.js';
 import { lineReader } from './lines.js';
 import { categoryOf } from './services.js';
 import { refine } from './settle.js';
@@ -40,7 +40,8 @@ class BillRows {
     this.stating = ['total', ...BALANCE].flatMap((role) =>
       table.column(role) ? [table.columnsOf(role)] : [],
     );
-    this.drafts = billDrafts(session.problems);
+    const areNamedByService = Boolean(this.service) && !table.column('label')?.values.length;
+    this.drafts = billDrafts(session.problems, { areNamedByService });
     this.find = premisesFinder(session.building.apartments, rows);
     this.linesOf = lineReader(table, amounts, session);
   }
@@ -74,8 +75,12 @@ class BillRows {
   }
 
   #sumIn(row, columns) {
-    const figures = columns.map((column) => this.amounts.read(row, column)).filter(Boolean);
-    return figures.length > 0 ? sumOf(figures, 'kopecks') : undefined;
+    let sumKop;
+    for (const column of columns) {
+      const amount = this.amounts.read(row, column);
+      if (amount) sumKop = (sumKop ?? 0) + signOfColumn(column) * amount.kopecks;
+    }
+    return sumKop;
   }
 
   // With no word beside it, only adding up tells a sum from a charge that lost its other cells.
@@ -109,7 +114,7 @@ class BillRows {
         return;
       // Under the last bill, a total with no apartment may be the whole file's.
       if (kopecks === undefined || (row.continues && charged === this.#sumKop)) return;
-      const draft = this.drafts.draftFor(this.find(row.place), row.month.date, row.line);
+      const draft = this.drafts.draftFor(this.find(row.place, row.month.date), row.month.date, row.line);
       this.drafts.state(draft, {
         role: /к оплате/.test(words) ? 'payable' : 'total',
         line: row.line,
@@ -138,7 +143,7 @@ class BillRows {
     const { line, place, month, fault } = row;
     this.#sumKop += this.#peek(() => this.#netOf(row)) ?? 0;
     if (row.continues && !this.service) throw unreadable('apartment', '');
-    found.apartment = fault ? this.#peek(() => this.find(place)) : this.find(place);
+    found.apartment = fault ? this.#peek(() => this.find(place)) : this.find(place, month.date);
     if (found.apartment && month.date) found.draft = this.drafts.draftFor(found.apartment, month.date, line);
     if (fault) throw fault;
     if (!month.date) readDate('month', month.text, () => month);

@@ -1,3 +1,4 @@
+import { groupBy } from '@ras/rules/lists';
 import { parseAmount } from '@ras/rules/money';
 import { wordsOf } from '../../../platform/tables/words.js';
 import { textIn } from '../cells.js';
@@ -5,14 +6,15 @@ import { parseRubles } from '../table/amounts.js';
 import { doubt, mostly, settle } from '../table/columns.js';
 import { monthsIn } from '../table/months.js';
 import { moneyUnitOf } from '../table/vocabulary.js';
-import { ADJUSTMENT } from './headings.js';
+import { ADJUSTMENT, signOfColumn } from './headings.js';
 import { categoryOf } from './services.js';
 
 const ROWS_LOOKED_AT = 300;
 const ROUNDING_KOP = 2;
 
 // The unit makes no difference to whether figures add up.
-const figureIn = (row, column) => parseRubles(textIn(row, column), new Set(',')).kopecks ?? 0;
+const figureIn = (row, column) =>
+  signOfColumn(column) * (parseRubles(textIn(row, column), new Set(',')).kopecks ?? 0);
 const sumIn = (row, columns) => columns.reduce((sum, column) => sum + figureIn(row, column), 0);
 const isAdjustment = ({ heading }) => ADJUSTMENT.test(wordsOf(heading));
 
@@ -143,6 +145,16 @@ function settleByTotal(table) {
   if (onlyMoney) settle(total, 'amount');
 }
 
+// Of two columns for one service, one may hold its volume, another month or the whole year.
+function doubtTwinCharges(table) {
+  const [added, taken] = ['amount', 'benefit'].map(table.columnsOf);
+  const total = table.column('total');
+  for (const [subject, twins] of groupBy(added, 'subject')) {
+    if (!subject || twins.length < 2) continue;
+    if (!total || !addsUp(table, total, { added, taken, about: twins })) twins.forEach((twin) => doubt(twin));
+  }
+}
+
 /** Settles what the headings leave open, by the other columns and by how the figures add up. */
 export function refine(table) {
   if (table.roles) return;
@@ -152,4 +164,5 @@ export function refine(table) {
   settleBalances(table);
   settleTotals(table);
   settleByTotal(table);
+  doubtTwinCharges(table);
 }

@@ -19,23 +19,42 @@ export function plainNumber(text) {
   return (group ? number.replaceAll(group, '') : number).replace(/([.,]\d{3})0+$/, '$1');
 }
 
+const showsThreeDecimals = (type) => Boolean(type) && usualDial(type).decimalDigits === 3;
+
 /**
- * Three decimals are usual on a meter, so 120,500 is 120.5 unless something speaks against it: the file
- * marks its decimals the other way, or a dial without decimals has a comma in a file of the English kind.
+ * Three decimals are usual on a water meter, so 120,500 is 120.5 unless the file marks its decimals the other way.
+ * On a dial without them, 23,400 is a fraction only in a file that `isPadded` to three decimals throughout.
  */
-function doubtIn(written, type, { marks, delimiter }) {
+function doubtIn(written, type, { marks, delimiter, isPadded }) {
   const [, whole, mark, rest] = THOUSANDS_OR_DECIMALS.exec(written) ?? [];
-  if (!mark || marks.has(mark)) return null;
-  const dial = type && usualDial(type);
-  const isDoubtful =
-    dial?.decimalDigits === 3
-      ? marks.size > 0 && (whole + rest).length <= dial.wholeDigits
-      : marks.size > 0 || (mark === ',' && delimiter === ',');
-  return isDoubtful ? { whole: whole + rest, decimal: `${whole}${mark === ',' ? '.' : ','}${rest}` } : null;
+  if (!mark) return null;
+  const isOtherMark = marks.size > 0 && !marks.has(mark);
+  const isDoubtful = showsThreeDecimals(type)
+    ? isOtherMark && (whole + rest).length <= usualDial(type).wholeDigits
+    : isOtherMark || !isPadded() || (mark === ',' && delimiter === ',' && !marks.has(mark));
+  // A fourth decimal is the one way to write any such fraction that can't be thousands.
+  return isDoubtful ? { whole: whole + rest, decimal: `${written}0` } : null;
 }
 
-/** Makes the readers of a meter's cells. Each takes a row and one of `table.meterGroups`, and may throw a RowProblem. */
-export function meterCells(table) {
+/** True when every value has three decimals, and at least one of them can't be thousands. */
+function hasPaddedValues(table, typeIn) {
+  let isProved = false;
+  for (const row of table.records) {
+    for (const group of table.meterGroups) {
+      const text = withoutMeasure(textIn(row, group.columns.value ?? group.columns.previous));
+      if (!/^\d/.test(text)) continue;
+      if (!/[.,]\d{3}$/.test(text)) return false;
+      isProved ||= !THOUSANDS_OR_DECIMALS.test(text) || showsThreeDecimals(typeIn(row, group));
+    }
+  }
+  return isProved;
+}
+
+/**
+ * Makes the readers of a meter's cells. Each takes a row and one of `table.meterGroups`, and may throw a RowProblem.
+ * Values that `areRangeChecked` need less doubt: a thousandth of the true one is below the last.
+ */
+export function meterCells(table, { areRangeChecked } = {}) {
   const [meter, tariff] = ['meter', 'meterTariff'].map(table.column);
   const numbers = ['area', 'value', 'previous'].flatMap(table.columnsOf);
   const marks = new Set();
@@ -43,6 +62,8 @@ export function meterCells(table) {
     for (const column of numbers) marks.add(decimalMarkIn(withoutMeasure(textIn(row, column))));
   marks.delete(undefined);
   const named = memoize(meterNamedIn);
+  const typeIn = (row, group) => group.type ?? named(textIn(row, meter)).type;
+  const isPadded = memoize(() => areRangeChecked || hasPaddedValues(table, typeIn));
   const serialIn = (row, { columns }) =>
     readCode('serial', textIn(row, columns.serial).replace(/^№ ?/, ''), METER_LIMITS.serial);
 
@@ -78,7 +99,7 @@ export function meterCells(table) {
 
     /** Thousandths. */
     value(text, type) {
-      const doubt = doubtIn(withoutMeasure(text), type, { marks, delimiter: table.delimiter });
+      const doubt = doubtIn(withoutMeasure(text), type, { marks, delimiter: table.delimiter, isPadded });
       if (doubt) throw new RowProblem('ambiguous_reading', { column: 'value', value: text, ...doubt });
       return readCell('value', text, () => parseReading(plainNumber(text)));
     },

@@ -1,23 +1,25 @@
 import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
 import { parseDate } from '@ras/rules/written-date';
-import { anyOf, holding, keywordOf } from '../../../platform/tables/words.js';
+import { anyOf, holding, keywordOf, wordsOf } from '../../../platform/tables/words.js';
 import { plainCode, readCode, readDate, textIn, unreadable } from '../cells.js';
 import { RowProblem } from '../problems.js';
 import { amountReader } from '../table/amounts.js';
 import { settle } from '../table/columns.js';
 import { monthInCell } from '../table/months.js';
-import { placedRows } from '../table/places.js';
+import { placedRows, rowsOfOurHouse } from '../table/places.js';
 import { accountOf, premisesFinder } from '../table/premises.js';
 import { HARMLESS, NAME_HEADING, namingWords, PERIOD_HEADINGS, PLACE_HEADINGS } from '../table/vocabulary.js';
 import { sberbankLayout } from './sberbank.js';
 
 const OF_PAYMENT = '(?: (?:платежа|оплаты|операции|перевода|транзакции|документа|чека))';
+const UNDONE = holding(
+  '^(?:отмен\\S+|отклон\\S+|отказ\\S*|возвра[тщ]\\S*|сторн\\S+|аннулир\\S+|ошибка|не (?:исполнен|проведен|оплачен)\\S*)',
+  '^(?:cancell?ed|declined|failed|refund(?:ed)?|reversed)',
+);
 const LONGEST_OPERATION = 64;
 const HEADINGS = {
-  account: PLACE_HEADINGS.account,
-  apartment: PLACE_HEADINGS.apartment,
-  address: PLACE_HEADINGS.address,
+  ...PLACE_HEADINGS,
   month: PERIOD_HEADINGS.month,
   name: NAME_HEADING,
   date: anyOf(`дата(?: и время| время)?${OF_PAYMENT}?`, '(?:payment )?date|paid (?:on|at)'),
@@ -43,6 +45,9 @@ function identify(parts) {
 function refine(table) {
   const credited = table.columns.find(({ heading }) => /^дата/i.test(heading));
   if (credited && !table.column('date')) settle(credited, 'date');
+  const dates = table.columnsOf('date');
+  const paid = dates.find(({ heading }) => /платеж|оплат|pa[iy]/.test(wordsOf(heading))) ?? dates[0];
+  for (const column of dates) if (column !== paid) settle(column, 'skip');
 }
 
 // Banks here write the day first, also between hyphens.
@@ -53,6 +58,7 @@ function read(table, session, kind) {
   const amounts = amountReader(table, table.columnsOf('payment'), 'rubles', session);
   session.stopIfAsked();
   const find = premisesFinder(building.apartments, []);
+  const unread = table.columnsOf('skip').filter(({ heading }) => heading);
 
   function readPayment(row) {
     const { line, place, fault } = row;
@@ -61,6 +67,8 @@ function read(table, session, kind) {
     const amount = amounts.read(row, table.column('payment'));
     if (!amount) throw unreadable('payment', '');
     if (amount.kopecks <= 0) throw new RowProblem('not_a_payment', { value: text('payment') });
+    const status = unread.map((column) => textIn(row, column)).find((cell) => UNDONE.test(wordsOf(cell)));
+    if (status) throw new RowProblem('undone_payment', { value: status });
     // Each payment names its own payer, so an empty account is never the one above.
     const accountNo = row.continues && !text('account') ? '' : accountOf(place);
     const isNamed = !accountNo && !row.continues && place.number && !table.column('account');
@@ -79,7 +87,10 @@ function read(table, session, kind) {
     };
   }
 
-  const rows = placedRows(table, kind).filter((row) => !row.isTotals);
+  const placed = placedRows(table, kind).filter((row) => !row.isTotals);
+  // An account is the same in any house, and banks spell one address in many ways.
+  const rows = table.column('account') ? placed : rowsOfOurHouse(placed, session);
+  session.stopIfAsked();
   const last = rows.at(-1);
   const isBareSum =
     rows.length > 1 &&

@@ -63,3 +63,24 @@ test("other banks' tables are read by their headings, in rubles", async () => {
     'ask_column 4',
   ]);
 });
+
+test('payments without an account tell houses and kinds of premises apart', async () => {
+  const twoHouses = ['Дата;Адрес;Сумма', '03.01.2027;Мира 5, кв. 12;100', '03.01.2027;Мира 7, кв. 12;200'];
+  assert.deepEqual((await read(twoHouses)).questions, ['ask_house']);
+  assert.deepEqual(paymentsOf(await read(twoHouses, { house: 'Мира 7' })), ['12 2027-01-03 20000']);
+  assert.deepEqual(
+    paymentsOf(await read(['Дата;Тип помещения;Помещение;Сумма', '03.01.2027;Машино-место;12;100'])),
+    ['м/м 12 2027-01-03 10000'],
+  );
+});
+
+test("a payment counts on its own day, not the register's, and not once it is cancelled or returned", async () => {
+  const result = await read([
+    'Дата;Дата платежа;Л/с;Сумма;Статус',
+    ...['Исполнен', 'Отменён', 'Возврат платежа'].map((status) => `05.01.2027;03.01.2027;12;100;${status}`),
+  ]);
+  assert.deepEqual(
+    [paymentsOf(result), result.problems],
+    [['12 2027-01-03 10000'], ['3 undone_payment', '4 undone_payment']],
+  );
+});

@@ -49,7 +49,10 @@ function read(table, session, kind) {
   const placed = rowsOfOurHouse(placedRows(table, kind), session).filter((row) => !row.isTotals);
   const rows = withMonths(table, placed, { headings, usual: usualMonth(table, building) }, session);
   session.stopIfAsked();
-  const [cells, find] = [meterCells(table), premisesFinder(building.apartments, rows)];
+  const [cells, find] = [
+    meterCells(table, { areRangeChecked: true }),
+    premisesFinder(building.apartments, rows),
+  ];
   const records = new Map();
 
   function recordFor({ place, month, fault }) {

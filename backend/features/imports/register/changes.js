@@ -57,10 +57,11 @@ export function planLinks({ line, residents, hasAllPhones }, links, { keepPhones
         to,
       });
   }
-  if (hasAllPhones && !keepPhones)
-    plan.gone = links.filter(
-      ({ active, phone }) => active && !residents.some((other) => other.phone === phone),
-    );
+  const isOwner = ({ kind }) => kind === 'owner';
+  const owners = links.filter((link) => link.active && isOwner(link));
+  const isInFile = ({ phone }) => residents.some((other) => other.phone === phone);
+  plan.mayBeSold = owners.length > 0 && !owners.some(isInFile) && plan.added.some(isOwner);
+  if (hasAllPhones && !keepPhones) plan.gone = links.filter((link) => link.active && !isInFile(link));
   plan.listed.push(...plan.gone.map(({ phone }) => ({ line, code: 'phone_gone', phone })));
   return plan;
 }

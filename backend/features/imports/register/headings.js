@@ -2,7 +2,7 @@ import { anyOf, holding, keywordOf, wordsOf } from '../../../platform/tables/wor
 import { groupMeterColumns, identifyMeterColumn } from '../meters/columns.js';
 import { mostly, settle } from '../table/columns.js';
 import { HARMLESS, NAME_HEADING, namingWords, PLACE_HEADINGS } from '../table/vocabulary.js';
-import { residentKindIn } from './people.js';
+import { FORMER, residentKindIn } from './people.js';
 
 const HEADINGS = {
   ...PLACE_HEADINGS,
@@ -18,6 +18,9 @@ const HEADINGS = {
   name: NAME_HEADING,
 };
 const PHONE = holding('тел|телефон\\S*|моб|мобильн\\S+|сотов\\S+|контакты?|(?:tele)?phones?|mobile|tel');
+const OUTSIDER = holding(
+  'сосед\\S*|экстренн\\S+|риелтор\\S*|риэлтор\\S*|агент\\S*|застройщик\\S*|neighbou?r|emergency',
+);
 const TENANT = holding('(?:нанимател|арендатор|квартирант)\\S*|tenants?');
 
 /** A column's role. `person` is `tenant` where the heading says whose name or phone it holds. */
@@ -25,6 +28,8 @@ export function identify(parts) {
   const words = namingWords(parts.join(' '));
   if (!words) return null;
   const person = TENANT.test(words) ? 'tenant' : undefined;
+  // Whoever is linked reads the apartment's bills and chat, so the manager is asked about others' phones.
+  if (PHONE.test(words) && (FORMER.test(words) || OUTSIDER.test(words))) return null;
   if (PHONE.test(words)) return { role: 'phone', person };
   const role = keywordOf(HEADINGS, words);
   if (role) return { role, person };

@@ -3,7 +3,9 @@ import { findPhones, parsePhone } from '@ras/rules/phone';
 import { holding, keywordOf, wordsOf } from '../../../platform/tables/words.js';
 import { isErrorCell, textIn, unreadable } from '../cells.js';
 
-const FORMER = holding('бывш\\S+|прежн\\S+|продал\\S*|выбыл\\S*|выписан\\S*|умер\\S*|съехал\\S*|former');
+export const FORMER = holding(
+  'бывш\\S+|прежн\\S+|продал\\S*|выбыл\\S*|выписан\\S*|умер\\S*|съехал\\S*|former',
+);
 const KIND_WORDS = {
   tenant: holding(
     'не собств\\S*|нанимател\\S+|найм|наем|аренд\\S+|квартирант\\S*|съемщи\\S+|жилец|житель\\S*|прожива\\S+',
@@ -11,6 +13,7 @@ const KIND_WORDS = {
   ),
   owner: holding('(?:со)?собств\\S*|владел\\S+|член (?:тсж|тсн|жск|правления)|председатель|хозя\\S+|owner'),
 };
+const LEAVING_DAY = holding('(?:выбыти|выписк|прекращени|продаж)\\S+');
 const WRITTEN_NUMBER = /\d[.,]\d+[eеEЕ][+-]\d+|\+?\(?\d[\d ().\u2010-\u2015-]*\d/g;
 
 /** "Собственник, проживает" is an owner, and "член семьи собственника" is not. */
@@ -34,9 +37,23 @@ function phonesIn(text, report) {
   });
 }
 
+/** What a row says, outside its status, of someone who has left: in a note, beside a phone, or by a day of leaving. */
+function leavingIn(row, columns) {
+  for (const column of columns) {
+    const text = textIn(row, column);
+    if (text && LEAVING_DAY.test(wordsOf(column.heading))) return `${column.heading}: ${text}`;
+    // A surname may begin like any word, so only the remarks after a name are heeded.
+    if (!/\p{L}/u.test(text)) continue;
+    const remarks = text.split(/[(,;]|\d+/).slice(column.role === 'name' ? 1 : 0);
+    if (remarks.some((remark) => FORMER.test(wordsOf(remark).split(' ')[0]))) return text;
+  }
+  return undefined;
+}
+
 /** Makes the reading of a row's people. It gives `{ residents, isWhole }`, and lists each bad cell. */
 export function peopleReader(table, problems) {
   const [phones, names] = ['phone', 'name'].map(table.columnsOf);
+  const remarked = [...phones, ...names, ...table.columnsOf('skip')];
 
   return (row) => {
     const { line } = row;
@@ -61,6 +78,11 @@ export function peopleReader(table, problems) {
         name: isErrorCell(written) ? '' : written.slice(0, LIMITS.name),
       }));
     });
+    const leaving = residents.length > 0 && leavingIn(row, remarked);
+    if (leaving) {
+      problems.add(line, { code: 'maybe_former', value: leaving });
+      return { residents: [], isWhole: false };
+    }
     if (!status || residentKindIn(status) || residents.length === 0) return { residents, isWhole };
     problems.add(line, { code: 'unknown_status', value: status });
     return { residents: residents.map((resident) => ({ ...resident, kindIfNew: 'tenant' })), isWhole };

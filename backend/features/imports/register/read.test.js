@@ -180,13 +180,18 @@ test('meters may have a row or a group of columns each, and the current value wi
   ]);
 });
 
-test('three decimals are a fraction unless the file marks fractions the other way', async () => {
+test('three decimals are a fraction unless the file or the meter speaks against it', async () => {
   const valuesOf = async (...rows) =>
     (await read([METERS, ...rows])).records[0].meters.map(({ value }) => value);
   assert.deepEqual(await valuesOf('12;54,3;1;ХВС;1;64,250', '12;;;свет;2;23,456'), [64_250, 23_456]);
   assert.deepEqual(await valuesOf('12;54;1;ХВС;1;64.250', '12;;;свет;2;100.000'), [64_250, 100_000]);
+  assert.deepEqual(await valuesOf('12;54,3;1;свет;1;23,400', '12;;;ночь;1;9100,000'), [23_400, 9_100_000]);
+  assert.deepEqual(await valuesOf('12;54,3;1;свет;1;23,4000'), [23_400]);
   for (const lines of [
     [METERS, '12;54.3;1;свет;2;23,456'],
+    [METERS, '12;54,3;1;свет;2;23,400'],
+    [METERS, '12;54;1;свет;2;23.400'],
+    [METERS, '12;54,3;1;свет;2;23,400', '12;;;ХВС;1;120,5'],
     [METERS, '12;54,3;1;ХВС;2;1.234'],
     [METERS.replaceAll(';', ','), '12,54,1,electricity,2,"23,456"'],
   ]) {
@@ -213,4 +218,24 @@ test('a file gives one apartment at most 50 meters and 50 phones', async () => {
   const { records, problems } = await read(['apartment;phone;meter;serial;value', ...rows]);
   assert.deepEqual(problems, ['102 too_many_meters', '103 too_many_phones']);
   assert.deepEqual([records[0].meters.length, records[0].residents.length], [50, 50]);
+});
+
+test('someone who has left, or never lived here, is not linked unasked', async () => {
+  const result = await read([
+    'Кв.;ФИО;Телефон;Дата выбытия;Примечание',
+    '1;Ким;89000000001;01.02.2020;',
+    '2;Ли;89000000002;;продал в 2020',
+    '3;Пак;89000000003 (бывший собственник);;',
+    '4;Цой (умер);89000000004;;',
+    '5;Умеров А.;89000000005;;купил у прежнего собственника',
+  ]);
+  assert.deepEqual(peopleOf(result), ['5 05 Умеров А.']);
+  assert.deepEqual(
+    result.problems,
+    [2, 3, 4, 5].map((line) => `${line} maybe_former`),
+  );
+  for (const heading of ['Телефон прежнего собственника', 'Телефон соседа'])
+    assert.deepEqual((await read([`Кв.;Телефон;${heading}`, '1;89000000001;89000000002'])).questions, [
+      'ask_column 3',
+    ]);
 });

@@ -79,6 +79,7 @@ async function importLinks(db, records, options) {
     reportChanges(record, plan.listed, changes);
     for (const { line, phone } of plan.unlinked)
       notes.add(line, { code: 'phone_unlinked', apartment, phone });
+    if (plan.mayBeSold) notes.add(record.line, { code: 'maybe_sold', apartment });
     const filled = plan.updates.filter(({ fills }) => hasAny(fills)).length;
     count('filled', filled);
     record.gains ||= plan.added.length + filled > 0;

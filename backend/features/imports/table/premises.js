@@ -71,16 +71,24 @@ export function numberOf({ number, text, kindText, kind }) {
 
 export const accountOf = (place) => readCode('account', place.account, LIMITS.accountNo);
 
-/** Makes the lookup of a row's `place` among the building's premises. It gives one, or throws a RowProblem. */
+/**
+ * Makes the lookup of a row's `place` among the building's premises. It gives one, or throws a RowProblem.
+ * A seller's account finds the premises too but, where a `month` is given, only before the buyer's first.
+ */
 export function premisesFinder(apartments, rows) {
   const byKey = new Map(apartments.map((apartment) => [apartmentKey(apartment.number), apartment]));
   const keyed = apartments.map((apartment) => ({ ...apartment, account: accountKey(apartment.accountNo) }));
-  const byAccount = groupBy(keyed, 'account');
+  const closed = apartments.flatMap(({ formerAccounts = [], ...apartment }) =>
+    formerAccounts.map(({ account, fromMonth }) => [account, [{ ...apartment, closedFrom: fromMonth }]]),
+  );
+  const byAccount = new Map([...closed, ...groupBy(keyed, 'account')]);
   const bare = (number) => apartmentKey(premisesOf(number).number);
   const accountsOfNumber = new Map();
+  let usesOurAccounts = false;
   for (const { number, account } of new Set(rows.map((row) => row.place))) {
     if (!number || !account) continue;
     const key = apartmentKey(number);
+    usesOurAccounts ||= accountKey(byKey.get(key)?.accountNo ?? '') === accountKey(account);
     accountsOfNumber.set(key, (accountsOfNumber.get(key) ?? new Set()).add(accountKey(account)));
   }
 
@@ -96,16 +104,23 @@ export function premisesFinder(apartments, rows) {
 
     const number = numberOf(place);
     const named = byKey.get(apartmentKey(number));
-    if (holders.some(({ id }) => id === named?.id)) return named;
+    const holder = holders.find(({ id }) => id === named?.id);
+    if (holder) return holder;
     // The account tells parking place 3 from apartment 3 where the file calls both "3".
-    const namesake = holders.find((holder) => bare(holder.number) === bare(number));
+    const namesake = holders.find((other) => bare(other.number) === bare(number));
     if (namesake) return namesake;
     if (!named) throw new RowProblem('unknown_apartment', { apartment: number, value: number });
-    if (holders.length > 0 || accountsOfNumber.get(apartmentKey(number))?.size > 1)
+    const isStrange = usesOurAccounts && account && named.accountNo;
+    if (holders.length > 0 || isStrange || accountsOfNumber.get(apartmentKey(number))?.size > 1)
       throw new RowProblem('account_mismatch', { apartment: named.number, value: account });
     return named;
   }
 
   const found = new Map();
-  return (place) => found.get(place) ?? found.set(place, find(place)).get(place);
+  return (place, month) => {
+    const premises = found.get(place) ?? found.set(place, find(place)).get(place);
+    if (!(month >= premises.closedFrom)) return premises;
+    const about = { apartment: premises.number, value: place.account, month: premises.closedFrom };
+    throw new RowProblem('closed_account', about);
+  };
 }

@@ -2,7 +2,7 @@ import { anyOf, holding, without, wordsOf } from '../../../platform/tables/words
 
 const RUBLES = 'руб|рубли|рублей|рублях|р|rub|rur|ro?ubles?';
 const KOPECKS = 'коп|копейки|копеек|копейках|kop|kope[ck]k?s?|copecks?';
-const MEASURES = 'м2|м²|кв м|m2|m²|sq ?m|м3|м³|куб м|m3|m³|квт ?ч|kwh|гкал|gcal';
+const MEASURES = 'м2|м²|кв м|m2|m²|sq ?m|м3|м³|куб м|m3|m³|квт(?: ?ч(?:ас)?)?|kwh|гкал|gcal';
 
 export const MEASURE = holding(MEASURES);
 export const UNIT = holding(`(?:(?:в|in) )?(?:${RUBLES}|${KOPECKS}|${MEASURES})`);

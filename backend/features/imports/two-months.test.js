@@ -73,3 +73,19 @@ test('two months of workbooks, with a mistaken file and a sale, leave each owner
   assert.equal((await balance(manager, sold)).formerOwners[0].dueKop, 800_50);
   assert.equal((await balance(manager, other)).dueKop, 1600_00);
 });
+
+test("last month's answers choose neither a column of a year's table nor another house", async (t) => {
+  const { send } = await startOffice(t);
+  const year = (month) => [
+    [`Начисления за ${month}, руб.`],
+    ['Кв.', 'Ноябрь', 'Декабрь', 'Январь'],
+    [1, 900, 950, null],
+  ];
+  await send('bills', year('ноябрь 2026'), 'columns=2:amount,3:skip,4:skip');
+  await assert.rejects(send('bills', year('декабрь 2026'), ''), /ask_column/);
+
+  const houses = (...numbers) => [['Дом', 'Кв.', 'Телефон'], ...numbers.map((house) => [house, 3, BUYER])];
+  await send('register', houses(5, 7), 'house=5');
+  assert.equal((await send('register', houses(5), '')).unchanged, 1);
+  await assert.rejects(send('register', houses(7), ''), /ask_house/);
+});

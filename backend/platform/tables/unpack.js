@@ -3,8 +3,6 @@ import { MOST_UNPACKED_BYTES } from '@ras/rules/imports';
 import { Unzip, UnzipPassThrough, zipSync } from 'fflate';
 import { TableRefusal } from './refusal.js';
 
-// fflate recurses for each part within one step, so a step must not hold thousands of them.
-const STEP_BYTES = 8 * 1024;
 const RELATIONS = 'xl/_rels/workbook.xml.rels';
 const UNCOMPUTED =
   /<c((?: (?:r|s|t(?!="str"))="[^"]*")*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
@@ -37,8 +35,7 @@ function xmlParts(bytes) {
     part.start();
   });
   archive.register(LeftDeflated);
-  for (let at = 0; at < bytes.length; at += STEP_BYTES)
-    archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+  archive.push(bytes, true);
 
   let room = MOST_UNPACKED_BYTES;
   return found.map(({ part, chunks }) => {

@@ -16,8 +16,16 @@ const SINGLE_ROLES = [
   ...['month', 'year', 'category', 'label', 'dueDate', 'payment', 'operation'],
 ];
 
-/** Equal for files with the same headings, whichever month those name. Null for a file without headings. */
+/**
+ * Equal for files with the same headings, whichever month those name. Null for a file without headings, and for
+ * a year's table, where another column is wanted each month.
+ */
 export function headingsKey(parts) {
+  const months = parts
+    .flat()
+    .flatMap((part) => wordsOf(part).split(' '))
+    .filter(isMonthName);
+  if (new Set(months).size > 2) return null;
   const lasting = (word) => !isMonthName(word) && !/^20\d\d$/.test(word);
   const undated = (heading) => heading.join(' ').replace(/(?:\d\d?\.)+20\d\d/g, '');
   const words = parts.map((heading) => wordsOf(undated(heading)).split(' ').filter(lasting).join(' '));

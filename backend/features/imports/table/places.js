@@ -133,14 +133,21 @@ export function rowsOfOurHouse(rows, session) {
   const places = new Set(rows.filter((row) => !row.isTotals).map((row) => row.place));
   for (const { house, number } of places)
     if ((number || house) && !houses.has(keyOf(house))) houses.set(keyOf(house), house || UNNAMED_HOUSE);
-  if (houses.size < 2) return rows;
+  // Last month's answer also stops a file that holds nothing but the house next door.
+  const [onlyKey] = houses.keys();
+  const isAnother =
+    onlyKey && answers.house && answers.house !== ALL_HOUSES && onlyKey !== keyOf(answers.house);
+  if (houses.size < 2 && !isAnother) return rows;
 
   // Several buildings may be one association, if they number their premises through.
   const homes = groupBy(places, 'number');
   const areDistinct = [...homes].every(
     ([number, own]) => !number || own.every(({ house }) => keyOf(house) === keyOf(own[0].house)),
   );
-  layout.houses = [...[...houses.values()].slice(0, MOST_HOUSES), ...(areDistinct ? [ALL_HOUSES] : [])];
+  layout.houses = [
+    ...[...houses.values()].slice(0, MOST_HOUSES),
+    ...(areDistinct && houses.size > 1 ? [ALL_HOUSES] : []),
+  ];
   const ours =
     answers.house === ALL_HOUSES && areDistinct
       ? ALL_HOUSES

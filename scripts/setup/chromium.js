@@ -5,7 +5,19 @@ import { findOnPath, run, tool } from './programs.js';
 export const findChromium = () =>
   process.env.CHROMIUM_PATH || findOnPath('chromium', 'chromium-browser', 'google-chrome');
 
-export const chromiumLaunchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic'] });
+const FEATURES_OFF = [
+  // Chromium draws its address bar's pop-ups anew for each window, at over a second of processor time.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // Playwright turns these off, but only the last such flag counts.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay,MediaRouter,PaintHolding,ThirdPartyStoragePartitioning,AvoidCorsURLLoaderRestartOnRedirect',
+  'OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+];
+
+export const chromiumLaunchOptions = () => ({
+  executablePath: findChromium(),
+  args: ['--disable-quic', `--disable-features=${FEATURES_OFF}`],
+});
 
 // Ubuntu's chromium package only points to a snap, so the system's packages serve on Debian alone.
 const isRootOnDebian = () =>

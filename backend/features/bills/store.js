@@ -1,6 +1,7 @@
 import { accountKey } from '@ras/rules/apartment';
+import { addMonths } from '@ras/rules/calendar';
 import { buyerPaysFrom } from '@ras/rules/owners';
-import { findRow, insertMany } from '../../platform/database/queries.js';
+import { insertMany } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -8,6 +9,8 @@ import { instant } from '../../platform/time.js';
 import { billsBeingPaid, cancelPending } from '../payments/api.js';
 import { openLedger, settledBill } from './ledger.js';
 import { lineRows } from './lines.js';
+
+const MONTHS_TO_CORRECT = 6;
 
 export const accountsChanged = (tx) => publish(tx, to.staff, 'accounts.changed');
 
@@ -75,16 +78,29 @@ export async function creditPayment(tx, { id, apartmentId, billId }) {
   }
 }
 
+/** The apartment's latest change of owner, if one from `fromMonth` to the same buyer would only correct it. */
+export async function changeToCorrect(db, apartmentId, { buyerId, fromMonth }) {
+  const latest = await db
+    .selectFrom('ownerChanges')
+    .selectAll()
+    .where('apartmentId', '=', apartmentId)
+    .orderBy('fromMonth', 'desc')
+    .executeTakeFirst();
+  const isRecent = latest && latest.fromMonth >= addMonths(fromMonth, -MONTHS_TO_CORRECT);
+  return isRecent && latest.buyerId === buyerId ? latest : null;
+}
+
 /**
- * Call it while the apartment still has the seller's account. A change from the same month or an earlier one
- * corrects those after it.
+ * `apartment` is as it stood with the seller's account. A change takes the place of the one that it corrects, and of
+ * those from the same month or a later one.
  */
-export async function recordOwnerChange(tx, apartmentId, { fromMonth, accountNo, today }) {
-  const apartment = await findRow(tx, 'apartments', apartmentId);
+export async function recordOwnerChange(tx, apartment, { fromMonth, accountNo, buyerId, today }) {
+  const apartmentId = apartment.id;
+  const mistaken = await changeToCorrect(tx, apartmentId, { buyerId, fromMonth });
   const corrected = await tx
     .deleteFrom('ownerChanges')
     .where('apartmentId', '=', apartmentId)
-    .where('fromMonth', '>=', fromMonth)
+    .where('fromMonth', '>=', mistaken?.fromMonth < fromMonth ? mistaken.fromMonth : fromMonth)
     .returningAll()
     .execute();
   const [first] = corrected.sort((a, b) => a.fromMonth.localeCompare(b.fromMonth));
@@ -95,7 +111,8 @@ export async function recordOwnerChange(tx, apartmentId, { fromMonth, accountNo,
     .values({
       apartmentId,
       fromMonth,
-      paysFrom: buyerPaysFrom(fromMonth, today),
+      buyerId,
+      paysFrom: first?.fromMonth === fromMonth ? first.paysFrom : buyerPaysFrom(fromMonth, today),
       formerAccountNo,
       formerAccountKey:
         formerKey && formerKey !== accountKey(accountNo ?? apartment.accountNo) ? formerKey : null,

@@ -1,13 +1,31 @@
 import { LIMITS } from '@ras/rules/limits';
 import { MOST_CLOSING_READINGS, latestOwnerMonth } from '@ras/rules/owners';
 import { scope } from '../../platform/access/rules.js';
+import { findRow } from '../../platform/database/queries.js';
 import { string } from '../../platform/http/answers.js';
 import { id, listOf, month, object, repeatable, text } from '../../platform/http/schemas.js';
 import { Refusal } from '../../platform/refusal.js';
 import { dateIn } from '../../platform/time.js';
-import { recordOwnerChange } from '../bills/api.js';
-import { phoneOrRefuse, replaceResidents, typedPhone } from '../building/api.js';
+import { changeToCorrect, recordOwnerChange } from '../bills/api.js';
+import {
+  linksOfApartments,
+  phoneOrRefuse,
+  replaceResidents,
+  typedPhone,
+  updateLinks,
+} from '../building/api.js';
 import { storeClosingReadings } from '../meters/api.js';
+
+/** Correcting the month leaves the buyer their chat, and the household that has been linked since. */
+async function linkBuyer(tx, { id: apartmentId, accountNo }, { fromMonth, ...buyer }) {
+  const links = await linksOfApartments(tx, [apartmentId]);
+  const { userId } = links.find(({ active, phone }) => active && phone === buyer.phone) ?? {};
+  const isCorrection = userId && (await changeToCorrect(tx, apartmentId, { buyerId: userId, fromMonth }));
+  if (!isCorrection || (buyer.accountNo ?? accountNo) !== accountNo)
+    return replaceResidents(tx, apartmentId, buyer);
+  if (buyer.name?.trim()) await updateLinks(tx, [{ apartmentId, userId, name: buyer.name.trim() }]);
+  return { userId };
+}
 
 async function changeOwner(tx, { viewer, apartmentId, today }, { fromMonth, name, readings = [], ...typed }) {
   const phone = phoneOrRefuse(typed.phone);
@@ -16,8 +34,9 @@ async function changeOwner(tx, { viewer, apartmentId, today }, { fromMonth, name
     throw new Refusal(422, 'month_too_far', 'That month is too far ahead.');
 
   await storeClosingReadings(tx, { viewer, apartmentId }, readings);
-  await recordOwnerChange(tx, apartmentId, { fromMonth, accountNo, today });
-  const { userId } = await replaceResidents(tx, apartmentId, { phone, name, accountNo });
+  const apartment = await findRow(tx, 'apartments', apartmentId);
+  const { userId } = await linkBuyer(tx, apartment, { fromMonth, phone, name, accountNo });
+  await recordOwnerChange(tx, apartment, { fromMonth, accountNo, buyerId: userId, today });
   return { apartmentId, userId, fromMonth };
 }
 

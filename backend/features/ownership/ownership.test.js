@@ -81,3 +81,23 @@ test('a refusal changes nothing, a repeat acts once, and an earlier month correc
     [['2026-11-01', '000012']],
   );
 });
+
+test('the same buyer from a later month corrects the change too, and keeps their household and chat', async (t) => {
+  const { building, manager, apartment, issue, own, sell } = await start(t);
+  await issue({ month: '2027-01-01' });
+  await sell({ accountNo: '77' });
+  const [buyer, spouse] = [await building.signIn(BUYER), await building.addResident(apartment)];
+  await buyer.post('/messages', { clientId: randomUUID(), apartmentId: apartment.id, text: 'Not my bill' });
+  const formerOwners = async () =>
+    (await own('balance', manager)).formerOwners.map(
+      ({ untilMonth, accountNo }) => `${untilMonth} ${accountNo}`,
+    );
+
+  await sell({ fromMonth: '2027-02-01', accountNo: '77', name: 'Ким' });
+  assert.deepEqual(await formerOwners(), ['2027-01-01 000012']);
+  assert.deepEqual((await own('bills', buyer)).items, []);
+  for (const person of [buyer, spouse]) assert.equal((await own('messages', person)).items.length, 1);
+
+  await sell({ fromMonth: '2027-03-01', phone: building.newPhone() });
+  assert.deepEqual(await formerOwners(), ['2027-02-01 77', '2027-01-01 000012']);
+});

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import BalanceCard from '@/components/money/BalanceCard';
 import BillLines from '@/components/money/BillLines';
 import BillRow from '@/components/money/BillRow';
 import OrderPayment from '@/components/money/OrderPayment';
@@ -86,4 +87,12 @@ test('an order past its date warns before it is paid, and only its household is 
   expect(screen.getByRole('button', { name: 'Pay' })).toBeOnTheScreen();
   draw(<OrderPayment order={{ ...order, apartmentId: 'another' }} />);
   expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+});
+
+test('a balance calls overdue only the part that is', () => {
+  const late = { ...BILL, month: '2020-01-01', dueDate: '2020-02-15', restKop: 10_000 };
+  const unpaid = [late, BILL].map((bill) => ({ ...bill, tracked: true }));
+  draw(<BalanceCard balance={{ dueKop: 37_000, creditKop: 0, unpaid, latest: BILL }} />);
+  expect(screen.getByText(/^370\.00/)).toBeTruthy();
+  expect(screen.getByText(/^100\.00.₽ of it is overdue$/)).toBeTruthy();
 });

@@ -54,6 +54,7 @@ const createOwnerChanges = (tx) =>
     .addColumn('apartmentId', 'text', belongsTo('apartments'))
     .addColumn('fromMonth', 'text', required)
     .addColumn('paysFrom', 'text', required)
+    .addColumn('buyerId', 'text', required)
     .addColumn('formerAccountNo', 'text', required)
     // Null where the buyer kept the account.
     .addColumn('formerAccountKey', 'text')

@@ -37,6 +37,14 @@ test('acceptance check 6: on day 20, 119.000 after 120.500 is refused and 125.00
   await expectAccessible(page);
 });
 
+test('at the largest text size, a refusal is brought into sight', async ({ building, openApp }) => {
+  const { resident, meter } = await addHousehold(building);
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp(resident, { path: `/meters/${meter.id}`, textSize: 2, viewport });
+  await enterReading(page, '120,1');
+  await expect(page.getByText(/can’t be less than/)).toBeInViewport({ ratio: 0.5 });
+});
+
 test.describe('on day 27', () => {
   test.use({ now: '2027-01-27T09:00:00Z' });
 

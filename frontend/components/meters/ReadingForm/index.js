@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import HintSheet from '@/components/meters/HintSheet';
@@ -89,6 +90,10 @@ export default function ReadingForm({ standing, home }) {
     next ? router.setParams({ id: next.meter.id, after: meter.id }) : router.dismissTo('/meters');
   const form = useReadingForm(standing, home.standings, goOn);
   const { photo } = form;
+  const scroll = useRef(null);
+  // Large text or the keyboard leaves no room under the dial, where a refusal stands.
+  const showRefusal = ({ nativeEvent }) =>
+    form.refusal && scroll.current.scrollTo({ y: nativeEvent.layout.y });
   const { apartment, apartments } = useApartment();
   const whose = apartments.length > 1 && t('apartmentShort', apartment);
   const count =
@@ -96,6 +101,7 @@ export default function ReadingForm({ standing, home }) {
 
   return (
     <Screen
+      scrollRef={scroll}
       title={meterTitle(meter, home.meters)}
       subtitle={[whose, count, meterPlace(meter)].filter(Boolean).join(' · ')}
       footer={
@@ -111,8 +117,8 @@ export default function ReadingForm({ standing, home }) {
       <JustLeft home={home} />
       {meter.current && <Accepted meter={meter} />}
       <ReadingNotice standing={standing} home={home} onDispute={form.dispute} />
-      <Stack gap="ms">
-        <OverDial meter={meter} />
+      <OverDial meter={meter} />
+      <Stack gap="ms" onLayout={showRefusal}>
         <TypedDial standing={standing} form={form} />
       </Stack>
       {form.failure && <Notice tone="danger" text={errorText(form.failure)} />}

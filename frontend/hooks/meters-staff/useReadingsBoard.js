@@ -7,12 +7,17 @@ import { boardQuery } from '@/services/meters/staff';
 export function useReadingsBoard() {
   const [filter, keepFilter] = useState({ period: undefined, show: 'missing', q: '' });
   const query = useInfiniteQuery({ ...boardQuery(filter), placeholderData: keepPreviousData });
-  const summary = query.data?.pages[0];
+  // When a list can't be loaded, the last summary keeps the way back to the others.
+  const [summary, keepSummary] = useState();
+  const loaded = query.data?.pages[0];
+  if (loaded && loaded !== summary) keepSummary(loaded);
+  const period = filter.period ?? summary?.window.period;
   return {
     query,
     summary,
+    hasFigures: Boolean(loaded) || summary?.window.period === period,
     apartments: listItems(query.data),
-    filter: { ...filter, period: filter.period ?? summary?.window.period },
+    filter: { ...filter, period },
     setFilter: (changes) => keepFilter((old) => ({ ...old, ...changes })),
   };
 }

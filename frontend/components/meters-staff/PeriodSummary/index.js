@@ -23,7 +23,7 @@ function windowPill({ period, open, opensOn, closesOn }, t, today) {
   return { tone: 'neutral', label: t('board.closed', { month: monthText(period) }) };
 }
 
-export default function PeriodSummary({ summary, period, canEnter, onChangePeriod, onOpen }) {
+function Figures({ summary, canEnter, onOpen }) {
   const { t } = useTranslation('metersStaff');
   const now = useNow();
   const cramped = useCramped();
@@ -36,22 +36,9 @@ export default function PeriodSummary({ summary, period, canEnter, onChangePerio
   const sheets = [window.open && hasGaps && 'remind', hasGaps && 'round', counts.all > 0 && 'export'].filter(
     Boolean,
   );
-  const step = (months) => () => onChangePeriod(addMonths(period, months));
 
   return (
-    <Card gradient>
-      <View style={styles.switch}>
-        <IconButton icon="chevron-back" label={t('board.earlier')} onPress={step(-1)} />
-        <Text variant="heading" center style={styles.month}>
-          {formatMonth(period)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('board.later')}
-          disabled={period >= summary.comingPeriod}
-          onPress={step(1)}
-        />
-      </View>
+    <>
       <Stack row>
         <ProgressRing size={88} value={sent} total={counts.all} label={progress}>
           <Text
@@ -102,6 +89,29 @@ export default function PeriodSummary({ summary, period, canEnter, onChangePerio
           })}
         </Text>
       )}
+    </>
+  );
+}
+
+/** Without `hasFigures` the summary is another month's, and only the months can be stepped through. */
+export default function PeriodSummary({ summary, period, hasFigures, canEnter, onChangePeriod, onOpen }) {
+  const { t } = useTranslation('metersStaff');
+  const step = (months) => () => onChangePeriod(addMonths(period, months));
+  return (
+    <Card gradient>
+      <View style={styles.switch}>
+        <IconButton icon="chevron-back" label={t('board.earlier')} onPress={step(-1)} />
+        <Text variant="heading" center style={styles.month}>
+          {formatMonth(period)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('board.later')}
+          disabled={period >= summary.comingPeriod}
+          onPress={step(1)}
+        />
+      </View>
+      {hasFigures && <Figures {...{ summary, canEnter, onOpen }} />}
     </Card>
   );
 }

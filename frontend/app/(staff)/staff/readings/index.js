@@ -31,7 +31,7 @@ function emptyState({ show, q }, counts, t) {
 
 export default function ReadingsBoardScreen() {
   const { t } = useTranslation('metersStaff');
-  const { query, summary, apartments, filter, setFilter } = useReadingsBoard();
+  const { query, summary, hasFigures, apartments, filter, setFilter } = useReadingsBoard();
   const role = useMe().data?.user.role;
   const list = useRef(null);
   const atDesk = useColumnCount(PANE_WIDTH) > 1;
@@ -54,10 +54,11 @@ export default function ReadingsBoardScreen() {
         summary={summary}
         period={filter.period}
         onChangePeriod={(period) => changeFilter({ period })}
+        hasFigures={hasFigures}
         canEnter={canEnter}
         onOpen={setSheet}
       />
-      {summary.counts.all > 0 && (
+      {hasFigures && summary.counts.all > 0 && (
         <>
           <Chips
             label={t('board.show')}

@@ -213,3 +213,8 @@ test("a strange account is other premises in a file that uses the register's acc
     ['4 account_mismatch', 'Кв.;Л/с;Лифт', '40;40;900', '12;777;900'],
     ['Лифт 900', 'Кв.;Л/с;Лифт', '40;776;900', '12;777;900'],
   ]));
+
+test('a list of debtors is not billed unasked', async () => {
+  const { questions } = await readLines('bills', ['Должники за декабрь 2026', 'Кв.;Сумма', '12;1500,50']);
+  assert.deepEqual(questions, ['ask_column 2']);
+});

@@ -155,6 +155,14 @@ function doubtTwinCharges(table) {
   }
 }
 
+// Under the title of a list of debtors, a bare "Сумма" is what is owed.
+function doubtListOfDebts(table) {
+  const [amount, other] = table.columnsOf('amount');
+  if (!amount || other || amount.subject || table.column('category')) return;
+  const words = wordsOf([amount.heading, ...table.titles].join(' '));
+  if (/долг|долж/.test(words) && !/начисл/.test(words)) doubt(amount);
+}
+
 /** Settles what the headings leave open, by the other columns and by how the figures add up. */
 export function refine(table) {
   if (table.roles) return;
@@ -165,4 +173,5 @@ export function refine(table) {
   settleTotals(table);
   settleByTotal(table);
   doubtTwinCharges(table);
+  doubtListOfDebts(table);
 }

@@ -47,14 +47,14 @@ export const steps = {
       options,
     ),
 
-  server: (options) => nodeTests(testsIn('backend'), options, { TEST_DATABASE_URL: undefined }),
+  server: withWebBuild((options) => nodeTests(testsIn('backend'), options, { TEST_DATABASE_URL: undefined })),
 
   outbox: (options) => nodeTests(testsIn('e2e/outbox-model'), options),
 
-  postgres: (options) => {
+  postgres: withWebBuild((options) => {
     if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL to a PostgreSQL database.');
     return nodeTests(testsIn('backend'), options);
-  },
+  }),
 
   app: ({ args, onOutput }) =>
     run(tool('jest', `--maxWorkers=${WORKERS}`, ...args), { cwd: FRONTEND, onOutput }),

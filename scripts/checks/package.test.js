@@ -28,8 +28,9 @@ test('the package holds the server, the rules, the web app and the deployment fi
 });
 
 test('the package holds no tests, sample data, app sources or other libraries', () => {
+  // The rules are bundled, and npm bundles their stemmer with them.
   const unwanted =
-    /(\.test|\/testing)\.js$|\/(testing|fixtures|demo)\/|^frontend\/(?!dist\/|package\.json)|^node_modules\/(?!@ras\/rules\/)/;
+    /(\.test|\/testing)\.js$|\/(testing|fixtures|demo)\/|^frontend\/(?!dist\/|package\.json)|^node_modules\/(?!@ras\/rules\/|@orama\/stemmers\/)/;
   assert.deepEqual(
     packed.filter((path) => unwanted.test(path)),
     [],

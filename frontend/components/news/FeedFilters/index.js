@@ -4,14 +4,10 @@ import Button from '@/components/ui/Button';
 import Chips from '@/components/ui/Chips';
 import SearchField from '@/components/ui/SearchField';
 import Text from '@/components/ui/Text';
-import { useColumnCount } from '@/hooks/useColumnCount';
 import { lookOf } from '@/services/news/words';
-import { sizes } from '@/styles/theme';
 
 export default function FeedFilters({ search, onSearch, chip, onChip, unread, isPartial }) {
   const { t } = useTranslation('news');
-  // A mouse can't drag a row sideways.
-  const atDesk = useColumnCount(sizes.page / 2) > 1;
   const options = [
     { value: 'all', label: t('all') },
     { value: 'unread', label: t('chips.unread'), count: unread.count || undefined },
@@ -20,7 +16,7 @@ export default function FeedFilters({ search, onSearch, chip, onChip, unread, is
   return (
     <>
       <SearchField label={t('searchLabel')} value={search} onChangeText={onSearch} />
-      <Chips scroll={!atDesk} label={t('chips.label')} options={options} value={chip} onChange={onChip} />
+      <Chips scroll label={t('chips.label')} options={options} value={chip} onChange={onChip} />
       {chip === 'unread' && unread.count > 0 && (
         <Button
           variant="secondary"

@@ -1,15 +1,18 @@
 import { use } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import { PageInsets } from '@/components/ui/Screen/insets';
 import Tappable from '@/components/ui/Tappable';
 import Text from '@/components/ui/Text';
 import { hapticTick } from '@/services/device/haptics';
+import { sizes } from '@/styles/theme';
 import styles from './styles';
 
-/** One choice, or several with `multiple` (then `value` is an array). `scroll` keeps filters on one line. */
+/** One choice, or several with `multiple` (then `value` is an array). `scroll` keeps filters on one line of a phone. */
 export default function Chips({ label, showLabel, options, value, onChange, multiple, scroll, error }) {
   const { gutter } = use(PageInsets);
+  // A mouse can't drag a row sideways.
+  const scrolls = useWindowDimensions().width <= sizes.page && scroll;
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   const choose = (option) => {
     hapticTick();
@@ -22,7 +25,7 @@ export default function Chips({ label, showLabel, options, value, onChange, mult
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, !scroll && styles.wrap]}
+      style={[styles.row, !scrolls && styles.wrap]}
     >
       {options.map((option) => {
         const chosen = isChosen(option);
@@ -54,7 +57,7 @@ export default function Chips({ label, showLabel, options, value, onChange, mult
           {label}
         </Text>
       )}
-      {scroll ? (
+      {scrolls ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

@@ -16,5 +16,6 @@ export function useAccountDeletion() {
     }),
     run: () => deleteAccount().then(() => t('deletion.done')),
   });
-  return useAction({ run: async () => deletion.start(await openRequestsWarning()) });
+  const asking = useAction({ run: async () => void deletion.start(await openRequestsWarning()) });
+  return { start: asking.start, busy: asking.busy || deletion.busy };
 }

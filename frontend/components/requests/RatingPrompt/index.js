@@ -20,7 +20,7 @@ export default function RatingPrompt({ request, quoted }) {
     <Card style={styles.card}>
       <Text variant="label">{t('rate.prompt')}</Text>
       {quoted && (
-        <Text variant="small" tone="secondary" numberOfLines={1}>
+        <Text variant="small" tone="secondary" numberOfLines={2}>
           {[titleOf(request), detailsOf(request)].filter(Boolean).join(' · ')}
         </Text>
       )}

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import subsetFont from 'subset-font';
 import { filesIn } from '../files.js';
 import { FRONTEND, ROOT } from '../paths.js';
 import { addFile } from './files.js';
@@ -23,6 +22,8 @@ async function iconsIn(files) {
 }
 
 async function addFace(family, file, text, descriptors) {
+  // On a fresh clone this file is loaded before the libraries are installed.
+  const { default: subsetFont } = await import('subset-font');
   const font = await subsetFont(await readFile(file), text, { targetFormat: 'woff2' });
   const address = await addFile(family, 'woff2', font);
   return { address, rule: `@font-face{font-family:${family};src:url(${address});${descriptors}}` };

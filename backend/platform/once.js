@@ -33,7 +33,7 @@ export async function once(tx, { viewer, clientId, purpose }, work) {
   if (receipt) return firstAnswer(receipt, purpose);
   const answer = await work();
   const status = answer instanceof Refusal ? answer.status : 200;
-  await keepReceipt(tx, { ...key, purpose, status, answer: JSON.stringify(answer) });
+  await keepReceipt(tx, { purpose, status, answer: JSON.stringify(answer), ...key });
   return answer;
 }
 

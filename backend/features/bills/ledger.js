@@ -20,12 +20,12 @@ export async function confirmedPayments(db, apartmentIds, timeZone) {
   const dayOf = (stamp) => dateIn(timeZone, Math.min(Date.parse(stamp), Date.now()));
   return [
     ...online.map((row) => ({
-      ...row,
       via: 'online',
       paidAt: row.confirmedAt,
       paidOn: dayOf(row.confirmedAt),
+      ...row,
     })),
-    ...fromBank.map((row) => ({ ...row, via: 'bank', paidAt: null })),
+    ...fromBank.map((row) => ({ via: 'bank', paidAt: null, ...row })),
   ];
 }
 

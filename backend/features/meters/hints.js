@@ -6,11 +6,11 @@ import { presentUsage } from './present.js';
 export function asHintsSeeIt({ meter, ledger }, period) {
   const { base, closing, sent, useBefore } = ledger.month(period);
   return {
-    ...meter,
     previous: { value: formatReading(base.value), date: base.date },
     useBefore: formatReading(useBefore),
     current: sent ? { value: formatReading(closing.value) } : null,
     usage: presentUsage(ledger, period),
+    ...meter,
   };
 }
 

@@ -125,7 +125,7 @@ export async function submitReading(tx, { viewer, calendar, meterId }, body) {
   await metersChanged(tx, meter);
 
   const reading = presentOwnEntry(viewer, meter, entry);
-  if (!rejectReason) return { ...reading, use: formatReading(month.useBefore + value - month.base.value) };
+  if (!rejectReason) return { use: formatReading(month.useBefore + value - month.base.value), ...reading };
   if (isSuperseded) return supersededBy(tx, viewer, meter, month.closing, reading);
   return inTime ? rangeRefused({ reading }) : windowClosed(calendar, { reading });
 }

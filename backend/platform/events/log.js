@@ -26,10 +26,10 @@ const insertEvent = prepared((db, { topic, staffToo, type, data, createdAt }) =>
 /** Stores an event in the transaction of its change, and gives its `seq`. Keep `data` to ids. */
 export async function publish(tx, audience, type, data = {}) {
   const [{ seq }] = await insertEvent(tx, {
-    ...audience,
     type,
     data: JSON.stringify(data),
     createdAt: instant(),
+    ...audience,
   });
   return seq;
 }

@@ -41,7 +41,12 @@ async function fillReading(page, meter) {
 const showSuspicious = (page) => page.getByRole('radio', { name: 'Проверить' }).click();
 
 async function shoot(host, { name, person, prepare, ...options }) {
-  const page = await openPage(host, person, { locale: 'ru-RU', serviceWorkers: 'block', ...options });
+  const page = await openPage(host, person, {
+    locale: 'ru-RU',
+    timezoneId: 'Europe/Moscow',
+    serviceWorkers: 'block',
+    ...options,
+  });
   await page.waitForLoadState('networkidle');
   await settle(page);
   await prepare?.(page);

@@ -6,7 +6,6 @@ export {
   addLinks,
   apartmentsWithApp,
   endLinks,
-  linkResident,
   linksOfApartments,
   updateLinks,
 } from './links.js';

@@ -71,7 +71,9 @@ export async function openPostgres(connectionString, log) {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const noteLoss = (err) => log.warn({ err }, 'lost a database connection');
+  let closed = false;
+  // Closing may cut off a connection that is still signing in, which is no loss.
+  const noteLoss = (err) => closed || log.warn({ err }, 'lost a database connection');
 
   function kyselyOverPool(options) {
     const pool = new pg.Pool({ ...connection, ...options });
@@ -92,7 +94,6 @@ export async function openPostgres(connectionString, log) {
   let asked = 0;
   let listener;
   let relisten;
-  let closed = false;
 
   function listen(onCommit) {
     listener = new pg.Client(connection);

@@ -2,6 +2,8 @@ import { availableParallelism } from 'node:os';
 import { steps } from './checks/steps.js';
 import { ensureInstalled } from './setup/install.js';
 
+const FAILURE_CHARACTERS = 6000;
+
 const words = process.argv.slice(2);
 const firstArgument = words.findIndex((word) => !Object.hasOwn(steps, word));
 const named = firstArgument === -1 ? words : words.slice(0, firstArgument);
@@ -30,8 +32,9 @@ async function runStep(name) {
     held.push(Buffer.from(`${error.message}\n`));
   }
   const line = `${passed ? '✔' : '✖'} ${name} (${Math.round((performance.now() - startedAt) / 1000)} s)`;
-  console.log(`${Buffer.concat(held)}${line}\n`);
-  results.push({ passed, line });
+  const output = Buffer.concat(held).toString();
+  console.log(`${output}${line}\n`);
+  results.push({ passed, line, output });
 }
 
 await ensureInstalled();
@@ -44,7 +47,12 @@ await Promise.all(
   }),
 );
 
-if (chosen.length > 1) for (const { line } of results) console.log(line);
+if (chosen.length > 1) {
+  // A CI service may keep only the end of the log.
+  for (const { output } of results.filter(({ passed }) => !passed))
+    console.log(output.slice(-FAILURE_CHARACTERS));
+  for (const { line } of results) console.log(line);
+}
 for (const name of skipped) console.log(`- ${name} (skipped: TEST_DATABASE_URL is not set)`);
 const failed = results.filter(({ passed }) => !passed).length;
 console.log(`Steps: ${results.length - failed} passed, ${failed} failed, ${skipped.length} skipped`);

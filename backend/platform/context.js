@@ -53,8 +53,8 @@ export async function openContext(config, log) {
     },
 
     async close() {
-      feed.stop();
       await queue.finish();
+      await feed.stop();
       await database.close();
     },
   };

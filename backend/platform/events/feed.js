@@ -11,6 +11,7 @@ export async function followFeed(database, log) {
   let settledVersion;
   let reading = null;
   let nextRead = null;
+  let stopped = false;
 
   async function readToEnd() {
     const version = database.version();
@@ -32,7 +33,7 @@ export async function followFeed(database, log) {
 
   /** Resolves once everything committed before the call has reached the listeners, so caches are right. */
   async function settle() {
-    if (settledVersion === database.version()) return;
+    if (stopped || settledVersion === database.version()) return;
     // A read under way may have started before the commit in question, so callers share the next one.
     await (nextRead ?? (reading ? (nextRead = reading.then(startReading, startReading)) : startReading()));
   }
@@ -60,6 +61,11 @@ export async function followFeed(database, log) {
     settle,
     settleQuietly,
     cached,
-    stop: () => clearInterval(poll),
+    /** Resolves once no read is left, so that the database can close. */
+    async stop() {
+      stopped = true;
+      clearInterval(poll);
+      await Promise.allSettled([reading, nextRead]);
+    },
   };
 }

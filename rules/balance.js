@@ -1,15 +1,31 @@
 import { isOverdue, overdueKopOf } from './bill.js';
+import { addMonths } from './calendar.js';
 import { sumOf } from './lists.js';
 
 /** The `trackedFrom` that comes before any bill. */
 export const ALL_MONTHS = '1900-01-01';
 
-const ascending = (keyOf) => (a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+export const oldestFirst = (bills) => [...bills].sort((a, b) => compare(a.month, b.month));
 
 /** A debt stated during a day, at `statedAt`, can't hold that day's bank payments, which are reported overnight. */
-function isAfterStatement({ paidOn, paidAt }, { statedOn, statedAt }) {
+export function isAfterStatement({ paidOn, paidAt }, { statedOn, statedAt }) {
   if (paidOn !== statedOn) return paidOn > statedOn;
   return Boolean(statedAt) && (!paidAt || paidAt > statedAt);
+}
+
+/**
+ * Gives the month of the bill that a payment is for, if any. Until the first tracked bill came, when its month ended
+ * or when it was loaded, people were still paying the one before it.
+ */
+function monthsPaidFor(sorted, start) {
+  const before = sorted.findLast(({ month }) => month < start);
+  if (!before) return ({ month }) => month;
+  const loadedOn = sorted.find(({ month }) => month === start)?.firstIssuedOn;
+  const nextMonth = addMonths(start, 1);
+  const cameOn = loadedOn < nextMonth ? loadedOn : nextMonth;
+  return ({ month, paidOn }) => month ?? (paidOn >= start && paidOn < cameOn ? before.month : null);
 }
 
 function cover(entry, amountKop, payment) {
@@ -53,14 +69,15 @@ function standingOf({ bill, owedKop, history, restKop, paidKop, paidBy }, { trac
  * One owner's balance, and where each of their bills stands. It depends on the facts alone, never on the order in
  * which they were learnt.
  *
- * A bill is `{ month, totalKop, dueDate, carriedKop, statedOn, statedAt }`, where `carriedKop` is the debt that the
- * accountant states beside the month's charges, or null. A payment is `{ id, amountKop, paidOn, paidAt, month }`, with
- * `month` if it names a bill and `paidAt` if its instant is known. `trackedFrom` is null while payments are not tracked.
+ * A bill is `{ month, totalKop, dueDate, firstIssuedOn, carriedKop, statedOn, statedAt }`, where `carriedKop` is the
+ * debt that the accountant states beside the month's charges, or null. A payment is
+ * `{ id, amountKop, paidOn, paidAt, month }`, with `month` if it names a bill and `paidAt` if its instant is known.
+ * `trackedFrom` is null while payments are not tracked.
  */
 export function settleAccount({ bills, payments, trackedFrom, today }) {
   const tracked = trackedFrom !== null;
   const start = trackedFrom ?? ALL_MONTHS;
-  const sorted = [...bills].sort(ascending(({ month }) => month));
+  const sorted = oldestFirst(bills);
   const stated = sorted.findLast(({ month, carriedKop }) => carriedKop !== null && month >= start);
   const counts = (payment) =>
     stated ? isAfterStatement(payment, stated) : payment.paidOn >= start || payment.month >= start;
@@ -74,8 +91,9 @@ export function settleAccount({ bills, payments, trackedFrom, today }) {
   const byMonth = new Map(entries.map((entry) => [entry.bill.month, entry]));
 
   const unnamed = current.map(({ owedKop }) => ({ amountKop: Math.max(-owedKop, 0) }));
-  for (const payment of [...payments].sort(ascending(({ paidOn, id }) => `${paidOn} ${id}`))) {
-    const named = byMonth.get(payment.month);
+  const monthPaidFor = monthsPaidFor(sorted, start);
+  for (const payment of [...payments].sort((a, b) => compare(a.paidOn, b.paidOn) || compare(a.id, b.id))) {
+    const named = byMonth.get(monthPaidFor(payment));
     const takenKop =
       named && (named.history || counts(payment)) ? cover(named, payment.amountKop, payment) : 0;
     // A stated debt holds the earlier bills, so what is paid for one of them lowers that debt.

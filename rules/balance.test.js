@@ -95,6 +95,33 @@ test("a seller keeps the debt brought into the buyer's first month, and the paym
   assert.deepEqual(dues([by('12', 5), by('99', 7)], { formerAccountKey: '12' }), [245, 393]);
 });
 
+const KEPT_ACCOUNT = { fromMonth: NOV, paysFrom: NOV, formerAccountKey: null };
+const netOfEach = (bills, payments = [], changes = [KEPT_ACCOUNT]) =>
+  splitByOwner({ bills, payments, changes })
+    .map((owner) => settle(owner.bills, owner.payments))
+    .map(({ dueKop, creditKop }) => dueKop - creditKop);
+
+test("later statements of a kept account hold the seller's debt until they show it gone", () => {
+  const sold = [bill(OCT, 900), bill(NOV, 400, 900)];
+  const stating = (carriedKop, payments) => netOfEach([...sold, bill(DEC, 50, carriedKop)], payments);
+  assert.deepEqual(stating(1300), [900, 450], 'nobody paid');
+  assert.deepEqual(stating(900), [900, 50], 'the buyer paid in cash');
+  assert.deepEqual(stating(400), [0, 450], 'the seller paid in cash');
+  assert.deepEqual(stating(1000, [paid('2026-12-05', 300, OCT)]), [600, 450], 'the seller paid a part');
+  assert.deepEqual(stating(870, [paid('2026-12-05', 430)]), [900, 20], 'the buyer paid ahead');
+  assert.deepEqual(netOfEach([...sold, bill(DEC, 50, 0), bill(JAN, 60, 30)]), [0, 90]);
+  assert.deepEqual(netOfEach([bill(NOV, 400), bill(DEC, 50, 7400)]), [7000, 450], 'first stated late');
+});
+
+test("a seller's debt is followed through a second sale, and into a new account that took it over", () => {
+  const bills = [bill(OCT, 900), bill(NOV, 400, 900), bill(DEC, 50, 1300), bill(JAN, 6, 1350)];
+  const again = { ...KEPT_ACCOUNT, fromMonth: DEC, paysFrom: DEC };
+  assert.deepEqual(netOfEach(bills, [], [KEPT_ACCOUNT, again]), [900, 400, 56]);
+  const newAccount = [{ ...KEPT_ACCOUNT, formerAccountKey: '12' }];
+  assert.deepEqual(netOfEach(bills, [], newAccount), [900, 456]);
+  assert.deepEqual(netOfEach([...bills.slice(0, 2), bill(DEC, 50, 400)], [], newAccount), [900, 450]);
+});
+
 test('any account balances to the kopeck, in whatever order its facts stand', () => {
   const monthAt = (at) => addMonths('2026-01-01', at);
   const kopecks = fc.integer({ min: -2000, max: 9000 });
@@ -122,6 +149,12 @@ test('any account balances to the kopeck, in whatever order its facts stand', ()
         );
       assert.deepEqual([account.dueKop, account.creditKop], [Math.max(net, 0), Math.max(0 - net, 0)]);
       assert.deepEqual(settle([...charged].reverse(), [...confirmed].reverse()), account);
+
+      const sale = { fromMonth: monthAt(5), paysFrom: monthAt(5), formerAccountKey: null };
+      const buyers = confirmed.filter(({ month, paidOn }) => (month ?? paidOn) >= sale.fromMonth);
+      const [seller, buyer] = netOfEach(charged, buyers, [sale]);
+      assert.deepEqual(netOfEach([...charged].reverse(), buyers, [sale]), [seller, buyer]);
+      if (stated?.month >= sale.fromMonth) assert.equal(seller + buyer, netOfEach(charged, buyers, [])[0]);
     }),
     { seed: 16, numRuns: 500 },
   );

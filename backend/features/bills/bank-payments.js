@@ -46,7 +46,6 @@ function rowOf(payment, load) {
   const holder = load.holders.get(accountKey(accountNo));
   return {
     id: idOf(payment, load),
-    loadId: load.id,
     apartmentId: holder ?? payment.apartmentId ?? null,
     accountNo,
     accountKey: holder ? accountKey(accountNo) : null,
@@ -61,9 +60,14 @@ function rowOf(payment, load) {
 const changePayment = (tx, id, changes) =>
   tx.updateTable('bankPayments').set(changes).where('id', '=', id).execute();
 
-async function store(tx, { created, matched }, load) {
-  if (created.length > 0) await recordLoad(tx, load, 'payments');
+async function store(tx, { held, created, matched }, load) {
+  await recordLoad(tx, load, 'payments');
   await insertMany(tx, 'bankPayments', created);
+  await tx
+    .insertInto('loadedPayments')
+    .values(held.map(({ id }) => ({ loadId: load.id, paymentId: id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   for (const row of matched) {
     await changePayment(tx, row.id, { apartmentId: row.apartmentId, accountKey: row.accountKey });
   }
@@ -94,10 +98,11 @@ export async function loadBankPayments(db, payments, { load, today }) {
     .execute();
   for (const { id, apartmentId } of found) load.stored.set(id, apartmentId);
 
-  const toStore = { created: [], matched: [] };
+  const toStore = { held: [], created: [], matched: [] };
   const results = rows.map((row) => {
     if (row.paidOn > today)
       return { outcome: 'refused', reason: 'future_date', apartmentId: row.apartmentId };
+    toStore.held.push(row);
     const holder = load.stored.get(row.id);
     if (holder) return { outcome: 'unchanged', apartmentId: holder };
     if (holder === undefined) toStore.created.push(row);
@@ -106,7 +111,7 @@ export async function loadBankPayments(db, payments, { load, today }) {
     if (row.apartmentId) return { outcome: 'imported', apartmentId: row.apartmentId };
     return { outcome: 'unmatched', apartmentId: null, isNew: holder === undefined };
   });
-  if (!load.dryRun && toStore.created.length + toStore.matched.length > 0) await store(db, toStore, load);
+  if (!load.dryRun && toStore.held.length > 0) await store(db, toStore, load);
   return results;
 }
 

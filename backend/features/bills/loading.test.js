@@ -123,8 +123,41 @@ test("the bank's payments are stored once each, and the first register starts tr
   const payers = async (person) => (await own('payments', person)).items.flatMap(({ payer }) => payer ?? []);
   assert.deepEqual([await payers(), await payers(manager)], [[], ['ОБРАЗЦОВ']]);
 
-  await manager.delete(`/loads/${file.id}`);
+  for (const { id } of [file, again]) await manager.delete(`/loads/${id}`);
   assert.deepEqual([await standing(), await statusOf(bill)], [[null, 0], 'issued']);
+});
+
+test('a payment stays until every register that holds it is taken back', async (t) => {
+  const { manager, register, standing } = await start(t);
+  const paid = (amountKop) => ({ amountKop, operationId: `op-${amountKop}` });
+  const week = await register([paid(1), paid(20)]);
+  const month = await register([paid(20), paid(300)]);
+  const day = await register([paid(300)]);
+  const counts = (await manager.get('/loads')).items.map(({ count }) => count);
+
+  for (const [file, creditKop] of [
+    [week, 320],
+    [month, 300],
+    [day, 0],
+  ]) {
+    await manager.delete(`/loads/${file.id}`);
+    assert.deepEqual(await standing(), [0, creditKop]);
+  }
+  assert.deepEqual(counts.sort(), [1, 2, 2]);
+});
+
+test("a first register's payment is not credited to a bill that came after it was made", async (t) => {
+  const { manager, issue, register, standing, statusOf } = await start(t, {});
+  const december = await issue();
+  const january = { month: '2027-01-01', dueDate: '2027-02-15', lines: oneLine(500_000) };
+  await issue(january);
+  setClock('2027-02-05T09:00:00Z');
+  await register([{ amountKop: 460_971 }, { amountKop: 100, paidOn: '2027-01-21' }]);
+  assert.equal((await manager.get('/tracking')).fromMonth, '2027-01-01');
+  assert.deepEqual([await standing(), await statusOf(december)], [[499_900, 0], 'paid']);
+
+  await issue({ ...january, lines: oneLine(600_000), mode: 'replace' });
+  assert.deepEqual(await standing(), [599_900, 0]);
 });
 
 test('an unmatched payment is kept until the manager assigns it or its account appears', async (t) => {

@@ -9,27 +9,34 @@ const UNDONE_AT_ONCE = 50;
 const LONGEST_FILE_NAME = 200;
 
 /** One file's loading, across all its batches. It is recorded with the first thing that it stores. */
-export const startLoad = ({ fileName = '', userId = null, dryRun = false } = {}) => ({
-  id: randomUUID(),
+export const startLoad = ({ id = randomUUID(), fileName = '', userId = null, dryRun = false } = {}) => ({
+  id,
   fileName: fileName.replaceAll('\0', '').slice(0, LONGEST_FILE_NAME),
   userId,
   dryRun,
   timesSeen: new Map(),
 });
 
-export const recordLoad = (tx, { id, fileName, userId }, kind) =>
-  tx
+export function recordLoad(tx, { id, fileName, userId }, kind) {
+  const latest = { fileName, userId, createdAt: instant() };
+  return tx
     .insertInto('loads')
-    .values({ id, kind, fileName, userId, createdAt: instant() })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id, kind, ...latest })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(latest))
     .execute();
+}
 
 const billsOf = (db, loadId) =>
   db
     .selectFrom('loadedBills')
     .innerJoin('bills', 'bills.id', 'loadedBills.billId')
     .where('loadedBills.loadId', '=', loadId);
-const paymentsOf = (db, loadId) => db.selectFrom('bankPayments').where('loadId', '=', loadId);
+const paymentsOf = (db, loadId) =>
+  db
+    .selectFrom('loadedPayments')
+    .innerJoin('bankPayments', 'bankPayments.id', 'loadedPayments.paymentId')
+    .where('loadId', '=', loadId);
+const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** `first` and `last` are the months of a file's bills, or the days of its payments. */
 async function describeLoad(db, load) {
@@ -47,7 +54,7 @@ export async function listLoads(db, query) {
   const loads = db
     .selectFrom('loads')
     .selectAll()
-    .where((eb) => holds(eb, 'loadedBills').or(holds(eb, 'bankPayments')));
+    .where((eb) => holds(eb, 'loadedBills').or(holds(eb, 'loadedPayments')));
   const { items, next } = await selectPage(loads, query, { createdAt: 'string', id: 'string' }, 'desc');
   return { items: await Promise.all(items.map((load) => describeLoad(db, load))), next };
 }
@@ -75,9 +82,12 @@ async function undoBills(tx, loadId) {
     .limit(UNDONE_AT_ONCE)
     .execute();
   if (rows.length === 0) return rows;
-  const ids = (among) => among.map(({ id }) => id);
-  await tx.deleteFrom('loadedBills').where('loadId', '=', loadId).where('billId', 'in', ids(rows)).execute();
-  await removeBills(tx, ids(rows.filter(({ before }) => !before)));
+  await tx
+    .deleteFrom('loadedBills')
+    .where('loadId', '=', loadId)
+    .where('billId', 'in', idsOf(rows))
+    .execute();
+  await removeBills(tx, idsOf(rows.filter(({ before }) => !before)));
   await saveBills(
     tx,
     rows.flatMap(({ before, revision }) => (before ? { ...JSON.parse(before), revision: revision + 1 } : [])),
@@ -85,13 +95,22 @@ async function undoBills(tx, loadId) {
   return rows;
 }
 
+/** A payment that another loaded file holds too stays. */
 async function undoPayments(tx, loadId) {
-  const rows = await tx
-    .deleteFrom('bankPayments')
-    .where('id', 'in', paymentsOf(tx, loadId).select('id').limit(UNDONE_AT_ONCE))
-    .returning('apartmentId')
+  const rows = await paymentsOf(tx, loadId).select(['id', 'apartmentId']).limit(UNDONE_AT_ONCE).execute();
+  if (rows.length === 0) return rows;
+  const holdings = tx.selectFrom('loadedPayments').select('paymentId').where('paymentId', 'in', idsOf(rows));
+  await tx
+    .deleteFrom('loadedPayments')
+    .where('loadId', '=', loadId)
+    .where('paymentId', 'in', idsOf(rows))
     .execute();
-  if (rows.length > 0) await reviewTracking(tx);
+  await tx
+    .deleteFrom('bankPayments')
+    .where('id', 'in', idsOf(rows))
+    .where('id', 'not in', holdings)
+    .execute();
+  await reviewTracking(tx);
   return rows;
 }
 

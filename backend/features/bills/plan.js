@@ -22,6 +22,7 @@ const blankBill = ({ apartmentId, month }, today) => ({
   month,
   totalKop: 0,
   dueDate: usualDueDate(month, today),
+  firstIssuedOn: today,
   revision: -1,
   carriedKop: null,
   statedOn: null,

@@ -16,7 +16,7 @@ import { findTables, readTable } from './table/find.js';
  * - `identify(parts)`: what a heading means, as `{ role, ... }`, or null; `refine(table)` then looks at the whole.
  * - `withoutHeadings(row)`: the `roles` of a table that starts with this record, where its layout is fixed.
  * - Lists of roles: `keys` say whose a row is, `data` make it more than a title, and `identity` tell rows apart.
- * - `missing(table)`: the roles that it can't do without, and `read(table, session)`: `{ records, facts }`.
+ * - `missing(table)`: the roles that it can't do without, and `read(table, session)`: `{ records, facts, loadId? }`.
  */
 const KINDS = { register: REGISTER, bills: BILLS, readings: READINGS, payments: PAYMENTS };
 
@@ -77,7 +77,7 @@ export async function readImport(name, bytes, { building, answers = {}, remember
   if (missing.length > 0) session.ask('missing_columns', { columns: missing });
   session.stopIfAsked();
 
-  const { records, facts } = kind.read(table, session, kind);
+  const { records, facts, loadId } = kind.read(table, session, kind);
   session.stopIfAsked();
   if (records.length + problems.state.count === 0) throw new TableRefusal('no_rows');
 
@@ -85,7 +85,7 @@ export async function readImport(name, bytes, { building, answers = {}, remember
   const lasting = { columns, unit, house, benefit, sheet: layout.sheet ?? undefined };
   const hasAnswers = Object.keys(columns).length > 0 || unit || house || benefit || layout.sheet;
   const toRemember = headings && hasAnswers ? { headings, answers: lasting } : null;
-  return { records, facts, layout, warnings, problems: problems.state, toRemember };
+  return { records, facts, loadId, layout, warnings, problems: problems.state, toRemember };
 }
 
 // The server's thread unpacks one batch at a time, and each is short enough not to hold up other requests.

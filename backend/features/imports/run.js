@@ -55,7 +55,12 @@ async function applyFile(context, kind, file, options) {
   });
   const problems = watched(problemList(structuredClone(file.problems)));
   const [changes, notes] = [problemList(), problemList()].map(watched);
-  const load = startLoad({ fileName: options.fileName, userId: options.viewer.id, dryRun: options.dryRun });
+  const load = startLoad({
+    id: file.loadId,
+    fileName: options.fileName,
+    userId: options.viewer.id,
+    dryRun: options.dryRun,
+  });
   const counts = Object.fromEntries(kind.counts.map((name) => [name, 0]));
   const count = (name, by = 1) => (counts[name] += by);
 

@@ -74,6 +74,15 @@ test('two months of workbooks, with a mistaken file and a sale, leave each owner
   assert.equal((await balance(manager, other)).dueKop, 1600_00);
 });
 
+test('a register that was loaded twice, or saved anew, is one file to take back', async (t) => {
+  const { manager, load, other, balance, takeBack } = await startOffice(t);
+  await load('payments', [BANK, ['02.01.2027', '0002', 2500, '007'], ['03.01.2027', '0002', 1, '008']]);
+  await load('payments', [BANK, ['03.01.2027', 2, 1, 8], ['02.01.2027', 2, 2500, 7]]);
+  assert.equal((await manager.get('/loads')).items.length, 1);
+  await takeBack(0);
+  assert.equal((await balance(manager, other)).creditKop, 0);
+});
+
 test("last month's answers choose neither a column of a year's table nor another house", async (t) => {
   const { send } = await startOffice(t);
   const year = (month) => [

@@ -85,7 +85,7 @@ export default {
     undoes: {
       bills: 'Its new bills go, and those it changed are restored. Payments for them stay on the accounts.',
       payments:
-        'Its payments go, and the bills that they paid are unpaid again. If another file held some of them too, load that file again.',
+        'Its payments go, and the bills that they paid are unpaid again. Only those that another file in this list holds too will stay.',
     },
     confirm: 'Yes, take it back',
     done: 'The file is taken back',
@@ -116,7 +116,7 @@ export default {
     fromHint: 'Bills for this month and later are theirs.',
     from: 'First month: {{month}}',
     accountNo: 'New account (optional)',
-    accountHint: 'If the account stays, ask the accountant not to carry the old debt on it.',
+    accountHint: 'A new one is better: on the old one it is not always clear whose a payment or a debt is.',
     readings: 'Closing readings (optional)',
     badReading: 'Enter a number, such as 125.5.',
     lastValue: 'Last reading: {{value}}',

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { accountKey } from '@ras/rules/apartment';
 import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
 import { parseDate } from '@ras/rules/written-date';
@@ -53,6 +55,14 @@ function refine(table) {
 // Banks here write the day first, also between hyphens.
 const parseBankDate = (text) => parseDate(text.replace(/^(\d\d?)-(\d\d?)-(?=\d{2,4})/, '$1.$2.'));
 
+/** The same payments, however they were saved, are one loaded file, so that taking it back once removes them. */
+function loadIdOf(records) {
+  const facts = records.map(({ paidOn, amountKop, accountNo, apartmentId, operationId = '' }) =>
+    [paidOn, amountKop, apartmentId ?? accountKey(accountNo), accountKey(operationId)].join('|'),
+  );
+  return hash('sha256', facts.sort().join('\n')).slice(0, 32);
+}
+
 function read(table, session, kind) {
   const { problems, building, warnings } = session;
   const amounts = amountReader(table, table.columnsOf('payment'), 'rubles', session);
@@ -104,7 +114,7 @@ function read(table, session, kind) {
   const { control } = table;
   if (control && (control.count !== records.length || control.statedKop !== totalKop))
     warnings.push({ code: 'control_differs', ...control, sumKop: totalKop, found: records.length });
-  return { records, facts: { totalKop, unit: amounts.unit } };
+  return { records, loadId: loadIdOf(records), facts: { totalKop, unit: amounts.unit } };
 }
 
 export const PAYMENTS = {

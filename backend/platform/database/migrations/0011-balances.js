@@ -32,7 +32,6 @@ async function createLoads(tx) {
     .createTable('bankPayments')
     // Made from what the register says, so that a payment is stored once.
     .addColumn('id', 'text', primaryKey)
-    .addColumn('loadId', 'text', belongsTo('loads'))
     .addColumn('apartmentId', 'text', references('apartments'))
     .addColumn('accountNo', 'text', required)
     // Null unless the payment was matched by its account.
@@ -45,7 +44,14 @@ async function createLoads(tx) {
     .addColumn('assignedBy', 'text', references('users'))
     .execute();
   await createIndex(tx, 'bankPaymentsByApartment', 'bankPayments', ['apartmentId', 'paidOn']);
-  await createIndex(tx, 'bankPaymentsByLoad', 'bankPayments', ['loadId']);
+  // Registers overlap, so one payment may stand in several.
+  await tx.schema
+    .createTable('loadedPayments')
+    .addColumn('loadId', 'text', belongsTo('loads'))
+    .addColumn('paymentId', 'text', belongsTo('bankPayments'))
+    .addPrimaryKeyConstraint('loadedPaymentsKey', ['loadId', 'paymentId'])
+    .execute();
+  await createIndex(tx, 'loadedPaymentsByPayment', 'loadedPayments', ['paymentId']);
 }
 
 const createOwnerChanges = (tx) =>
@@ -82,6 +88,9 @@ async function creditPayments(tx) {
 
 export async function up(tx) {
   await addColumns(tx, 'bills', { carriedKop: 'bigint', statedOn: 'text', statedAt: 'text', loadId: 'text' });
+  // Unlike `issuedAt`, this day stays when a later file changes the bill.
+  await addColumns(tx, 'bills', { firstIssuedOn: 'text' });
+  await sql`update bills set "firstIssuedOn" = substr("issuedAt", 1, 10)`.execute(tx);
   // `part` tells apart the files that were added up into one bill.
   await addColumns(tx, 'billLines', { volume: 'text', unit: 'text', tariff: 'text', part: 'integer' });
   await addColumns(tx, 'settings', { bank: 'text', trackedFrom: 'text', trackedByHand: 'integer' });

@@ -11,6 +11,12 @@ const isUnlinked = (viewer) => viewer.links.size === 0 && !isStaff(viewer.role);
 
 export const isBlocked = async (db, userId) => Boolean(await findRow(db, 'blockedUsers', userId));
 
+/** For phones that are strangers no more. */
+export async function liftLimits(tx, userIds) {
+  await tx.deleteFrom('blockedUsers').where('id', 'in', userIds).execute();
+  await tx.deleteFrom('allowances').where('userId', 'in', userIds).execute();
+}
+
 export async function setBlocked(tx, id, blocked) {
   await tx.deleteFrom('blockedUsers').where('id', '=', id).execute();
   if (blocked) await tx.insertInto('blockedUsers').values({ id }).execute();

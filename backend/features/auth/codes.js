@@ -3,6 +3,7 @@ import { DAY_MS, SECOND_MS } from '@ras/rules/durations';
 import { isRussianMobile } from '@ras/rules/phone';
 import { SIGN_IN } from '@ras/rules/sign-in';
 import { startSession } from '../../platform/access/viewers.js';
+import { dropOldLimits } from '../../platform/carried-limits.js';
 import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { instant } from '../../platform/time.js';
@@ -115,6 +116,7 @@ export async function dropStaleSignIns(tx) {
     eb(column, '<', instant(Date.now() - DAY_MS)).or(column, '>', instant(Date.now() + DAY_MS));
   await tx.deleteFrom('signInCodes').where(farFromNow('sentAt')).execute();
   await tx.deleteFrom('wrongCodes').where(farFromNow('lastAt')).execute();
+  await dropOldLimits(tx);
   await tx
     .deleteFrom('sessions')
     .where('lastUsedAt', '<', instant(Date.now() - SIGN_IN.sessionLifeMs))

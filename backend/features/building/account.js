@@ -1,4 +1,5 @@
 import { accessChanged, endSessions } from '../../platform/access/viewers.js';
+import { setLimitsAside } from '../../platform/carried-limits.js';
 import { forgetAnswers } from '../../platform/once.js';
 import { describeSettings } from './settings.js';
 import { buildingChanged, keepOneManager, presentUser } from './users.js';
@@ -28,6 +29,7 @@ export async function deleteAccount(context, tx, { id, phone }) {
   await context.runHooks('deleteAccount', tx, id, phone);
   await tx.updateTable('users').set({ phone: null, role: 'resident' }).where('id', '=', id).execute();
   await tx.updateTable('residencies').set({ active: 0, name: '' }).where('userId', '=', id).execute();
+  await setLimitsAside(tx, id, phone);
   await forgetAnswers(tx, id);
   await blankInAnswers(tx, phone);
   await endSessions(tx, id);

@@ -4,7 +4,7 @@ import { insertMany } from '../../platform/database/queries.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
 import { refuseIfMovedOn, versionOf } from '../../platform/versions.js';
-import { buildingChanged, newUser, noteFirstLink, userWithPhone } from './users.js';
+import { admit, buildingChanged, newUser, userWithPhone } from './users.js';
 
 const keyOf = ({ apartmentId, phone }) => `${apartmentId}:${phone}`;
 
@@ -78,7 +78,7 @@ export async function linkResident(tx, link) {
       ? only(tx.updateTable('residencies').set(residency), residency)
       : tx.insertInto('residencies').values(residency)
   ).execute();
-  await noteFirstLink(tx, [user.id]);
+  await admit(tx, [user.id]);
   await accessChanged(tx, user.id);
   await buildingChanged(tx);
   return presentLink({ ...user, ...residency });
@@ -150,7 +150,7 @@ export async function addLinks(tx, links) {
     'residencies',
     added.map((link) => newResidency(userIds.get(link.phone), link)),
   );
-  await noteFirstLink(tx, [...userIds.values()]);
+  await admit(tx, [...userIds.values()]);
   for (const user of known) await accessChanged(tx, user.id);
   await buildingChanged(tx);
   return added;

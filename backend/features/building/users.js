@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { parsePhone } from '@ras/rules/phone';
 import { isStaff } from '@ras/rules/roles';
 import { accessChanged } from '../../platform/access/viewers.js';
+import { liftLimits } from '../../platform/allowance.js';
+import { takeUpLimits } from '../../platform/carried-limits.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { text } from '../../platform/http/schemas.js';
@@ -55,18 +57,21 @@ export async function userWithPhone(tx, phone) {
   );
 }
 
-export const noteFirstLink = (tx, userIds) =>
-  tx
+/** For users who get a link or a staff role. */
+export async function admit(tx, userIds) {
+  await liftLimits(tx, userIds);
+  await tx
     .updateTable('users')
     .set({ firstLinkedAt: instant() })
     .where('id', 'in', userIds)
     .where('firstLinkedAt', 'is', null)
     .execute();
+}
 
 export async function noteSignIn(tx, user) {
   if (user.hasSignedIn) return;
   await tx.updateTable('users').set({ hasSignedIn: 1 }).where('id', '=', user.id).execute();
-  if (user.firstLinkedAt) await buildingChanged(tx);
+  await (user.firstLinkedAt ? buildingChanged(tx) : takeUpLimits(tx, user));
 }
 
 export async function keepOneManager(tx, leavingId) {
@@ -81,7 +86,7 @@ export async function setRole(tx, phone, role, version) {
   refuseIfMovedOn(version, presentStaff(user).version);
   if (role !== 'manager') await keepOneManager(tx, user.id);
   await tx.updateTable('users').set({ role }).where('id', '=', user.id).execute();
-  if (isStaff(role)) await noteFirstLink(tx, [user.id]);
+  if (isStaff(role)) await admit(tx, [user.id]);
   await accessChanged(tx, user.id);
   await buildingChanged(tx);
   return presentStaff({ ...user, role });

@@ -1,4 +1,3 @@
-import { setBlocked } from '../../platform/allowance.js';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { PHOTO_KIND } from './messages.js';
@@ -20,5 +19,4 @@ export async function removePersonalThread(tx, userId, audience) {
 export async function forgetUser(tx, userId) {
   await removePersonalThread(tx, userId, to.staff);
   await tx.deleteFrom('chatReadMarks').where('userId', '=', userId).execute();
-  await setBlocked(tx, userId, false);
 }

@@ -98,3 +98,38 @@ test('staff close a thread that needs no answer, unless a newer message has come
   await write('Ещё вопрос');
   assert.deepEqual(await state(), [true, 1, true]);
 });
+
+test("deleting the account ends neither a stranger's block nor the day's count, but a link does", async (t) => {
+  const { signIn, addApartment, link, manager, runJobs } = await startBuilding(t);
+  const [pest, talker] = [await signIn(), await signIn()];
+  const comeBack = (person) => person.delete('/me').then(() => signIn(person.phone));
+  await manager.put(`/users/${pest.id}/blocked`, { blocked: true });
+  await statusesOf(DAILY_ALLOWANCE.messages, () => talker.request('POST', '/messages', message()));
+  await (await comeBack(talker)).refused('429 daily_allowance', 'POST', '/messages', message());
+
+  await (await comeBack(pest)).delete('/me');
+  setClock('2027-04-01T09:00:00Z');
+  await runJobs();
+  const back = await signIn(pest.phone);
+  await back.refused('403 phone_blocked', 'POST', '/messages', message());
+  assert.deepEqual((await manager.get('/blocked-users')).items, [{ id: back.id, phone: pest.phone }]);
+  await (await signIn()).post('/messages', message());
+
+  await link(await addApartment(), pest.phone);
+  assert.deepEqual((await manager.get('/blocked-users')).items, []);
+  await (await comeBack(back)).post('/messages', message());
+});
+
+test('what is kept of a blocked phone fits thousands of numbers, and goes after 90 days', async (t) => {
+  const { signIn, manager, runJobs, context } = await startBuilding(t);
+  const kept = () => context().db.selectFrom('carriedLimits').selectAll().execute();
+  const [pest, passer] = [await signIn(), await signIn()];
+  await manager.put(`/users/${pest.id}/blocked`, { blocked: true });
+  await pest.delete('/me');
+  await passer.delete('/me');
+  const [{ mark, limits }, ...others] = await kept();
+  assert.deepEqual([mark < 2 ** 16, JSON.parse(limits), others], [true, { blocked: true, counts: [] }, []]);
+  setClock('2027-04-21T09:00:00Z');
+  await runJobs();
+  assert.deepEqual(await kept(), []);
+});

@@ -69,9 +69,11 @@ function changingRoutes({ db, writeOnce }) {
     returns: wholeRequest,
     async handler(request) {
       const { viewer, body, row } = request;
-      const described = await writeOnce(request, purpose, async (tx) =>
+      const answer = await writeOnce(request, purpose, async (tx) =>
         describeRequest(tx, viewer, (await change(tx, { ...body, viewer, id: row.id })).id),
       );
+      // An answer that release 1.0 remembered lacks today's fields.
+      const described = answer.version ? answer : await describeRequest(db, viewer, answer.id);
       return withAllPhones(db, viewer, described);
     },
   });

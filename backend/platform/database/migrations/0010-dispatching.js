@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { belongsTo, required } from '../columns.js';
+import { belongsTo, primaryKey, required } from '../columns.js';
 
 const startingAt = (value) => (column) => column.notNull().defaultTo(value);
 
@@ -43,6 +43,12 @@ async function createAllowances({ schema }) {
   await schema
     .createTable('blockedUsers')
     .addColumn('id', 'text', (column) => belongsTo('users')(column).primaryKey())
+    .execute();
+  await schema
+    .createTable('carriedLimits')
+    .addColumn('mark', 'integer', primaryKey)
+    .addColumn('limits', 'text', required)
+    .addColumn('keptUntil', 'text', required)
     .execute();
 }
 

@@ -6,6 +6,7 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { openRequest, withdrawRequest } from '@/services/requests';
 import { afterSlotRefusal, NO_SLOT } from '@/services/requests/slots';
 import { categoryName, slotText } from '@/services/requests/words';
+import { useReleasedTry } from './useReleasedTry';
 
 /** With `asStaff`, the request is opened on the apartment's behalf, and may start from a chat `message`. */
 export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
@@ -21,8 +22,14 @@ export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
     });
   }
 
+  const draftKey = asStaff ? `staff-request:${apartmentId}:${message?.id ?? ''}` : `request:${apartmentId}`;
+  const schema = object({
+    category: string().required(t('form.needCategory')),
+    description: limitedText(t, LIMITS.requestDescription).required(t('form.needDescription')),
+    slot: object().required(t('form.needSlot')),
+  });
   const form = useServerForm({
-    draftKey: asStaff ? `staff-request:${apartmentId}:${message?.id ?? ''}` : `request:${apartmentId}`,
+    draftKey,
     saved: {
       category: '',
       description: message?.text ?? '',
@@ -30,11 +37,7 @@ export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
       slot: asStaff ? NO_SLOT : null,
       emergency: false,
     },
-    schema: object({
-      category: string().required(t('form.needCategory')),
-      description: limitedText(t, LIMITS.requestDescription).required(t('form.needDescription')),
-      slot: object().required(t('form.needSlot')),
-    }),
+    schema,
     describe: ({ category, description, slot }) => [categoryName(category), description, slotText(slot)],
     submit,
     // The earlier request goes first, since it may hold the last place in the slot.
@@ -43,5 +46,6 @@ export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
     onSaved,
     onRefused: (error) => afterSlotRefusal(error, () => form.change({ slot: null })),
   });
+  useReleasedTry(draftKey, () => schema.cast(form.values, { assert: false }));
   return form;
 }

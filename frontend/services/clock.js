@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@ras/rules/durations';
 import { create } from 'zustand';
 import { queryClient } from './cache/client';
-import { readJson, writeJson } from './storage';
+import { ME_KEY, SETTINGS_KEY } from './keys';
+import { keepIfPossible, readJson } from './storage';
 
 const KEY = 'clock-offset';
 const MOSCOW_OFFSET_MINUTES = 180;
@@ -15,7 +16,7 @@ export const serverNow = () => Date.now() + useClock.getState().offset;
 export const toPhoneTime = (serverTime) => serverTime - useClock.getState().offset;
 
 export const buildingSettings = () =>
-  queryClient.getQueryData(['me'])?.settings ?? queryClient.getQueryData(['settings']);
+  queryClient.getQueryData(ME_KEY)?.settings ?? queryClient.getQueryData(SETTINGS_KEY);
 
 export const buildingOffsetMinutes = () => buildingSettings()?.utcOffsetMinutes ?? MOSCOW_OFFSET_MINUTES;
 
@@ -26,7 +27,7 @@ export function noteServerTime(serverTime, askedAt) {
   const most = serverTime - askedAt;
   if (offset >= least - TOLERANCE_MS && offset <= most + TOLERANCE_MS) return;
   useClock.setState({ offset: least });
-  writeJson(KEY, least).catch(() => {});
+  keepIfPossible(KEY, least);
 }
 
 export async function restoreClock() {

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { onCached } from './cache';
 import { buildingSettings } from './clock';
-import { meQuery, settingsQuery } from './me';
-import { readJson, writeJson } from './storage';
+import { ME_KEY, SETTINGS_KEY } from './keys';
+import { keepIfPossible, readIfPossible } from './storage';
 
 const KEY = 'contacts';
 
@@ -13,12 +13,12 @@ function keep() {
   const contacts = { associationName, contactText, emergencyPhone };
   if (JSON.stringify(contacts) === JSON.stringify(useKeptContacts.getState())) return;
   useKeptContacts.setState(contacts, true);
-  writeJson(KEY, contacts).catch(() => {});
+  keepIfPossible(KEY, contacts);
 }
 
 /** The cache belongs to an account, but Phone entry must offer the emergency number with no signal too. */
 export async function keepContacts() {
-  for (const { queryKey } of [meQuery, settingsQuery]) onCached(queryKey, keep);
-  const kept = await readJson(KEY).catch(() => null);
+  for (const queryKey of [ME_KEY, SETTINGS_KEY]) onCached(queryKey, keep);
+  const kept = await readIfPossible(KEY);
   if (kept && !useKeptContacts.getState()) useKeptContacts.setState(kept, true);
 }

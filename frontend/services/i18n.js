@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { loadNamespace, resources } from '@/locales';
 import { announceLanguage, systemLanguages } from './device/language';
-import { readJson, writeJson } from './storage';
+import { keepIfPossible, readIfPossible } from './storage';
 
 const KEY = 'language';
 
@@ -45,13 +45,12 @@ let ready;
 
 /** Settles once the strings of the chosen language are at hand. */
 export const startLanguage = () =>
-  (ready ??= Promise.all([readJson(KEY).catch(() => null), started]).then(([chosen]) =>
+  (ready ??= Promise.all([readIfPossible(KEY), started]).then(([chosen]) =>
     isSpoken(chosen) ? i18n.changeLanguage(chosen) : undefined,
   ));
 
 export async function chooseLanguage(language) {
-  // Without storage the choice lasts until the app closes, which is no reason to refuse it.
-  await writeJson(KEY, language).catch(() => {});
+  await keepIfPossible(KEY, language);
   await i18n.changeLanguage(language);
 }
 

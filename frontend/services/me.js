@@ -1,8 +1,9 @@
 import { isBelow, keptOffline, PRIORITY, queryClient, refresh } from './cache';
 import { getJson } from './http';
+import { ME_KEY, SETTINGS_KEY } from './keys';
 
 export const meQuery = {
-  queryKey: ['me'],
+  queryKey: ME_KEY,
   queryFn: () => getJson('/me'),
   ...keptOffline(PRIORITY.essential),
 };
@@ -12,7 +13,7 @@ export const refreshMe = () => refresh(meQuery.queryKey);
 
 // It is nobody's own, so it outlives a sign-out.
 export const settingsQuery = {
-  queryKey: ['settings'],
+  queryKey: SETTINGS_KEY,
   queryFn: () => getJson('/settings'),
   meta: { isPublic: true },
 };

@@ -32,6 +32,15 @@ test('the token is in the keychain only, and a reinstall forgets it', async () =
   expect(phone.keychain.size).toBe(0);
 });
 
+test('a key that storage lists without a value costs no saved data', async () => {
+  sample.publish('water');
+  await pass(5000);
+  const checkpoint = [...phone.storage.keys()].find((key) => key.endsWith('checkpoint'));
+  phone.storage.set(checkpoint.replace('checkpoint', 'half-removed'), '');
+  server.online = false;
+  expect(cachedPosts(await launch({ features }))).toEqual(['water']);
+});
+
 test('the background task works on a locked phone, and an unreadable keychain signs nobody out', async () => {
   sample.publish('water');
   phone.locked = 'since-boot';

@@ -1,6 +1,6 @@
 import { TEXT_SIZES, useTextSize } from '@/stores/text-size';
 import { applyTextSize } from './device/appearance';
-import { readJson, writeJson } from './storage';
+import { keepIfPossible, readIfPossible } from './storage';
 
 // It belongs to the phone and not to an account, since the first screen offers it.
 const KEY = 'text-size';
@@ -11,12 +11,11 @@ function apply(size) {
 }
 
 export async function restoreTextSize() {
-  const size = await readJson(KEY).catch(() => null);
+  const size = await readIfPossible(KEY);
   if (TEXT_SIZES.includes(size)) apply(size);
 }
 
 export function chooseTextSize(size) {
   apply(size);
-  // Without storage the choice lasts until the app closes.
-  return writeJson(KEY, size).catch(() => {});
+  return keepIfPossible(KEY, size);
 }

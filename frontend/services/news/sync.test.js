@@ -106,6 +106,21 @@ test('an outage changed without notifying has its present state in the tray, sil
   expect(shown()).toEqual([]);
 });
 
+test('a summary quotes an edited post by its new title, silently, and so does the next summary', async () => {
+  const [quoted, other] = await whileClosed(() => [publish('No water', { urgent: true }), publish('Lift')]);
+  const retitle = (post, title) =>
+    whileClosed(() => emitEvent('news.changed', Object.assign(post, { title })));
+  const summary = () => phone.tray.get('summary').content;
+
+  await retitle(quoted, 'No gas');
+  expect(summary()).toMatchObject({ body: expect.stringMatching(/^No gas\n.*2$/), sound: false });
+  await retitle(other, 'Stairs');
+  expect(phone.presented).toHaveLength(2);
+
+  await whileClosed(() => [publish('Meeting'), publish('Parking')]);
+  expect(summary().body).toMatch(/^No gas\n.*4$/);
+});
+
 test('the longest posts are kept newest first, in rows that Android can read back', async () => {
   await whileClosed(() => {
     for (let count = 0; count < 200; count++) publish('Long', { body: 'я'.repeat(10_000) });

@@ -40,15 +40,30 @@ async function withdraw(id, userId) {
   }
 }
 
-/** Gives what is on show its present words, without a sound. The open app has them on its screens already. */
-async function reword({ reword: id, title, body }) {
+/** Gives a notification new words, without a sound. The open app has them on its screens already. */
+function restate(shown, { title, body }) {
+  if (isForeground()) return device.dismiss(shown.id);
+  return device.present({ ...shown, title, body, channel: 'quiet' });
+}
+
+function rewordSummary(shown, { reword: id, title }, userId) {
+  return changeLedger(userId, async ({ summarised }) => {
+    const isStale = (member) => member.urgent && covers(id, member.id) && member.title !== title;
+    const members = summarised.map((member) => (isStale(member) ? { ...member, title } : member));
+    if (summarised.some((member) => member.id === shown.data.quoted && isStale(member)))
+      await restate(shown, summarise(members));
+    return { summarised: members };
+  });
+}
+
+async function reword(entry, userId) {
+  const { reword: id, title, body } = entry;
   const isStale = (shownId, shown) => covers(id, shownId) && (shown.title !== title || shown.body !== body);
   const { banner } = useFeedback.getState();
   if (banner && isStale(banner.about ?? '', banner)) dismissFeedback('banner');
   for (const shown of await device.listPresented()) {
-    if (!isStale(shown.id, shown)) continue;
-    if (isForeground()) await device.dismiss(shown.id);
-    else await device.present({ ...shown, title, body, channel: 'quiet' });
+    if (shown.id === SUMMARY_ID) await rewordSummary(shown, entry, userId);
+    else if (isStale(shown.id, shown)) await restate(shown, entry);
   }
 }
 
@@ -95,7 +110,7 @@ export async function deliver(batch, userId) {
   await inTurn(async () => {
     for (const entry of batch) {
       if (entry.withdraw) await withdraw(entry.withdraw, userId);
-      if (entry.reword) await reword(entry);
+      if (entry.reword) await reword(entry, userId);
     }
     const notifications = standing(batch);
     // A hidden tab that can't notify leaves the notification to a visible one.

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 300;
 
-/** The value as it was when it last stood still, for asking the server only once typing pauses. */
-export function useDebounced(value) {
+/** The value as it was when it last stood still, for work that can wait until typing pauses. */
+export function useDebounced(value, pauseMs = TYPING_PAUSE_MS) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, pauseMs]);
   return settled;
 }

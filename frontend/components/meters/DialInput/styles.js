@@ -4,11 +4,14 @@ import { colors, corners, dial, fonts, space, tones, typography } from '@/styles
 export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   disabled: { opacity: 0.4 },
-  wholeColumn: { flex: 9, minWidth: 0 },
-  decimalsColumn: { flex: 5, minWidth: 0 },
+  column: { height: 76, minWidth: 0 },
+  wholeColumn: { flex: 9 },
+  decimalsColumn: { flex: 5 },
   box: {
+    // Out of the flow, so that a key lays out its box and not the page.
+    position: 'absolute',
     width: '100%',
-    minHeight: 76,
+    height: '100%',
     paddingHorizontal: space.xs + 2,
     paddingVertical: 0,
     borderRadius: corners.control,

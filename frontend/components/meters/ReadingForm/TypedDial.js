@@ -1,12 +1,15 @@
 import { parseReading } from '@ras/rules/reading';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import DialInput from '@/components/meters/DialInput';
 import Notice from '@/components/ui/Notice';
 import { useTypedReading } from '@/hooks/meters/useTypedReading';
+import { useDebounced } from '@/hooks/useDebounced';
 import { canBeDisputed } from '@/services/delivery/reading-kind';
 import { refusalText } from '@/services/meters/words';
 import UseSoFar from './UseSoFar';
+
+// Long enough for a cheap phone to draw the key first, and too short to be seen as a wait.
+const LINES_DELAY_MS = 80;
 
 function Refusal({ form, meter, text }) {
   const { t } = useTranslation('meters');
@@ -20,11 +23,11 @@ function Refusal({ form, meter, text }) {
   );
 }
 
-/** The dial and the lines under it. A key draws the dial at once, and those lines when there is time. */
+/** The dial and the lines under it. A key draws the dial at once, and those lines just after. */
 export default function TypedDial({ standing, form }) {
   const { meter, isOpen } = standing;
   const { text, setText } = useTypedReading(standing);
-  const settledText = useDeferredValue(text);
+  const settledText = useDebounced(text, LINES_DELAY_MS);
   const change = (typed) => {
     setText(typed);
     form.clearRefusal();

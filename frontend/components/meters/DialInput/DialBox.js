@@ -1,0 +1,41 @@
+import { startTransition, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useReturnKey } from '@/hooks/useReturnKey';
+import { colors, dial, textGrowth } from '@/styles/theme';
+import styles from './styles';
+
+/** The black digits or the red ones: `name` is `whole` or `decimals`. */
+export default function DialBox({ name, digits, invalid, disabled, ...rest }) {
+  const { t } = useTranslation('meters');
+  const [focused, setFocused] = useState(false);
+  const returnKey = useReturnKey('next');
+  // The frame around the box can wait, so that a comma costs no more than a digit.
+  const showFocus = (isFocused) => startTransition(() => setFocused(isFocused));
+
+  return (
+    <View style={[styles.column, styles[`${name}Column`]]}>
+      <TextInput
+        aria-label={t(`dial.${name}`)}
+        aria-invalid={invalid}
+        aria-disabled={disabled}
+        editable={!disabled}
+        inputMode="decimal"
+        {...returnKey}
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance="dark"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        maxFontSizeMultiplier={textGrowth.dial}
+        placeholder={'0'.repeat(digits)}
+        placeholderTextColor={dial.empty}
+        selectionColor={colors.brand}
+        onFocus={() => showFocus(true)}
+        onBlur={() => showFocus(false)}
+        style={[styles.box, styles[name], invalid && styles.invalid, focused && styles.focused]}
+        {...rest}
+      />
+    </View>
+  );
+}

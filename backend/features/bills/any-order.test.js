@@ -74,6 +74,8 @@ async function play(building, { bills, registers }, turns) {
   for (let turn = 0; waiting.length > 0; turn++) {
     const at = turns[turn % turns.length] % waiting.length;
     if ((await waiting[at].next()).done) waiting.splice(at, 1);
+    const listed = (await manager.get('/debts')).items.find((debt) => debt.accountNo === accountNo);
+    assert.equal(listed?.dueKop ?? 0, (await own('balance')).dueKop);
   }
   const { dueKop, creditKop, unpaid } = await own('balance');
   assert.ok(dueKop === 0 || creditKop === 0);

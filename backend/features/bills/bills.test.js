@@ -212,3 +212,32 @@ test('the manager lists who owes, the largest debt first, and exports it', async
   assert.match(table, /000012.*;нынешний;4600,00;4600,00;10\.01\.2027/);
   assert.doesNotMatch(table, /;"?=1\+1/);
 });
+
+test('who owes follows the day, the tracked month, the zone and a sale', async (t) => {
+  const { manager, resident, apartment, issue } = await start(t, {
+    env: STAND_IN,
+    now: '2027-01-20T20:00:00Z',
+  });
+  await manager.patch('/settings', { timeZone: 'Europe/Moscow' });
+  await payFor(resident, { billId: (await issue({ month: '2026-10-01' })).id });
+  for (const month of ['2026-11-01', '2026-12-01']) await issue({ month, lines: oneLine(100) });
+  const listed = async () =>
+    (await manager.get('/debts')).items.map((debt) => [
+      debt.dueKop,
+      debt.overdueKop,
+      debt.lastPaidOn,
+      debt.former,
+    ]);
+  assert.deepEqual(await listed(), [[200, 0, '2027-01-20', false]]);
+  setClock('2027-01-26T09:00:00Z');
+  assert.deepEqual(await listed(), [[200, 200, '2027-01-20', false]]);
+  await manager.put('/tracking', { fromMonth: '2026-12-01' });
+  assert.deepEqual(await listed(), [[100, 100, '2027-01-20', false]]);
+  await manager.patch('/settings', { timeZone: 'Asia/Vladivostok' });
+  assert.deepEqual(await listed(), [[100, 100, '2027-01-21', false]]);
+  await manager.post(`/apartments/${apartment.id}/owner-change`, {
+    fromMonth: '2027-01-01',
+    phone: '+79125550001',
+  });
+  assert.deepEqual(await listed(), [[100, 100, '2027-01-21', true]]);
+});

@@ -1,57 +1,83 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { overdueKopOf } from '@ras/rules/bill';
 import { sumOf } from '@ras/rules/lists';
+import { createMutex } from '@ras/rules/support/mutex';
 import { Refusal } from '../../platform/refusal.js';
 import { ledgersOf } from './ledger.js';
 import { circumstances } from './tracking.js';
 import { pageDown } from './views.js';
 
 // Years of bills and payments for this many are read without holding up other requests.
-const APARTMENTS_AT_ONCE = 15;
+const APARTMENTS_AT_ONCE = 10;
+const CHANGES_A_BALANCE = ['bill.issued', 'balance.changed'];
 
-const debtOf = (apartment, { leaving, dueKop, overdueKop, payments }) => ({
+/** What is kept of an owner who owes. Nothing in it changes with the day. */
+const debtorOf = ({ leaving, dueKop, bills, payments }) => ({
+  leaving,
+  dueKop,
+  unpaid: bills
+    .filter(({ restKop }) => restKop > 0)
+    .map(({ tracked, restKop, dueDate }) => ({ tracked, restKop, dueDate })),
+  lastPaidOn: payments.reduce((last, { paidOn }) => (last > paidOn ? last : paidOn), null),
+});
+
+const debtOf = (apartment, { leaving, dueKop, unpaid, lastPaidOn }, today) => ({
   id: leaving ? `${apartment.id} ${leaving.fromMonth}` : apartment.id,
   apartmentId: apartment.id,
   apartmentNumber: apartment.number,
   accountNo: leaving?.formerAccountNo ?? apartment.accountNo,
   former: leaving !== null,
   dueKop,
-  overdueKop,
-  lastPaidOn:
-    payments
-      .map(({ paidOn }) => paidOn)
-      .sort()
-      .at(-1) ?? null,
+  overdueKop: overdueKopOf(unpaid, today),
+  lastPaidOn,
 });
 
-/** Everyone who owes, former owners too, in the order of the apartments. Null while payments are not tracked. */
-async function findDebts(db) {
-  const now = await circumstances(db);
-  if (now.trackedFrom === null) return null;
-  const apartments = await db
-    .selectFrom('apartments')
-    .select(['id', 'number', 'accountNo'])
-    .orderBy('sortKey')
-    .execute();
-  const debts = [];
-  for (let start = 0; start < apartments.length; start += APARTMENTS_AT_ONCE) {
-    const some = apartments.slice(start, start + APARTMENTS_AT_ONCE);
-    const ledgers = await ledgersOf(
-      db,
-      some.map(({ id }) => id),
-      now,
-    );
-    for (const apartment of some) {
-      const owing = ledgers.get(apartment.id).filter(({ dueKop }) => dueKop > 0);
-      debts.push(...owing.map((owner) => debtOf(apartment, owner)));
+/**
+ * Gives `findDebts()`: everyone who owes, former owners too, in the order of the apartments, or null while payments
+ * are not tracked. An apartment is settled again only after an event about its balance.
+ */
+export function watchDebts({ db, feed }) {
+  const kept = new Map();
+  let keptFor = null;
+  // Noted apart from `kept`, so that a reading under way can't put back what an event has outdated.
+  const outdated = new Set();
+  feed.listen((events) => {
+    for (const { type, data } of events) if (CHANGES_A_BALANCE.includes(type)) outdated.add(data.apartmentId);
+  });
+
+  async function findDebts() {
+    const now = await circumstances(db);
+    if (now.trackedFrom === null) return null;
+    const terms = `${now.trackedFrom} ${now.timeZone}`;
+    if (keptFor !== terms) kept.clear();
+    keptFor = terms;
+    for (const id of outdated) kept.delete(id);
+    outdated.clear();
+
+    const apartments = await db
+      .selectFrom('apartments')
+      .select(['id', 'number', 'accountNo'])
+      .orderBy('sortKey')
+      .execute();
+    const unsettled = apartments.map(({ id }) => id).filter((id) => !kept.has(id));
+    for (let start = 0; start < unsettled.length; start += APARTMENTS_AT_ONCE) {
+      const some = unsettled.slice(start, start + APARTMENTS_AT_ONCE);
+      for (const [id, owners] of await ledgersOf(db, some, now))
+        kept.set(id, owners.filter(({ dueKop }) => dueKop > 0).map(debtorOf));
+      await nextTurn();
     }
-    await nextTurn();
+    return apartments.flatMap((apartment) =>
+      kept.get(apartment.id).map((debtor) => debtOf(apartment, debtor, now.today)),
+    );
   }
-  return debts;
+
+  const inTurn = createMutex();
+  return () => inTurn(findDebts);
 }
 
 /** The largest debt comes first. */
-export async function listDebts(db, query) {
-  const found = await findDebts(db);
+export async function listDebts(findDebts, query) {
+  const found = await findDebts();
   const debts = found ?? [];
   return {
     ...pageDown(debts, query, ({ dueKop, id }) => `${String(dueKop).padStart(16, '0')} ${id}`),
@@ -75,15 +101,15 @@ const WORDS = {
   en: { sheet: 'Debts', present: 'present', former: 'former' },
 };
 
-export async function debtsTable(db, language) {
-  const debts = await findDebts(db);
+export async function debtsTable(findDebts, language) {
+  const debts = await findDebts();
   if (!debts) throw new Refusal(422, 'not_tracked', 'Payments are not tracked, so debts are unknown.');
   const words = WORDS[language];
   return {
     sheet: words.sheet,
     columns: COLUMNS.map((column) => ({ heading: column[language], kind: column.kind, width: column.width })),
     rows: debts
-      .map((debt) => ({ ...debt, owner: debt.former ? words.former : words.present }))
+      .map((debt) => ({ owner: debt.former ? words.former : words.present, ...debt }))
       .map((debt) => COLUMNS.map(({ field }) => debt[field])),
   };
 }

@@ -5,6 +5,7 @@ import { page, serializerOf } from '../../platform/http/answers.js';
 import { paging } from '../../platform/http/schemas.js';
 import { accountPayment, balanceAnswer, billAnswer, billSummary, expensesAnswer } from './answers.js';
 import { countUnmatched } from './bank-payments.js';
+import { watchDebts } from './debts.js';
 import { settledBill, visibleBill } from './ledger.js';
 import { managerRoutes } from './manager-routes.js';
 import {
@@ -58,7 +59,7 @@ const householdRoutes = ({ db }) => ({
 export default function bills(context) {
   const { db } = context;
   return {
-    routes: { ...householdRoutes(context), ...managerRoutes(context) },
+    routes: { ...householdRoutes(context), ...managerRoutes(context, watchDebts(context)) },
     events: {
       async 'bill.issued'({ id }) {
         const row = await findRow(db, 'bills', id);

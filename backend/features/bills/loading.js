@@ -34,11 +34,8 @@ async function storedFor(db, bills) {
 /** Gives why a bill's charges can't be replaced: a resident has paid them, or is paying now. */
 async function locksOn(db, bills) {
   const beingPaid = await billsBeingPaid(db);
-  const { timeZone } = await circumstances(db);
-  const payments = groupBy(
-    await confirmedPayments(db, distinct(bills, 'apartmentId'), timeZone),
-    'apartmentId',
-  );
+  const confirmed = await confirmedPayments(db, distinct(bills, 'apartmentId'), await circumstances(db));
+  const payments = groupBy(confirmed, 'apartmentId');
   return ({ id, apartmentId, month, totalKop }) => {
     const named = (payments.get(apartmentId) ?? []).filter((payment) => payment.month === month);
     if (totalKop > 0 && sumOf(named, 'amountKop') >= totalKop) return 'bill_paid';
@@ -50,7 +47,7 @@ async function locksOn(db, bills) {
 async function announce(tx, bills) {
   for (const [apartmentId, own] of groupBy(bills, 'apartmentId')) {
     const { id } = own.reduce((newest, bill) => (bill.month > newest.month ? bill : newest));
-    await publish(tx, to.residentsOf(apartmentId), 'bill.issued', { id });
+    await publish(tx, to.residentsOf(apartmentId), 'bill.issued', { id, apartmentId });
   }
   await accountsChanged(tx);
 }

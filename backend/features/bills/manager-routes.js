@@ -23,7 +23,7 @@ import { changeTracking, describeTracking } from './tracking.js';
 
 const manager = { role: 'manager', scope: scope.building };
 
-export const managerRoutes = ({ db, write, writeOnce }) => ({
+export const managerRoutes = ({ db, write, writeOnce }, findDebts) => ({
   'DELETE /bills/:id': {
     ...manager,
     summary: 'Withdraw a bill that has no payment; with `revision`, only if it has not changed since',
@@ -50,7 +50,7 @@ export const managerRoutes = ({ db, write, writeOnce }) => ({
     summary: 'Who owes, the largest debt first, with the totals',
     query: paging(100),
     returns: page(debt, { tracked: flag, count: whole, dueKop: whole, overdueKop: whole }),
-    handler: ({ query }) => listDebts(db, query),
+    handler: ({ query }) => listDebts(findDebts, query),
   },
   'GET /debts/export': {
     ...manager,
@@ -61,7 +61,7 @@ export const managerRoutes = ({ db, write, writeOnce }) => ({
     },
     returns: file(...Object.values(TABLE_TYPES)),
     handler: async ({ query: { format, language } }, reply) =>
-      sendTable(reply, { name: 'debts', format }, await debtsTable(db, language)),
+      sendTable(reply, { name: 'debts', format }, await debtsTable(findDebts, language)),
   },
   'GET /loads': {
     ...manager,

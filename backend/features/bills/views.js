@@ -19,9 +19,14 @@ const RETURNED_SHOWN_MS = 30 * DAY_MS;
 /** One page of things that are in memory already, by falling `keyOf`. */
 export function pageDown(things, { limit, cursor }, keyOf) {
   const [after] = readCursor(cursor, ['string']) ?? [];
-  const rest = things.filter((thing) => after === undefined || keyOf(thing) < after);
-  rest.sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1));
-  return pageOf(rest, limit, (thing) => [keyOf(thing)]);
+  const keyed = things.map((thing) => ({ thing, key: keyOf(thing) }));
+  const rest = keyed.filter(({ key }) => after === undefined || key < after);
+  rest.sort((a, b) => (a.key < b.key ? 1 : -1));
+  return pageOf(
+    rest.map(({ thing }) => thing),
+    limit,
+    (thing) => [keyOf(thing)],
+  );
 }
 
 export function summaryOf(bill) {

@@ -184,6 +184,9 @@ export const MESSAGES = {
   total_differs: 'The last row gives a total of {{stated}}, but the rows that were read add up to {{sum}}.',
   paid_alone:
     'The file states no debt, so what it says was paid is not counted. Import the bank’s payments for that.',
+  odd_numbers: 'Unusual numbers: {{count}}. The first: “{{value}}”. Each becomes an apartment of its own.',
+  unread_periods:
+    'Payments whose month is unreadable: {{count}}. The first: “{{value}}”. They go to the oldest unpaid bill.',
   other_houses: 'Only “{{value}}” is read. Rows of other houses: {{count}}.',
   control_differs:
     'The bank counts {{count}} payments of {{stated}} in all, but {{found}} of {{sum}} were read.',

@@ -4,7 +4,7 @@ import { isNumber, leadsWithDigits, readDate, textIn, unreadable } from '../cell
 import { RowProblem } from '../problems.js';
 import { amountReader } from '../table/amounts.js';
 import { monthInCell, withMonths } from '../table/months.js';
-import { placedRows, rowsOfOurHouse } from '../table/places.js';
+import { KEY_ROLES, PLACE_ROLES, placedRows, rowsOfOurHouse } from '../table/places.js';
 import { isPremises, premisesFinder } from '../table/premises.js';
 import { billDrafts } from './drafts.js';
 import { identify, signOfColumn } from './headings.js';
@@ -240,19 +240,9 @@ function read(table, session, kind) {
 }
 
 export const BILLS = {
-  keys: ['apartment', 'account', 'address'],
+  keys: KEY_ROLES,
   data: MONEY,
-  identity: [
-    'apartment',
-    'premisesKind',
-    'account',
-    'address',
-    'house',
-    'month',
-    'year',
-    'category',
-    'label',
-  ],
+  identity: [...PLACE_ROLES, 'month', 'year', 'category', 'label'],
   identify,
   refine,
   read,
@@ -269,7 +259,7 @@ export const BILLS = {
   },
 
   missing: (table) => [
-    ...(BILLS.keys.some(table.column) ? [] : ['apartment']),
+    ...(KEY_ROLES.some(table.column) ? [] : ['apartment']),
     ...(table.column('amount') || (!table.column('category') && STATED.some(table.column)) ? [] : ['amount']),
   ],
 };

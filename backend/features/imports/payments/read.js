@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { accountKey } from '@ras/rules/apartment';
 import { LIMITS } from '@ras/rules/limits';
 import { sumOf } from '@ras/rules/lists';
+import { memoize } from '@ras/rules/support/memoize';
 import { parseDate } from '@ras/rules/written-date';
 import { anyOf, holding, keywordOf, wordsOf } from '../../../platform/tables/words.js';
 import { plainCode, readCode, readDate, textIn, unreadable } from '../cells.js';
@@ -9,7 +10,7 @@ import { RowProblem } from '../problems.js';
 import { amountReader } from '../table/amounts.js';
 import { settle } from '../table/columns.js';
 import { monthInCell } from '../table/months.js';
-import { placedRows, rowsOfOurHouse } from '../table/places.js';
+import { KEY_ROLES, placedRows, rowsOfOurHouse } from '../table/places.js';
 import { accountOf, premisesFinder } from '../table/premises.js';
 import { HARMLESS, NAME_HEADING, namingWords, PERIOD_HEADINGS, PLACE_HEADINGS } from '../table/vocabulary.js';
 import { sberbankLayout } from './sberbank.js';
@@ -70,6 +71,8 @@ function read(table, session, kind) {
   const find = premisesFinder(building.apartments, []);
   const unread = table.columnsOf('skip').filter(({ heading }) => heading);
 
+  const monthIn = memoize((text) => monthInCell(plainCode(text)).date);
+
   function readPayment(row) {
     const { line, place, fault } = row;
     const text = (role) => textIn(row, table.column(role));
@@ -89,7 +92,7 @@ function read(table, session, kind) {
       paidOn: readDate('date', text('date'), parseBankDate),
       amountKop: amount.kopecks,
       operationId: readCode('operation', text('operation'), LONGEST_OPERATION) || undefined,
-      month: monthInCell(plainCode(text('month'))).date,
+      month: monthIn(text('month')),
       payer: [...table.columnsOf('name').map((column) => textIn(row, column)), text('address')]
         .filter(Boolean)
         .join(', ')
@@ -114,11 +117,15 @@ function read(table, session, kind) {
   const { control } = table;
   if (control && (control.count !== records.length || control.statedKop !== totalKop))
     warnings.push({ code: 'control_differs', ...control, sumKop: totalKop, found: records.length });
+  // Sberbank's field for the period may hold anything, so only a column headed as one is held to it.
+  const periods = table.roles ? [] : rows.map((row) => textIn(row, table.column('month')));
+  const unclear = periods.filter((text) => text && !monthIn(text));
+  if (unclear.length > 0) warnings.push({ code: 'unread_periods', count: unclear.length, value: unclear[0] });
   return { records, loadId: loadIdOf(records), facts: { totalKop, unit: amounts.unit } };
 }
 
 export const PAYMENTS = {
-  keys: ['account', 'apartment', 'address'],
+  keys: KEY_ROLES,
   data: ['payment'],
   identity: [],
   identify,
@@ -126,7 +133,7 @@ export const PAYMENTS = {
   read,
   withoutHeadings: sberbankLayout,
   missing: (table) => [
-    ...(PAYMENTS.keys.some(table.column) ? [] : ['account']),
+    ...(KEY_ROLES.some(table.column) ? [] : ['account']),
     ...['date', 'payment'].filter((role) => !table.column(role)),
   ],
 };

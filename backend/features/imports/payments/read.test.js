@@ -84,3 +84,17 @@ test("a payment counts on its own day, not the register's, and not once it is ca
     [['12 2027-01-03 10000'], ['3 undone_payment', '4 undone_payment']],
   );
 });
+
+test('an unreadable period under a heading is told of, since its payment then goes to the oldest bill', async () => {
+  const table = [
+    'Дата;Л/с;Период;Сумма',
+    '10.01.2027;12;12.2026;1,00',
+    '10.01.2027;12;1,22026E+01;2,00',
+    '10.01.2027;12;;3,00',
+  ];
+  const { records, warnings } = await read(table);
+  assert.deepEqual(
+    [records.length, warnings],
+    [3, [{ code: 'unread_periods', count: 1, value: '1,22026E+01' }]],
+  );
+});

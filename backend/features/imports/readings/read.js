@@ -9,7 +9,7 @@ import { groupMeterColumns, identifyMeterColumn } from '../meters/columns.js';
 import { RowProblem } from '../problems.js';
 import { settle } from '../table/columns.js';
 import { withMonths } from '../table/months.js';
-import { placedRows, rowsOfOurHouse } from '../table/places.js';
+import { KEY_ROLES, PLACE_ROLES, placedRows, rowsOfOurHouse } from '../table/places.js';
 import { premisesFinder } from '../table/premises.js';
 import { HARMLESS, NAME_HEADING, namingWords, PERIOD_HEADINGS, PLACE_HEADINGS } from '../table/vocabulary.js';
 
@@ -103,25 +103,14 @@ function read(table, session, kind) {
 }
 
 export const READINGS = {
-  keys: ['apartment', 'account', 'address'],
+  keys: KEY_ROLES,
   data: ['value'],
-  identity: [
-    'apartment',
-    'premisesKind',
-    'account',
-    'address',
-    'house',
-    'month',
-    'meter',
-    'meterTariff',
-    'serial',
-    'location',
-  ],
+  identity: [...PLACE_ROLES, 'month', 'year', 'meter', 'meterTariff', 'serial', 'location'],
   identify,
   refine,
   read,
   missing: (table) => [
-    ...(READINGS.keys.some(table.column) ? [] : ['apartment']),
+    ...(KEY_ROLES.some(table.column) ? [] : ['apartment']),
     ...(table.column('value') ? [] : ['value']),
     ...(table.meterGroups.some(({ type, columns }) => !type && !columns.serial) && !table.column('meter')
       ? ['meter']

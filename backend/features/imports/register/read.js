@@ -3,8 +3,8 @@ import { LIMITS } from '@ras/rules/limits';
 import { readCell, textIn, unreadable, withoutZeroFraction } from '../cells.js';
 import { plainNumber } from '../meters/cells.js';
 import { RowProblem } from '../problems.js';
-import { placedRows, rowsOfOurHouse } from '../table/places.js';
-import { accountOf, numberOf, premisesFinder } from '../table/premises.js';
+import { KEY_ROLES, PLACE_ROLES, placedRows, rowsOfOurHouse } from '../table/places.js';
+import { accountOf, isPremises, numberOf, premisesFinder } from '../table/premises.js';
 import { identify, refine } from './headings.js';
 import { meterReader } from './meters.js';
 import { peopleReader } from './people.js';
@@ -94,6 +94,13 @@ function dropRepeatedAccounts(entries, { apartments }, problems) {
   }
 }
 
+// "сдана 12" may be a remark on apartment 12, and "гараж 12" other premises.
+function oddNumbersWarning(entries, { apartments }) {
+  const known = new Set(apartments.map(({ number }) => number));
+  const odd = [...entries.values()].filter(({ number }) => !isPremises(number) && !known.has(number));
+  return odd.length > 0 ? [{ code: 'odd_numbers', count: odd.length, value: odd[0].number }] : [];
+}
+
 const toRecord = ({ details, residents, meters, ...entry }) => ({
   ...entry,
   details: Object.fromEntries(Object.entries(details).map(([column, { value }]) => [DETAILS[column], value])),
@@ -148,19 +155,20 @@ function read(table, session, kind) {
     const entry = entries.get(apartmentKey(place.number));
     if (entry) entry.hasAllPhones = false;
   }
+  session.warnings.push(...oddNumbersWarning(entries, building));
   return { records: [...entries.values()].map(toRecord) };
 }
 
 export const REGISTER = {
-  keys: ['apartment', 'account', 'address'],
+  keys: KEY_ROLES,
   data: ['area', 'account', 'phone', 'serial', 'value'],
-  identity: ['apartment', 'premisesKind', 'account', 'address', 'house', 'meter', 'meterTariff', 'serial'],
+  identity: [...PLACE_ROLES, 'meter', 'meterTariff', 'serial'],
   identify,
   refine,
   read,
   isRecord: (row, table) => table.columnsOf('phone').some((column) => /\d{3}/.test(textIn(row, column))),
   missing: (table) => [
-    ...(REGISTER.keys.some(table.column) ? [] : ['apartment']),
+    ...(KEY_ROLES.some(table.column) ? [] : ['apartment']),
     ...(table.meterGroups.some(({ type }) => !type) && !table.column('meter') ? ['meter'] : []),
   ],
 };

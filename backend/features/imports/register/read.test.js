@@ -239,3 +239,10 @@ test('someone who has left, or never lived here, is not linked unasked', async (
       'ask_column 3',
     ]);
 });
+
+test('a word before a number would make new premises, so the preview tells of it', async () => {
+  const table = ['Кв.;Площадь', '1;30', 'сдана 2;31', 'м/м 3;13', 'А-4;40', 'гараж 5;20'];
+  assert.deepEqual((await read(table)).warnings, [{ code: 'odd_numbers', count: 2, value: 'сдана 2' }]);
+  const known = { ...BUILDING, apartments: [{ id: 'g', number: 'гараж 5', accountNo: '' }] };
+  assert.equal((await read(table, {}, known)).warnings[0].count, 1);
+});

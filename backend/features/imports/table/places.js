@@ -20,6 +20,11 @@ const ALL_HOUSES = '*';
 // Its key is empty, like that of the rows which name no house.
 const UNNAMED_HOUSE = '—';
 
+/** Any one of these columns says whose a row is. */
+export const KEY_ROLES = ['apartment', 'account', 'address'];
+/** Together these tell one row's premises from another's. */
+export const PLACE_ROLES = [...KEY_ROLES, 'premisesKind', 'house'];
+
 export const isTotalsWord = (text) => /\p{L}{3}/u.test(text) && TOTALS.test(wordsOf(text));
 
 /** What holds for the rows under a title. */

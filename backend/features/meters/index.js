@@ -1,3 +1,4 @@
+import { isStaff } from '@ras/rules/roles';
 import { sendQueuedTexts } from '../../platform/texts/sending.js';
 import { boardRoutes } from './board-routes.js';
 import { calendarNow } from './calendar.js';
@@ -14,7 +15,15 @@ export default function meters(context) {
   const progress = trackProgress(context);
   const groups = [residentRoutes, managerRoutes, boardRoutes];
 
+  // Counting a large building takes a second and tens of megabytes, so it waits until staff open the app.
+  let staffCame = false;
+  function noteStaff(viewer) {
+    if (isStaff(viewer.role)) staffCame = true;
+  }
+
   async function countAhead() {
+    if (!staffCame) return;
+    staffCame = false;
     const calendar = await calendarOf();
     await progress.of(await progress.usualPeriod(calendar), calendar);
   }
@@ -25,15 +34,14 @@ export default function meters(context) {
     photos: {
       [PHOTO_KIND]: async (viewer, id) => (await visibleEntry(context.db, viewer, id, 'reading')) !== null,
     },
-    hooks: { deleteApartment: deleteUnreadMeters },
+    hooks: { deleteApartment: deleteUnreadMeters, describeViewer: noteStaff },
     jobs: [
       {
         name: 'text reminders of readings',
         every: '*/10 * * * * *',
         run: () => sendQueuedTexts(context, TEXT_KIND, composeTexts),
       },
-      // Whoever opens the board then waits only for the last minute's readings to be counted.
-      { name: 'count readings', every: '30 * * * * *', background: true, run: countAhead },
+      { name: 'count readings', every: '*/2 * * * * *', background: true, run: countAhead },
     ],
   };
 }

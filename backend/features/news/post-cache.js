@@ -1,5 +1,6 @@
 import { newestFirst, reachesApartment } from '@ras/rules/news';
 import { isManager, isStaff } from '@ras/rules/roles';
+import { memoize } from '@ras/rules/support/memoize';
 import { prepared } from '../../platform/database/queries.js';
 import { postFromRow } from './store.js';
 
@@ -57,11 +58,14 @@ export const isInFeedOf = (viewer, post) => post?.state === 'published' && isAdd
 export const mayOpen = (viewer, post) =>
   isInFeedOf(viewer, post) || (post?.state === 'scheduled' && isManager(viewer.role));
 
+// A broadcast asks this of every viewer.
+const firstDayOf = memoize((viewer) => Date.parse(viewer.firstLinkedAt ?? viewer.createdAt), new WeakMap());
+
 /**
  * The time from which posts are new to a viewer. Staff who have no apartment count from their first day.
  * A link that was made while the clock ran ahead hides nothing.
  */
 export function joinedAt(viewer) {
-  const joined = Date.parse(viewer.firstLinkedAt ?? viewer.createdAt);
+  const joined = firstDayOf(viewer);
   return joined > Date.now() ? 0 : joined;
 }

@@ -22,6 +22,9 @@ const OPENAPI = {
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
 };
 
+// An answer gzipped as a stream holds 256 KB while it waits its turn, and after a restart thousands would wait.
+const COMPRESSION = { encodings: ['gzip'], syncThreshold: 128 * 1024, globalDecompression: false };
+
 const ownRoutes = (app, { database }) => ({
   'GET /health': {
     summary: 'Answers 200 once the server is ready, and 503 while it cannot reach its data',
@@ -91,7 +94,7 @@ export async function buildApp(context, features) {
 
   await app.register(swagger, { openapi: OPENAPI });
   await app.register(multipart);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION);
   const limiterOf = await registerRateLimits(app, context.config);
   const usualLimiter = limiterOf();
   const buildRoute = routeBuilder(context, { limiterOf, usualLimiter });

@@ -13,10 +13,13 @@ export function addDays(date, days) {
   return dateAt(year, month, day + days);
 }
 
+/** Months since the start of the year 0. */
+export const monthNumber = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+
 /** The first day of the month that lies `months` after the date's own. */
 export function addMonths(date, months) {
-  const [year, month] = parts(date);
-  return dateAt(year, month + months, 1);
+  const month = monthNumber(date) + months;
+  return `${String(Math.floor(month / 12)).padStart(4, '0')}-${String((month % 12) + 1).padStart(2, '0')}-01`;
 }
 
 /** That day of the date's month, or its last day when the month is shorter. */

@@ -1,9 +1,8 @@
-import { addDays, addMonths, dayOfMonth, monthOf } from './calendar.js';
+import { addDays, addMonths, dayOfMonth, monthNumber, monthOf } from './calendar.js';
 import { isManager } from './roles.js';
 
 // `days` is `{ meterWindowStart, meterWindowEnd }`, as the settings hold them.
 
-const monthNumber = (period) => Number(period.slice(0, 4)) * 12 + Number(period.slice(5, 7));
 export const monthsBetween = (from, to) => monthNumber(to) - monthNumber(from);
 
 /** The first and last day, both included, on which a period's readings are taken. */

@@ -35,4 +35,4 @@ export function rangeRefusal(value, previous) {
 }
 
 /** Thousandths for a `use` from the API, which is negative after a downward correction. */
-export const parseUse = (text) => (text.startsWith('-') ? -parseReading(text.slice(1)) : parseReading(text));
+export const parseUse = (text) => Math.round(Number(text) * UNIT);

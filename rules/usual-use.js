@@ -1,6 +1,6 @@
 import { daysBetween } from './calendar.js';
 import { METER_KINDS, unitOf } from './meter-kinds.js';
-import { UNIT, parseReading } from './reading.js';
+import { UNIT, parseUse } from './reading.js';
 
 const MONTH_DAYS = 30.4;
 const LONGEST_GAP_MONTHS = 36;
@@ -37,7 +37,10 @@ function monthsOfUse({ type }, days, until) {
 
 function monthsAtHome(meter, common) {
   const rates = meter.usage
-    .map(({ use, days, date }) => ({ use: parseReading(use) ?? 0, months: monthsOfUse(meter, days, date) }))
+    .map(({ use, days, date }) => ({
+      use: Math.max(parseUse(use), 0),
+      months: monthsOfUse(meter, days, date),
+    }))
     .filter(({ months }) => months >= SHORTEST_TELLING_MONTHS)
     .map(({ use, months }) => use / months)
     .sort((a, b) => b - a);

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@ras/rules/durations';
 import { to } from '../../platform/events/audiences.js';
-import { publish, restartEvents } from '../../platform/events/log.js';
+import { newestSeq, publish, restartEvents } from '../../platform/events/log.js';
 import { startBuilding } from '../../testing/building.js';
 import { advanceClock } from '../../testing/clock.js';
 import { openSocket } from '../../testing/socket.js';
 
 const announce = (building, audience, label) =>
-  building.context().write((tx) => publish(tx, audience, 'note', { label }));
+  building.context().write((tx) => publish(tx, audience, 'note', { label }).then(() => newestSeq(tx)));
 const labelsOf = (events) => events.filter(({ type }) => type === 'note').map(({ data }) => data.label);
 
 test('each audience reaches its people and no others, by socket and by cursor alike', async (t) => {

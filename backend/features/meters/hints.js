@@ -1,16 +1,20 @@
 import { formatReading } from '@ras/rules/reading';
 import { readingHints } from '@ras/rules/reading-hints';
-import { loadApartmentMeters, loadMeter } from './load.js';
+import { loadApartmentValues, loadMeter } from './load.js';
 import { presentUsage } from './present.js';
 
 export function asHintsSeeIt({ meter, ledger }, period) {
   const { base, closing, sent, useBefore } = ledger.month(period);
   return {
+    id: meter.id,
+    type: meter.type,
+    unit: meter.unit,
+    wholeDigits: meter.wholeDigits,
+    decimalDigits: meter.decimalDigits,
     previous: { value: formatReading(base.value), date: base.date },
     useBefore: formatReading(useBefore),
     current: sent ? { value: formatReading(closing.value) } : null,
     usage: presentUsage(ledger, period),
-    ...meter,
   };
 }
 
@@ -19,7 +23,7 @@ export async function warningsFor(tx, loaded, { value, period, date }) {
   const alone = readingHints({ value, date, meter });
   // The other meters only help to explain an unusual value, so a usual one doesn't load them.
   if (alone.length === 0 && value >= loaded.ledger.month(period).base.value) return alone;
-  const others = await loadApartmentMeters(tx, meter.apartmentId, period);
+  const others = await loadApartmentValues(tx, loaded.meter.apartmentId, period);
   return readingHints({ value, date, meter, neighbours: others.map((other) => asHintsSeeIt(other, period)) });
 }
 

@@ -93,6 +93,7 @@ function ledgersBy(column, select) {
 }
 const valuesOfMeter = ledgersBy('meters.id', valuesOnly);
 const ofMeter = ledgersBy('meters.id', wholeEntries);
+const valuesOfApartment = ledgersBy('meters.apartmentId', valuesOnly);
 const ofApartment = ledgersBy('meters.apartmentId', wholeEntries);
 
 /** One meter, with a year's history before `period` and everything since. */
@@ -106,6 +107,9 @@ export const isInUse = ({ meter }) => meter.retiredAt === null;
 /** Each meter that an apartment has in use. */
 export const loadApartmentMeters = async (db, apartmentId, period) =>
   (await ofApartment(db, apartmentId, period)).filter(isInUse);
+
+export const loadApartmentValues = async (db, apartmentId, period) =>
+  (await valuesOfApartment(db, apartmentId, period)).filter(isInUse);
 
 async function loadWhere(db, [column, ids], from, select) {
   if (ids.length === 0) return [];

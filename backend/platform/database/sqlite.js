@@ -8,8 +8,31 @@ import { isDamage } from './faults.js';
 // A checkpoint flushes scattered pages, and the usual 1,000 would bring one every few hundred readings.
 const PAGES_BETWEEN_CHECKPOINTS = 8000;
 
+/** On Node 20 the library takes twice as long to give rows as objects as it takes to give lists, named here. */
+function namingRows(statement) {
+  if (!statement.reader) return statement;
+  let names = [];
+  statement.raw();
+
+  function named(values) {
+    // A migration may have added a column since the statement was last run.
+    if (values.length !== names.length) names = statement.columns().map(({ name }) => name);
+    const row = {};
+    for (let at = 0; at < names.length; at++) row[names[at]] = values[at];
+    return row;
+  }
+
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(named),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield named(values);
+    },
+  };
+}
+
 function kyselyOver(connection) {
-  const statements = new LRUCache({ max: 400, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({ max: 400, memoMethod: (text) => namingRows(connection.prepare(text)) });
   const database = { prepare: (text) => statements.memo(text), close: () => connection.close() };
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 }

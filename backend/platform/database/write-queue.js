@@ -47,9 +47,18 @@ export function createWriteQueue(driver, afterCommit) {
     batch.forEach(answer);
   }
 
+  /** A flush costs as much as ten writes, so a commit waits while each turn still brings it more. */
+  async function gather() {
+    let before;
+    do {
+      before = waiting.length;
+      await nextTurn();
+    } while (waiting.length > before && waiting.length < MOST_IN_A_COMMIT);
+  }
+
   async function drain() {
     do {
-      await nextTurn();
+      await gather();
       await commit(waiting.splice(0, MOST_IN_A_COMMIT));
     } while (waiting.length > 0);
     draining = null;

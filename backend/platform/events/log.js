@@ -10,28 +10,19 @@ const KEPT_MS = 30 * DAY_MS;
 const parse = (row) => ({ ...row, data: JSON.parse(row.data) });
 
 const insertEvent = prepared((db, { topic, staffToo, type, data, createdAt }) =>
-  db
-    .insertInto('events')
-    .values({
-      seq: sql`(select coalesce(max(seq), 0) + 1 from events)`,
-      topic,
-      staffToo,
-      type,
-      data,
-      createdAt,
-    })
-    .returning('seq'),
+  db.insertInto('events').values({
+    seq: sql`(select coalesce(max(seq), 0) + 1 from events)`,
+    topic,
+    staffToo,
+    type,
+    data,
+    createdAt,
+  }),
 );
 
-/** Stores an event in the transaction of its change, and gives its `seq`. Keep `data` to ids. */
-export async function publish(tx, audience, type, data = {}) {
-  const [{ seq }] = await insertEvent(tx, {
-    type,
-    data: JSON.stringify(data),
-    createdAt: instant(),
-    ...audience,
-  });
-  return seq;
+/** Stores an event in the transaction of its change. Keep `data` to ids. */
+export async function publish(tx, { topic, staffToo }, type, data = {}) {
+  await insertEvent(tx, { topic, staffToo, type, data: JSON.stringify(data), createdAt: instant() });
 }
 
 const selectAfter = prepared((db, { after, limit }) =>

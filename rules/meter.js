@@ -62,8 +62,8 @@ export const monthUseAt = (meter, value) =>
   parseUse(meter.useBefore ?? '0') + value - parseReading(meter.previous.value);
 
 /** How many months in a row have no value, up to and with the meter's listed period. */
-export const monthsMissed = ({ period, opening, current }) =>
-  current ? 0 : Math.max(monthsBetween(opening.period, period), 0);
+export const monthsMissed = ({ period, opening, current, lastSentPeriod = opening.period }) =>
+  current ? 0 : Math.max(monthsBetween(lastSentPeriod, period), 0);
 
 /** A listed meter as it stands in a later period than the one it was fetched for, as after weeks offline. */
 export function meterInPeriod(meter, period) {
@@ -71,8 +71,10 @@ export function meterInPeriod(meter, period) {
   const { current, last, later = [] } = meter;
   const opening = later.find((month) => month.period > period)?.opening ?? last;
   const empty = { period, opening, previous: opening, useBefore: '0.000', current: null, waiting: null };
+  const lastSent = [meter, ...later].findLast((month) => month.current && month.period < period);
   return {
     ...meter,
+    lastSentPeriod: lastSent?.period ?? meter.lastSentPeriod,
     ...(later.find((month) => month.period === period) ?? empty),
     later: later.filter((month) => month.period > period),
     usage: current

@@ -51,6 +51,7 @@ const MONTH = {
       warnings,
     }),
   ),
+  lastSentPeriod: { ...string, description: 'The last earlier period with a value; a replacement is none' },
   waiting: orNull(entry),
   valuesVersion: string,
 };

@@ -9,6 +9,8 @@ export const isMark = ({ kind }) => MARKS.includes(kind);
 /** The source of a correction made before its month's window, which is not the month's value either. */
 export const INTERIM = 'interim';
 
+const isMonthsValue = (entry) => !isMark(entry) && entry.source !== INTERIM;
+
 export const typedAt = (entry) => entry.enteredAt ?? entry.createdAt;
 
 /** A stamp in the future comes from a wrong clock, and beats nothing. */
@@ -49,7 +51,7 @@ function monthFrom(opening, period, entries) {
     closing,
     useBefore,
     sinceMark: entries.slice(entries.findLastIndex(isMark) + 1),
-    sent: entries.some((entry) => !isMark(entry) && entry.source !== INTERIM),
+    sent: entries.some(isMonthsValue),
     use: entries.length > 0 ? onOldDials + closing.value - dialStart : null,
     days: daysBetween(opening.date, closing.date),
   };
@@ -84,6 +86,10 @@ export function ledgerOf(meter, standing, from, undecided = []) {
     last: entries.at(-1) ?? start,
     monthsBefore: (period) => monthsOf(entries.filter((one) => one.period >= from && one.period < period)),
     monthsAfter: (period) => monthsOf(after(period)),
+
+    /** The last period before this one that has a value, or else the starting value's. */
+    lastSentBefore: (period) =>
+      (entries.findLast((entry) => entry.period < period && isMonthsValue(entry)) ?? start).period,
 
     /** The device that a value for this period is read off. */
     deviceIn(period) {

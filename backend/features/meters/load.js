@@ -6,7 +6,7 @@ import { METER_TYPES } from '@ras/rules/meter-kinds';
 import { sql } from 'kysely';
 import { prepared } from '../../platform/database/queries.js';
 import { instant } from '../../platform/time.js';
-import { ledgerOf } from './ledger.js';
+import { INTERIM, MARKS, ledgerOf } from './ledger.js';
 
 export const HISTORY_MONTHS = 12;
 
@@ -14,7 +14,7 @@ const isStanding = sql`"meterEntries"."state" = 'standing'`;
 const isStandingOrUndecided = sql`(${isStanding} or ("meterEntries"."state" = 'rejected'
   and "review" is null and "rejectReason" <> 'superseded'))`;
 
-/** Entries from the period `from` on, with those of each meter's last period before it that has a value. */
+/** Entries from the period `from` on, or from each meter's last period before it that has a month's value. */
 function entriesSince(db, from) {
   const periodBefore = db
     .selectFrom('meterEntries as earlier')
@@ -22,6 +22,8 @@ function entriesSince(db, from) {
     .whereRef('earlier.meterId', '=', sql.ref('meters.id'))
     .where('earlier.period', '<', from)
     .where('earlier.state', '=', sql.lit('standing'))
+    .where('earlier.kind', 'not in', MARKS)
+    .where('earlier.source', '<>', INTERIM)
     .orderBy('earlier.period', 'desc')
     .limit(sql.lit(1));
   // The cross join keeps SQLite from starting at the entries and scanning every year of them.
@@ -29,7 +31,7 @@ function entriesSince(db, from) {
     .selectFrom('meters')
     .crossJoin('meterEntries')
     .whereRef('meterEntries.meterId', '=', 'meters.id')
-    .where('meterEntries.period', '>=', sql`coalesce(${periodBefore}, ${from})`);
+    .where('meterEntries.period', '>=', sql`coalesce(${periodBefore}, '')`);
 }
 
 const VALUE_COLUMNS = ['meterId', 'period', 'position', 'kind', 'value', 'finalValue', 'date'];

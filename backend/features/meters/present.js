@@ -115,6 +115,7 @@ export function presenterFor(viewer, apartmentId, phones) {
       previous: value(one.base),
       useBefore: formatReading(one.useBefore),
       current: one.sent ? current(one) : null,
+      lastSentPeriod: ledger.lastSentBefore(period),
       waiting: waiting && entry(waiting),
       valuesVersion: valuesVersion(one),
     };

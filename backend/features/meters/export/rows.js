@@ -69,7 +69,7 @@ export function meterRow(apartment, line, { period, closesOn, language, averages
     flags: flagsOf(line, closesOn, words) || null,
     unit: unitName(meter, language),
     average: averages?.get(meter.id) ?? null,
-    missed: isMissing(line) ? monthsBetween(month.opening.period, period) : null,
+    missed: isMissing(line) ? monthsBetween(line.ledger.lastSentBefore(period), period) : null,
     month: period.slice(0, 7),
   };
 }

@@ -36,3 +36,15 @@ export function meterMaker(manager, resident) {
     return callsFor(meter, { manager, resident: owner });
   };
 }
+
+export async function fetchExport(person) {
+  const { headers } = await person.request('GET', '/readings/export?format=csv');
+  return { id: headers.get('x-export-id') };
+}
+
+/** Exports as the app does, which tells the server once it has saved the file. */
+export async function saveExport(person) {
+  const { id } = await fetchExport(person);
+  await person.post(`/readings/exports/${id}/saved`);
+  return { id };
+}

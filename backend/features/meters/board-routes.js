@@ -1,6 +1,6 @@
 import { formatReading } from '@ras/rules/reading';
 import { scope } from '../../platform/access/rules.js';
-import { file, many, moment, page, string, whole } from '../../platform/http/answers.js';
+import { file, many, moment, nothing, page, string, whole } from '../../platform/http/answers.js';
 import { flag, month, object, oneOf, orNull, paging, repeatable, text } from '../../platform/http/schemas.js';
 import { TABLE_FORMATS, TABLE_TYPES, sendTable } from '../../platform/tables/write.js';
 import { textsAnswer } from '../../platform/texts/queue.js';
@@ -9,7 +9,7 @@ import { readingsBoard } from './board.js';
 import { reviewReading } from './changes.js';
 import { exportPeriod, missingOnRound, roundSheetTable } from './export/index.js';
 import { EXPORT_LAYOUTS } from './export/layouts.js';
-import { recordExport } from './export/record.js';
+import { confirmExport, offerExport } from './export/record.js';
 import { WORDS } from './export/words.js';
 import { entryScope } from './fields.js';
 import { phonesOf, presenterFor } from './present.js';
@@ -83,7 +83,8 @@ export function boardRoutes(context, calendarOf) {
       },
     },
     'GET /readings/export': {
-      summary: "A period's readings as a file, with the missing meters listed; the board notes the export",
+      summary:
+        "A period's readings as a file, with the missing meters listed; the header x-export-id names it",
       ...forStaff,
       query: { ...asFile, 'layout?': { ...oneOf(Object.keys(EXPORT_LAYOUTS)), default: 'meters' } },
       returns: table,
@@ -92,11 +93,19 @@ export function boardRoutes(context, calendarOf) {
         const exported = await exportPeriod(db, calendar, query);
         const content = await sendTable(reply, fileOf('readings', query), exported.table);
         // The accountant gets the file also when the note can't be stored, as on a full disk.
-        await write((tx) => recordExport(tx, query.period, exported.figures)).catch((err) =>
-          context.log.warn({ err }, 'could not note an export of readings'),
+        await write((tx) => offerExport(tx, query.period, exported.figures)).then(
+          (id) => void reply.header('x-export-id', id),
+          (err) => context.log.warn({ err }, 'could not note an export of readings'),
         );
         return content;
       },
+    },
+    'POST /readings/exports/:id/saved': {
+      summary:
+        'Say, within an hour, that an export was saved; the board then shows what has changed since it',
+      ...forStaff,
+      returns: nothing,
+      handler: ({ params }) => write((tx) => confirmExport(tx, params.id)),
     },
     'GET /readings/round-sheet': {
       summary: "A period's missing meters in walking order, as a file to fill in and import",

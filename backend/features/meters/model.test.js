@@ -154,7 +154,7 @@ async function checkAgreement({ meter, manager, home, calendar, db }) {
     assert.deepEqual([shown(line), board.counts.missing], [shown(card), card.current ? 0 : 1], period);
     if (!card.current) continue;
     const { table } = await exportPeriod(db, calendar, { period, layout: 'meters', language: 'en' });
-    const row = table.rows.find((cells) => cells[3] === line.serial);
+    const row = [...table.rows].find((cells) => cells[3] === line.serial);
     assert.deepEqual(
       row.slice(5, 7).map((value) => formatReading(value)),
       shown(card),

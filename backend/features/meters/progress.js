@@ -2,10 +2,11 @@
 import { monthOf } from '@ras/rules/calendar';
 import { createMutex } from '@ras/rules/support/mutex';
 import { LRUCache } from 'lru-cache';
+import { inTurns } from '../../platform/turns.js';
 import { hasEarlyReadings, usualPeriod } from './calendar.js';
 import { METERS_CHANGED } from './entries.js';
 import { EXPORTED, exportedAs, lastExport } from './export/record.js';
-import { allApartments, inTurns, isMissing, isOwed, sheetOf } from './sheet.js';
+import { allApartments, isMissing, isOwed, sheetOf } from './sheet.js';
 
 const PERIODS_KEPT = 4;
 

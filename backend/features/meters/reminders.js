@@ -6,11 +6,12 @@ import { Refusal, secondsUntil } from '../../platform/refusal.js';
 import { readSettings } from '../../platform/settings.js';
 import { areTextsSetUp, describeTexts, queueTexts, textedAbout } from '../../platform/texts/queue.js';
 import { instant } from '../../platform/time.js';
+import { inTurns } from '../../platform/turns.js';
 import { activeLinks } from '../building/api.js';
 import { calendarNow } from './calendar.js';
 import { loadApartmentMeters } from './load.js';
 import { windowClosed } from './refusals.js';
-import { inTurns, isOwed, sheetOf } from './sheet.js';
+import { isOwed, sheetOf } from './sheet.js';
 
 export const REMINDER = 'meters.reminder';
 export const TEXT_KIND = 'reminder';

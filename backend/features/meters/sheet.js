@@ -1,10 +1,7 @@
 // The building in one period: apartments in order, each with a line for each meter.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@ras/rules/lists';
 import { devicesOf, shownType } from '@ras/rules/meter';
 import { loadPeriod } from './load.js';
-
-const APARTMENTS_A_TURN = 25;
 
 export async function allApartments(db) {
   const apartments = await db
@@ -12,14 +9,6 @@ export async function allApartments(db) {
     .select(['id', 'number', 'numberKey', 'sortKey', 'entrance', 'accountNo'])
     .execute();
   return apartments.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
-}
-
-/** Gives a long list in parts. SQLite answers without yielding, so other requests get their turn in between. */
-export async function* inTurns(items, size = APARTMENTS_A_TURN) {
-  for (let start = 0; start < items.length; start += size) {
-    if (start > 0) await nextTurn();
-    yield items.slice(start, start + size);
-  }
 }
 
 function lineOf({ meter, ledger }, period, neighbours) {

@@ -41,4 +41,6 @@ async function xlsx(table) {
   return writeExcelFile([headings, ...cellsOf(table, 'xlsx')], layout).toBuffer();
 }
 
-export const tableBytes = ({ format, ...table }) => ({ csv, xlsx })[format](table);
+/** Each of the `parts` is some rows as JSON. */
+export const tableBytes = ({ format, parts, ...table }) =>
+  ({ csv, xlsx })[format]({ ...table, rows: parts.flatMap((part) => JSON.parse(part)) });

@@ -86,8 +86,12 @@ async function download(url, name, { period, format, layout }) {
   });
   const mimeType = headers['content-type'].split(';')[0];
   await saveFile({ name: `${name}-${period.slice(0, 7)}.${format}`, mimeType, content: data });
+  return headers;
 }
 
-export const exportReadings = (options) =>
-  download('/readings/export', 'readings', options).finally(refreshBoard);
+export async function exportReadings(options) {
+  const { 'x-export-id': id } = await download('/readings/export', 'readings', options);
+  // The file is saved either way. Without this the board only goes on naming the export before.
+  if (id) await sendJson('POST', `/readings/exports/${id}/saved`).then(refreshBoard, () => {});
+}
 export const saveRoundSheet = (options) => download('/readings/round-sheet', 'round', options);

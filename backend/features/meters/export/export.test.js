@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { monthsMissed } from '@ras/rules/meter';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { FEBRUARY, JANUARY, goTo, startWithMeter } from '../../../testing/meter-building.js';
+import { fetchExport, saveExport } from '../../../testing/meters.js';
 
 async function csvRows(person, query = '', period = JANUARY) {
   const file = await person.get(`/readings/export?format=csv&period=${period}${query}`);
@@ -144,6 +146,39 @@ test('a replacement in a month with no reading does not pass for a whole month i
   assert.equal(row.at(-3), '6,000');
 });
 
+test('a month with only a replacement counts as missed, in the export and on the board', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t, { lastValue: '100' });
+  const neverRead = await addMeter({ type: 'hot_water', lastValue: '100' });
+  await meter.send('106');
+  goTo('2027-01-27');
+  for (const one of [meter, neverRead]) await one.replace('107', '0');
+  goTo('2027-04-20');
+  const [, ...rows] = await csvRows(manager, '', '2027-04-01');
+  const [{ meters }] = (await manager.get('/readings/board')).items;
+  assert.deepEqual(
+    [rows.map((row) => Number(row.at(-2))), meters.map(monthsMissed)],
+    [
+      [3, 4],
+      [3, 4],
+    ],
+  );
+});
+
+test('an export whose file was never saved is not noted, and does not displace the one that was', async (t) => {
+  const { meter, manager } = await startWithMeter(t);
+  const board = () => manager.get('/readings/board');
+  await meter.send('125');
+  const lost = await fetchExport(manager);
+  assert.equal((await board()).exportedAt, null);
+
+  const saved = await saveExport(manager);
+  await meter.correct('124');
+  await fetchExport(manager);
+  await manager.post(`/readings/exports/${saved.id}/saved`);
+  await manager.refused('404 not_found', 'POST', `/readings/exports/${lost.id}/saved`);
+  assert.equal((await board()).counts.changed, 1);
+});
+
 test('the board says when the month was exported, and what has changed since', async (t) => {
   const { meter, manager, addMeter } = await startWithMeter(t);
   const [missing, steady] = [await addMeter(), await addMeter()];
@@ -151,7 +186,7 @@ test('the board says when the month was exported, and what has changed since', a
   const changed = () => manager.get('/readings/board?show=changed');
   assert.deepEqual([(await changed()).exportedAt, (await changed()).items], [null, []]);
 
-  await csvRows(manager);
+  await saveExport(manager);
   await Promise.all([meter.correct('124'), missing.send('123'), steady.send('126')]);
   const { exportedAt, counts, items } = await changed();
   assert.deepEqual([exportedAt.slice(0, 10), counts.changed], ['2027-01-20', 2]);
@@ -162,7 +197,7 @@ test('the board says when the month was exported, and what has changed since', a
       { value: null, use: null },
     ],
   );
-  await csvRows(manager);
+  await saveExport(manager);
   assert.equal((await changed()).counts.changed, 0);
 });
 

@@ -1,10 +1,11 @@
-import { allApartments, figuresOf, inTurns, isMissing, sheetOf } from '../sheet.js';
+import { inTurns } from '../../../platform/turns.js';
+import { allApartments, figuresOf, isMissing, sheetOf } from '../sheet.js';
 import { EXPORT_LAYOUTS, roundSheetLayout } from './layouts.js';
 import { averagesFor, meterRow } from './rows.js';
 import { WORDS } from './words.js';
 
 // A missing meter's average takes a year of entries.
-const APARTMENTS_A_TURN = 20;
+const APARTMENTS_A_TURN = 10;
 
 /** The month as a `table` to write, with the `figures` to remember it by. */
 export async function exportPeriod(db, calendar, { period, layout, language }) {

@@ -1,4 +1,5 @@
 // A layout takes `meterRow`s, a list for each apartment, and gives the table to write.
+// Its rows are made only as they are taken, since making them all at once would hold up other requests.
 import { METER_KINDS, METER_TYPES } from '@ras/rules/meter-kinds';
 
 const COLUMNS = {
@@ -23,9 +24,13 @@ const COLUMNS = {
 const columnOf = (name, heading) => ({ ...COLUMNS[name], heading });
 const plainColumns = (names, words) => names.map((name) => columnOf(name, words.headings[name]));
 
+function* lazily(items, rowOf) {
+  for (const item of items) yield rowOf(item);
+}
+
 const rowAMeter = (names) => (homes, words) => ({
   columns: plainColumns(names, words),
-  rows: homes.flatMap((meters) => meters.map((meter) => names.map((name) => meter[name]))),
+  rows: lazily(homes.flat(), (meter) => names.map((name) => meter[name])),
 });
 
 /** An apartment's meters by the name of their columns. A second one of a kind is numbered. */
@@ -60,7 +65,7 @@ function rowAnApartment(homes, words) {
       ...cells.map(([name, field]) => columnOf(field, `${name}: ${words.headings[field].toLowerCase()}`)),
       ...plainColumns(['flags', 'month'], words),
     ],
-    rows: named.map((meters) => {
+    rows: lazily(named, (meters) => {
       const [{ apartment, account, month }] = meters.values();
       const flags = [...meters].flatMap(([name, meter]) => (meter.flags ? `${name}: ${meter.flags}` : []));
       const values = cells.map(([name, field]) => meters.get(name)?.[field] ?? null);

@@ -1,20 +1,44 @@
-// What the accountant was last given for a month.
+// What the accountant was last given for a month. An export counts once the app says that it has saved the file.
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@ras/rules/durations';
 import { to } from '../../../platform/events/audiences.js';
 import { publish } from '../../../platform/events/log.js';
+import { notFound } from '../../../platform/refusal.js';
 import { instant } from '../../../platform/time.js';
 import { figuresOf } from '../sheet.js';
 
 export const EXPORTED = 'meters.exported';
 
-/** `figures` maps a meter's id to what `figuresOf` gave for it. */
-export async function recordExport(tx, period, figures) {
-  const record = { exportedAt: instant(), figures: JSON.stringify(figures) };
+/** `figures` maps a meter's id to what `figuresOf` gave for it. Gives the id by which to confirm the export. */
+export async function offerExport(tx, period, figures) {
+  await tx
+    .deleteFrom('readingExports')
+    .where('isSaved', '=', 0)
+    .where('exportedAt', '<', instant(Date.now() - HOUR_MS))
+    .execute();
+  const id = randomUUID();
   await tx
     .insertInto('readingExports')
-    .values({ period, ...record })
-    .onConflict((conflict) => conflict.column('period').doUpdateSet(record))
+    .values({ id, period, exportedAt: instant(), isSaved: 0, figures: JSON.stringify(figures) })
     .execute();
-  await publish(tx, to.staff, EXPORTED, { period });
+  return id;
+}
+
+export async function confirmExport(tx, id) {
+  const saved = await tx
+    .updateTable('readingExports')
+    .set({ isSaved: 1 })
+    .where('id', '=', id)
+    .returning(['period', 'exportedAt'])
+    .executeTakeFirst();
+  if (!saved) throw notFound();
+  await tx
+    .deleteFrom('readingExports')
+    .where('period', '=', saved.period)
+    .where('id', '<>', id)
+    .where((eb) => eb('isSaved', '=', 1).or('exportedAt', '<=', saved.exportedAt))
+    .execute();
+  await publish(tx, to.staff, EXPORTED, { period: saved.period });
 }
 
 export async function lastExport(db, period) {
@@ -22,6 +46,7 @@ export async function lastExport(db, period) {
     .selectFrom('readingExports')
     .selectAll()
     .where('period', '=', period)
+    .where('isSaved', '=', 1)
     .executeTakeFirst();
   return { exportedAt: row?.exportedAt ?? null, figures: row && JSON.parse(row.figures) };
 }

@@ -28,8 +28,10 @@ export async function up(tx) {
 
   await schema
     .createTable('readingExports')
-    .addColumn('period', 'text', primaryKey)
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('period', 'text', required)
     .addColumn('exportedAt', 'text', required)
+    .addColumn('isSaved', 'integer', required)
     // JSON: each meter's value and use as the file had them.
     .addColumn('figures', 'text', required)
     .execute();

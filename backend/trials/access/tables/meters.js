@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@ras/rules/durations';
 import { advanceClock } from '../../../testing/clock.js';
+import { fetchExport, saveExport } from '../../../testing/meters.js';
 import { uploadPhoto } from '../../../testing/photos.js';
 import { APARTMENT, HOUSEHOLD, MANAGER, STAFF } from '../callers.js';
 import { of, onNew } from '../calls.js';
@@ -37,6 +38,7 @@ export const routes = ({ home, people, make, earlier, withId }) => ({
   ],
   'GET /readings/board': [STAFF],
   'GET /readings/export': [STAFF, () => ({ query: { format: 'csv' } })],
+  'POST /readings/exports/:id/saved': [STAFF, () => fetchExport(people.manager)],
   'GET /readings/round': [STAFF],
   'GET /readings/round-sheet': [STAFF, () => ({ query: { format: 'csv' } })],
   'GET /readings/reminders': [STAFF],
@@ -56,6 +58,6 @@ export function events({ people: { dispatcher }, make, earlier }) {
     ['meters.reviewed', HOUSEHOLD, () => earlier.meter.correct('127.000')],
     ['meters.reminder', HOUSEHOLD, remind],
     ['meters.reminded', STAFF, remind],
-    ['meters.exported', STAFF, () => dispatcher.get('/readings/export?format=csv')],
+    ['meters.exported', STAFF, () => saveExport(dispatcher)],
   ];
 }

@@ -129,7 +129,7 @@ test('Home, the banner and the post tell one state of an outage, for all of a pe
   const edit = (fields) => manager.patch(`/news/${post.id}`, fields);
   await expect(cards).toHaveText([
     /No hot water.*until 15:00/,
-    /Electricity will be off.*Tomorrow, 09:00–18:00.*Entrance 2/,
+    /Electricity will be off.*Tomorrow, 09:00–\u206018:00.*Entrance 2/,
   ]);
 
   await updateAs(manager, post, { endsAt: on(20).endsAt });
@@ -149,7 +149,7 @@ test('Home, the banner and the post tell one state of an outage, for all of a pe
   await button(desk, 'Publish').click();
   await expect(water).toContainText(/Hot water is back.*Let it run/);
   await edit(on(21, '10:00'));
-  await expect(water).toContainText(/Hot water will be off.*Tomorrow, 10:00–18:00/);
+  await expect(water).toContainText(/Hot water will be off.*Tomorrow, 10:00–\u206018:00/);
 });
 
 test('posts published between pages neither repeat, go missing nor move the list', async ({

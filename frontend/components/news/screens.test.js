@@ -61,6 +61,23 @@ test('on a phone, the outage on Home opens its post, marks it read and dials its
   expect(openURL).toHaveBeenCalledWith('tel:+79123456789');
 });
 
+test('the manager is not asked to call anyone about an outage that is over', async () => {
+  const reach = (fields) => ({
+    post: { ...post, textUnread: true, version: 'a', apartmentList: null, ...fields },
+    apartments: 2,
+    readIn: 0,
+    unread: [],
+    texts: { isSetUp: false },
+  });
+  server.routes['GET /news/water/reach'] = () => reach();
+  await start('manager', '/staff/news/water');
+  expect(screen.getByText(/not set up/)).toBeTruthy();
+  server.routes['GET /news/water/reach'] = () => reach({ restoredAt: inHours(-1) });
+  await act(() => pass(20_000));
+  await settle();
+  expect(screen.queryByText(/not set up/)).toBeNull();
+});
+
 test('on a phone, the manager shares a post as text with its link, and previews an edit', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const managed = { ...post, version: 'a', apartmentList: null };

@@ -3,6 +3,7 @@ import { formatDateTime, formatDay, formatMoment, formatRange, formatTime } from
 import i18n from '../i18n';
 
 const EXCERPT_LENGTH = 160;
+const GREETING = /^(?:Уважаемые|Дорогие|Dear) [^\s,]+(?: [^\s,]+)?[!,] *\n\s*(?=\S)/;
 const KIND_LOOKS = {
   notice: { icon: 'megaphone-outline', tone: 'brand' },
   meeting: { icon: 'people-outline', tone: 'info' },
@@ -34,6 +35,9 @@ export function lookOf({ kind, service }) {
 export const kindName = (kind) => i18n.t([`news:kinds.${kind}`, 'unknownValue']);
 
 export const postUrl = ({ id }) => `/news/${id}`;
+
+/** A text without a greeting on a line of its own, which would fill a short excerpt. */
+export const gistOf = (body) => body.replace(GREETING, '');
 
 export function excerptOf(text) {
   const letters = [
@@ -71,7 +75,7 @@ export function summaryOf(post, now) {
   const parts = [
     post.urgent && !isOutageOver(post, now) && i18n.t('news:urgent'),
     event && event.what + joint + event.when,
-    post.updates.length > 0 ? latestNote(post) : post.body,
+    post.updates.length > 0 ? latestNote(post) : gistOf(post.body),
   ];
   return excerptOf(parts.filter(Boolean).join('. '));
 }

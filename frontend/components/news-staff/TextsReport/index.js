@@ -1,3 +1,4 @@
+import { wantsTexts } from '@ras/rules/news';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CallButtons from '@/components/building/CallButtons';
@@ -19,7 +20,7 @@ export default function TextsReport({ reach: { post, texts }, now }) {
   ].filter(Boolean);
   return (
     <>
-      {post.textUnread && !isSetUp && (
+      {wantsTexts(post, now) && !isSetUp && (
         <Notice tone="warning" title={t('texts.notSetUp')} text={t('texts.notSetUpAdvice')} />
       )}
       {progress.length > 0 && <Notice icon="chatbox-ellipses-outline" text={progress.join('\n')} />}

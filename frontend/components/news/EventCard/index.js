@@ -7,6 +7,9 @@ import { eventWords, lookOf } from '@/services/news/words';
 import { tones } from '@/styles/theme';
 import styles from './styles';
 
+// A line may break after a dash, but `09:00–18:00` is read as one.
+const unbroken = (when) => when.replace(/(\d–)(?=\d)/, '$1\u2060');
+
 /** An outage or a meeting, with its time as the largest thing. Draws nothing for another post. */
 export default function EventCard({ post, now, note, onPress }) {
   const cramped = useCramped();
@@ -23,7 +26,7 @@ export default function EventCard({ post, now, note, onPress }) {
       <View style={styles.words}>
         <Text variant="label">{event.what}</Text>
         <Text variant="heading" role={undefined} aria-level={undefined}>
-          {event.when}
+          {unbroken(event.when)}
         </Text>
         {note ? (
           <Text variant="small" numberOfLines={2}>

@@ -1,4 +1,4 @@
-import { isEventAhead } from '@ras/rules/news';
+import { isEventAhead, latestNote } from '@ras/rules/news';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useCramped } from '@/hooks/useCramped';
 import { formatRelative } from '@/services/format';
-import { eventWords, excerptOf, lookOf, postUrl } from '@/services/news/words';
+import { eventWords, excerptOf, gistOf, lookOf, postUrl } from '@/services/news/words';
 import styles from './styles';
 
 function PostRow({ post, unread, now }) {
@@ -42,7 +42,7 @@ function PostRow({ post, unread, now }) {
       </View>
       <View style={styles.line}>
         <Text variant="small" tone="secondary" numberOfLines={post.imageKey ? 3 : 2} style={styles.words}>
-          {excerptOf(post.body)}
+          {excerptOf(latestNote(post) || gistOf(post.body))}
         </Text>
         {post.imageKey && !cramped && <Photo photoKey={post.imageKey} size="thumb" style={styles.thumb} />}
       </View>

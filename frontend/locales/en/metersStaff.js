@@ -39,6 +39,7 @@ export default {
     search: 'Apartment number',
     notSent: 'Not sent',
     missed: 'Months missed: {{number}}',
+    replaced: 'meter replaced',
     exportedAs: 'Exported as {{value}}, use {{amount}}',
     exportedEmpty: 'The export does not have this value',
   },
@@ -66,6 +67,7 @@ export default {
     reason: 'Accepted on the resident’s word',
   },
   late: {
+    typedEarlier: 'Typed on {{typed}}, arrived {{arrived}}',
     label: 'Outside the window',
     take: 'Accept',
     dismiss: 'Decline',

@@ -43,6 +43,7 @@ export default {
     search: 'Номер квартиры',
     notSent: 'Не передано',
     missed: 'Месяцев без показаний: {{number}}',
+    replaced: 'счётчик заменён',
     exportedAs: 'В выгрузке: {{value}}, расход {{amount}}',
     exportedEmpty: 'В выгрузке этого показания нет',
   },
@@ -71,6 +72,7 @@ export default {
   },
   late: {
     label: 'Вне срока',
+    typedEarlier: 'Введено {{typed}}, дошло {{arrived}}',
     take: 'Принять',
     dismiss: 'Отклонить',
     dismissTitle: 'Отклонить показание?',

@@ -11,6 +11,8 @@ export default function BoardApartment({ apartment, period, canEnter, onCorrect 
   const { t } = useTranslation('metersStaff');
   const { id, number, entrance, phones, meters } = apartment;
   const title = t('apartment', { number });
+  // The sheet covers the board, so it must say whose meter it is.
+  const correct = (subject) => onCorrect({ ...subject, name: `${title} · ${subject.name}` });
   const enter = () => router.push({ pathname: '/staff/readings/phoned', params: { number, period } });
 
   return (
@@ -22,11 +24,7 @@ export default function BoardApartment({ apartment, period, canEnter, onCorrect 
         onPress={() => router.push(`/staff/apartments/${id}`)}
       />
       {meters.map((meter) => (
-        <BoardLine
-          key={meter.id}
-          {...{ meter, onCorrect }}
-          hasTwin={meters.some((other) => other !== meter && other.type === meter.type)}
-        />
+        <BoardLine key={meter.id} meter={meter} onCorrect={correct} />
       ))}
       {canEnter && meters.some(({ current, retiredAt }) => !current && !retiredAt) && (
         <Stack row spread gap="sm">

@@ -1,5 +1,5 @@
 import { kindName, monthsMissed, tariffName } from '@ras/rules/meter';
-import { parseUse } from '@ras/rules/reading';
+import { parseReading, parseUse } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReadingToReview from '@/components/meters-staff/ReadingToReview';
@@ -7,8 +7,8 @@ import Icon from '@/components/ui/Icon';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
-import { monthUseText, sourceText } from '@/services/meters/staff-words';
-import { amountText, dialText, lookOf, meterPlace } from '@/services/meters/words';
+import { devicePlace, monthUseText, sourceText } from '@/services/meters/staff-words';
+import { amountText, dialText, lookOf } from '@/services/meters/words';
 import styles from './styles';
 
 function exportedText(meter, t) {
@@ -17,7 +17,10 @@ function exportedText(meter, t) {
   return t('board.exportedAs', { value: dialText(value, meter), amount: amountText(parseUse(use), meter) });
 }
 
-export default function BoardLine({ meter, hasTwin, onCorrect }) {
+const spansDevices = ({ opening, current }) =>
+  parseReading(current.value) - parseReading(opening.value) !== parseUse(current.use);
+
+export default function BoardLine({ meter, onCorrect }) {
   const { t, i18n } = useTranslation('metersStaff');
   const cramped = useCramped();
   const { current, opening, waiting, late, shownType } = meter;
@@ -29,9 +32,10 @@ export default function BoardLine({ meter, hasTwin, onCorrect }) {
     current
       ? `${dialText(opening.value, meter)} → ${dialText(current.value, meter)}`
       : t('previous', { value: dialText(meter.previous.value, meter) }),
+    current && spansDevices(meter) && t('board.replaced'),
     current && sourceText(current),
     missed > 1 && t('board.missed', { number: missed }),
-    hasTwin && meterPlace(meter),
+    devicePlace(meter),
   ];
   const toReview = [current && meter.suspicious && 'suspicious', waiting && (late ? 'late' : 'disputed')];
 

@@ -11,13 +11,6 @@ import { formatDate, formatMonth } from '@/services/format';
 import { monthUseText, sourceText } from '@/services/meters/staff-words';
 import { lookOf, meterPlace, valueText } from '@/services/meters/words';
 
-const ICONS = {
-  history: 'time-outline',
-  correct: 'create-outline',
-  replace: 'swap-horizontal',
-  edit: 'options-outline',
-};
-
 export default function MeterCard({ meter, name, actions, onAction }) {
   const { t } = useTranslation('metersStaff');
   const today = useToday();
@@ -60,7 +53,6 @@ export default function MeterCard({ meter, name, actions, onAction }) {
             compact
             half
             variant="secondary"
-            icon={ICONS[action]}
             label={t(`actions.${action}`)}
             onPress={() => onAction(action)}
           />

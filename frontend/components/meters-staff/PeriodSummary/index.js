@@ -9,7 +9,6 @@ import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
-import { useCramped } from '@/hooks/useCramped';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
 import { monthText } from '@/services/meters/words';
@@ -26,7 +25,6 @@ function windowPill({ period, open, opensOn, closesOn }, t, today) {
 function Figures({ summary, canEnter, onOpen }) {
   const { t } = useTranslation('metersStaff');
   const now = useNow();
-  const cramped = useCramped();
   const { counts, window, remindedAt, exportedAt } = summary;
   const sent = counts.all - counts.missing;
   const progress = t('board.progress', { sent, count: counts.all });
@@ -39,20 +37,24 @@ function Figures({ summary, canEnter, onOpen }) {
 
   return (
     <>
-      <Stack row>
-        <ProgressRing size={88} value={sent} total={counts.all} label={progress}>
-          <Text
-            variant={cramped ? 'tab' : 'subheading'}
-          >{`${Math.floor((100 * sent) / (counts.all || 1))}%`}</Text>
-        </ProgressRing>
-        <Stack gap="xs" style={styles.figures}>
-          <Text variant="subheading">{progress}</Text>
-          {counts.missing > 0 && (
-            <Text tone="secondary">{t('board.apartmentsMissing', { count: counts.apartmentsMissing })}</Text>
-          )}
-          <StatusPill {...windowPill(window, t, toDate(now))} />
+      <View style={styles.pill}>
+        <StatusPill {...windowPill(window, t, toDate(now))} />
+      </View>
+      {counts.all > 0 && (
+        <Stack row>
+          <ProgressRing value={sent} total={counts.all} label={progress}>
+            <Text variant="tab">{`${Math.floor((100 * sent) / counts.all)}%`}</Text>
+          </ProgressRing>
+          <Stack gap="xs" style={styles.figures}>
+            <Text variant="subheading">{progress}</Text>
+            {hasGaps && (
+              <Text variant="small" tone="secondary">
+                {t('board.apartmentsMissing', { count: counts.apartmentsMissing })}
+              </Text>
+            )}
+          </Stack>
         </Stack>
-      </Stack>
+      )}
       <Stack row gap="sm">
         {isEntryMain && (
           <Button

@@ -4,6 +4,7 @@ import { space } from '@/styles/theme';
 export default StyleSheet.create({
   switch: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   month: { flex: 1 },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  pill: { alignSelf: 'center', maxWidth: '100%' },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   mainAction: { width: '100%' },
 });

@@ -9,13 +9,21 @@ import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useIsManager } from '@/hooks/useIsManager';
-import { formatDateTime } from '@/services/format';
+import { formatDateTime, toDate } from '@/services/format';
 import { correctMeter, reviewReading } from '@/services/meters/staff';
 import { hintText, sourceText } from '@/services/meters/staff-words';
 import { amountText, dialText } from '@/services/meters/words';
 import styles from './styles';
 
 const TONES = { suspicious: 'warning', late: 'info', disputed: 'warning' };
+
+/** A reading typed in time with no signal is not one that was forgotten. */
+function whenText(reading, t) {
+  const { enteredAt, createdAt } = reading;
+  const arrived = formatDateTime(createdAt);
+  if (!enteredAt || toDate(enteredAt) === toDate(createdAt)) return `${sourceText(reading)} · ${arrived}`;
+  return t('late.typedEarlier', { typed: formatDateTime(enteredAt), arrived });
+}
 
 /** A `suspicious`, `late` or `disputed` reading with its photo, and what staff can do about it. */
 export default function ReadingToReview({ kind, meter, name, onCorrect }) {
@@ -71,7 +79,7 @@ export default function ReadingToReview({ kind, meter, name, onCorrect }) {
           {hint && <Text>{hintText(hint)}</Text>}
           {hint?.suggestion && <Text>{t('likely', { value: dialText(hint.suggestion, meter) })}</Text>}
           <Text variant="small" tone="secondary">
-            {`${sourceText(reading)} · ${formatDateTime(reading.createdAt)}`}
+            {whenText(reading, t)}
           </Text>
         </Stack>
         {reading.photoKey && <PhotoThumb photoKey={reading.photoKey} label={name} style={styles.photo} />}

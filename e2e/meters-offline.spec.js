@@ -49,7 +49,7 @@ test('five are queued and a housemate sends one meanwhile: theirs stands, and th
   await page.network.goOnline();
   await expect(shown(page, 'Accepted')).toHaveCount(5);
   await expect(meterCard(page, 'Cold water')).toContainText(
-    /127\.400.*125\.000 was not accepted\. Another value was entered after yours/,
+    /127\.400.*125\.000 was not counted\. Another value was entered after yours/,
   );
   expect((await Promise.all(meters.map(storedOf))).map((stored) => stored.length)).toEqual([2, 1, 1, 1, 1]);
 

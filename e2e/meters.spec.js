@@ -37,10 +37,19 @@ test('acceptance check 6: on day 20, 119.000 after 120.500 is refused and 125.00
   await expectAccessible(page);
 });
 
-test('at the largest text size, a refusal is brought into sight', async ({ building, openApp }) => {
+test('at the largest text size, the dial stays in sight over the keyboard, and a refusal is brought there', async ({
+  building,
+  openApp,
+}) => {
   const { resident, meter } = await addHousehold(building);
   const viewport = { width: 320, height: 568 };
   const page = await openApp(resident, { path: `/meters/${meter.id}`, textSize: 2, viewport });
+  await expect(dial(page)).toBeFocused();
+  await page.network.goOffline();
+  await expect(page.getByText(/^No connection/)).toBeVisible();
+  await page.setViewportSize({ ...viewport, height: 360 });
+  await expect(dial(page)).toBeInViewport({ ratio: 0.95 });
+  await page.setViewportSize(viewport);
   await enterReading(page, '120,1');
   await expect(page.getByText(/can’t be less than/)).toBeInViewport({ ratio: 0.5 });
 });

@@ -88,6 +88,7 @@ test('a reading held up by a server fault says so, and can be deleted', async ()
   await enter('125');
   expect(screen.getByText(/server has a fault/)).toBeTruthy();
   expect(screen.queryByText(/Connect by/)).toBeNull();
+  expect(screen.getByText('Entered, still to be sent')).toBeTruthy();
   await press(/Cold water/);
   await press('Delete this value');
   expect(screen.getByText(/already tried to send it/)).toBeTruthy();

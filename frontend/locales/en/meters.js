@@ -6,6 +6,7 @@ export default {
   sendBy: 'Send by {{date}}',
   progress: 'Readings for {{month}}: {{sent}} of {{total}}',
   allEntered: 'All entered',
+  stillToSend: 'Entered, still to be sent',
   allSent: 'All sent',
   closed: 'Readings for {{month}} are closed',
   opensOn: 'Opens on the {{day}}',
@@ -21,6 +22,8 @@ export default {
   missedCount_other: '{{count}} readings were missed',
   inReviewCount_one: '{{count}} reading is being checked',
   inReviewCount_other: '{{count}} readings are being checked',
+  supersededCount_one: '{{count}} reading gave way to a newer one',
+  supersededCount_other: '{{count}} readings gave way to newer ones',
   tariffs_one: 'One meter, {{count}} tariff',
   tariffs_other: 'One meter, {{count}} tariffs',
   concerns: {
@@ -46,6 +49,7 @@ export default {
     'Saved on this phone, not sent yet. The last day has passed: connect, and the association will decide whether to count it.',
   late: 'It arrived when readings for {{month}} were closed. The association can see it and may still count it.',
   refusedValue: '{{value}} was not accepted',
+  supersededValue: '{{value}} was not counted',
   unsentValue: '{{value}} is waiting to be sent',
   reviewValue: '{{value}} is being checked',
   acceptedValue: 'Accepted: {{value}}',
@@ -73,7 +77,8 @@ export default {
   toMeters: 'Back to meters',
   position: '{{number}} of {{total}}',
   lastTime: 'Last reading',
-  previous: 'Previous: {{value}}, {{date}}',
+  justLeft: 'The meter before: {{state}}',
+  keptOnPhone: 'Saved',
   dial: {
     whole: 'Reading, black digits',
     decimals: 'Red digits, after the point',
@@ -93,8 +98,7 @@ export default {
     action: 'My number is right',
     title: 'Send {{value}} to be checked?',
     withPhoto: 'The association will compare it with your photo and the previous reading, {{previous}}.',
-    withoutPhoto:
-      'The association will compare it with the previous reading, {{previous}}. A photo of the meter makes that easier: go back to add one.',
+    withoutPhoto: 'The previous reading is {{previous}}. It is best to go back and add a photo of the meter.',
     yes: 'Send to be checked',
   },
   calendar: {

@@ -9,7 +9,8 @@ const LAST_DAY = -1;
 
 /** Gives the user's calendar an event on each month's opening day, from the next one on. */
 export function addCalendarReminder({ windows, now }) {
-  const { opensOn } = windows.find((window) => Date.parse(toInstant(window.opensOn, FROM)) > now);
+  const isAhead = (window) => Date.parse(toInstant(window.opensOn, FROM)) > now;
+  const { opensOn } = windows.find(isAhead) ?? windows.at(-1);
   const day = Math.max(...windows.map((window) => Number(window.opensOn.slice(8))));
   return addToCalendar({
     name: 'meters',

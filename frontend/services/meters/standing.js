@@ -75,7 +75,8 @@ export function apartmentStanding({ items, windows }, outboxItems, now) {
     missed: count(({ state }) => state === 'missed'),
     inReview: count(({ disputed, unsent }) => disputed && !unsent),
     waiting: count(({ unsent, hasRefusal }) => unsent && !hasRefusal),
-    refused: count(({ hasRefusal }) => hasRefusal),
+    refused: count(({ unsent, hasRefusal }) => hasRefusal && !isSuperseded(unsent)),
+    superseded: count(({ unsent }) => unsent && isSuperseded(unsent)),
   };
 }
 

@@ -42,11 +42,22 @@ test.each([
 
 test.each([
   ['a refused correction', '01-18', item()],
-  ['a value that a later one displaced', '01-21', setAside('superseded')],
   ['a refusal under a value stamped in the future', '09-01', item()],
 ])('%s is told beside the value that counts', (_name, acceptedDay, unsent) => {
   const home = homeOn('01-22', [acceptedOn(acceptedDay, JANUARY)], [unsent]);
   expect(home).toMatchObject({ sent: 1, due: 0, refused: 1, standings: [{ state: 'accepted', unsent }] });
+});
+
+test('a value that a later one displaced is told, but is no refusal and no concern', () => {
+  const unsent = setAside('superseded');
+  const home = homeOn('01-22', [acceptedOn('01-21', JANUARY)], [unsent]);
+  expect(home).toMatchObject({
+    sent: 1,
+    refused: 0,
+    superseded: 1,
+    standings: [{ state: 'accepted', unsent }],
+  });
+  expect(concernOf(home)).toBeUndefined();
 });
 
 test('a January value that is still on the phone does not pass for February’s', () => {

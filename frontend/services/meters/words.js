@@ -94,7 +94,8 @@ export function windowWords({ window, period, sent, total, due, waiting }) {
   const month = monthText(period);
   if (!window.open) return { title: t('closed', { month }), line: openingText(window) };
   const progress = t('progress', { month, sent, total });
-  if (due + waiting > 0) return { title: t('sendBy', { date: dateText(window.closesOn) }), line: progress };
+  if (due > 0) return { title: t('sendBy', { date: dateText(window.closesOn) }), line: progress };
+  if (waiting > 0) return { title: t('stillToSend'), line: progress };
   if (sent < total) return { title: t('allEntered'), line: progress };
   return { title: t('allSent'), line: t('readingsFor', { month }) };
 }

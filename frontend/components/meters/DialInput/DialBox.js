@@ -1,6 +1,7 @@
 import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useCramped } from '@/hooks/useCramped';
 import { useReturnKey } from '@/hooks/useReturnKey';
 import { colors, dial, textGrowth } from '@/styles/theme';
 import styles from './styles';
@@ -10,6 +11,7 @@ export default function DialBox({ name, digits, invalid, disabled, ...rest }) {
   const { t } = useTranslation('meters');
   const [focused, setFocused] = useState(false);
   const returnKey = useReturnKey('next');
+  const place = useCramped() ? styles.atTop : styles.underPrevious;
   // The frame around the box can wait, so that a comma costs no more than a digit.
   const showFocus = (isFocused) => startTransition(() => setFocused(isFocused));
 
@@ -33,7 +35,7 @@ export default function DialBox({ name, digits, invalid, disabled, ...rest }) {
         selectionColor={colors.brand}
         onFocus={() => showFocus(true)}
         onBlur={() => showFocus(false)}
-        style={[styles.box, styles[name], invalid && styles.invalid, focused && styles.focused]}
+        style={[styles.box, styles[name], place, invalid && styles.invalid, focused && styles.focused]}
         {...rest}
       />
     </View>

@@ -23,6 +23,9 @@ export default StyleSheet.create({
     fontSize: typography.dial.fontSize,
     fontVariant: ['tabular-nums'],
   },
+  // A browser scrolls the box this far from the top when the keyboard opens. Large text leaves room for it alone.
+  underPrevious: { scrollMarginTop: 60 },
+  atTop: { scrollMarginTop: 0 },
   whole: { backgroundColor: dial.face, color: dial.whole, textAlign: 'right' },
   decimals: { backgroundColor: dial.decimalsFace, color: dial.decimals },
   invalid: { borderColor: tones.danger.solid },

@@ -36,9 +36,7 @@ export default function HintSheet({ form, meter, meters }) {
       onClose={form.closeQuestion}
       footer={<Button {...main} />}
     >
-      {(leads || !offer) && (
-        <Text variant="reading">{t([`hints.${hint.code}`, 'question.check.title'])}</Text>
-      )}
+      {(leads || !offer) && <Text>{t([`hints.${hint.code}`, 'question.check.title'])}</Text>}
       <Text tone={leads ? 'secondary' : undefined}>
         {check.refusal
           ? refusalText({ code: check.refusal }, meter)

@@ -9,9 +9,13 @@ import Text from '@/components/ui/Text';
 import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
 import { formatMonth } from '@/services/format';
 import { amountText, lookOf } from '@/services/meters/words';
-import Entry from './Entry';
+import Entry, { typedAt } from './Entry';
 
 const CHART_MONTHS = 12;
+
+// The server lists entries as they arrived, and one from a phone with no signal arrives late.
+const lastTypedFirst = (entries) =>
+  [...entries].sort((a, b) => Date.parse(typedAt(b)) - Date.parse(typedAt(a)));
 
 function Months({ months, meter }) {
   const { t } = useTranslation('meters');
@@ -37,7 +41,7 @@ function Months({ months, meter }) {
             <Text variant="subheading">{formatMonth(period)}</Text>
             {use && <Text tone="secondary">{t('used', { use: amountText(parseUse(use), meter) })}</Text>}
           </Stack>
-          {entries.map((entry) => (
+          {lastTypedFirst(entries).map((entry) => (
             <Entry key={entry.id} entry={entry} meter={meter} />
           ))}
         </Card>

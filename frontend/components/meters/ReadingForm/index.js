@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import HintSheet from '@/components/meters/HintSheet';
 import ReadingNotice from '@/components/meters/ReadingNotice';
-import StandingPill from '@/components/meters/StandingPill';
+import { STATE_LOOKS } from '@/components/meters/StandingPill';
 import PhotoPicker from '@/components/photos/PhotoPicker';
 import Button from '@/components/ui/Button';
 import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import Stack from '@/components/ui/Stack';
+import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
 import TintedIcon from '@/components/ui/TintedIcon';
 import { useReadingForm } from '@/hooks/meters/useReadingForm';
@@ -34,10 +35,13 @@ import TypedDial from './TypedDial';
 
 /** One meter's form looks much like the next, so it says what became of the one just left. */
 function JustLeft({ home }) {
+  const { t } = useTranslation('meters');
   const { after } = useLocalSearchParams();
-  const left = home.standings.find(({ meter }) => meter.id === after);
-  if (!left || left.state === 'due') return null;
-  return <StandingPill state={left.state} name={meterTitle(left.meter, home.meters)} />;
+  const { state } = home.standings.find(({ meter }) => meter.id === after) ?? {};
+  if (!STATE_LOOKS[state] || state === 'due') return null;
+  // In the closet, "not sent" would read as a fault to go back to.
+  const word = t(state === 'queued' ? 'keptOnPhone' : `states.${state}`);
+  return <StatusPill {...STATE_LOOKS[state]} label={t('justLeft', { state: word.toLowerCase() })} />;
 }
 
 function NotTaken({ home }) {
@@ -74,9 +78,12 @@ function OverDial({ meter }) {
   return (
     <View style={styles.before}>
       {!cramped && <TintedIcon name={icon} tone={tone} />}
-      <Text variant={cramped ? 'small' : 'body'} tone="neutral">
-        {t('previous', { value: valueText(value, meter), date: dateText(date) })}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="small" tone="secondary">
+          {cramped ? t('lastTime') : `${t('lastTime')}, ${dateText(date)}`}
+        </Text>
+        <Text variant="subheading">{valueText(value, meter)}</Text>
+      </View>
     </View>
   );
 }
@@ -91,6 +98,8 @@ export default function ReadingForm({ standing, home }) {
   const form = useReadingForm(standing, home.standings, goOn);
   const { photo } = form;
   const scroll = useRef(null);
+  // Over the keyboard, a label on two lines would leave no room for the dial.
+  const cramped = useCramped();
   // Large text or the keyboard leaves no room under the dial, where a refusal stands.
   const showRefusal = ({ nativeEvent }) =>
     form.refusal && scroll.current.scrollTo({ y: nativeEvent.layout.y });
@@ -106,7 +115,7 @@ export default function ReadingForm({ standing, home }) {
       subtitle={[whose, count, meterPlace(meter)].filter(Boolean).join(' · ')}
       footer={
         <Button
-          label={t(next && isOpen ? 'sendAndNext' : 'send')}
+          label={t(next && isOpen && !cramped ? 'sendAndNext' : 'send')}
           busy={form.busy}
           disabled={!isOpen}
           onPress={form.submit}

@@ -12,7 +12,6 @@ function whyWaiting(t, item, { windows, now }) {
 
 function whyRefused(t, item, meter) {
   if (holdsValue(item)) return refusalText(item.error, meter);
-  if (isSuperseded(item)) return t('errors.superseded');
   return t('late', { month: monthText(item.payload.period) });
 }
 
@@ -23,6 +22,8 @@ export function fateOf(t, { meter, unsent, hasRefusal, disputed }, home) {
   const number = dialText(given, meter);
   const value = period === meter.period ? number : t('valueFor', { value: number, month: monthText(period) });
   if (!unsent) return { tone: 'info', title: t('reviewValue', { value }), text: t('review') };
+  if (isSuperseded(unsent))
+    return { tone: 'info', title: t('supersededValue', { value }), text: t('errors.superseded') };
   if (hasRefusal)
     return { tone: 'danger', title: t('refusedValue', { value }), text: whyRefused(t, unsent, meter) };
   if (unsent.state === 'sending') return null;

@@ -11,9 +11,8 @@ export const STATE_LOOKS = {
   refused: { tone: 'danger', icon: 'alert-circle' },
 };
 
-export default function StandingPill({ state, name }) {
+export default function StandingPill({ state }) {
   const { t } = useTranslation('meters');
   if (!STATE_LOOKS[state]) return null;
-  const word = t(`states.${state}`);
-  return <StatusPill {...STATE_LOOKS[state]} label={name ? `${name}: ${word.toLowerCase()}` : word} />;
+  return <StatusPill {...STATE_LOOKS[state]} label={t(`states.${state}`)} />;
 }

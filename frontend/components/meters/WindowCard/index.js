@@ -15,7 +15,13 @@ import { windowWords } from '@/services/meters/words';
 import OtherApartment from './OtherApartment';
 import styles from './styles';
 
-const COUNT_TONES = { refused: 'danger', waiting: 'warning', missed: 'warning', inReview: 'info' };
+const COUNT_TONES = {
+  refused: 'danger',
+  waiting: 'warning',
+  missed: 'warning',
+  inReview: 'info',
+  superseded: 'info',
+};
 
 /** Where the month's readings stand. With `onPress` it is one card among others, and its words are a link. */
 export default function WindowCard({ home, onPress }) {

@@ -38,6 +38,7 @@ test('a key that storage lists without a value costs no saved data', async () =>
   const checkpoint = [...phone.storage.keys()].find((key) => key.endsWith('checkpoint'));
   phone.storage.set(checkpoint.replace('checkpoint', 'half-removed'), '');
   server.online = false;
+  await launch({ features });
   expect(cachedPosts(await launch({ features }))).toEqual(['water']);
 });
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { accessChanged, endSessions } from '../../platform/access/viewers.js';
 import { setLimitsAside } from '../../platform/carried-limits.js';
 import { forgetAnswers } from '../../platform/once.js';
@@ -14,11 +15,16 @@ export async function describeViewer(context, viewer) {
   return Object.assign(own, ...(await context.runHooks('describeViewer', viewer)));
 }
 
-/** Other people's remembered answers may name the phone, as when a manager linked it. */
+/**
+ * Other people's remembered answers may name the phone, as when a manager linked it. Those to readings and messages,
+ * which are nearly all, never do, and an index leaves them out by these same literals.
+ */
 function blankInAnswers(tx, phone) {
   return tx
     .updateTable('receipts')
     .set((eb) => ({ answer: eb.fn('replace', ['answer', eb.val(phone), eb.val('')]) }))
+    .where('purpose', '!=', sql.lit('reading'))
+    .where('purpose', '!=', sql.lit('message'))
     .where('answer', 'like', `%${phone}%`)
     .execute();
 }

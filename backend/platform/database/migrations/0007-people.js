@@ -80,6 +80,13 @@ export async function up(tx) {
   await noteWhoHasSignedIn(tx);
   await markPremises(tx);
   await forgetDeletedPhones(tx);
+  await tx.schema
+    .createIndex('receiptsBesideReadings')
+    .on('receipts')
+    .column('purpose')
+    .where('purpose', '!=', 'reading')
+    .where('purpose', '!=', 'message')
+    .execute();
   await tx.schema.alterTable('residencies').addColumn('name', 'text', emptyAtFirst).execute();
   await tx.schema.alterTable('settings').addColumn('emergencyPhone', 'text', emptyAtFirst).execute();
   await tx.schema

@@ -1,6 +1,6 @@
-import { useSession } from '@/stores/session';
+import { isCurrentToken, useSession } from '@/stores/session';
 import { removeDrafts } from './drafts';
-import { http } from './http';
+import { bearer, http } from './http';
 import { outboxPrefix } from './delivery/outbox/records';
 import { beginSession, endSession } from './session';
 import { revokeSoon } from './sign-in/revoking';
@@ -23,10 +23,17 @@ export async function signOut() {
 }
 
 export async function deleteAccount() {
-  const { userId } = useSession.getState();
-  await http.delete('/me').catch((error) => {
-    // The server closes the socket first, which can end the session before its answer is read.
-    if (error.code !== 'session_ended' || !error.details.succeeded) throw error;
+  const { userId, token } = useSession.getState();
+  // Apart from the session, which the server ends by closing the socket before it answers.
+  const ask = () => http.delete('/me', { token: '', headers: bearer(token) });
+  await ask().catch(async (error) => {
+    if (!error.offline) throw error;
+    // A refused token means that only the answer was lost.
+    await ask().catch((again) => again.status === 401 || Promise.reject(again));
   });
-  await Promise.all([removeDrafts(userId), removeUnder(outboxPrefix(userId)), endSession()]);
+  await Promise.all([
+    removeDrafts(userId),
+    removeUnder(outboxPrefix(userId)),
+    isCurrentToken(token) && endSession(),
+  ]);
 }

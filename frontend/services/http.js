@@ -24,7 +24,6 @@ export function reportRefusedToken(token) {
 
 export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
-const sessionEnded = (status) => refusal(401, { code: 'session_ended', succeeded: status < 400 });
 const isDownload = (config) => ['blob', 'arraybuffer'].includes(config.responseType);
 
 /** A request belongs to the session that made it, or to the one whose `token` its config names. */
@@ -45,7 +44,7 @@ function acceptResponse(response) {
   if (error?.offline) throw error;
   // A download may come from the browser's cache, with the time at which it was first sent.
   if (serverTime && !isDownload(config)) noteServerTime(serverTime, config.askedAt);
-  if (config.token && !isCurrentToken(config.token)) throw sessionEnded(status);
+  if (config.token && !isCurrentToken(config.token)) throw refusal(401, { code: 'session_ended' });
   if (status === 401) reportRefusedToken(config.token);
   if (error) throw error;
   return response;

@@ -47,3 +47,17 @@ test('a text that may still arrive leads on to its code, which a restart forgets
   expect(attemptOf().phone).toBeNull();
   expect(JSON.stringify([...phone.storage])).not.toContain(ANNA);
 });
+
+test('a deletion whose answer is lost still ends as one, with nothing left on the phone', async () => {
+  const app = await launch();
+  const { user } = await signIn(app, ANNA);
+  await require('@/services/drafts').saveDraft(user.id, 'chat', { text: 'Привет' });
+  server.routes['DELETE /me'] = () => server.tokens.clear();
+  const lose = app.http.interceptors.response.use(() => {
+    app.http.interceptors.response.eject(lose);
+    throw require('@/services/delivery/request-error').noAnswer();
+  });
+  await app.deleteAccount();
+  expect(app.useSession.getState().status).toBe('signedOut');
+  expect([...phone.storage.keys()].filter((key) => key.startsWith('draft:'))).toEqual([]);
+});

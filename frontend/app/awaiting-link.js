@@ -5,6 +5,7 @@ import ChatScreen from '@/components/chat/ChatScreen';
 import Sheet from '@/components/modals/Sheet';
 import ProfileSections from '@/components/profile/ProfileSections';
 import Contacts from '@/components/ui/Contacts';
+import EmergencyCall from '@/components/ui/EmergencyCall';
 import Notice from '@/components/ui/Notice';
 import { useMe } from '@/hooks/useMe';
 
@@ -17,6 +18,7 @@ export default function AwaitingLink() {
   const intro = (
     <>
       <Notice icon="hourglass-outline" text={t('awaiting.text', { phone: formatPhone(user.phone) })} />
+      <EmergencyCall />
       <Contacts />
     </>
   );

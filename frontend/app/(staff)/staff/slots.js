@@ -52,6 +52,10 @@ export default function SlotCalendar() {
   const width = `${100 / useColumnCount(DAY_WIDTH)}%`;
 
   const slotsOf = (wanted) => (query.data ?? []).filter((slot) => slot.category === wanted);
+  const days = week
+    .map((date) => ({ date, slots: slotsOf(category).filter(({ start }) => toDate(start) === date) }))
+    .filter(({ date, slots }) => date >= today || slots.length > 0);
+
   function shift(days) {
     setWeek(weekOf(addDays(week[0], days)));
     setAdded(null);
@@ -96,13 +100,9 @@ export default function SlotCalendar() {
             <EmptyState icon="calendar" title={t('slots.emptyTitle')} text={t('slots.emptyText')} />
           ) : (
             <View style={styles.days}>
-              {week.map((date) => (
-                <View key={date} style={[styles.cell, { width }]}>
-                  <SlotDay
-                    date={date}
-                    onOpen={setOpened}
-                    slots={slotsOf(category).filter(({ start }) => toDate(start) === date)}
-                  />
+              {days.map((day) => (
+                <View key={day.date} style={[styles.cell, { width }]}>
+                  <SlotDay {...day} onOpen={setOpened} />
                 </View>
               ))}
             </View>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/modals/Sheet';
 import StaffRequestRow from '@/components/requests-staff/StaffRequestRow';
@@ -9,6 +10,7 @@ import Text from '@/components/ui/Text';
 import { useSlotPlacesForm } from '@/hooks/requests/useSlotPlacesForm';
 import { useSlot, useSlotRemoval } from '@/hooks/requests/useSlots';
 import { useNow } from '@/hooks/useNow';
+import { isWithdrawn } from '@/services/cache';
 import { slotText } from '@/services/requests/words';
 import { useConnection } from '@/stores/connection';
 
@@ -42,6 +44,11 @@ function SlotDetails({ slot, onClose }) {
 export default function SlotSheet({ slot, onClose }) {
   const now = useNow();
   const query = useSlot(slot.id);
+  // Removed by a colleague, or here with its answer lost.
+  const isGone = isWithdrawn(query);
+  useEffect(() => {
+    if (isGone) onClose();
+  }, [isGone, onClose]);
   return (
     <Sheet visible title={slotText(slot, now)} onClose={onClose}>
       <QueryState query={query}>{(live) => <SlotDetails slot={live} onClose={onClose} />}</QueryState>

@@ -1,7 +1,7 @@
 import { DAILY_ALLOWANCE } from '@ras/rules/allowance';
 import { say, textsAt } from '../backend/testing/chat.js';
 import { attachPhoto, composer, messages, threadOf, write } from './support/chat.js';
-import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
+import { expect, expectAccessible, hearsEvents, signInThroughScreens, test } from './support/index.js';
 import { press, shown } from './support/locators.js';
 
 const DESK = { width: 1280, height: 800 };
@@ -17,6 +17,7 @@ test('acceptance check 2: a phone that is not linked gets "Awaiting link" with t
   await signInThroughScreens(page, building, '+79125550102');
   await expect(page.getByRole('heading', { name: 'Awaiting link' })).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect(button(page, /112/)).toBeVisible();
 
   await write(page, 'Я из квартиры 7');
   await expect(state(page, 'Sent')).toBeVisible();
@@ -102,6 +103,7 @@ test('a draft with a photo survives a restart, and the answer raises a banner an
   await expect(state(page, 'Sent')).toBeVisible();
   await expect(composer(page)).toHaveValue('');
   await page.getByRole('tab', { name: 'Home' }).click();
+  await hearsEvents(page);
 
   const path = `/staff/inbox/apartment/${resident.apartment.id}`;
   const desk = await openApp(await building.addStaff(), { path, viewport: DESK });

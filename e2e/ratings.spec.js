@@ -10,10 +10,8 @@ test('acceptance check 11: a done request asks for a rating, takes 4 stars and r
   const request = await addRequest(resident);
   await finishRequest(building.manager, request);
 
-  // A second device has the form open, and does not hear of the first one's rating.
-  const second = await openApp(resident, { path: `/rate?requestId=${request.id}` });
+  const second = await openApp(resident, { path: `/rate?requestId=${request.id}`, serviceWorkers: 'block' });
   await choose(second, '1 star');
-  second.network.muteSocket();
 
   const page = await openApp(resident);
   await expect(shown(page, 'How was the work done?')).toBeVisible();
@@ -21,12 +19,19 @@ test('acceptance check 11: a done request asks for a rating, takes 4 stars and r
   await page.getByRole('textbox', { name: /Comment/ }).fill('Quick and tidy');
   await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
   await expectAccessible(page);
+
+  // The second device's rating is on its way while the first one's is stored.
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await second.route('**/ratings', hold);
+  await press(second, 'Send rating');
+  const late = await held;
   await press(page, 'Send rating');
   await expect(shown(page, 'Thank you for your rating')).toBeVisible();
   await expect(page.getByText('How was the work done?')).toHaveCount(0);
 
   const answer = second.waitForResponse(/\/ratings$/);
-  await press(second, 'Send rating');
+  await late.continue();
   expect((await answer).status()).toBe(409);
   await expect(shown(second, /You have already rated this request/)).toBeVisible();
   expect((await building.manager.get('/ratings')).items).toMatchObject([

@@ -1,6 +1,6 @@
 import { plainImage } from '../backend/testing/photos.js';
 import { addRequest, addSlot } from '../backend/testing/requests.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { expect, expectAccessible, hearsEvents, test } from './support/index.js';
 import { choose, press, shown } from './support/locators.js';
 
 const TOMORROW_AT_NINE = '2027-01-21T06:00:00Z';
@@ -132,6 +132,7 @@ test('a confirmation notifies the resident, and a visit that has started can’t
   const request = await addRequest(resident, { slotId: slot.id });
   const page = await openApp(resident);
   await expect(shown(page, 'Open requests · 1')).toBeVisible();
+  await hearsEvents(page);
 
   await building.manager.post(`/requests/${request.id}/status`, { status: 'scheduled' });
   await shown(page, 'Visit confirmed').click();

@@ -39,4 +39,5 @@ test('a trouble that the app does not know still asks for attention', async ({ b
   await page.getByRole('tab', { name: /Staff/ }).click();
   await expect(page.getByText('The server needs attention')).toBeVisible();
   await expect(page.getByText('The last backup was made on 12 January.')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

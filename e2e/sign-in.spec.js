@@ -1,5 +1,5 @@
 import { ras } from '../backend/testing/server-process.js';
-import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
+import { expect, expectAccessible, signInThroughScreens, test, workerReady } from './support/index.js';
 import { button, heading, press } from './support/locators.js';
 
 const codeInput = (page) => page.getByLabel('Code from the text message');
@@ -149,7 +149,7 @@ test('signing out offline revokes the token at the next connection', async ({ bu
   const resident = await building.addResident();
   const page = await openApp(resident, { path: '/profile' });
   await button(page, 'Sign out').waitFor();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await workerReady(page);
   await page.network.goOffline();
   await press(page, 'Sign out');
   await press(page.getByRole('dialog'), 'Sign out');

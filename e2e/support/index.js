@@ -5,7 +5,7 @@ import { openPage } from './app.js';
 export { expect };
 export { expectAccessible } from './accessibility.js';
 export { signInThroughScreens } from './app.js';
-export { tapLastNotification, workerReady } from './notifications.js';
+export { hearsEvents, tapLastNotification, workerReady } from './notifications.js';
 
 export const test = base.extend({
   /** Where the server's clock starts, and further settings for it. Set them with `test.use`. */

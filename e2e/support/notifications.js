@@ -39,6 +39,14 @@ export async function recordNotifications(context, permission) {
 
 export const workerReady = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
+/** Until the app has its place in the event feed, it refetches what happens but raises no notification. */
+export const hearsEvents = (page) =>
+  page.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, text]) => key.endsWith('checkpoint') && JSON.parse(text).cursor !== null,
+    ),
+  );
+
 /** Tells the real service worker of a tap. */
 export function tapLastNotification(page) {
   const [worker] = page.context().serviceWorkers();

@@ -176,8 +176,10 @@ test('an answer without the success text is a failure that staff can see, and it
 });
 
 test('a text that times out counts towards the cap, and its code works', async (t) => {
-  const env = { RAS_RATE_LIMITS: 'on', RAS_SMS_DAILY_CODES: '6', RAS_SMS_TIMEOUT_SECONDS: '1' };
-  const { gateway, anonymous, newPhone } = await startWithGateway(t, env);
+  const limits = { RAS_RATE_LIMITS: 'on', RAS_SMS_DAILY_CODES: '6' };
+  const { gateway, anonymous, newPhone, restart, env } = await startWithGateway(t, limits);
+  // Only now, or the manager's own code could time out on a busy machine.
+  await restart(() => (env.RAS_SMS_TIMEOUT_SECONDS = '1'));
   advanceClock(DAY_MS);
   gateway.answer = () => {};
   const phones = Array.from({ length: 3 }, newPhone);

@@ -51,6 +51,14 @@ function coverOldestFirst(entries, sums) {
   return creditKop;
 }
 
+/** Lets a payment that a later statement holds still pay the bills that were open when it was made. */
+function coverInItsTime(entries, statements, start, payment) {
+  const last = statements.findLastIndex((statement) => isAfterStatement(payment, statement));
+  const [from, until] = [statements[last]?.month ?? start, statements[last + 1].month];
+  const open = entries.filter(({ bill }) => bill.month >= from && bill.month < until);
+  coverOldestFirst(open, [{ amountKop: payment.amountKop, payment }]);
+}
+
 function standingOf({ bill, owedKop, history, restKop, paidKop, paidBy }, { tracked, today }) {
   // On Node 20, adding fields after a spread is six times as slow, and the list of debts runs this for every bill.
   const standing = Object.assign({}, bill, {
@@ -78,12 +86,14 @@ export function settleAccount({ bills, payments, trackedFrom, today }) {
   const tracked = trackedFrom !== null;
   const start = trackedFrom ?? ALL_MONTHS;
   const sorted = oldestFirst(bills);
-  const stated = sorted.findLast(({ month, carriedKop }) => carriedKop !== null && month >= start);
+  const statesDebt = ({ month, carriedKop }) => carriedKop !== null && month >= start;
+  const statements = sorted.filter(statesDebt);
+  const stated = statements.at(-1);
   const counts = (payment) =>
     stated ? isAfterStatement(payment, stated) : payment.paidOn >= start || payment.month >= start;
 
   const entries = sorted.map((bill) => {
-    const owedKop = bill.totalKop + (bill === stated ? bill.carriedKop : 0);
+    const owedKop = bill.totalKop + (statesDebt(bill) ? bill.carriedKop : 0);
     const history = bill.month < (stated?.month ?? start);
     return { bill, owedKop, history, restKop: Math.max(owedKop, 0), paidKop: 0, paidBy: [] };
   });
@@ -99,6 +109,7 @@ export function settleAccount({ bills, payments, trackedFrom, today }) {
     // A stated debt holds the earlier bills, so what is paid for one of them lowers that debt.
     const spentKop = stated && named?.history ? 0 : takenKop;
     if (counts(payment)) unnamed.push({ amountKop: payment.amountKop - spentKop, payment });
+    else if (!named && payment.paidOn >= start) coverInItsTime(entries, statements, start, payment);
   }
   const creditKop = coverOldestFirst(current, unnamed);
 

@@ -57,6 +57,17 @@ test('a stated debt replaces the earlier sum, and only later payments lower it',
   assert.deepEqual(standing(account), ['history paid 0', 'history issued 0', 'issued 400']);
 });
 
+test('a bill that was paid stays paid when later statements make it history, and one that was not does not', () => {
+  const bills = [bill(OCT, 100, 70), bill(NOV, 200, 0), bill(DEC, 300, 50), bill(JAN, 400, 50)];
+  const account = settle(bills, [paid('2026-11-10', 170), paid('2026-12-10', 150), paid('2027-01-10', 300)]);
+  assert.deepEqual(standing(account), [
+    'history paid 0',
+    'history issued 0',
+    'history issued 0',
+    'issued 450',
+  ]);
+});
+
 test("a debt stated in mid-day is lowered by that day's bank payments, and by online ones made since", () => {
   const stated = bill(JAN, 300, 0, { statedOn: '2027-01-10', statedAt: '2027-01-10T09:00:00.000Z' });
   const on10th = (amountKop, paidAt) => paid('2027-01-10', amountKop, JAN, { paidAt });

@@ -65,7 +65,14 @@ function partStatedDebts(seller, later) {
   for (const [at, bill] of statements.entries()) {
     const partKop = sellersPartKop(bill, { seller, buyer, fromMonth, isFirst: at === 0 });
     if (partKop === 0 && hasNewAccount) return;
-    seller.bills.push({ ...bill, id: null, totalKop: 0, carriedKop: partKop });
+    // The seller gets no new bills, so no new day to pay by.
+    seller.bills.push({
+      ...bill,
+      id: null,
+      totalKop: 0,
+      carriedKop: partKop,
+      dueDate: statements[0].dueDate,
+    });
     bill.carriedKop -= partKop;
     if (partKop === 0) return;
   }

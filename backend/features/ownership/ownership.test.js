@@ -71,9 +71,15 @@ test("on an account that the buyer keeps, the seller's debt stays the seller's m
 
   setClock('2027-03-02T09:00:00Z');
   await register([{ amountKop: 400_000, paidOn: '2027-02-10' }]);
-  await issue({ month: '2027-02-01', lines: oneLine(510_000), amountDueKop: 1_070_971 });
+  await issue({
+    month: '2027-02-01',
+    lines: oneLine(510_000),
+    amountDueKop: 1_070_971,
+    dueDate: '2027-03-15',
+  });
   assert.deepEqual([await standing(buyer), await sellersKop()], [[610_000, 0], 460_971]);
   assert.equal((await own('balance', buyer)).latest.carriedKop, 100_000);
+  assert.equal((await own('balance', manager)).formerOwners[0].overdueKop, 460_971);
 });
 
 test('a refusal changes nothing, a repeat acts once, and an earlier month corrects the change', async (t) => {

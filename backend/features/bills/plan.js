@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { defaultStatedOn, usualDueDate } from '@ras/rules/bill';
 import { groupBy, sumOf } from '@ras/rules/lists';
+import { timeOrderedId } from '../../platform/database/queries.js';
 import { instant } from '../../platform/time.js';
 import { lineChanges, lineOf } from './lines.js';
 
@@ -17,7 +17,7 @@ function statement(stored, carriedKop, { today, statedOn: namedDay }) {
 }
 
 const blankBill = ({ apartmentId, month }, today) => ({
-  id: randomUUID(),
+  id: timeOrderedId(),
   apartmentId,
   month,
   totalKop: 0,

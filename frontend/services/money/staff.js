@@ -9,7 +9,7 @@ import { moneyKeys } from './keys';
 
 export const refundsQuery = (returned) =>
   pagedList(moneyKeys.staff('refunds', returned), '/refunds', { returned });
-export const debtsQuery = pagedList(moneyKeys.staff('debts'), '/debts');
+export const debtsQuery = pagedList(moneyKeys.staff('debts'), '/debts', { limit: 30 });
 export const loadsQuery = pagedList(moneyKeys.staff('loads'), '/loads');
 export const unmatchedQuery = pagedList(moneyKeys.staff('unmatched'), '/bank-payments/unmatched');
 export const trackingQuery = { queryKey: moneyKeys.staff('tracking'), queryFn: () => getJson('/tracking') };

@@ -114,6 +114,10 @@ test('a double tap whose answer is lost stores once, and the retry tells what wa
   await press(page, 'Issue 1 bill');
   await expect(page.getByText('The bills are issued')).toBeVisible();
   await expect(page.getByRole('group', { name: 'New bills: 1' })).toBeVisible();
+
+  await press(page, 'Take back a wrong file');
+  await expect(button(page, 'Take the file back')).toBeVisible();
+  await expect(page.getByText('The bills are issued')).toHaveCount(0);
 });
 
 test('payments that match no apartment lead on to be assigned', async ({ building, openApp }) => {
@@ -122,7 +126,14 @@ test('payments that match no apartment lead on to be assigned', async ({ buildin
   await press(page, 'Import 1 payment');
   await press(page, 'Assign the payments');
   await expect(page).toHaveURL(/unmatched-payments/);
-  await expect(page.getByText(/Probny/)).toBeVisible();
+  await press(page, /Probny/);
+  await expect(page.getByRole('dialog')).toContainText('Probny');
+
+  const [{ id }] = (await building.manager.get('/bank-payments/unmatched')).items;
+  await building.manager.put(`/bank-payments/${id}/apartment`, {
+    apartmentId: (await building.addApartment()).id,
+  });
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 for (const [locale, label] of [

@@ -12,18 +12,19 @@ import { listItems } from '@/services/cache';
 export default function UnmatchedPayments() {
   const { t } = useTranslation('moneyStaff');
   const query = useUnmatchedPayments();
-  const [chosen, setChosen] = useState(null);
+  const [chosenId, setChosenId] = useState(null);
+  const chosen = listItems(query.data).find(({ id }) => id === chosenId);
   return (
     <Screen title={t('unmatched.title')} scroll={false}>
       <PagedList
         query={query}
         header={listItems(query.data).length > 0 && <Text tone="secondary">{t('unmatched.about')}</Text>}
-        renderItem={({ item }) => <UnmatchedPayment payment={item} onPress={() => setChosen(item)} />}
+        renderItem={({ item }) => <UnmatchedPayment payment={item} onPress={() => setChosenId(item.id)} />}
         empty={
           <EmptyState icon="checkmark-circle" title={t('unmatched.empty')} text={t('unmatched.emptyText')} />
         }
       />
-      {chosen && <AssignSheet payment={chosen} onClose={() => setChosen(null)} />}
+      {chosen && <AssignSheet payment={chosen} onClose={() => setChosenId(null)} />}
     </Screen>
   );
 }

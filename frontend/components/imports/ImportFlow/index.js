@@ -63,6 +63,8 @@ export default function ImportFlow({ kind }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [picked, isAsking, isDone, wasStale, failure]);
 
+  // A result left underneath would still say that the file is stored after it was taken back.
+  const openLoadedFiles = () => router[isDone ? 'replace' : 'push']('/staff/loaded-files');
   const nextStep = nextStepOf(kind, flow, online, t);
   const chooseProps = {
     label: t(picked ? 'chooseAnother' : 'choose'),
@@ -82,13 +84,15 @@ export default function ImportFlow({ kind }) {
     >
       {failure && <Failure failure={failure} onRetry={flow.previewAgain} />}
       {!online && <Notice tone="warning" text={t('offline')} />}
-      {wasStale && <Notice tone="danger" title={t('staleTitle')} text={t('staleText')} />}
+      {wasStale && (
+        <Notice tone="danger" title={t('staleTitle')} text={flow.toStore > 0 ? t('staleText') : undefined} />
+      )}
       {questions && <Questions kind={kind} flow={flow} />}
       {report && <ImportReport kind={kind} flow={flow} />}
       {layout && <FileLayout kind={kind} flow={flow} />}
       {!layout && !report && <FileGuide kind={kind} />}
       {isRevocable(kind) && (isDone || !picked) && (
-        <ListRow icon="arrow-undo" title={t('takeBack')} onPress={() => router.push('/staff/loaded-files')} />
+        <ListRow icon="arrow-undo" title={t('takeBack')} onPress={openLoadedFiles} />
       )}
       {nextStep && <Button {...chooseProps} />}
     </Screen>

@@ -17,10 +17,9 @@ function Fields({ apartment, meters, onDone }) {
   const { t } = useTranslation('moneyStaff');
   const today = useToday();
   const form = useOwnerChangeForm({ apartment, meters, onDone });
+  const refused = meters.find(({ id }) => id === form.status?.details?.meterId);
   const errorOf = (meter) =>
-    form.status?.details?.meterId === meter.id
-      ? refusalText(form.status, meter)
-      : form.errorOf(readingField(meter));
+    meter === refused ? refusalText(form.status, meter) : form.errorOf(readingField(meter));
   return (
     <>
       <Text tone="secondary">{t('owner.about')}</Text>
@@ -46,7 +45,11 @@ function Fields({ apartment, meters, onDone }) {
           error={errorOf(meter)}
         />
       ))}
-      <FormActions form={form} label={t('owner.submit')} />
+      {/* A refused reading is explained beside its field. */}
+      <FormActions
+        form={refused ? { ...form, status: undefined, isValid: false } : form}
+        label={t('owner.submit')}
+      />
     </>
   );
 }

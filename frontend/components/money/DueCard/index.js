@@ -6,11 +6,15 @@ import Text from '@/components/ui/Text';
 import { useCramped } from '@/hooks/useCramped';
 import { formatDate, formatMoney } from '@/services/format';
 
+// From here the largest figures no longer fit a small phone's line.
+const WIDE_KOP = 100_000_00;
+
 /** What a bill asks for in large figures, or its total once it asks for nothing. */
 export default function DueCard({ bill, accountNo }) {
   const { t } = useTranslation('money');
   const cramped = useCramped();
   const isOwed = bill.restKop > 0;
+  const shownKop = isOwed ? bill.restKop : bill.totalKop;
   const notes = [
     accountNo && t('account', { number: accountNo }),
     bill.paidOn && t('paidOn', { date: formatDate(bill.paidOn) }),
@@ -27,9 +31,7 @@ export default function DueCard({ bill, accountNo }) {
           </Text>
           <BillStatus bill={bill} />
         </Stack>
-        <Text variant={cramped ? 'title' : 'display'}>
-          {formatMoney(isOwed ? bill.restKop : bill.totalKop)}
-        </Text>
+        <Text variant={cramped || shownKop >= WIDE_KOP ? 'title' : 'display'}>{formatMoney(shownKop)}</Text>
         {notes.filter(Boolean).map((note) => (
           <Text key={note} tone="neutral">
             {note}

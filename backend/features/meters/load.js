@@ -38,13 +38,15 @@ const VALUE_COLUMNS = ['meterId', 'period', 'position', 'kind', 'value', 'finalV
 const RECENT_COLUMNS = ['id', 'source', 'enteredAt', 'createdAt'];
 const wholeEntries = (query) => query.selectAll('meterEntries').where(isStandingOrUndecided);
 
-/** Of the months before `period`, only what adds up to their use. */
+/** Of the readings before `period`, only what adds up to their use. */
 const valuesOnly = (query, period) =>
   query
     .select(VALUE_COLUMNS.map((column) => `meterEntries.${column}`))
     .select(
       RECENT_COLUMNS.map((column) =>
-        sql`case when "period" >= ${period} then ${sql.ref(`meterEntries.${column}`)} end`.as(column),
+        sql`case when "period" >= ${period} or "kind" <> 'reading' then ${sql.ref(`meterEntries.${column}`)} end`.as(
+          column,
+        ),
       ),
     )
     .where(isStanding);

@@ -136,14 +136,19 @@ test('the average spreads a first reading over the months since its starting val
   assert.deepEqual(row.slice(-3), ['5,000', '1', '2027-02']);
 });
 
-test('a replacement in a month with no reading does not pass for a whole month in the average', async (t) => {
-  const { meter, manager } = await startWithMeter(t, { lastValue: '100' });
-  await meter.send('106');
+test('a replacement or an early correction does not pass for a whole month in the average', async (t) => {
+  const { meter, manager, addMeter } = await startWithMeter(t, { lastValue: '100' });
+  const corrected = await addMeter({ lastValue: '100' });
+  for (const one of [meter, corrected]) await one.send('106');
   goTo('2027-01-27');
   await meter.replace('107', '0');
+  await corrected.correct('107', { period: FEBRUARY });
   goTo('2027-03-20');
-  const [, row] = await csvRows(manager, '', '2027-03-01');
-  assert.equal(row.at(-3), '6,000');
+  const [, ...rows] = await csvRows(manager, '', '2027-03-01');
+  assert.deepEqual(
+    rows.map((row) => row.at(-3)),
+    ['6,000', '6,000'],
+  );
 });
 
 test('a month with only a replacement counts as missed, in the export and on the board', async (t) => {

@@ -5,20 +5,22 @@ import { MINUTE_MS } from '@ras/rules/durations';
 /** The stored and published form of an instant, which also sorts as text. */
 export const instant = (epochMs = Date.now()) => new Date(epochMs).toISOString();
 
-let lastOffset = {};
+let last = {};
 
 /** Asking Intl is slow, and nearly every call is about this same minute. */
-export function offsetMinutes(timeZone, epochMs = Date.now()) {
+function minuteIn(timeZone, epochMs) {
   const minute = Math.floor(epochMs / MINUTE_MS);
-  if (lastOffset.timeZone !== timeZone || lastOffset.minute !== minute) {
-    lastOffset = { timeZone, minute, offset: tzOffset(timeZone, new Date(epochMs)) };
+  if (last.timeZone !== timeZone || last.minute !== minute) {
+    const offset = tzOffset(timeZone, new Date(epochMs));
+    last = { timeZone, minute, offset, date: instant(epochMs + offset * MINUTE_MS).slice(0, 10) };
   }
-  return lastOffset.offset;
+  return last;
 }
 
+export const offsetMinutes = (timeZone, epochMs = Date.now()) => minuteIn(timeZone, epochMs).offset;
+
 /** The calendar date that an instant has in a zone. */
-export const dateIn = (timeZone, epochMs = Date.now()) =>
-  instant(epochMs + offsetMinutes(timeZone, epochMs) * MINUTE_MS).slice(0, 10);
+export const dateIn = (timeZone, epochMs = Date.now()) => minuteIn(timeZone, epochMs).date;
 
 /** The epoch milliseconds at which a zone's clocks show `time` (HH:MM) on a calendar date. */
 export function timeOnDate(timeZone, date, time) {

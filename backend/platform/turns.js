@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** Gives a long list or a generator's items in parts, and other requests their turn in between: SQLite never yields. */
+/** Gives a long list or stream in parts, and other requests their turn in between, since SQLite never yields. */
 export async function* inTurns(items, size = 25) {
   let part = [];
-  for (const item of items) {
+  for await (const item of items) {
     if (part.length === size) {
       yield part;
       part = [];

@@ -1,6 +1,7 @@
 // A meter's log holds readings, corrections, replacements and handovers. Nothing in it is overwritten: an entry
 // that a later one supersedes only stops standing. Every value and use is worked out here, from those that stand.
 import { addMonths, daysBetween } from '@ras/rules/calendar';
+import { groupBy } from '@ras/rules/lists';
 import { instant } from '../../platform/time.js';
 
 /** Kinds that note where a dial stood when its device or owner changed. They are not the month's value. */
@@ -68,11 +69,12 @@ export function ledgerOf(meter, standing, from, undecided = []) {
   const entries = standing.toSorted(inLogOrder);
   const start = startOf(meter);
   const valueBefore = (period) => entries.findLast((entry) => entry.period < period) ?? start;
-  const entriesIn = (period) => entries.filter((entry) => entry.period === period);
+  const byPeriod = groupBy(entries, 'period');
+  const entriesIn = (period) => byPeriod.get(period) ?? [];
   const after = (period) =>
     entries.filter((entry) => entry.period > period && entry.period >= meter.firstPeriod);
-  const monthsOf = (some) =>
-    [...new Set(some.map((entry) => entry.period))].filter((one) => one >= meter.firstPeriod).map(month);
+  const monthsWhere = (test) =>
+    [...byPeriod.keys()].filter((one) => one >= meter.firstPeriod && test(one)).map(month);
 
   function month(period) {
     if (period >= meter.firstPeriod) return monthFrom(valueBefore(period), period, entriesIn(period));
@@ -84,8 +86,8 @@ export function ledgerOf(meter, standing, from, undecided = []) {
     month,
     after,
     last: entries.at(-1) ?? start,
-    monthsBefore: (period) => monthsOf(entries.filter((one) => one.period >= from && one.period < period)),
-    monthsAfter: (period) => monthsOf(after(period)),
+    monthsBefore: (period) => monthsWhere((one) => one >= from && one < period),
+    monthsAfter: (period) => monthsWhere((one) => one > period),
 
     /** The last period before this one that has a value, or else the starting value's. */
     lastSentBefore: (period) =>

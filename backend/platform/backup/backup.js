@@ -6,6 +6,7 @@ import { roomForBackup } from '../disk.js';
 import { ifMissing } from '../folders.js';
 import { photoFolder } from '../media/store.js';
 import { instant } from '../time.js';
+import { inTurns } from '../turns.js';
 import { writeArchive } from './archive.js';
 import { FORMAT, MANIFEST, pageEntry, photoEntry } from './format.js';
 import { listPhotos } from './photo-list.js';
@@ -14,23 +15,13 @@ import { sharedPhotos } from './shared-photos.js';
 // Small, so that a server that backs itself up still answers between pages.
 const PAGE_ROWS = 500;
 
-async function* pagesOf(rows) {
-  let page = [];
-  for await (const row of rows) {
-    if (page.push(row) < PAGE_ROWS) continue;
-    yield page;
-    page = [];
-  }
-  if (page.length > 0) yield page;
-}
-
 async function addTables(add, { database, db, rowsOf }, moreInManifest) {
   const manifest = { format: FORMAT, createdAt: instant(), migrations: await appliedMigrations(db) };
   await add(MANIFEST, JSON.stringify({ ...manifest, ...moreInManifest }));
   let rows = 0;
   for (const table of await database.tableNames(db)) {
     let number = 0;
-    for await (const page of pagesOf(rowsOf(table))) {
+    for await (const page of inTurns(rowsOf(table), PAGE_ROWS)) {
       await add(pageEntry(table, ++number), JSON.stringify(page));
       rows += page.length;
     }

@@ -36,9 +36,9 @@ export function prepared(build) {
   return async (db, values) => {
     const { adapter } = db.getExecutor();
     if (!byConnectionKind.has(adapter)) byConnectionKind.set(adapter, build(db, slots).compile());
-    const query = byConnectionKind.get(adapter);
-    const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    const { sql, query, queryId, parameters: given } = byConnectionKind.get(adapter);
+    const parameters = given.map((value) => (value instanceof Slot ? values[value.name] : value));
+    return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }
 

@@ -5,8 +5,8 @@ import { HOUR_MS } from '@ras/rules/durations';
 import { inThread } from '../threads.js';
 import { isDamage } from './faults.js';
 
-// A checkpoint flushes scattered pages, and the usual 1,000 would bring one every few hundred readings.
-const PAGES_BETWEEN_CHECKPOINTS = 8000;
+// A checkpoint holds up every request, for up to 20 ms a thousand pages. Fewer pages would mean more flushes.
+const PAGES_BETWEEN_CHECKPOINTS = 2000;
 
 /** On Node 20 the library takes twice as long to give rows as objects as it takes to give lists, named here. */
 function namingRows(statement) {

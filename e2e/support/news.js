@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { button } from './locators.js';
+import { hearsEvents } from './notifications.js';
 
 export const rowsOf = (page) => page.getByTestId('post-row').filter({ visible: true });
 
@@ -24,14 +25,12 @@ export const expectUnread = (page, count) =>
 export const storedText = (page) => page.evaluate(() => Object.values(localStorage).join());
 
 /** Resolves once the app follows the event feed and has stored its news, so that what comes next is new to it. */
-export const inStep = (page) =>
-  page.waitForFunction(() => {
-    const entries = Object.entries(localStorage);
-    const hasCursor = entries.some(
-      ([key, text]) => key.endsWith('checkpoint') && JSON.parse(text).cursor !== null,
-    );
-    return hasCursor && ['"recent"', '"unread"'].every((name) => entries.some(([key]) => key.includes(name)));
-  });
+export async function inStep(page) {
+  await hearsEvents(page);
+  await page.waitForFunction(() =>
+    ['"recent"', '"unread"'].every((name) => Object.keys(localStorage).some((key) => key.includes(name))),
+  );
+}
 
 export const setHidden = (page, hidden) =>
   page.evaluate(

@@ -10,8 +10,8 @@ import { cleanPhoto } from './images.js';
 const UNATTACHED_KEPT_MS = 30 * DAY_MS;
 
 export const photoFolder = (dataDir) => path.join(dataDir, 'photos');
-export const photoFileName = (key, size) => (size === 'thumb' ? `${key}.thumb.jpg` : `${key}.jpg`);
-export const documentFileName = (key) => `${key}.pdf`;
+const photoFileName = (key, size) => (size === 'thumb' ? `${key}.thumb.jpg` : `${key}.jpg`);
+const documentFileName = (key) => `${key}.pdf`;
 
 /** The files in the photo folder that a row of `media` stands for. Only a document has a name. */
 export const mediaFileNames = ({ id, name }) =>

@@ -86,7 +86,7 @@ export function monthText(period) {
   return i18n.language === 'ru' ? name.toLowerCase() : name;
 }
 
-export const openingText = ({ opensOn }) => t('opensOn', { day: dayText(opensOn), date: dateText(opensOn) });
+const openingText = ({ opensOn }) => t('opensOn', { day: dayText(opensOn), date: dateText(opensOn) });
 
 /** What to do about the month's readings, as a `title` and a `line` under it. */
 export function windowWords({ window, period, sent, total, due, waiting }) {

@@ -42,7 +42,7 @@ export function lastingText(post) {
     .join('\n\n');
 }
 
-export function messengerText(post, settings) {
+function messengerText(post, settings) {
   const letters = [...[post.title, lastingFacts(post), lastingText(post)].filter(Boolean).join('\n\n')];
   const text = letters.slice(0, SHARED_LENGTH).join('') + (letters.length > SHARED_LENGTH ? '…' : '');
   return `${text}\n\n${linkTo(post, settings)}`;

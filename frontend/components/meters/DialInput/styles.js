@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, corners, dial, fonts, space, tones, typography } from '@/styles/theme';
+
+const scrollMargin = (top) => Platform.select({ web: { scrollMarginTop: top }, default: {} });
 
 export default StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
@@ -24,8 +26,8 @@ export default StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   // A browser scrolls the box this far from the top when the keyboard opens. Large text leaves room for it alone.
-  underPrevious: { scrollMarginTop: 60 },
-  atTop: { scrollMarginTop: 0 },
+  underPrevious: scrollMargin(60),
+  atTop: scrollMargin(0),
   whole: { backgroundColor: dial.face, color: dial.whole, textAlign: 'right' },
   decimals: { backgroundColor: dial.decimalsFace, color: dial.decimals },
   invalid: { borderColor: tones.danger.solid },

@@ -20,6 +20,13 @@ const isIn =
 export const apartmentsIn = (db, audience) => db.selectFrom('apartments').where(isIn(audience));
 export const linksIn = (db, audience) => activeLinks(db).where(isIn(audience));
 
+/** The same links without their people and apartments, which takes half the time to count. */
+export function bareLinksIn(db, audience) {
+  const links = db.selectFrom('residencies').where('active', '=', 1);
+  if (!audience.entrances && !audience.apartmentIds) return links;
+  return links.where('apartmentId', 'in', apartmentsIn(db, audience).select('id'));
+}
+
 export const audienceOf = ({ entrances, apartmentIds }) => ({ entrances, apartmentIds });
 export const isSameAudience = (one, other) =>
   JSON.stringify(audienceOf(one)) === JSON.stringify(audienceOf(other));

@@ -5,7 +5,7 @@ import { many, moment, string, whole } from '../../platform/http/answers.js';
 import { flag, object, orNull } from '../../platform/http/schemas.js';
 import { TEXTS_FIELDS, areTextsSetUp, describeTexts } from '../../platform/texts/queue.js';
 import { apartmentsWithApp } from '../building/api.js';
-import { apartmentsAdded, apartmentsIn, linksIn, readTypedApartments } from './audience.js';
+import { apartmentsAdded, apartmentsIn, bareLinksIn, linksIn, readTypedApartments } from './audience.js';
 import { managedAnswer, presentToManager } from './present.js';
 import { hasMarked, hasSeen } from './reads.js';
 import { findPost, requirePost } from './store.js';
@@ -44,7 +44,7 @@ const countWithApp = (db, audience) =>
   countDistinct(apartmentsIn(db, audience).where('id', 'in', apartmentsWithApp(db)), 'id');
 
 const countReaders = (db, post, hasRead) =>
-  post.edition ? countDistinct(linksIn(db, post).where(hasRead), 'apartmentId') : 0;
+  post.edition ? countDistinct(bareLinksIn(db, post).where(hasRead), 'apartmentId') : 0;
 
 /** Whom a post would reach. With `postId`, `peopleToText` leaves out who has seen that post or been texted of it. */
 export async function describeAudience({ db, config }, { entrances = null, apartmentList, postId }) {
@@ -74,7 +74,7 @@ export const countReach = async (db, post) => ({
 async function unreadApartments(db, post) {
   const apartments = await apartmentsIn(db, post)
     .select(['id', 'number', 'entrance'])
-    .where('id', 'not in', linksIn(db, post).where(hasSeen(post)).select('apartmentId'))
+    .where('id', 'not in', bareLinksIn(db, post).where(hasSeen(post)).select('apartmentId'))
     .orderBy('sortKey')
     .execute();
 

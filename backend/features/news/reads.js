@@ -91,18 +91,24 @@ export async function forgetReader(tx, userId) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
 }
 
-/** For a query over `users`: whether that user has marked the edition, by itself or with all the rest. */
-export const hasMarked = (edition) => (eb) =>
-  eb.or([
-    eb('users.id', 'in', eb.selectFrom('readMarks').select('userId').where('edition', '=', edition)),
-    eb('users.id', 'in', eb.selectFrom('readAllMarks').select('userId').where('upTo', '>=', edition)),
-  ]);
+/** For a query with a `user` column: whether they have marked the edition, by itself or with all the rest. */
+export const hasMarked =
+  (edition, user = 'residencies.userId') =>
+  (eb) =>
+    eb.or([
+      eb(user, 'in', eb.selectFrom('readMarks').select('userId').where('edition', '=', edition)),
+      eb(user, 'in', eb.selectFrom('readAllMarks').select('userId').where('upTo', '>=', edition)),
+    ]);
 
-/** For a query over `users`: whether that user has read the post in any edition. */
+/** For a query over links: whether that user has read the post in any edition. */
 export const hasSeen = (post) => (eb) =>
   eb.or([
     hasMarked(post.edition)(eb),
-    eb('users.id', 'in', eb.selectFrom('earlierReaders').select('userId').where('postId', '=', post.id)),
+    eb(
+      'residencies.userId',
+      'in',
+      eb.selectFrom('earlierReaders').select('userId').where('postId', '=', post.id),
+    ),
   ]);
 
 /** For a mark that comes after the post has moved on to another edition. */
@@ -117,7 +123,7 @@ export const noteEarlierReader = (tx, userId, post) =>
 const readersOf = (tx, post) =>
   tx
     .selectFrom('users')
-    .where(hasMarked(post.edition))
+    .where(hasMarked(post.edition, 'users.id'))
     .where((eb) => eb('role', '!=', 'resident').or('users.id', 'in', linksIn(tx, post).select('userId')));
 
 const addReaders = (tx, post, table, column, value) =>

@@ -5,8 +5,8 @@ import { LRUCache } from 'lru-cache';
 import { inTurns } from '../../platform/turns.js';
 import { hasEarlyReadings, usualPeriod } from './calendar.js';
 import { METERS_CHANGED } from './entries.js';
-import { EXPORTED, exportedAs, lastExport } from './export/record.js';
-import { allApartments, isMissing, isOwed, sheetOf } from './sheet.js';
+import { EXPORTED, exportedAs, exportedOtherwise, lastExport } from './export/record.js';
+import { allApartments, figuresOf, isMissing, isOwed, sheetOf } from './sheet.js';
 
 const PERIODS_KEPT = 4;
 
@@ -40,19 +40,28 @@ export function trackProgress({ db, feed }) {
   const earlyReadings = feed.cached(['settings.changed'], async () => new Map());
   const tallies = new LRUCache({
     max: PERIODS_KEPT,
-    memoMethod: () => ({ stale: new Set(), inTurn: createMutex() }),
+    memoMethod: () => ({ stale: new Set(), hasNewExport: true, inTurn: createMutex() }),
   });
 
   feed.listen((events) => {
     for (const { type, data } of events) {
-      if (type === EXPORTED) tallies.clear();
+      if (type === EXPORTED) tallies.forEach((tally) => (tally.hasNewExport = true));
       if (type === METERS_CHANGED) tallies.forEach(({ stale }) => stale.add(data.apartmentId));
     }
   });
 
+  /** Only an apartment that differed from the export before, or differs from this one, needs counting again. */
+  async function takeExport(tally, period) {
+    tally.hasNewExport = false;
+    tally.exported = await lastExport(db, period);
+    const differs = ([meterId, now]) => exportedOtherwise(meterId, now, tally.exported);
+    for (const { apartment, counts, figures } of tally.homes?.values() ?? [])
+      if (counts?.changed > 0 || figures?.some(differs)) tally.stale.add(apartment.id);
+  }
+
   async function catchUp(tally, period) {
     const apartments = await apartmentsNow();
-    tally.exported ??= await lastExport(db, period);
+    if (tally.hasNewExport) await takeExport(tally, period);
     if (tally.apartments !== apartments) {
       const known = tally.homes ?? new Map();
       tally.homes = new Map(apartments.map((one) => [one.id, { ...known.get(one.id), apartment: one }]));
@@ -67,7 +76,8 @@ export function trackProgress({ db, feed }) {
       const some = ids.flatMap((id) => tally.homes.get(id)?.apartment ?? []);
       for (const { apartment, lines } of await sheetOf(db, some, period)) {
         const counts = countLines(lines, tally.exported);
-        Object.assign(tally.homes.get(apartment.id), { counts, owes: lines.some(isOwed) });
+        const figures = lines.map((line) => [line.meter.id, figuresOf(line)]);
+        Object.assign(tally.homes.get(apartment.id), { counts, figures, owes: lines.some(isOwed) });
       }
     }
     tally.counts = totalsOf(tally.list);
@@ -83,7 +93,7 @@ export function trackProgress({ db, feed }) {
         try {
           await catchUp(tally, period);
         } catch (error) {
-          Object.assign(tally, { apartments: null, homes: null });
+          Object.assign(tally, { apartments: null, homes: null, hasNewExport: true });
           throw error;
         }
         return { homes: tally.list, counts: tally.counts, exported: tally.exported };

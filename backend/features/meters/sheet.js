@@ -56,6 +56,7 @@ export const isMissing = ({ meter, month }) => !month.sent && meter.retiredAt ==
 /** Whoever waits for staff's verdict has sent their reading, and is not reminded. */
 export const isOwed = (line) => isMissing(line) && line.waiting === null;
 
+export const NO_FIGURES = [null, null];
+
 /** What the accountant bills from, as `[value, use]`. Both are null while the month has neither. */
-export const figuresOf = ({ month }) =>
-  month.use === null ? [null, null] : [month.closing.value, month.use];
+export const figuresOf = ({ month }) => (month.use === null ? NO_FIGURES : [month.closing.value, month.use]);

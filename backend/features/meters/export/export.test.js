@@ -184,6 +184,17 @@ test('an export whose file was never saved is not noted, and does not displace t
   assert.equal((await board()).counts.changed, 1);
 });
 
+test('a change between the download and its saving shows as changed', async (t) => {
+  const { meter, manager } = await startWithMeter(t);
+  const changed = async () => (await manager.get('/readings/board')).counts.changed;
+  await meter.send('125');
+  const { id } = await fetchExport(manager);
+  await meter.correct('124');
+  assert.equal(await changed(), 0);
+  await manager.post(`/readings/exports/${id}/saved`);
+  assert.equal(await changed(), 1);
+});
+
 test('the board says when the month was exported, and what has changed since', async (t) => {
   const { meter, manager, addMeter } = await startWithMeter(t);
   const [missing, steady] = [await addMeter(), await addMeter()];

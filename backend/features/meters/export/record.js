@@ -5,7 +5,7 @@ import { to } from '../../../platform/events/audiences.js';
 import { publish } from '../../../platform/events/log.js';
 import { notFound } from '../../../platform/refusal.js';
 import { instant } from '../../../platform/time.js';
-import { figuresOf } from '../sheet.js';
+import { NO_FIGURES, figuresOf } from '../sheet.js';
 
 export const EXPORTED = 'meters.exported';
 
@@ -51,9 +51,11 @@ export async function lastExport(db, period) {
   return { exportedAt: row?.exportedAt ?? null, figures: row && JSON.parse(row.figures) };
 }
 
-/** The line's figures in the last export, or null unless they have changed since. */
-export function exportedAs(line, { figures }) {
+/** A meter's figures in the last export, or null unless they differ from these. */
+export function exportedOtherwise(meterId, now, { figures }) {
   if (!figures) return null;
-  const before = figures[line.meter.id] ?? [null, null];
-  return figuresOf(line).every((figure, at) => figure === before[at]) ? null : before;
+  const before = figures[meterId] ?? NO_FIGURES;
+  return now.every((figure, at) => figure === before[at]) ? null : before;
 }
+
+export const exportedAs = (line, exported) => exportedOtherwise(line.meter.id, figuresOf(line), exported);

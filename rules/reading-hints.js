@@ -77,16 +77,19 @@ function mayBeTrue(value, previous, meter, date) {
   return value < previous && previous - value <= Math.max(lastUse, usualUse(meter, date).expected);
 }
 
+/** Whether `readingHints` has nothing to ask or explain, whatever the other meters show. */
+export const isUsualValue = ({ value, date, meter }) =>
+  !METER_KINDS[meter.type] || fitTo(meter, date)(value) > 0;
+
 /**
  * The question to ask about `value` (thousandths) read on `date`, as the API's `warnings`: none, or one
  * `{ code, suggestion?, otherMeterId? }`. A suggestion always passes the range rules. `neighbours` are
  * the apartment's meters.
  */
 export function readingHints({ value, date, meter, neighbours = [] }) {
-  if (!METER_KINDS[meter.type]) return [];
-  const fit = fitTo(meter, date);
-  if (fit(value) > 0) return [];
+  if (isUsualValue({ value, date, meter })) return [];
 
+  const fit = fitTo(meter, date);
   const previous = parseReading(meter.previous.value);
   if (isPreviousCutShort(value, previous))
     return [{ code: 'no_change', suggestion: formatReading(previous) }];

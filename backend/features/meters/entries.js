@@ -6,7 +6,13 @@ import { instant } from '../../platform/time.js';
 
 export const METERS_CHANGED = 'meters.changed';
 
-const BLANK = {
+const GIVEN = ['meterId', 'period', 'kind', 'value', 'date', 'userId'];
+
+export const entryRow = (fields) => ({
+  id: timeOrderedId(),
+  state: fields.rejectReason ? 'rejected' : 'standing',
+  source: fields.kind,
+  createdAt: instant(),
   enteredAt: null,
   photoKey: null,
   warnings: null,
@@ -16,21 +22,12 @@ const BLANK = {
   finalValue: null,
   oldSerial: null,
   serial: null,
-};
-const GIVEN = ['id', 'meterId', 'period', 'kind', 'state', 'source', 'value', 'date', 'userId', 'createdAt'];
-
-export const entryRow = (fields) => ({
-  id: timeOrderedId(),
-  state: fields.rejectReason ? 'rejected' : 'standing',
-  source: fields.kind,
-  createdAt: instant(),
-  ...BLANK,
   ...fields,
 });
 
 const insertEntry = prepared((db, values) =>
   db.insertInto('meterEntries').values({
-    ...Object.fromEntries([...GIVEN, ...Object.keys(BLANK)].map((column) => [column, values[column]])),
+    ...Object.fromEntries([...GIVEN, ...Object.keys(entryRow({}))].map((column) => [column, values[column]])),
     position: db
       .selectFrom('meterEntries')
       .select(sql`coalesce(max("position"), 0) + 1`.as('next'))

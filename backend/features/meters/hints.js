@@ -1,5 +1,5 @@
 import { formatReading } from '@ras/rules/reading';
-import { readingHints } from '@ras/rules/reading-hints';
+import { isUsualValue, readingHints } from '@ras/rules/reading-hints';
 import { loadApartmentValues, loadMeter } from './load.js';
 import { presentUsage } from './present.js';
 
@@ -20,9 +20,8 @@ export function asHintsSeeIt({ meter, ledger }, period) {
 
 export async function warningsFor(tx, loaded, { value, period, date }) {
   const meter = asHintsSeeIt(loaded, period);
-  const alone = readingHints({ value, date, meter });
   // The other meters only help to explain an unusual value, so a usual one doesn't load them.
-  if (alone.length === 0 && value >= loaded.ledger.month(period).base.value) return alone;
+  if (isUsualValue({ value, date, meter })) return [];
   const others = await loadApartmentValues(tx, loaded.meter.apartmentId, period);
   return readingHints({ value, date, meter, neighbours: others.map((other) => asHintsSeeIt(other, period)) });
 }

@@ -7,7 +7,7 @@ import { to } from './audiences.js';
 
 const KEPT_MS = 30 * DAY_MS;
 
-const parse = (row) => ({ ...row, data: JSON.parse(row.data) });
+const parse = (row) => Object.assign(row, { data: JSON.parse(row.data) });
 
 const insertEvent = prepared((db, { topic, staffToo, type, data, createdAt }) =>
   db.insertInto('events').values({

@@ -78,6 +78,6 @@ export default defineConfig([
     rules: appBans({ clock: false }),
   },
   { files: ['frontend/services/device/**/*.js'], ignores: TESTS, rules: appBans({ nativeModules: true }) },
-  { files: ['frontend/services/http.js'], rules: appBans({ axios: true }) },
+  { files: ['frontend/services/http-library.js'], rules: appBans({ axios: true }) },
   { files: ['frontend/styles/theme.js'], rules: appBans({ colours: true }) },
 ]);

@@ -1,4 +1,1 @@
 import './entry';
-import { startRuntime } from '@/services/runtime';
-
-startRuntime();

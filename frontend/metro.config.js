@@ -10,8 +10,6 @@ const LEFT_OUT = [
   },
   // Sentry's feedback form for browsers, and its helpers for other routers.
   { importer: /\/@sentry\/(browser|react)\/build\/.*\/index\.js$/, name: /feedback|(react|tanstack)router/ },
-  // app.config.js turns the sitemap off.
-  { importer: /\/expo-router\/build\//, name: /\/views\/Sitemap$/ },
   // <Trans>, which lint keeps out of the app.
   { importer: /\/react-i18next\/dist\/es\/index\.js$/, name: /Trans(WithoutContext)?\.js$/ },
   // Every chart but bars.
@@ -33,8 +31,6 @@ const LEFT_OUT_ON_WEB = [
   },
   // For React Navigation's own headers and tab buttons. The app draws its own.
   { importer: /\/@react-navigation\/(elements|bottom-tabs)\//, name: /^color$/ },
-  // axios takes its XMLHttpRequest adapter first.
-  { importer: /\/axios\/lib\/adapters\/adapters\.js$/, name: /^\.\/fetch\.js$/ },
 ];
 
 const config = getDefaultConfig(__dirname);

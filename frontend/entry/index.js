@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { startRuntime } from '@/services/runtime';
+
+startRuntime();

@@ -1,19 +1,14 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { loadCredentials } from '@/services/device/credentials';
+import { startRuntime } from '@/services/runtime';
 import { HOME, PHONE_ENTRY, screens, webRoutes } from './web-routes';
 
-// With the likely first screen at hand, the app is drawn once, and not after a spinner.
-function Root() {
-  const [isLoaded, setLoaded] = useState(false);
-  useEffect(() => {
-    loadCredentials()
-      .then((credentials) => screens[credentials ? HOME : PHONE_ENTRY].preload())
-      .finally(() => setLoaded(true));
-  }, []);
-  return isLoaded && <ExpoRoot context={webRoutes} />;
-}
+const Root = () => <ExpoRoot context={webRoutes} />;
 
-registerRootComponent(Root);
+// The likely first screen arrives while the router starts, and is then drawn with no spinner before it.
+loadCredentials().then((credentials) => {
+  startRuntime({ firstScreen: screens[credentials ? HOME : PHONE_ENTRY].preload() });
+  registerRootComponent(Root);
+});

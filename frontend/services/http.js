@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@ras/rules/durations';
-import axios from 'axios';
 import { setOnline, setOutdated } from '@/stores/connection';
 import { isCurrentToken, useSession } from '@/stores/session';
 import { noteServerTime } from './clock';
@@ -26,16 +25,7 @@ export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
 const isDownload = (config) => ['blob', 'arraybuffer'].includes(config.responseType);
 
-/** A request belongs to the session that made it, or to the one whose `token` its config names. */
-function attachSession(config) {
-  config.token ??= useSession.getState().token;
-  if (config.token) config.headers.set(bearer(config.token));
-  config.timeout ||= config.data instanceof FormData || isDownload(config) ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
-  config.askedAt = Date.now();
-  return config;
-}
-
-function acceptResponse(response) {
+function acceptResponse(response, { token, askedAt }) {
   const { config, status } = response;
   const serverTime = serverTimeOf(response);
   const error = errorOf(response);
@@ -43,27 +33,46 @@ function acceptResponse(response) {
   if (serverTime) setOutdated(needsNewerApp(response));
   if (error?.offline) throw error;
   // A download may come from the browser's cache, with the time at which it was first sent.
-  if (serverTime && !isDownload(config)) noteServerTime(serverTime, config.askedAt);
-  if (config.token && !isCurrentToken(config.token)) throw refusal(401, { code: 'session_ended' });
-  if (status === 401) reportRefusedToken(config.token);
+  if (serverTime && !isDownload(config)) noteServerTime(serverTime, askedAt);
+  if (token && !isCurrentToken(token)) throw refusal(401, { code: 'session_ended' });
+  if (status === 401) reportRefusedToken(token);
   if (error) throw error;
   return response;
 }
 
-function explainFailure(error) {
-  if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
+function failUnanswered() {
   setOnline(false);
   throw noAnswer();
 }
 
-export const http = axios.create({ baseURL: SERVER_URL, validateStatus: null });
-http.interceptors.request.use(attachSession, null, { synchronous: true });
-http.interceptors.response.use(acceptResponse, explainFailure);
+/** Takes axios's config. A request belongs to the session that made it, or to the one whose `token` it names. */
+async function request(config) {
+  const token = config.token ?? useSession.getState().token;
+  const { default: axios } = await import('./http-library').catch(failUnanswered);
+  const askedAt = Date.now();
+  const response = await axios({
+    baseURL: SERVER_URL,
+    validateStatus: null,
+    timeout: config.data instanceof FormData || isDownload(config) ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
+    ...config,
+    headers: { ...config.headers, ...(token && bearer(token)) },
+  }).catch((error) => {
+    if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
+    failUnanswered();
+  });
+  return acceptResponse(response, { token, askedAt });
+}
+
+export const http = {
+  get: (url, config) => request({ method: 'get', url, ...config }),
+  post: (url, data, config) => request({ method: 'post', url, data, ...config }),
+  delete: (url) => request({ method: 'delete', url }),
+};
 
 export const getJson = async (url, params) => (await http.get(url, { params })).data;
 
 export const sendJson = async (method, url, data, config) =>
-  (await http.request({ method, url, data, ...config })).data;
+  (await request({ method, url, data, ...config })).data;
 
 /** Sends one file as the multipart field `file`. */
 export async function postFile(url, file, config) {

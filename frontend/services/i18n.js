@@ -30,6 +30,7 @@ const started = i18n.init({
   fallbackNS: 'common',
   // React escapes what it draws.
   interpolation: { escapeValue: false },
+  initAsync: false,
   showSupportNotice: false,
 });
 

@@ -130,7 +130,7 @@ class Socket {
   }
 }
 
-/** Call it before `services/http` is first imported. */
+/** Call it before the app's first request. */
 export function connectServer() {
   globalThis.WebSocket = Socket;
   globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

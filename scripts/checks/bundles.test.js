@@ -15,14 +15,14 @@ const named = (...names) =>
     const file = files.find((each) => new RegExp(`^${name}[-.][0-9a-f]{32}\\.\\w+$`).test(basename(each)));
     return file ?? assert.fail(`The build has no file named ${name}`);
   });
-const fonts = read('index.html').match(/(?<=crossorigin href="\/app\/)[^"]+/g);
-const firstLoad = [...pageScripts, ...named('shared-home', 'session-sync', 'home-screen', 'ru', 'en')];
-const firstVisit = [
-  'index.html',
+const forSignIn = read('index.html')
+  .match(/shared-code:sign-in" content="[^"]+/)[0]
+  .match(/(?<=\/app\/)\S+/g);
+const firstLoad = [
   ...pageScripts,
-  ...fonts,
-  ...named('preload', 'shared-sign-in', 'phone', 'logo'),
+  ...named('shared-home', 'session-sync', 'home-screen', 'http-library', 'ru', 'en'),
 ];
+const firstVisit = ['index.html', ...pageScripts, ...forSignIn, ...named('http-library', 'logo')];
 const kilobytes = (names, ending) =>
   names.reduce(
     (sum, name) => sum + statSync(join(WEB_BUILD, files.includes(name + ending) ? name + ending : name)).size,

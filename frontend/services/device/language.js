@@ -3,6 +3,4 @@ import { getLocales } from 'expo-localization';
 /** The system's languages, most wanted first. */
 export const systemLanguages = () => getLocales().map((locale) => locale.languageCode);
 
-export function announceLanguage(language) {
-  globalThis.document?.documentElement.setAttribute('lang', language);
-}
+export function announceLanguage() {}

@@ -15,12 +15,13 @@ import { startLanguage } from '../i18n';
 import { removeUnusedPhotos } from '../photos/cleanup';
 import { clearPush } from '../push/upkeep';
 import { endSession, restoreSession } from '../session';
+import { restoreTextSize } from '../text-size';
 import { startSessionSync } from './syncing';
 
 const KEYCHAIN_TRIES = 3;
 const CLEANUP_DELAY_MS = 10 * SECOND_MS;
 
-let isStarted = false;
+let readyToDraw = null;
 let sync = null;
 let cleanup = null;
 
@@ -45,6 +46,9 @@ function followSession(session, previous) {
   if (session.status === 'signedOut') clearPhone();
 }
 
+// Screens are drawn as soon as the session is known.
+const restoreWhenReady = () => readyToDraw.then(restoreSession);
+
 /**
  * A keychain that can't be read is usually a locked phone, so the session stays loading until the app is
  * opened. If it fails even then, the user is offered sign-in, and the token and the outbox are left alone.
@@ -52,7 +56,7 @@ function followSession(session, previous) {
 export async function startApp(triesLeft = KEYCHAIN_TRIES) {
   startRuntime();
   try {
-    await restoreSession();
+    await restoreWhenReady();
   } catch (error) {
     if (!isForeground()) return;
     if (triesLeft > 1) setTimeout(() => startApp(triesLeft - 1), SECOND_MS);
@@ -64,15 +68,14 @@ export async function startApp(triesLeft = KEYCHAIN_TRIES) {
 }
 
 async function syncInBackground() {
-  await restoreSession();
+  await restoreWhenReady();
   await sync?.syncOnce();
 }
 
 /** Connects the services to each other. The entry file calls it, since a background task draws no screen. */
-export function startRuntime() {
-  if (isStarted) return;
-  isStarted = true;
-  startLanguage();
+export function startRuntime({ firstScreen } = {}) {
+  if (readyToDraw) return;
+  readyToDraw = Promise.allSettled([startLanguage(), restoreTextSize(), firstScreen]);
   prepareInstall();
   keepContacts();
   followFreshness();

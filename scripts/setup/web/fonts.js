@@ -38,7 +38,7 @@ function addIconFace(icons) {
   return addFace('Ionicons', join(ICONS, 'Fonts/Ionicons.ttf'), String.fromCodePoint(...codes), descriptors);
 }
 
-/** Cuts the fonts down to what the app draws, and gives the tags that load the first screen's beside the script. */
+/** Cuts the fonts down to what the app draws, and gives their style tag and addresses. Sign-in needs only the `first`. */
 export async function addFonts() {
   const sources = [...filesIn(FRONTEND), ...filesIn(join(ROOT, 'rules'))].filter(isSource);
   const icons = await iconsIn(sources);
@@ -53,10 +53,9 @@ export async function addFonts() {
     ...[...first, later].map(({ rule }) => rule),
     ...icons.map(([name, code]) => `[data-icon=${name}]:before{content:"\\${code.toString(16)}"}`),
   ];
-  return [
-    ...first.map(
-      ({ address }) => `<link rel="preload" as="font" type="font/woff2" crossorigin href="${address}">`,
-    ),
-    `<style>${rules.join('')}</style>`,
-  ];
+  return {
+    tag: `<style>${rules.join('')}</style>`,
+    first: first.map(({ address }) => address),
+    later: later.address,
+  };
 }

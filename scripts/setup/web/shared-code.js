@@ -2,9 +2,8 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runInNewContext } from 'node:vm';
 import { WEB_BUILD } from '../paths.js';
-import { addFile, addressOf } from './files.js';
+import { addFile, addressOf, COMPILE_ON_ARRIVAL, SCRIPTS } from './files.js';
 
-const SCRIPTS = '_expo/static/js/web';
 const isNamed =
   (...names) =>
   (file) =>
@@ -37,9 +36,9 @@ function reachedFrom(isStart, modules) {
 
 /**
  * Parts the shared file by who needs it first, so that Phone entry does without Home's code, and Home without the
- * forms'. Gives the tags that name the parts, and that fetch the likely first screen beside the page's script.
+ * forms'. Gives the tags that name each part, and the files to fetch beside it.
  */
-export async function splitSharedCode(page) {
+export async function splitSharedCode(page, fonts) {
   const lazyFiles = (await readdir(join(WEB_BUILD, SCRIPTS))).filter(
     (file) => isShared(file) || !page.includes(file),
   );
@@ -47,39 +46,36 @@ export async function splitSharedCode(page) {
   const forSignIn = reachedFrom(isNamed('phone', 'code'), modules);
   const forHome = reachedFrom(isNamed('home-screen', 'session-sync'), modules);
   const shared = modules.filter(({ file }) => isShared(file));
-  const forStrings = reachedFrom(isNamed('ru', 'en', 'ru-staff', 'en-staff'), modules);
-  if (shared.some((module) => forStrings.has(module))) {
+  const loadedAlone = reachedFrom(isNamed('ru', 'en', 'ru-staff', 'en-staff', 'http-library'), modules);
+  if (shared.some((module) => loadedAlone.has(module))) {
     throw new Error(
-      'Strings may load before any shared code, so they may import nothing that a screen does.',
+      'Strings and axios may load before any shared code, so they may import nothing that a screen does.',
     );
   }
-  const addPart = (name, isIn) =>
+  const addPart = (name, isIn, heading = '') =>
     addFile(
       `${SCRIPTS}/shared-${name}`,
       'js',
-      shared
-        .filter(isIn)
-        .map(({ code }) => code)
-        .join('\n'),
+      [heading, ...shared.filter(isIn).map(({ code }) => code)].join('\n'),
     );
+  const addressesOf = (...names) =>
+    lazyFiles.filter(isNamed(...names)).map((file) => addressOf(`${SCRIPTS}/${file}`));
   const parts = {
-    'sign-in': await addPart('sign-in', (module) => forSignIn.has(module)),
-    home: await addPart('home', (module) => forHome.has(module)),
-    rest: await addPart('rest', (module) => !forHome.has(module)),
+    'sign-in': [
+      await addPart('sign-in', (module) => forSignIn.has(module), COMPILE_ON_ARRIVAL),
+      ...addressesOf('phone'),
+      ...fonts.first,
+    ],
+    home: [
+      await addPart('home', (module) => forHome.has(module)),
+      ...addressesOf('home-screen', 'session-sync'),
+      ...fonts.first,
+      fonts.later,
+    ],
+    rest: [await addPart('rest', (module) => !forHome.has(module))],
   };
   await rm(join(WEB_BUILD, SCRIPTS, lazyFiles.find(isShared)));
-
-  const listOf = (part, ...names) =>
-    JSON.stringify([
-      part,
-      ...lazyFiles.filter(isNamed(...names)).map((file) => addressOf(`${SCRIPTS}/${file}`)),
-    ]);
-  const early = `localStorage.session?${listOf(parts.home, 'home-screen', 'session-sync', 'ru')}:${listOf(parts['sign-in'], 'phone')}`;
-  const preloading = `for(const href of ${early})document.head.append(Object.assign(document.createElement('link'),{rel:'preload',as:'script',href}))`;
-  return [
-    ...Object.entries(parts).map(
-      ([name, address]) => `<meta name="shared-code:${name}" content="${address}">`,
-    ),
-    `<script async src="${await addFile('preload', 'js', preloading)}"></script>`,
-  ];
+  return Object.entries(parts).map(
+    ([name, addresses]) => `<meta name="shared-code:${name}" content="${addresses.join(' ')}">`,
+  );
 }

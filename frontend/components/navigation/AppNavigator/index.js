@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import UpdateNeeded from '@/components/navigation/UpdateNeeded';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
@@ -7,8 +7,6 @@ import { useAccess } from '@/hooks/useAccess';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useMe } from '@/hooks/useMe';
 import { hideSplash } from '@/services/device/appearance';
-import { startLanguage } from '@/services/i18n';
-import { restoreTextSize } from '@/services/text-size';
 import { useConnection } from '@/stores/connection';
 import ReturnToLink from './ReturnToLink';
 
@@ -25,13 +23,9 @@ export default function AppNavigator() {
   useAppRuntime();
   const access = useAccess();
   const isOutdated = useConnection((connection) => connection.isOutdated);
-  const [hasStrings, setHasStrings] = useState(false);
-  const ready = hasStrings && access !== 'loading';
+  const ready = access !== 'loading';
   const admitted = access === 'resident' || access === 'staff';
 
-  useEffect(() => {
-    Promise.allSettled([startLanguage(), restoreTextSize()]).then(() => setHasStrings(true));
-  }, []);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

@@ -37,17 +37,19 @@ test('after a lost answer and a restart, an edited form replaces what was stored
   expect(await catalogue(manager)).toEqual(['Carpets 900', 'Doors 900', 'Windows 900']);
 });
 
-test('a try that never arrived gives way to the edited form without a question', async ({
+test('a try that never arrived says so in sight, and gives way to the edited form without a question', async ({
   building: { manager },
   openApp,
 }) => {
   const page = await openApp(manager, { path: '/staff/catalog' });
+  await page.setViewportSize({ width: 320, height: 480 });
   await press(page, 'Add a service');
   await field(page, 'Name').fill('Windws');
   await field(page, 'Price').fill('900');
   page.network.cut();
   await press(page, 'Save');
-  await expect(page.getByText('The server can’t be reached')).toBeVisible();
+  await expect(page.getByText('The server can’t be reached')).toBeInViewport({ ratio: 0.9 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 0.9 });
   page.network.restore();
   await field(page, 'Name').fill('Windows');
   await press(page, 'Save');

@@ -1,4 +1,6 @@
+/* eslint-disable import/no-duplicates -- Only a bare import runs at once, and import() needs the loader that Expo sets up. */
 import '@expo/metro-runtime';
+import 'expo';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { loadCredentials } from '@/services/device/credentials';

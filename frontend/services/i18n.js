@@ -30,7 +30,6 @@ const started = i18n.init({
   fallbackNS: 'common',
   // React escapes what it draws.
   interpolation: { escapeValue: false },
-  initAsync: false,
   showSupportNotice: false,
 });
 

@@ -1,7 +1,7 @@
 import { RESIDENT_NAMESPACES } from '@/locales/namespaces';
 import { reportCrash } from '../device/crash-reports';
 import { loadSharedCode } from '../device/shared-code';
-import i18n, { startLanguage } from '../i18n';
+import i18n from '../i18n';
 
 let loading;
 
@@ -9,7 +9,7 @@ let loading;
 export const loadSyncing = () =>
   (loading ??= Promise.all([
     loadSharedCode('home').then(() => import('./session-sync')),
-    startLanguage().then(() => i18n.loadNamespaces(RESIDENT_NAMESPACES)),
+    i18n.loadNamespaces(RESIDENT_NAMESPACES),
   ]));
 
 export function startSessionSync(session) {

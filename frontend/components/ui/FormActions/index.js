@@ -1,6 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
+import { useReveal } from '@/components/ui/FormScroll';
 import IconButton from '@/components/ui/IconButton';
 import Notice from '@/components/ui/Notice';
 import Stack from '@/components/ui/Stack';
@@ -24,8 +26,16 @@ export default function FormActions({ form, label, labels = {}, disabled, onSubm
     disabled: isOff || isSubmitting,
   });
 
+  // What a try came to stands above the button, and on a small screen pushes it out of sight.
+  const actions = useRef(null);
+  const reveal = useReveal();
+  const hasOutcome = form.submitCount > 0 && !isSubmitting && Boolean(status || storedEarlier || movedOn);
+  useEffect(() => {
+    if (hasOutcome) reveal(actions.current);
+  }, [hasOutcome, reveal]);
+
   return (
-    <Stack gap="sm">
+    <Stack ref={actions} gap="sm">
       {problem ? <Notice tone="danger" text={problem} /> : null}
       {storedEarlier ? (
         <Choice

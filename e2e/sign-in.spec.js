@@ -173,6 +173,13 @@ test('a token that the server refuses signs the user out', async ({ building, op
   await expect(heading(page, 'Sign in')).toBeVisible();
 });
 
+test('a stored sign-in that can’t be read leads to Phone entry', async ({ openApp }) => {
+  const page = await openApp(null, { path: '/manifest.webmanifest' });
+  await page.evaluate(() => localStorage.setItem('session', '{"token'));
+  await page.visit('/');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+});
+
 test('the language follows the browser until the user chooses one', async ({ openApp }) => {
   const page = await openApp(null, { locale: 'ru-RU' });
   await expect(heading(page, 'Вход')).toBeVisible();

@@ -10,7 +10,10 @@ import { HOME, PHONE_ENTRY, screens, webRoutes } from './web-routes';
 const Root = () => <ExpoRoot context={webRoutes} />;
 
 // The likely first screen arrives while the router starts, and is then drawn with no spinner before it.
-loadCredentials().then((credentials) => {
+function start(credentials) {
   startRuntime({ firstScreen: screens[credentials ? HOME : PHONE_ENTRY].preload() });
   registerRootComponent(Root);
-});
+}
+
+// The session meets the same failure later, and deals with it.
+loadCredentials().then(start, () => start(null));

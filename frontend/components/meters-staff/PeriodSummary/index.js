@@ -9,6 +9,7 @@ import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import StatusPill from '@/components/ui/StatusPill';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { useNow } from '@/hooks/useNow';
 import { formatDate, formatMoment, formatMonth, toDate } from '@/services/format';
 import { monthText } from '@/services/meters/words';
@@ -25,6 +26,7 @@ function windowPill({ period, open, opensOn, closesOn }, t, today) {
 function Figures({ summary, canEnter, onOpen }) {
   const { t } = useTranslation('metersStaff');
   const now = useNow();
+  const cramped = useCramped();
   const { counts, window, remindedAt, exportedAt } = summary;
   const sent = counts.all - counts.missing;
   const progress = t('board.progress', { sent, count: counts.all });
@@ -42,9 +44,11 @@ function Figures({ summary, canEnter, onOpen }) {
       </View>
       {counts.all > 0 && (
         <Stack row>
-          <ProgressRing value={sent} total={counts.all} label={progress}>
-            <Text variant="tab">{`${Math.floor((100 * sent) / counts.all)}%`}</Text>
-          </ProgressRing>
+          {!cramped && (
+            <ProgressRing value={sent} total={counts.all} label={progress}>
+              <Text variant="tab">{`${Math.floor((100 * sent) / counts.all)}%`}</Text>
+            </ProgressRing>
+          )}
           <Stack gap="xs" style={styles.figures}>
             <Text variant="subheading">{progress}</Text>
             {hasGaps && (

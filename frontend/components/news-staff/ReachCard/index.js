@@ -6,6 +6,7 @@ import Card from '@/components/ui/Card';
 import ProgressRing from '@/components/ui/ProgressRing';
 import Stack from '@/components/ui/Stack';
 import Text from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import { formatDateTime } from '@/services/format';
 import { audienceText } from '@/services/news/words';
 import styles from './styles';
@@ -15,6 +16,7 @@ export default function ReachCard({
   now,
 }) {
   const { t } = useTranslation('newsStaff');
+  const cramped = useCramped();
   const summary = t('readIn', { read: readIn, count: apartments });
   const details = [
     t('withApp', { number: apartmentsWithApp }),
@@ -28,7 +30,7 @@ export default function ReachCard({
       <PostMarks post={post} now={now} note={notes.filter(Boolean).join(' · ')} />
       <EventCard post={post} now={now} />
       <Stack row>
-        {post.publishedAt && (
+        {post.publishedAt && !cramped && (
           <ProgressRing value={readIn} total={apartments} label={summary}>
             <Text variant="tab">{Math.floor((100 * readIn) / Math.max(apartments, 1))}%</Text>
           </ProgressRing>

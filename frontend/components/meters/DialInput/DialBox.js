@@ -1,10 +1,13 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useCramped } from '@/hooks/useCramped';
 import { useReturnKey } from '@/hooks/useReturnKey';
 import { colors, dial, textGrowth } from '@/styles/theme';
 import styles from './styles';
+
+// Long enough for a cheap phone to draw the key first, and too short to be seen as a wait.
+export const AFTER_KEY_MS = 80;
 
 /** The black digits or the red ones: `name` is `whole` or `decimals`. */
 export default function DialBox({ name, digits, invalid, disabled, ...rest }) {
@@ -13,7 +16,7 @@ export default function DialBox({ name, digits, invalid, disabled, ...rest }) {
   const returnKey = useReturnKey('next');
   const place = useCramped() ? styles.atTop : styles.underPrevious;
   // The frame around the box can wait, so that a comma costs no more than a digit.
-  const showFocus = (isFocused) => startTransition(() => setFocused(isFocused));
+  const showFocus = (isFocused) => setTimeout(() => setFocused(isFocused), AFTER_KEY_MS);
 
   return (
     <View style={[styles.column, styles[`${name}Column`]]}>

@@ -1,15 +1,13 @@
 import { parseReading } from '@ras/rules/reading';
 import { useTranslation } from 'react-i18next';
 import DialInput from '@/components/meters/DialInput';
+import { AFTER_KEY_MS } from '@/components/meters/DialInput/DialBox';
 import Notice from '@/components/ui/Notice';
 import { useTypedReading } from '@/hooks/meters/useTypedReading';
 import { useDebounced } from '@/hooks/useDebounced';
 import { canBeDisputed } from '@/services/delivery/reading-kind';
 import { refusalText } from '@/services/meters/words';
 import UseSoFar from './UseSoFar';
-
-// Long enough for a cheap phone to draw the key first, and too short to be seen as a wait.
-const LINES_DELAY_MS = 80;
 
 function Refusal({ form, meter, text }) {
   const { t } = useTranslation('meters');
@@ -27,7 +25,7 @@ function Refusal({ form, meter, text }) {
 export default function TypedDial({ standing, form }) {
   const { meter, isOpen } = standing;
   const { text, setText } = useTypedReading(standing);
-  const settledText = useDebounced(text, LINES_DELAY_MS);
+  const settledText = useDebounced(text, AFTER_KEY_MS);
   const change = (typed) => {
     setText(typed);
     form.clearRefusal();

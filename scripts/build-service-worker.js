@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
-import { WEB_BUILD } from './setup/paths.js';
+import { FRONTEND, WEB_BUILD } from './setup/paths.js';
 
 const BASE = '/app/';
 const folder = process.argv[2] ?? WEB_BUILD;
+const worker = join(folder, 'sw.js');
 
 // A Wi-Fi sign-in page may answer in a file's place. With a checksum, the install then fails and keeps nothing.
 const withChecksums = (entries) => ({
@@ -19,14 +20,13 @@ const withChecksums = (entries) => ({
 const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ['**/*.{html,js,css,woff2,png,webmanifest}'],
-  globIgnores: ['**/node_modules/**', 'icons/{512,maskable,touch}.png', 'notification-taps.js'],
+  globIgnores: ['**/node_modules/**', 'icons/{512,maskable,touch}.png'],
   manifestTransforms: [withChecksums],
-  importScripts: ['notification-taps.js'],
   modifyURLPrefix: { '': BASE },
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: `${BASE}index.html`,
-  swDest: join(folder, 'sw.js'),
+  swDest: worker,
   inlineWorkboxRuntime: true,
   sourcemap: false,
   skipWaiting: true,
@@ -34,3 +34,6 @@ const { warnings } = await generateSW({
   cleanupOutdatedCaches: true,
 });
 if (warnings.length > 0) throw new Error(`The app would not start offline: ${warnings.join(' ')}`);
+
+// An imported script would be a second request each time that the app looks for a new release.
+appendFileSync(worker, `\n${readFileSync(join(FRONTEND, 'entry/notification-taps.js'), 'utf8')}`);

@@ -28,7 +28,7 @@ export async function dismiss(id) {
   for (const notification of await inTray({ tag: id })) notification.close();
 }
 
-/** Only a service worker may notify on Android. public/notification-taps.js hears the tap. */
+/** Only a service worker may notify on Android. entry/notification-taps.js hears the tap. */
 export async function present({ id, title, body, channel, data }) {
   const worker = await navigator.serviceWorker?.getRegistration();
   // At a first visit it may still be installing, and then the unread counts must do.

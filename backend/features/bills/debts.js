@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { overdueKopOf } from '@ras/rules/bill';
 import { sumOf } from '@ras/rules/lists';
 import { createMutex } from '@ras/rules/support/mutex';
 import { Refusal } from '../../platform/refusal.js';
+import { inTurns } from '../../platform/turns.js';
 import { ledgersOf } from './ledger.js';
 import { circumstances } from './tracking.js';
 import { pageDown } from './views.js';
@@ -60,11 +60,9 @@ export function watchDebts({ db, feed }) {
       .orderBy('sortKey')
       .execute();
     const unsettled = apartments.map(({ id }) => id).filter((id) => !kept.has(id));
-    for (let start = 0; start < unsettled.length; start += APARTMENTS_AT_ONCE) {
-      const some = unsettled.slice(start, start + APARTMENTS_AT_ONCE);
+    for await (const some of inTurns(unsettled, APARTMENTS_AT_ONCE)) {
       for (const [id, owners] of await ledgersOf(db, some, now))
         kept.set(id, owners.filter(({ dueKop }) => dueKop > 0).map(debtorOf));
-      await nextTurn();
     }
     return apartments.flatMap((apartment) =>
       kept.get(apartment.id).map((debtor) => debtOf(apartment, debtor, now.today)),

@@ -4,14 +4,15 @@ import 'expo';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { loadCredentials } from '@/services/device/credentials';
-import { startRuntime } from '@/services/runtime';
+import { startApp, startRuntime } from '@/services/runtime';
 import { HOME, PHONE_ENTRY, screens, webRoutes } from './web-routes';
 
 const Root = () => <ExpoRoot context={webRoutes} />;
 
-// The likely first screen arrives while the router starts, and is then drawn with no spinner before it.
-function start(credentials) {
+// Phone entry arrives while the router starts. Home is in the browser already, so it is drawn with the router at once.
+async function start(credentials) {
   startRuntime({ firstScreen: screens[credentials ? HOME : PHONE_ENTRY].preload() });
+  if (credentials) await startApp();
   registerRootComponent(Root);
 }
 

@@ -4,6 +4,7 @@ import { phone } from './phone';
 
 const freshState = () => ({
   online: true,
+  answersToLose: 0,
   socketsBlocked: false,
   /** Sockets stay open and carry nothing. */
   silent: false,
@@ -95,6 +96,10 @@ async function adapter(config) {
   const me = server.accounts[server.tokens.get(config.headers.Authorization?.replace('Bearer ', ''))];
   server.requests.push(route);
   const response = await answer(route, { me, params: config.params, body: bodyOf(config) });
+  if (server.answersToLose > 0) {
+    server.answersToLose -= 1;
+    throw networkError();
+  }
   return { ...response, config, headers: { 'x-server-time': String(Date.now() + server.clockAhead) } };
 }
 

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
+import { useDeferredValue } from 'react';
 import ApartmentHeader from '@/components/home/ApartmentHeader';
 import ServiceTiles from '@/components/home/ServiceTiles';
 import HomeMeters from '@/components/meters/HomeMeters';
@@ -15,6 +16,8 @@ import { useApartment } from '@/hooks/useApartment';
 export default function Home() {
   const { apartment } = useApartment();
   const queryClient = useQueryClient();
+  // What stands below a phone's first screenful is drawn just after it.
+  const isTopDrawn = useDeferredValue(true, false);
   if (!apartment) return <Redirect href="/staff" />;
   return (
     <Screen header={<ApartmentHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
@@ -23,10 +26,14 @@ export default function Home() {
       <HomeMoney apartment={apartment} />
       <ServiceTiles screens={['requests', 'bills']} />
       <HomeMeters apartment={apartment} />
-      <HomeNews apartment={apartment} />
-      <HomeRequests apartment={apartment} />
-      <ServiceTiles screens={['expenses', 'extras', 'rate']} />
-      <InstallHint />
+      {isTopDrawn && (
+        <>
+          <HomeNews />
+          <HomeRequests apartment={apartment} />
+          <ServiceTiles screens={['expenses', 'extras', 'rate']} />
+          <InstallHint />
+        </>
+      )}
     </Screen>
   );
 }

@@ -53,10 +53,7 @@ test('a deletion whose answer is lost still ends as one, with nothing left on th
   const { user } = await signIn(app, ANNA);
   await require('@/services/drafts').saveDraft(user.id, 'chat', { text: 'Привет' });
   server.routes['DELETE /me'] = () => server.tokens.clear();
-  const lose = app.http.interceptors.response.use(() => {
-    app.http.interceptors.response.eject(lose);
-    throw require('@/services/delivery/request-error').noAnswer();
-  });
+  server.answersToLose = 1;
   await app.deleteAccount();
   expect(app.useSession.getState().status).toBe('signedOut');
   expect([...phone.storage.keys()].filter((key) => key.startsWith('draft:'))).toEqual([]);

@@ -66,7 +66,7 @@ async function request(config) {
 export const http = {
   get: (url, config) => request({ method: 'get', url, ...config }),
   post: (url, data, config) => request({ method: 'post', url, data, ...config }),
-  delete: (url) => request({ method: 'delete', url }),
+  delete: (url, config) => request({ method: 'delete', url, ...config }),
 };
 
 export const getJson = async (url, params) => (await http.get(url, { params })).data;

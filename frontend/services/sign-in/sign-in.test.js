@@ -58,3 +58,16 @@ test('a deletion whose answer is lost still ends as one, with nothing left on th
   expect(app.useSession.getState().status).toBe('signedOut');
   expect([...phone.storage.keys()].filter((key) => key.startsWith('draft:'))).toEqual([]);
 });
+
+test('a deletion that ends the session before it is answered is no failure, and leaves nothing', async () => {
+  const app = await launch();
+  const { user } = await signIn(app, ANNA);
+  await require('@/services/drafts').saveDraft(user.id, 'chat', { text: 'Привет' });
+  server.routes['DELETE /me'] = () => {
+    server.tokens.clear();
+    server.sockets.forEach((socket) => socket.drop(4401));
+  };
+  await app.deleteAccount();
+  expect(app.useSession.getState().status).toBe('signedOut');
+  expect([...phone.storage.keys()].filter((key) => key.startsWith('draft:'))).toEqual([]);
+});

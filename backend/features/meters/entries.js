@@ -43,8 +43,11 @@ export async function appendEntry(tx, fields) {
   return entry;
 }
 
-const markReplaced = prepared((db, { id }) =>
-  db.updateTable('meterEntries').set({ state: 'replaced' }).where('id', '=', id),
+const markReplaced = prepared((db, { meterId, period, position, id }) =>
+  db
+    .updateTable('meterEntries')
+    .set({ state: sql.lit('replaced') })
+    .where((eb) => eb.and({ meterId, period, position, id })),
 );
 
 export async function supersede(tx, entries) {

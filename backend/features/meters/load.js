@@ -22,8 +22,8 @@ function entriesSince(db, from) {
     .whereRef('earlier.meterId', '=', sql.ref('meters.id'))
     .where('earlier.period', '<', from)
     .where('earlier.state', '=', sql.lit('standing'))
-    .where('earlier.kind', 'not in', MARKS)
-    .where('earlier.source', '<>', INTERIM)
+    .where('earlier.kind', 'not in', MARKS.map(sql.lit))
+    .where('earlier.source', '<>', sql.lit(INTERIM))
     .orderBy('earlier.period', 'desc')
     .limit(sql.lit(1));
   // The cross join keeps SQLite from starting at the entries and scanning every year of them.

@@ -27,6 +27,11 @@ class Slot {
 }
 const slots = new Proxy({}, { get: (_target, name) => new Slot(name) });
 
+const directRuns = new WeakMap();
+
+/** Has `prepared` queries on `db` call `run(sql, parameters)`, where Kysely's queue would cost more than the query. */
+export const runDirectly = (db, run) => directRuns.set(db, run);
+
 /**
  * For hot paths: builds a query's SQL once. `build(db, values)` gets stand-ins for the values, and
  * the result is called as `(db, values)` and gives the rows.
@@ -35,9 +40,10 @@ export function prepared(build) {
   const byConnectionKind = new WeakMap();
   return async (db, values) => {
     const { adapter } = db.getExecutor();
-    if (!byConnectionKind.has(adapter)) byConnectionKind.set(adapter, build(db, slots).compile());
+    if (!byConnectionKind.has(adapter)) byConnectionKind.set(adapter, build(db, slots).compile(db));
     const { sql, query, queryId, parameters: given } = byConnectionKind.get(adapter);
     const parameters = given.map((value) => (value instanceof Slot ? values[value.name] : value));
+    if (directRuns.has(db)) return directRuns.get(db)(sql, parameters);
     return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }

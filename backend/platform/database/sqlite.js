@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { HOUR_MS } from '@ras/rules/durations';
 import { inThread } from '../threads.js';
 import { isDamage } from './faults.js';
+import { runDirectly } from './queries.js';
 
 // A checkpoint holds up every request, for up to 20 ms a thousand pages. Fewer pages would mean more flushes.
 const PAGES_BETWEEN_CHECKPOINTS = 2000;
@@ -34,7 +35,14 @@ function namingRows(statement) {
 function kyselyOver(connection) {
   const statements = new LRUCache({ max: 400, memoMethod: (text) => namingRows(connection.prepare(text)) });
   const database = { prepare: (text) => statements.memo(text), close: () => connection.close() };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  const db = new Kysely({ dialect: new SqliteDialect({ database }) });
+  runDirectly(db, (text, parameters) => {
+    const statement = database.prepare(text);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  });
+  return db;
 }
 
 async function tableNames(db) {

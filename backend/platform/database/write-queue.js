@@ -1,22 +1,23 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
 import { Refusal } from '../refusal.js';
+import { prepared } from './queries.js';
 
 const MOST_IN_A_COMMIT = 200;
-const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
-const RELEASE = CompiledQuery.raw('release savepoint one_write');
-const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
+const savepoint = prepared(() => sql`savepoint one_write`);
+const release = prepared(() => sql`release savepoint one_write`);
+const undo = prepared(() => sql`rollback to savepoint one_write`);
 
 async function attempt(tx, job) {
-  await tx.executeQuery(SAVEPOINT);
+  await savepoint(tx);
   try {
     job.result = await job.work(tx);
   } catch (error) {
     job.error = error;
     // Some failures, such as a full disk, have ended the whole transaction already.
-    await tx.executeQuery(UNDO).catch(() => Promise.reject(error));
+    await undo(tx).catch(() => Promise.reject(error));
   }
-  await tx.executeQuery(RELEASE);
+  await release(tx);
 }
 
 function answer(job) {

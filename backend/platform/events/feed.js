@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { eventsAfter, newestSeq } from './log.js';
 
 const PAGE = 1000;
@@ -11,6 +12,7 @@ export async function followFeed(database, log) {
   let settledVersion;
   let reading = null;
   let nextRead = null;
+  let nextLook = null;
   let stopped = false;
 
   async function readToEnd() {
@@ -38,6 +40,13 @@ export async function followFeed(database, log) {
     await (nextRead ?? (reading ? (nextRead = reading.then(startReading, startReading)) : startReading()));
   }
 
+  /** As `settle`, for requests. Those that arrive in one turn of the event loop share one look at the database. */
+  const settleTogether = () =>
+    (nextLook ??= nextTurn().then(() => {
+      nextLook = null;
+      return settle();
+    }));
+
   const settleQuietly = () => settle().catch((err) => log.warn({ err }, 'could not read the event feed'));
   const poll = setInterval(settleQuietly, POLL_MS).unref();
   database.onCommitElsewhere(settleQuietly);
@@ -59,6 +68,7 @@ export async function followFeed(database, log) {
     head: () => head,
     listen: (listener) => listeners.push(listener),
     settle,
+    settleTogether,
     settleQuietly,
     cached,
     /** Resolves once no read is left, so that the database can close. */

@@ -44,7 +44,7 @@ export function routeBuilder({ db, feed, viewers }, { limiterOf, usualLimiter })
       // Runs before the body is read, so a stranger's upload costs nothing.
       async onRequest(request, reply) {
         stampAnswer(reply);
-        await feed.settle();
+        await feed.settleTogether();
         if (role !== 'anyone') request.viewer = await viewers.byToken(bearerToken(request));
         if (isLimited) await limit(request);
         checkRole(request.viewer, role);

@@ -1,4 +1,5 @@
 // How far each apartment has got in a period. It is kept in memory, and a change recounts its apartment alone.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { monthOf } from '@ras/rules/calendar';
 import { createMutex } from '@ras/rules/support/mutex';
 import { LRUCache } from 'lru-cache';
@@ -36,7 +37,8 @@ function totalsOf(homes) {
 }
 
 export function trackProgress({ db, feed }) {
-  const apartmentsNow = feed.cached(['building.changed'], () => allApartments(db));
+  // After a start all code is cold, so the list, the count and what the caller does around them get a turn each.
+  const apartmentsNow = feed.cached(['building.changed'], () => nextTurn().then(() => allApartments(db)));
   const earlyReadings = feed.cached(['settings.changed'], async () => new Map());
   const tallies = new LRUCache({
     max: PERIODS_KEPT,
@@ -62,7 +64,9 @@ export function trackProgress({ db, feed }) {
   async function catchUp(tally, period) {
     const apartments = await apartmentsNow();
     if (tally.hasNewExport) await takeExport(tally, period);
-    if (tally.apartments !== apartments) {
+    const isNewList = tally.apartments !== apartments;
+    if (isNewList) {
+      await nextTurn();
       const known = tally.homes ?? new Map();
       tally.homes = new Map(apartments.map((one) => [one.id, { ...known.get(one.id), apartment: one }]));
       tally.list = [...tally.homes.values()];
@@ -81,6 +85,7 @@ export function trackProgress({ db, feed }) {
       }
     }
     tally.counts = totalsOf(tally.list);
+    if (isNewList) await nextTurn();
   }
 
   return {

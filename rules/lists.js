@@ -2,8 +2,10 @@
 export function groupBy(rows, field) {
   const groups = new Map();
   for (const row of rows) {
-    if (!groups.has(row[field])) groups.set(row[field], []);
-    groups.get(row[field]).push(row);
+    const key = row[field];
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
   }
   return groups;
 }
@@ -20,3 +22,5 @@ export function distinctBy(items, keyOf, known = []) {
 }
 
 export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+
+export const idsOf = (rows) => rows.map(({ id }) => id);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { idsOf } from '@ras/rules/lists';
 import { selectPage } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { instant } from '../../platform/time.js';
@@ -36,7 +37,6 @@ const paymentsOf = (db, loadId) =>
     .selectFrom('loadedPayments')
     .innerJoin('bankPayments', 'bankPayments.id', 'loadedPayments.paymentId')
     .where('loadId', '=', loadId);
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** `first` and `last` are the months of a file's bills, or the days of its payments. */
 async function describeLoad(db, load) {

@@ -1,5 +1,6 @@
 import { accountKey } from '@ras/rules/apartment';
 import { addMonths } from '@ras/rules/calendar';
+import { idsOf } from '@ras/rules/lists';
 import { buyerPaysFrom } from '@ras/rules/owners';
 import { insertMany } from '../../platform/database/queries.js';
 import { to } from '../../platform/events/audiences.js';
@@ -20,8 +21,6 @@ export async function balancesChanged(tx, apartmentIds) {
   }
   await accountsChanged(tx);
 }
-
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** Stores whole bills, each in place of the one with its id if there is one. */
 export async function saveBills(tx, bills) {

@@ -6,6 +6,7 @@ import { readCalendar } from './calendar.js';
 import { laterOf } from './changes.js';
 import { appendEntry, entryRow, findEntry, metersChanged, supersede } from './entries.js';
 import { judgeNextReading } from './hints.js';
+import { typedAt } from './ledger.js';
 import { loadMeter } from './load.js';
 import { changeMeter } from './meters.js';
 import { detailsVersion, presentOwnEntry } from './present.js';
@@ -75,7 +76,7 @@ export async function correctReplacement(tx, { viewer, id }, body) {
   const entry = entryRow({
     ...place,
     ...values,
-    enteredAt: old.enteredAt ?? old.createdAt,
+    enteredAt: typedAt(old),
     userId: viewer.id,
   });
   await supersede(tx, [old]);

@@ -135,7 +135,7 @@ test('a meter replaced after the window says whose value the card shows', async 
 });
 
 test('the history marks a replacement that was corrected, and draws an unknown entry', async () => {
-  const entry = (id, fields) => ({ id, value: '0.100', createdAt: '2027-01-19T09:00:00Z', ...fields });
+  const entry = (id, fields) => ({ id, value: '0.100', enteredAt: '2027-01-19T09:00:00Z', ...fields });
   const replacement = { kind: 'replacement', finalValue: '125.000', oldSerial: 'A', serial: 'B' };
   const entries = [
     entry(1, { kind: 'audit' }),

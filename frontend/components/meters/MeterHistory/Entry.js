@@ -37,8 +37,6 @@ function fateOf(entry) {
   return kind === 'reading' ? 'accepted' : kind;
 }
 
-export const typedAt = (entry) => entry.enteredAt ?? entry.createdAt;
-
 export default function Entry({ entry, meter }) {
   const { t } = useTranslation('meters');
   const userId = useSession((session) => session.userId);
@@ -59,7 +57,7 @@ export default function Entry({ entry, meter }) {
           <StatusPill tone={FATE_TONES[fate]} label={t([`fates.${fate}`, 'unknownValue'])} />
         </Stack>
         <Text variant="small" tone="secondary">
-          {[authorText(entry, userId), formatDateTime(typedAt(entry))].filter(Boolean).join(', ')}
+          {[authorText(entry, userId), formatDateTime(entry.enteredAt)].filter(Boolean).join(', ')}
         </Text>
         {note ? (
           <Text variant="small" style={struck}>

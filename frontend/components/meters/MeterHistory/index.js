@@ -9,13 +9,13 @@ import Text from '@/components/ui/Text';
 import { useMeterHistory } from '@/hooks/meters/useMeterHistory';
 import { formatMonth } from '@/services/format';
 import { amountText, lookOf } from '@/services/meters/words';
-import Entry, { typedAt } from './Entry';
+import Entry from './Entry';
 
 const CHART_MONTHS = 12;
 
 // The server lists entries as they arrived, and one from a phone with no signal arrives late.
 const lastTypedFirst = (entries) =>
-  [...entries].sort((a, b) => Date.parse(typedAt(b)) - Date.parse(typedAt(a)));
+  [...entries].sort((a, b) => Date.parse(b.enteredAt) - Date.parse(a.enteredAt));
 
 function Months({ months, meter }) {
   const { t } = useTranslation('meters');

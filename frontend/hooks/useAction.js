@@ -3,7 +3,8 @@ import { refresh } from '@/services/cache';
 import { isTemporary } from '@/services/delivery/request-error';
 import { newId } from '@/services/device/ids';
 import { errorText } from '@/services/format';
-import { confirm, showToast } from '@/stores/feedback';
+import i18n from '@/services/i18n';
+import { confirm, dismiss, showToast, useFeedback } from '@/stores/feedback';
 import { useTurn } from './forms/useTurn';
 
 /**
@@ -22,10 +23,13 @@ export function useAction({ question, run, namespace }) {
     try {
       const text = await run(subject, { clientId });
       if (text) showToast(text);
+      else if (useFeedback.getState().toast?.tone === 'danger') dismiss('toast');
     } catch (error) {
       if (isTemporary(error)) unanswered.current.set(key, clientId);
       if (error.status === 409) refresh([]);
-      showToast(errorText(error, namespace), { tone: 'danger' });
+      // The screen may have moved on, so that the same tap would now hit another row, or undo this one.
+      const text = error.mayBeDone ? i18n.t('failures.unconfirmed') : errorText(error, namespace);
+      showToast(text, { tone: 'danger' });
     }
   }
 

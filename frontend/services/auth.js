@@ -1,6 +1,6 @@
 import { isCurrentToken, useSession } from '@/stores/session';
 import { removeDrafts } from './drafts';
-import { bearer, http } from './http';
+import { apartFromSession, http } from './http';
 import { outboxPrefix } from './delivery/outbox/records';
 import { beginSession, endSession } from './session';
 import { revokeSoon } from './sign-in/revoking';
@@ -24,8 +24,8 @@ export async function signOut() {
 
 export async function deleteAccount() {
   const { userId, token } = useSession.getState();
-  // Apart from the session, which the server ends by closing the socket before it answers.
-  const ask = () => http.delete('/me', { token: '', headers: bearer(token) });
+  // The server ends the session by closing the socket before it answers.
+  const ask = () => http.delete('/me', apartFromSession(token));
   await ask().catch(async (error) => {
     if (!error.offline) throw error;
     // A refused token means that only the answer was lost.

@@ -23,6 +23,9 @@ export function reportRefusedToken(token) {
 
 export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 
+/** The config of a call with this token that is apart from any session, so its 401 ends none. */
+export const apartFromSession = (token) => ({ token: '', headers: bearer(token) });
+
 const isDownload = (config) => ['blob', 'arraybuffer'].includes(config.responseType);
 
 function acceptResponse(response, { token, askedAt }) {
@@ -71,8 +74,12 @@ export const http = {
 
 export const getJson = async (url, params) => (await http.get(url, { params })).data;
 
+function failChange(error) {
+  throw Object.assign(error, { mayBeDone: error.offline });
+}
+
 export const sendJson = async (method, url, data, config) =>
-  (await request({ method, url, data, ...config })).data;
+  (await request({ method, url, data, ...config }).catch(failChange)).data;
 
 /** Sends one file as the multipart field `file`. */
 export async function postFile(url, file, config) {

@@ -9,10 +9,13 @@ import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
 import { useServerForm } from '@/hooks/useServerForm';
 import { noAnswer } from '@/services/delivery/request-error';
+import { getJson, sendJson } from '@/services/http';
 import i18n, { startLanguage } from '@/services/i18n';
 import { useDrafts } from '@/stores/drafts';
+import { useFeedback } from '@/stores/feedback';
 import { useSession } from '@/stores/session';
 import { useTextSize } from '@/stores/text-size';
+import { server } from '@/testing/server';
 
 jest.useFakeTimers({ now: Date.parse('2027-01-20T09:00:00Z') });
 jest.mock('@/services/device/DateTimeInput', () => 'DateTimeInput');
@@ -51,6 +54,17 @@ test('a second tap does nothing, on whichever button it lands, and a resend keep
   }
   const [lost, repeat, next] = confirm.mock.calls.map(([, { clientId }]) => clientId);
   expect([repeat === lost, next === lost, start.mock.calls.length]).toEqual([true, false, 0]);
+});
+
+test.each([
+  ['change', () => sendJson('DELETE', '/loads/one'), /may have been done.*check/],
+  ['download', () => getJson('/readings/round'), /Check your internet connection/],
+])('a one-tap %s with no answer says whether it may have happened', async (_kind, run, advice) => {
+  server.answersToLose = 1;
+  render(<Action label="Go" run={run} />);
+  await press('Go');
+  await pass(700);
+  expect(useFeedback.getState().toast.text).toMatch(advice);
 });
 
 test.each(['20277-01-25', '2207-01-25', '0027-01-25'])(

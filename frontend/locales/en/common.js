@@ -81,6 +81,7 @@ export default {
   chart: { noData: 'No data', showList: 'Show as a list', hideList: 'Hide the list' },
   failures: {
     offline: 'The server can’t be reached. Check your internet connection and try again.',
+    unconfirmed: 'The server can’t be reached. This may have been done, so check before you try again.',
     400: 'Something is filled in wrongly. Check it and try again.',
     401: 'Sign in again to continue.',
     403: 'You don’t have access to this.',

@@ -28,6 +28,8 @@ export default {
   errors: {
     not_mobile: 'No text is sent to this number. Enter a Russian mobile number, or contact the association.',
     wrong_code: 'Wrong code. Attempts left: {{attemptsLeft}}.',
+    code_maybe_used:
+      'The lost connection may have used this code up. If you typed it right, ask for a new one.',
     code_expired: 'This code no longer works. Ask for a new one.',
     too_many_codes: 'Too many codes have been requested. Try again later, or contact the association.',
     sms_failed: 'The text message could not be sent. Try again, or contact the association.',

@@ -31,7 +31,14 @@ export async function sendCode(phone) {
 /** For a code that came earlier, or that the association read out. */
 export const skipSending = (phone) => noteAttempt({ ...NO_ATTEMPT, phone });
 
+// A code works once, so the server calls a right one wrong if only the answer to its first try was lost.
+let unansweredCode;
+
 export async function enterCode(phone, code) {
-  await signInWithCode(phone, code).catch((error) => refuse(phone, error));
+  await signInWithCode(phone, code).catch((error) => {
+    if (error.offline) unansweredCode = code;
+    if (error.code === 'wrong_code' && code === unansweredCode) error.code = 'code_maybe_used';
+    refuse(phone, error);
+  });
   await forgetAttempt();
 }

@@ -4,7 +4,7 @@ import { useConnection } from '@/stores/connection';
 import { isTemporary } from '../delivery/request-error';
 import { loadEndedTokens, saveEndedTokens } from '../device/ended-tokens';
 import { onNetworkChange } from '../device/network';
-import { bearer, http } from '../http';
+import { apartFromSession, http } from '../http';
 
 const RETRY_MS = 15 * SECOND_MS;
 
@@ -25,8 +25,7 @@ function retryWhenConnected() {
 }
 
 async function revoke(token) {
-  // The empty `token` keeps the call apart from whoever is signed in now.
-  await http.post('/auth/sign-out', undefined, { token: '', headers: bearer(token) }).catch((error) => {
+  await http.post('/auth/sign-out', undefined, apartFromSession(token)).catch((error) => {
     if (error.status !== 401 && isTemporary(error)) throw error;
   });
   await changeList((tokens) => tokens.filter((other) => other !== token));

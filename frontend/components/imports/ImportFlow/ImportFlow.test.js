@@ -4,6 +4,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { signOut, signInWithCode } from '@/services/auth';
 import { chooseLanguage, startLanguage } from '@/services/i18n';
+import { setOnline } from '@/stores/connection';
+import { useFeedback } from '@/stores/feedback';
 import { pass } from '@/testing/app';
 import { folderUri, phone } from '@/testing/phone';
 import { addAccount, server } from '@/testing/server';
@@ -65,6 +67,19 @@ test('a picked file is previewed, survives a cancelled second pick, and is sent 
     { name: 'register.csv', dryRun: true },
     { name: 'register.csv', version: 'seen', clientId: expect.any(String) },
   ]);
+});
+
+test('after a lost answer the screen does not say that nothing is stored, and a retry clears the failure', async () => {
+  await choose(300);
+  server.answersToLose = 1;
+  await press('Import 2 apartments');
+  expect(screen.getByText('The import was not confirmed')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing is stored yet.')).toBeNull();
+
+  act(() => setOnline(true));
+  await press('Import 2 apartments');
+  expect(screen.getByText('The register is imported')).toBeOnTheScreen();
+  expect(useFeedback.getState().toast).toBeNull();
 });
 
 test('a file over the limit is refused without being sent', async () => {

@@ -8,8 +8,10 @@ import { problemText } from '@/services/imports';
 import Changes from './Changes';
 import Summary from './Summary';
 
-function Verdict({ kind, flow: { report, isDone, toStore }, hasProblems }) {
+function Verdict({ kind, flow: { report, isDone, toStore, failure }, hasProblems }) {
   const { t } = useTranslation('imports');
+  // The file may be stored by now, whatever its preview said.
+  if (failure?.step === 'confirm') return null;
   if (isDone && hasProblems)
     return <Notice tone="warning" title={t(`${kind}.done`)} text={t('doneWithProblems')} />;
   if (isDone) return <Notice tone="brand" title={t(`${kind}.done`)} text={t(`${kind}.doneText`)} />;

@@ -7,6 +7,7 @@ import { errorText } from '@/services/format';
 import { useDrafts } from '@/stores/drafts';
 import { confirm } from '@/stores/feedback';
 import { useEdits } from './forms/useEdits';
+import { useReleasedTry } from './forms/useReleasedTry';
 import { useTurn } from './forms/useTurn';
 
 const ALL_READABLE = {};
@@ -21,6 +22,8 @@ const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
  * - `question(values)` may give what to `confirm` first.
  * - `submit(values, { clientId, version, edited, upload })` makes the call. It may run again for the same try.
  * - `amend(result, values, { clientId, upload, earlier })` turns what an earlier try made into these values.
+ * - `fieldOfError` maps a refusal's code to its field, or is a function that gives `{ field, text }` for a refusal.
+ * - `fromReleased(fields)` gives the values behind what release 1.0 sent, where the two differ.
  * - With `direct`, or without a `draftKey`, tries are not tracked: for the outbox and for signing in.
  */
 export function useServerForm({
@@ -36,6 +39,7 @@ export function useServerForm({
   direct = !draftKey,
   namespace,
   fieldOfError = {},
+  fromReleased,
   onSaved,
   onRefused,
 }) {
@@ -48,12 +52,13 @@ export function useServerForm({
   const [outrun, setOutrun] = useState(null);
   const [unreadable, setUnreadable] = useState(ALL_READABLE);
   const turn = useTurn();
+  const cast = (values) => (schema ? schema.cast(values, { assert: false }) : values);
   const form = useFormik({
     initialValues: { ...saved, ...edits },
     validationSchema: schema,
     validate: (values) => ({ ...validate?.(values), ...unreadable }),
     // Formik checks the values; `whenValid` sends them.
-    onSubmit: async (values) => ({ values: schema ? schema.cast(values) : values }),
+    onSubmit: async (values) => ({ values: cast(values) }),
   });
 
   // Fields that were not edited follow the server. Formik's own reinitialising would also hide the errors.
@@ -87,11 +92,12 @@ export function useServerForm({
   }
 
   function fail(error) {
-    const field = fieldOfError[error.code];
+    const { field, text = errorText(error, namespace) } =
+      typeof fieldOfError === 'function' ? fieldOfError(error) : { field: fieldOfError[error.code] };
     if (error.code === 'moved_on') {
       setOutrun({ from: version, version: error.details.version });
       refresh([]);
-    } else if (field) form.setFieldError(field, errorText(error, namespace));
+    } else if (field) form.setFieldError(field, text);
     else form.setStatus(error);
     onRefused?.(error);
   }
@@ -104,13 +110,24 @@ export function useServerForm({
       if (checked && (!asked || (await confirm(asked)))) await work(checked.values).catch(fail);
     });
 
-  async function send(values, from, alsoEdited = []) {
-    const touched = Object.keys(edits).filter((name) => differ(edits[name], saved[name]));
+  function tryOf(values, typed, from, alsoEdited = []) {
+    const touched = Object.keys(typed).filter((name) => differ(typed[name], saved[name]));
     const content = { values, version: from, edited: [...new Set([...touched, ...alsoEdited])] };
-    const call = ({ values: sent, ...rest }, tools) => submit(sent, { ...rest, ...tools });
-    if (direct) return finish(await call(content));
     // The user's own stored edit changes `saved`, and must not make the resend look like another.
-    const outcome = await sendOnce(draftKey, { content, typed: from === undefined ? values : edits }, call);
+    return { content, typed: from === undefined ? values : typed };
+  }
+
+  useReleasedTry(
+    draftKey,
+    (typed) => tryOf(cast({ ...saved, ...typed }), typed, start.version),
+    fromReleased,
+  );
+
+  async function send(values, from, alsoEdited) {
+    const thisTry = tryOf(values, edits, from, alsoEdited);
+    const call = ({ values: sent, ...rest }, tools) => submit(sent, { ...rest, ...tools });
+    if (direct) return finish(await call(thisTry.content));
+    const outcome = await sendOnce(draftKey, thisTry, call);
     return outcome.earlier ? setEarlier(outcome.earlier) : finish(outcome.result);
   }
 

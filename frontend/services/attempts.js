@@ -11,16 +11,24 @@ export const attemptKey = (draftKey) => `${draftKey}:unanswered`;
 export const forgetAttempt = (draftKey) =>
   saveDraft(useSession.getState().userId, attemptKey(draftKey), undefined);
 
+export const attemptOf = ({ content, typed = content, clientId = newId() }, fileKeys = {}) => ({
+  clientId,
+  fingerprint: JSON.stringify(typed),
+  content,
+  fileKeys,
+});
+
 /**
  * The one resend policy. Calls `send(content, { clientId, upload })` and gives `{ result }`. A try that gets no
  * answer is kept, across restarts too, and repeated as it was while the user has `typed` the same. Once they have
  * typed something else, it gives `{ earlier: { content, result } }` if that try was stored, and sends nothing new.
  */
-export async function sendOnce(draftKey, { content, typed = content }, send) {
+export async function sendOnce(draftKey, thisTry, send) {
   const { userId } = useSession.getState();
   const key = attemptKey(draftKey);
-  const fingerprint = JSON.stringify(typed);
   let attempt = useDrafts.getState()[key];
+  const fresh = attemptOf(thisTry, attempt?.fileKeys);
+  const { fingerprint } = fresh;
 
   function keep(next) {
     attempt = next;
@@ -39,9 +47,7 @@ export async function sendOnce(draftKey, { content, typed = content }, send) {
     return (await sendJson('POST', '/attempts/close', { clientId: attempt.clientId })).stored;
   }
 
-  if (!attempt || !(await canBeRepeated())) {
-    await keep({ clientId: newId(), fingerprint, content, fileKeys: attempt?.fileKeys ?? {} });
-  }
+  if (!attempt || !(await canBeRepeated())) await keep(fresh);
   try {
     const result = await send(attempt.content, { clientId: attempt.clientId, upload });
     if (attempt.fingerprint !== fingerprint) return { earlier: { content: attempt.content, result } };

@@ -6,15 +6,16 @@ import { forgetAttempt, sendOnce } from '@/services/attempts';
 import { sendStaffReading, typedNow } from '@/services/meters/staff';
 import { useReadingDay } from './usePeriods';
 
-/** Gives the stored `value`, or the `earlier` one that a try with no answer had stored in its place. */
-async function sendLine(meter, { text, enteredAt, generation = meter.device.generation }) {
+/** Gives the stored `reading`, or the `earlier` one that a try with no answer had stored in its place. */
+async function sendLine(meter, { text, enteredAt, generation = meter.device.generation, clientId }) {
   const key = `phoned:${meter.id}:${meter.period}`;
   const { result, earlier } = await sendOnce(
     key,
-    { content: { value: text, enteredAt, generation }, typed: text },
-    (content, { clientId }) => sendStaffReading(meter, { ...content, clientId }),
+    // Only text typed in release 1.0 has an id of its own.
+    { content: { value: text, enteredAt, generation }, typed: text, clientId },
+    (content, attempt) => sendStaffReading(meter, { ...content, clientId: attempt.clientId }),
   );
-  if (result) return { value: result.value };
+  if (result) return { reading: result };
   await forgetAttempt(key);
   return { earlier: earlier.result.value };
 }
@@ -47,14 +48,14 @@ export function usePhonedReadings(meters) {
 
   async function send(meter, entry) {
     setState(meter.id, { stage: 'saving' });
-    const { value, ...stop } = await sendLine(meter, entry).catch((error) => ({ error }));
-    if (!value) {
+    const { reading, ...stop } = await sendLine(meter, entry).catch((error) => ({ error }));
+    if (!reading) {
       sending.current.delete(meter.id);
       setState(meter.id, { stage: 'checked', ...stop });
       return false;
     }
     setTyped((old) => ({ ...old, [meter.id]: undefined }));
-    setState(meter.id, { stage: 'saved', value });
+    setState(meter.id, { stage: 'saved', reading });
     savedIds.current.add(meter.id);
     return true;
   }

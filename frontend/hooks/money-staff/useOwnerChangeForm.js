@@ -7,6 +7,7 @@ import { limitedText, phoneText } from '@/hooks/field-rules';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useToday } from '@/hooks/useToday';
 import { formatMonth } from '@/services/format';
+import { refusalText } from '@/services/meters/words';
 import { changeOwner } from '@/services/money/staff';
 import { showToast } from '@/stores/feedback';
 
@@ -50,7 +51,11 @@ export function useOwnerChangeForm({ apartment, meters, onDone }) {
       destructive: true,
     }),
     namespace: 'moneyStaff',
-    fieldOfError: { invalid_phone: 'phone' },
+    fieldOfError(error) {
+      const meter = meters.find(({ id }) => id === error.details?.meterId);
+      if (meter) return { field: readingField(meter), text: refusalText(error, meter) };
+      return { field: error.code === 'invalid_phone' && 'phone' };
+    },
     submit: ({ phone, name, fromMonth, accountNo, ...values }, { clientId }) =>
       changeOwner(apartment.id, {
         clientId,

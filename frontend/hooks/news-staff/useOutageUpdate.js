@@ -67,6 +67,12 @@ export function useOutageUpdate(post, onSaved) {
         restored: values.type === 'restored',
         notify: values.notify,
       }),
+    fromReleased: ({ text, endsAt, restored, notify }) => ({
+      type: restored ? 'restored' : endsAt ? 'newEnd' : 'note',
+      text,
+      notify,
+      ...(endsAt && { endsAt: momentOf(endsAt) }),
+    }),
     onSaved,
   });
 }

@@ -6,7 +6,6 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { openRequest, withdrawRequest } from '@/services/requests';
 import { afterSlotRefusal, NO_SLOT } from '@/services/requests/slots';
 import { categoryName, slotText } from '@/services/requests/words';
-import { useReleasedTry } from './useReleasedTry';
 
 /** With `asStaff`, the request is opened on the apartment's behalf, and may start from a chat `message`. */
 export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
@@ -46,6 +45,5 @@ export function useRequestForm({ apartmentId, asStaff, message }, onSaved) {
     onSaved,
     onRefused: (error) => afterSlotRefusal(error, () => form.change({ slot: null })),
   });
-  useReleasedTry(draftKey, () => schema.cast(form.values, { assert: false }));
   return form;
 }

@@ -37,7 +37,8 @@ const change = (method, url, data) => sendJson(method, url, data).finally(refres
 
 /** The next form must start from the version that this one made, before any refetch. */
 function remember(post) {
-  updateCached(newsKeys.reach(post.id), (reach) => ({ ...reach, post }));
+  // A repeat of a try from release 1.0 gets that release's answer, which has too few fields to be drawn.
+  if (post.version) updateCached(newsKeys.reach(post.id), (reach) => ({ ...reach, post }));
   refresh(newsKeys.post(post.id));
   return post;
 }

@@ -10,8 +10,9 @@ import { amountText, dialText, lookOf, refusalText, unitOf } from '@/services/me
 
 function pillOf({ meter, state }, t) {
   if (state.stage === 'saving') return { tone: 'info', label: t('phoned.saving') };
-  const value = state.stage === 'saved' ? state.value : meter.current?.value;
-  const key = state.stage === 'saved' ? 'phoned.saved' : 'phoned.already';
+  const isOwn = state.stage === 'saved' && !(meter.current?.createdAt > state.reading.createdAt);
+  const value = (isOwn ? state.reading : meter.current)?.value;
+  const key = isOwn ? 'phoned.saved' : 'phoned.already';
   return value && { tone: 'brand', icon: 'checkmark', label: t(key, { value: dialText(value, meter) }) };
 }
 

@@ -11,15 +11,12 @@ import Text from '@/components/ui/Text';
 import { useApartmentMeters } from '@/hooks/meters-staff/useApartmentMeters';
 import { readingField, useOwnerChangeForm } from '@/hooks/money-staff/useOwnerChangeForm';
 import { useToday } from '@/hooks/useToday';
-import { meterLabel, refusalText, valueText } from '@/services/meters/words';
+import { meterLabel, valueText } from '@/services/meters/words';
 
 function Fields({ apartment, meters, onDone }) {
   const { t } = useTranslation('moneyStaff');
   const today = useToday();
   const form = useOwnerChangeForm({ apartment, meters, onDone });
-  const refused = meters.find(({ id }) => id === form.status?.details?.meterId);
-  const errorOf = (meter) =>
-    meter === refused ? refusalText(form.status, meter) : form.errorOf(readingField(meter));
   return (
     <>
       <Text tone="secondary">{t('owner.about')}</Text>
@@ -42,14 +39,9 @@ function Fields({ apartment, meters, onDone }) {
           name={readingField(meter)}
           label={meterLabel(meter, meters)}
           hint={t('owner.lastValue', { value: valueText(meter.lastValue, meter) })}
-          error={errorOf(meter)}
         />
       ))}
-      {/* A refused reading is explained beside its field. */}
-      <FormActions
-        form={refused ? { ...form, status: undefined, isValid: false } : form}
-        label={t('owner.submit')}
-      />
+      <FormActions form={form} label={t('owner.submit')} />
     </>
   );
 }

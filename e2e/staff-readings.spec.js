@@ -99,6 +99,7 @@ test('after closing, late readings are decided, the paper box is typed in, and t
   await press(dialog(page), 'Accept');
   await expect(group(page, 'Apartment 1')).toBeHidden();
   await press(group(page, 'Apartment 2'), 'Decline');
+  await expect(dialog(page)).toContainText(/Decline the reading \d+\.\d+\?/);
   await press(dialog(page), 'Decline');
   await expect(page.getByText('No late readings are waiting')).toBeVisible();
 

@@ -21,7 +21,7 @@ test('the board and the card draw a kind, a source and a hint that this release 
     </QueryClientProvider>,
   );
   expect(screen.getByText('Other')).toBeTruthy();
-  expect(screen.getByText(/^120\.500 → 125\.000 · Other/)).toBeTruthy();
+  expect(screen.getByText('120.500 → 125.000 · Other')).toBeTruthy();
   expect(screen.getByText(/^January: 4\.5/)).toBeTruthy();
   expect(screen.queryByText(/steam|radio|magnet|undefined/)).toBeNull();
 });

@@ -40,7 +40,7 @@ export default function ReadingToReview({ kind, meter, name, onCorrect }) {
     namespace: 'metersStaff',
     question: () =>
       isWaiting && {
-        title: t('late.dismissTitle'),
+        title: t('late.dismissTitle', { value }),
         message: t('late.dismissText'),
         confirmLabel: t('late.dismiss'),
       },

@@ -24,8 +24,8 @@ function Reminder({ withApp, unreachable, toText, remindedAt, allowedAt, texts, 
     async run(fields, { clientId }) {
       const sent = await remindMissing({ ...fields, clientId });
       onSent();
-      const inApp = (sent.reminded > 0 || !fields.byText) && t('remind.done', sent);
-      return [inApp, fields.byText && t('remind.queued', sent)].filter(Boolean).join('. ');
+      const done = [sent.reminded > 0 && t('remind.done', sent), sent.texts > 0 && t('remind.queued', sent)];
+      return done.filter(Boolean).join('. ') || t('remind.nobody');
     },
   });
   const lines = [

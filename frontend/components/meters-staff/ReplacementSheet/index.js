@@ -25,11 +25,12 @@ const FIELD_OF_ERROR = {
 const bothValues = (t) => ({ finalValue: dialValue(t), firstValue: dialValue(t) });
 
 const recording = (t, meter) => ({
-  draftKey: `replacement:${meter.id}`,
+  draftKey: ['replacement', meter.id, meter.generation].filter(Boolean).join(':'),
   saved: { finalValue: '', firstValue: '', serial: '', ...deviceValues({ ...meter, verifyBy: null }) },
   version: meter.version,
   fields: { ...bothValues(t), serial: requiredText(t, METER_LIMITS.serial) },
-  send: (fields) => replaceMeter(meter, { ...fields, verifyBy: fields.verifyBy || null }),
+  send: (fields) =>
+    replaceMeter(meter, { ...fields, generation: meter.generation, verifyBy: fields.verifyBy || null }),
 });
 
 const mending = (t, meter, replacement) => ({
@@ -43,8 +44,11 @@ const mending = (t, meter, replacement) => ({
 });
 
 /** Records a replacement, or mends the two values of the one given. */
-export default function ReplacementSheet({ meter, name, replacement, onClose }) {
+export default function ReplacementSheet({ meter: live, name, replacement, onClose }) {
   const { t } = useTranslation('metersStaff');
+  // Taken for the next device's, the old one's final value would count its whole life as one month's use.
+  const [opened] = useState(live);
+  const meter = live.generation === opened.generation ? live : opened;
   const { coming } = usePeriods();
   const { send, ...kind } = replacement ? mending(t, meter, replacement) : recording(t, meter);
   // The server names a reading that the list doesn't show.

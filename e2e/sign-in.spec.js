@@ -97,6 +97,15 @@ test('Code entry with no number behind it leads to the one Phone entry', async (
   }
 });
 
+test('another number can be given after Code entry was reloaded', async ({ building, openApp }) => {
+  const page = await openApp(null);
+  await askForCode(page, await linkedPhone(building));
+  await page.reload();
+  await press(page, 'Change the number');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(page.locator('input[autocomplete="tel"]')).toHaveCount(1);
+});
+
 test('a new code can be asked for only after the timer', async ({ building, openApp }) => {
   const phone = await linkedPhone(building);
   const page = await openApp(null);

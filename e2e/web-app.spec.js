@@ -25,6 +25,27 @@ test('Chromium reports the app installable', async ({ building }, testInfo) => {
   }
 });
 
+test('the first screen’s files are fetched once, and before the main script is whole', async ({
+  building,
+  openApp,
+}) => {
+  const html = await (await fetch(`${building.url}/app/`)).text();
+  const lastPart = html.match(/entry-\w+\.js/g).at(-1);
+  for (const [part, person] of Object.entries({ 'sign-in': null, home: await building.addResident() })) {
+    const page = await openApp(person, { path: '/../health', serviceWorkers: 'block' });
+    const fetched = () => page.network.requests.flatMap((line) => line.match(/(?<=shared-).+(?=-)/) ?? []);
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    await page.route(`**/${lastPart}`, (route) => held.then(() => route.continue()));
+    await page.goto('/app/', { waitUntil: 'commit' });
+    await expect.poll(fetched).toEqual([part]);
+
+    release();
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    expect(fetched()).toEqual([part]);
+  }
+});
+
 test('a phone’s browser is told how to install the app, and is asked to keep its storage', async ({
   building,
   openApp,

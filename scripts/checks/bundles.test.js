@@ -16,8 +16,8 @@ const named = (...names) =>
     return file ?? assert.fail(`The build has no file named ${name}`);
   });
 const forSignIn = read('index.html')
-  .match(/shared-code:sign-in" content="[^"]+/)[0]
-  .match(/(?<=\/app\/)\S+/g);
+  .match(/id="shared-code:sign-in".+?<\/template>/)[0]
+  .match(/(?<=href="\/app\/)[^"]+/g);
 const firstLoad = [
   ...pageScripts,
   ...named('shared-home', 'session-sync', 'home-screen', 'http-library', 'ru', 'en'),

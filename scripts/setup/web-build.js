@@ -7,7 +7,7 @@ import { runExpo } from './expo.js';
 import { filesIn } from './files.js';
 import { ROOT, WEB_BUILD } from './paths.js';
 import { run } from './programs.js';
-import { halveEntry } from './web/entry.js';
+import { splitEntry } from './web/entry.js';
 import { addFonts } from './web/fonts.js';
 import { SHARED_SCRIPT_TAG, splitSharedCode } from './web/shared-code.js';
 
@@ -25,7 +25,7 @@ async function finishPage() {
   const exported = await readFile(file, 'utf8');
   const fonts = await addFonts();
   const tags = [...(await splitSharedCode(exported, fonts)), fonts.tag];
-  const page = await halveEntry(exported);
+  const page = await splitEntry(exported);
   await writeFile(file, page.replace(SHARED_SCRIPT_TAG, '').replace('</head>', `${tags.join('')}</head>`));
 }
 

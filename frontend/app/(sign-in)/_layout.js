@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 
-export const unstable_settings = { anchor: 'phone' };
-
+// No `anchor`: with one, the router loads the collation tables at every start, to compare two route names.
 export default function SignInLayout() {
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -15,7 +15,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 const backToPhone = () => router.dismissTo('/phone');
 
-// A redirect would put a second Phone entry on top of the one that lies under this screen.
+// A redirect would put a second Phone entry on top of the one that may lie under this screen.
 function BackToPhone() {
   useFocusEffect(backToPhone);
   return null;

@@ -2,7 +2,7 @@
 const CACHE_BYTES = 2_800_000;
 const ROW_BYTES = 1_500_000;
 
-export const byteLength = (text) => new TextEncoder().encode(text).length;
+const byteLength = (text) => new TextEncoder().encode(text).length;
 
 function withoutLastPage(data) {
   if (!(data.pages?.length > 1)) return null;
@@ -24,6 +24,8 @@ export function chooseRows(rows) {
   return [...rows]
     .sort((a, b) => b.priority - a.priority || b.updatedAt - a.updatedAt)
     .filter((row) => {
+      // A restored row is measured only now, so that the start doesn't wait for it.
+      row.bytes ??= byteLength(row.text);
       if (row.bytes > room) return false;
       room -= row.bytes;
       return true;

@@ -3,7 +3,7 @@ import { useConnection } from '@/stores/connection';
 import { newId } from '../device/ids';
 import { storage } from '../device/storage';
 import { entriesUnder, keysUnder, removeKeys, removeUnder, writeJson } from '../storage';
-import { byteLength, chooseRows, serializeRow } from './budget';
+import { chooseRows, serializeRow } from './budget';
 import { isWithdrawn, keptOffline, queryClient } from './client';
 import { isOutdated, markOutdated } from './freshness';
 
@@ -99,8 +99,7 @@ function restoreRow(cache, key, text, fresh) {
   const query = queryCache.build(queryClient, { queryKey, ...keptOffline(priority) });
   queryClient.setQueryData(queryKey, data, { updatedAt });
   if (!fresh.includes(stamp)) markOutdated(query);
-  const bytes = byteLength(text);
-  const row = { key, query, data: query.state.data, priority, stamp, updatedAt, text, bytes };
+  const row = { key, query, data: query.state.data, priority, stamp, updatedAt, text };
   cache.rows.set(query, row);
   cache.stored.set(key, row);
 }

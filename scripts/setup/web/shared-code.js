@@ -13,6 +13,9 @@ const isShared = isNamed('__common');
 /** Expo's tag for the one file into which it puts all that two lazy files share. */
 export const SHARED_SCRIPT_TAG = /<script src="[^"]+\/__common-\w+\.js" defer><\/script>/;
 
+const preloadTag = (address) =>
+  `<link rel="preload" href="${address}" as=${address.endsWith('.woff2') ? '"font" crossorigin' : '"script"'}>`;
+
 /** A Metro bundle is a list of calls that each define one module. */
 async function modulesIn(file) {
   const modules = [];
@@ -76,6 +79,7 @@ export async function splitSharedCode(page, fonts) {
   };
   await rm(join(WEB_BUILD, SCRIPTS, lazyFiles.find(isShared)));
   return Object.entries(parts).map(
-    ([name, addresses]) => `<meta name="shared-code:${name}" content="${addresses.join(' ')}">`,
+    ([name, addresses]) =>
+      `<template id="shared-code:${name}" data-src="${addresses[0]}">${addresses.map(preloadTag).join('')}</template>`,
   );
 }

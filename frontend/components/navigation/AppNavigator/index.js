@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import UpdateNeeded from '@/components/navigation/UpdateNeeded';
 import QueryState from '@/components/ui/QueryState';
 import Screen from '@/components/ui/Screen';
@@ -26,7 +26,8 @@ export default function AppNavigator() {
   const ready = access !== 'loading';
   const admitted = access === 'resident' || access === 'staff';
 
-  useEffect(() => {
+  // Later than this, the first screen's first frame would be drawn under the splash.
+  useLayoutEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
 

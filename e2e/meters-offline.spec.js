@@ -1,5 +1,5 @@
 import { APP_BUILD } from '@ras/rules/release';
-import { expect, signInThroughScreens, test } from './support/index.js';
+import { expect, signInThroughScreens, test, workerReady } from './support/index.js';
 import { press, shown } from './support/locators.js';
 import {
   FOUR_METERS,
@@ -16,14 +16,14 @@ const API = ({ pathname }) => !pathname.startsWith('/app/');
 const storedOf = async (meter) =>
   (await meter.readings()).map(({ value, photoKey }) => [value, Boolean(photoKey)]);
 
+const keepsMeters = (page) =>
+  page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('"meters"]')));
+
 /** Starts once with a connection on Home, then cold on Meters with none. */
 async function openInCloset(openApp, resident) {
   const page = await openApp(resident);
-  await page.waitForFunction(
-    () =>
-      navigator.serviceWorker.controller &&
-      Object.keys(localStorage).some((key) => key.includes('"meters"]')),
-  );
+  await workerReady(page);
+  await keepsMeters(page);
   await page.network.goOffline();
   await page.visit('/meters');
   await page.getByRole('button', { name: 'Enter readings' }).click();
@@ -83,6 +83,7 @@ test('a proxy that answers 200 in the server’s place loses no reading and brea
   const { resident, meter } = await addHousehold(building);
   const page = await openApp(resident, { path: meter.path });
   await expect(dial(page)).toBeEditable();
+  await keepsMeters(page);
   // The server's own answer to /health lets the reading set out.
   await page.route(
     (url) => API(url) && url.pathname !== '/health',

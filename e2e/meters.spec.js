@@ -161,7 +161,9 @@ test('a questioned value can be kept, and then corrected with its photo staying 
   await press(page, 'Delete the sent photo');
   await press(page.getByRole('dialog'), 'Delete');
   await expect(page.getByRole('button', { name: /The photo that was sent/ })).toBeHidden();
-  expect((await meter.listed()).current).toMatchObject({ value: '125.000', photoKey: null });
+  await expect
+    .poll(async () => (await meter.listed()).current)
+    .toMatchObject({ value: '125.000', photoKey: null });
 });
 
 test('when two values are swapped, each photo follows its value, whoever took it', async ({
@@ -186,7 +188,9 @@ test('when two values are swapped, each photo follows its value, whoever took it
     .poll(async () => (await hot.listed()).current)
     .toMatchObject({ value: '23.400', photoKey: expect.any(String) });
   expect((await hot.listed()).current.photoKey).not.toBe(key);
-  expect((await cold.listed()).current).toMatchObject({ value: '69.500', photoKey: key });
+  await expect
+    .poll(async () => (await cold.listed()).current)
+    .toMatchObject({ value: '69.500', photoKey: key });
 });
 
 test('a draft and its photo survive a restart beside the accepted value, and a later photo makes no second reading', async ({

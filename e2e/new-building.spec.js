@@ -84,7 +84,7 @@ test('an empty server, `ras add-manager` and an Excel-saved register lead to the
   await signInThroughScreens(home, building, RESIDENT);
   await home.getByRole('tab', { name: /Meters/ }).click();
   await meterCard(home, 'Cold water').click();
-  await expect(home.getByText(/^88\.25/).last()).toBeVisible();
+  await expect(shown(home, 'Last reading, 21 December 2026').locator('+ *')).toHaveText('88.250 m³');
   await enterReading(home, '92');
   await expect(shown(home, 'Accepted').first()).toBeVisible();
   await expect(office.getByText('Yet to sign in: 1')).toBeVisible();

@@ -83,6 +83,6 @@ test('a manager adds a meter, edits it, replaces it, mends that, and takes it ou
 
   await press(meter, 'Details');
   await press(page, 'Take out of use');
-  await page.getByRole('button', { name: 'Take out of use' }).last().click();
+  await press(dialog(page).filter({ hasText: 'Take this meter out of use?' }), 'Take out of use');
   await expect(page.getByText(/^No meters yet/)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { apartmentKey, parseApartmentNumber, premisesOf } from './apartment.js';
+import { idsOf } from './lists.js';
 
 // `apartments` are the building's, as `{ id, number }`, in the order in which people count.
 
@@ -39,7 +40,7 @@ export function readApartmentList(text, apartments) {
     if (found.length === 0) unknown.push(part);
     found.forEach(({ id }) => chosen.add(id));
   }
-  return { ids: apartments.map(({ id }) => id).filter((id) => chosen.has(id)), unknown };
+  return { ids: idsOf(apartments).filter((id) => chosen.has(id)), unknown };
 }
 
 /** The shortest plain text that `readApartmentList` reads as these apartments and no others. */

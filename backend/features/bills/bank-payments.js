@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { accountKey } from '@ras/rules/apartment';
+import { idsOf } from '@ras/rules/lists';
 import { findRow, insertMany } from '../../platform/database/queries.js';
 import { selectPage } from '../../platform/paging.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
@@ -90,11 +91,7 @@ export async function loadBankPayments(db, payments, { load, today }) {
   const found = await db
     .selectFrom('bankPayments')
     .select(['id', 'apartmentId'])
-    .where(
-      'id',
-      'in',
-      rows.map(({ id }) => id),
-    )
+    .where('id', 'in', idsOf(rows))
     .execute();
   for (const { id, apartmentId } of found) load.stored.set(id, apartmentId);
 

@@ -1,5 +1,5 @@
 import { overdueKopOf } from '@ras/rules/bill';
-import { sumOf } from '@ras/rules/lists';
+import { idsOf, sumOf } from '@ras/rules/lists';
 import { createMutex } from '@ras/rules/support/mutex';
 import { Refusal } from '../../platform/refusal.js';
 import { inTurns } from '../../platform/turns.js';
@@ -59,7 +59,7 @@ export function watchDebts({ db, feed }) {
       .select(['id', 'number', 'accountNo'])
       .orderBy('sortKey')
       .execute();
-    const unsettled = apartments.map(({ id }) => id).filter((id) => !kept.has(id));
+    const unsettled = idsOf(apartments).filter((id) => !kept.has(id));
     for await (const some of inTurns(unsettled, APARTMENTS_AT_ONCE)) {
       for (const [id, owners] of await ledgersOf(db, some, now))
         kept.set(id, owners.filter(({ dueKop }) => dueKop > 0).map(debtorOf));

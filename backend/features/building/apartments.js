@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apartmentKey, apartmentSortKey, parseApartmentNumber, parseArea } from '@ras/rules/apartment';
+import { idsOf } from '@ras/rules/lists';
 import { accessChanged } from '../../platform/access/viewers.js';
 import { findRow, insertMany } from '../../platform/database/queries.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
@@ -43,7 +44,7 @@ export async function updateApartments(tx, apartments) {
   if (apartments.length === 0) return;
   for (const { id, ...fields } of apartments)
     await tx.updateTable('apartments').set(fields).where('id', '=', id).execute();
-  const ids = apartments.map(({ id }) => id);
+  const ids = idsOf(apartments);
   const residents = await activeLinks(tx)
     .select('userId')
     .distinct()

@@ -1,5 +1,5 @@
 import { PREMISES_KINDS, accountKey, apartmentKey, keyStartOf, premisesKindIn } from '@ras/rules/apartment';
-import { groupBy } from '@ras/rules/lists';
+import { groupBy, idsOf } from '@ras/rules/lists';
 import { parsePhone } from '@ras/rules/phone';
 import { foldText } from '@ras/rules/text';
 import { selectPage } from '../../platform/paging.js';
@@ -10,10 +10,7 @@ export const versionOfApartment = ({ number, entrance, areaM2, accountNo }) =>
   versionOf(number, entrance, areaM2, accountNo);
 
 async function withResidents(db, rows) {
-  const links = await linksOfApartments(
-    db,
-    rows.map(({ id }) => id),
-  );
+  const links = await linksOfApartments(db, idsOf(rows));
   const linksOf = groupBy(
     links.filter((link) => link.active),
     'apartmentId',

@@ -1,5 +1,5 @@
 import { apartmentKey } from '@ras/rules/apartment';
-import { groupBy } from '@ras/rules/lists';
+import { groupBy, idsOf } from '@ras/rules/lists';
 import { LRUCache } from 'lru-cache';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { activeLinks } from '../building/api.js';
@@ -14,7 +14,7 @@ async function presentApartments(db, viewer, apartments, { period, exported }) {
   const sheet = await sheetOf(db, apartments, period);
   const shown = sheet.flatMap(({ lines }) => lines.flatMap((line) => entriesShown(line, period)));
   const phones = await phonesOf(db, shown);
-  const ids = apartments.map(({ id }) => id);
+  const ids = idsOf(apartments);
   const links = await activeLinks(db)
     .select(['apartmentId', 'phone'])
     .where('apartmentId', 'in', ids)

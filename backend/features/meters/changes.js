@@ -1,4 +1,5 @@
 // What a manager does to a month's value: corrections, and the verdict on a reading.
+import { idsOf } from '@ras/rules/lists';
 import { to } from '../../platform/events/audiences.js';
 import { publish } from '../../platform/events/log.js';
 import { Refusal, notFound } from '../../platform/refusal.js';
@@ -75,7 +76,7 @@ async function triesUpTo(tx, reading) {
     .where('state', '=', 'rejected')
     .where('review', 'is', null)
     .execute();
-  return tries.filter((one) => !isTypedAfter(one, typedAt(reading))).map(({ id }) => id);
+  return idsOf(tries.filter((one) => !isTypedAfter(one, typedAt(reading))));
 }
 
 /** Takes a reading off the board: a suspicious one as right, or a waiting one, with its earlier tries, as not taken. */

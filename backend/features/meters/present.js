@@ -1,3 +1,4 @@
+import { idsOf } from '@ras/rules/lists';
 import { unitOf } from '@ras/rules/meter-kinds';
 import { formatReading } from '@ras/rules/reading';
 import { isStaff } from '@ras/rules/roles';
@@ -27,8 +28,7 @@ export const detailsVersion = ({
   generation,
 }) => versionOf(type, unit, serial, location, wholeDigits, decimalDigits, verifyBy, generation);
 
-export const valuesVersion = ({ opening, entries }) =>
-  versionOf(opening.value, ...entries.map(({ id }) => id));
+export const valuesVersion = ({ opening, entries }) => versionOf(opening.value, ...idsOf(entries));
 
 export const presentDetails = (meter) => ({
   id: meter.id,

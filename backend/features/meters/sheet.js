@@ -1,5 +1,5 @@
 // The building in one period: apartments in order, each with a line for each meter.
-import { groupBy } from '@ras/rules/lists';
+import { groupBy, idsOf } from '@ras/rules/lists';
 import { devicesOf, shownType } from '@ras/rules/meter';
 import { loadPeriod } from './load.js';
 
@@ -34,7 +34,7 @@ const belongs = (line, period) =>
 
 /** `[{ apartment, lines }]` for a few dozen apartments. */
 export async function sheetOf(db, apartments, period) {
-  const ids = apartments.map(({ id }) => id);
+  const ids = idsOf(apartments);
   const loaded = await loadPeriod(db, ids, period);
   const byId = new Map(loaded.map((one) => [one.meter.id, one]));
   const meters = groupBy(

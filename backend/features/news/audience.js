@@ -1,3 +1,4 @@
+import { idsOf } from '@ras/rules/lists';
 import { readApartmentList, writeApartmentList } from '@ras/rules/news-apartments';
 import { CHOSEN_LIMITS } from '@ras/rules/news-input';
 import { Refusal } from '../../platform/refusal.js';
@@ -47,7 +48,7 @@ export const apartmentListOf = async (db, ids) => writeApartmentList(ids, await 
 
 async function checkIds(db, given) {
   const wanted = new Set(given);
-  const ids = (await allApartments(db)).map(({ id }) => id).filter((id) => wanted.has(id));
+  const ids = idsOf(await allApartments(db)).filter((id) => wanted.has(id));
   return { ids, unknown: [...wanted].filter((id) => !ids.includes(id)) };
 }
 

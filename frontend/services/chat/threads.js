@@ -1,3 +1,4 @@
+import { idsOf } from '@ras/rules/lists';
 import { keptOffline, listItems, pagedList, PRIORITY, queryClient, updateCached } from '../cache';
 import { getMe } from '../me';
 import { chatKeys } from './keys';
@@ -36,7 +37,7 @@ export function messagesQuery(thread) {
     ...keptOffline(isOwn ? PRIORITY.normal : PRIORITY.low),
     // An answer that was on its way when a message came must not take that message off the screen.
     async queryFn(context) {
-      const known = new Set(cached().map(({ id }) => id));
+      const known = new Set(idsOf(cached()));
       const page = await list.queryFn(context);
       return context.pageParam
         ? page

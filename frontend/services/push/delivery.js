@@ -1,3 +1,4 @@
+import { idsOf } from '@ras/rules/lists';
 import { dismiss as dismissFeedback, useFeedback } from '@/stores/feedback';
 import { useSession } from '@/stores/session';
 import { storageWithRoom } from '../cache/persistence';
@@ -85,7 +86,7 @@ function raise(notifications, userId) {
     const notification = unseen.length > 1 ? summarise([...inTray, ...unseen]) : unseen[0];
     await show(notification, userId);
     return {
-      raised: [...raised, ...unseen.map(({ id }) => id)].slice(-REMEMBERED_IDS),
+      raised: [...raised, ...idsOf(unseen)].slice(-REMEMBERED_IDS),
       summarised: notification.members ?? summarised,
     };
   });

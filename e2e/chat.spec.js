@@ -154,6 +154,44 @@ test('a manager links a phone from its thread, which is then closed and stays in
   await expect(page.getByText('No messages yet')).toBeVisible();
 });
 
+async function startLinking(building, openApp) {
+  const apartment = await building.addApartment({ number: '7' });
+  const newcomer = await building.signIn();
+  await say(newcomer, { text: 'Я снимаю седьмую' });
+  const desk = await openApp(building.manager, { path: `/staff/inbox/person/${newcomer.id}` });
+  await expect(messages(desk)).toContainText('Я снимаю седьмую');
+  await press(desk, 'Link to an apartment');
+  await button(desk, /^Apartment 7/).click();
+  return { apartment, newcomer, desk };
+}
+
+test('a link form that a colleague got ahead of does not make the tenant an owner', async ({
+  building,
+  openApp,
+}) => {
+  const { apartment, newcomer, desk } = await startLinking(building, openApp);
+  await building.link(apartment, newcomer.phone, 'tenant');
+  await press(desk, 'Link');
+  await press(desk, 'Yes, link');
+  await expect(shown(desk, 'This number is already linked here.')).toBeVisible();
+  expect((await newcomer.get('/me')).apartments).toMatchObject([{ kind: 'tenant' }]);
+});
+
+test('linking leaves the thread open for a message that came behind the sheet', async ({
+  building,
+  openApp,
+}) => {
+  const { newcomer, desk } = await startLinking(building, openApp);
+  await say(newcomer, { text: 'И у меня течёт труба' });
+  await expect(desk.getByText('И у меня течёт труба')).toBeAttached();
+  await press(desk, 'Link');
+  await press(desk, 'Yes, link');
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+  await desk.reload();
+  await expect(button(desk, 'No answer needed')).toBeVisible();
+  expect((await newcomer.get('/me')).apartments).toHaveLength(1);
+});
+
 for (const side of ['resident', 'dispatcher']) {
   test(`a message that comes while the ${side} has scrolled up is marked as new, and read once it is shown`, async ({
     building,

@@ -94,10 +94,17 @@ export const apartmentRoutes = (context) => ({
 
 export const linkRoutes = ({ write, writeOnce }) => ({
   'POST /apartments/:id/residents': {
-    summary: 'Link a phone to an apartment; only staff see the `name`',
+    summary:
+      'Link a phone to an apartment; only staff see the `name`, and `onlyNew` refuses to change a link',
     role: 'manager',
     scope: scope.row('apartments'),
-    body: { ...repeatable, phone: typedPhone, kind: oneOf(RESIDENCY_KINDS), 'name?': text(LIMITS.name) },
+    body: {
+      ...repeatable,
+      phone: typedPhone,
+      kind: oneOf(RESIDENCY_KINDS),
+      'name?': text(LIMITS.name),
+      'onlyNew?': flag,
+    },
     returns: linkAnswer,
     handler: (request) =>
       writeOnce(request, 'new link', (tx) =>

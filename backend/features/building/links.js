@@ -20,6 +20,9 @@ const newResidency = (userId, { apartmentId, kind, name = '', linkedAt = instant
 const only = (query, { apartmentId, userId }) =>
   query.where('userId', '=', userId).where('apartmentId', '=', apartmentId);
 
+const alreadyLinked = () =>
+  new Refusal(409, 'already_linked', 'That phone is linked to this apartment already.');
+
 export const presentLink = ({ apartmentId, userId, phone, name, kind, linkedAt, hasSignedIn }) => ({
   apartmentId,
   userId,
@@ -67,10 +70,11 @@ export async function linksOfApartments(db, apartmentIds) {
 }
 
 /** Linking again changes only the kind, and the name if one is given. A link that was ended starts anew. */
-export async function linkResident(tx, link) {
+export async function linkResident(tx, { onlyNew, ...link }) {
   const user = await userWithPhone(tx, link.phone);
   const residency = newResidency(user.id, link);
   const stored = await only(tx.selectFrom('residencies').selectAll(), residency).executeTakeFirst();
+  if (stored?.active && onlyNew) throw alreadyLinked();
   if (stored?.active) residency.linkedAt = stored.linkedAt;
   residency.name ||= stored?.name ?? '';
   await (
@@ -118,9 +122,7 @@ export async function changeLink(tx, { apartmentId, userId }, { version, ...chan
     await updateLinks(tx, [{ apartmentId, userId, name: link.name, kind: link.kind }]);
     return presentLink(link);
   }
-  if (links.some(({ phone }) => phone === link.phone)) {
-    throw new Refusal(409, 'already_linked', 'That phone is linked to this apartment already.');
-  }
+  if (links.some(({ phone }) => phone === link.phone)) throw alreadyLinked();
   await updateLinks(tx, [{ apartmentId, userId, name: '' }]);
   await endLinks(tx, [stored]);
   return linkResident(tx, link);

@@ -41,6 +41,17 @@ test("staff see and search a link's name, and residents never get it", async (t)
   assert.ok(!JSON.stringify(await (await signIn(phone)).get('/me')).includes('Анна'));
 });
 
+test('`onlyNew` leaves a standing link as it is, and lets an ended one start anew', async (t) => {
+  const { manager, addResident, unlink } = await startBuilding(t);
+  const tenant = await addResident(undefined, { kind: 'tenant' });
+  const url = `/apartments/${tenant.apartment.id}/residents`;
+  const asOwner = { phone: tenant.phone, kind: 'owner', onlyNew: true };
+  await manager.refused('409 already_linked', 'POST', url, asOwner);
+  assert.equal((await tenant.get('/me')).apartments[0].kind, 'tenant');
+  await unlink(tenant.apartment, tenant);
+  assert.equal((await manager.post(url, asOwner)).kind, 'owner');
+});
+
 test('a corrected phone takes over the link, and the wrong one is cut off', async (t) => {
   const { manager, addResident, signIn, newPhone } = await startBuilding(t);
   const stranger = await addResident();

@@ -29,7 +29,7 @@ export function useLinkForm({ apartment, link, phone: knownPhone = '', onSaved }
     describe: ({ phone, name, kind }) => [shown(phone), name, t([`kinds.${kind}`, 'unknownValue'])],
     schema: object({ phone: phoneText(t), name: limitedText(t, LIMITS.name) }),
     namespace: 'building',
-    fieldOfError: { already_linked: 'phone' },
+    fieldOfError: knownPhone ? {} : { already_linked: 'phone' },
     question: ({ phone }) =>
       parsePhone(phone) !== link?.phone && {
         title: t('link.question', namesOf(t, apartment, phone)),
@@ -39,7 +39,7 @@ export function useLinkForm({ apartment, link, phone: knownPhone = '', onSaved }
     submit: (values, { clientId, version, edited }) =>
       link
         ? changeLink(link, { clientId, version, ...only(edited, values) })
-        : linkPhone(apartment.id, { clientId, ...values }),
+        : linkPhone(apartment.id, { clientId, onlyNew: true, ...values }),
     amend: link
       ? undefined
       : (stored, values, { clientId }) =>

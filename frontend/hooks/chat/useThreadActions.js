@@ -14,7 +14,8 @@ export function useThreadClosing(thread) {
     namespace: 'chat',
   });
   const isUnanswered = Boolean(page?.unanswered);
-  return { isUnanswered, busy, close: () => isUnanswered && start(page.items[0]) };
+  const last = page?.items[0];
+  return { isUnanswered, lastId: last?.id, busy, close: () => isUnanswered && start(last) };
 }
 
 export function useStrangerActions(person, onDone) {

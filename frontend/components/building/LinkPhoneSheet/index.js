@@ -32,7 +32,7 @@ export default function LinkPhoneSheet({ phone, onLinked, onClose }) {
   const [apartment, setApartment] = useState(null);
 
   function finish() {
-    onLinked?.();
+    onLinked();
     onClose();
   }
 

@@ -2,13 +2,12 @@ import { formatPhone } from '@ras/rules/phone';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import LinkPhoneSheet from '@/components/building/LinkPhoneSheet';
 import ChatScreen from '@/components/chat/ChatScreen';
 import CloseThread from '@/components/chat/CloseThread';
 import StrangerSheet from '@/components/chat/StrangerSheet';
+import ThreadLinkSheet from '@/components/chat/ThreadLinkSheet';
 import Button from '@/components/ui/Button';
 import { usePerson } from '@/hooks/chat/useInbox';
-import { useThreadClosing } from '@/hooks/chat/useThreadActions';
 import { useIsManager } from '@/hooks/useIsManager';
 import { isWithdrawn } from '@/services/cache';
 
@@ -18,7 +17,6 @@ export default function PersonalThread() {
   const query = usePerson(thread.threadUserId);
   const person = isWithdrawn(query) ? null : query.data;
   const isManager = useIsManager();
-  const { close } = useThreadClosing(thread);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const homes = person?.apartments.map(({ number }) => t('apartment', { number })).join(', ');
@@ -42,7 +40,7 @@ export default function PersonalThread() {
       )}
       <CloseThread thread={thread} />
       {sheet === 'link' && person && (
-        <LinkPhoneSheet phone={person.phone} onLinked={close} onClose={closeSheet} />
+        <ThreadLinkSheet thread={thread} phone={person.phone} onClose={closeSheet} />
       )}
       {sheet === 'stranger' && person && <StrangerSheet person={person} onClose={closeSheet} />}
     </ChatScreen>

@@ -9,7 +9,7 @@ import { apartmentsAdded, apartmentsIn, bareLinksIn, linksIn, readTypedApartment
 import { managedAnswer, presentToManager } from './present.js';
 import { hasMarked, hasSeen } from './reads.js';
 import { findPost, requirePost } from './store.js';
-import { stillToText, topicOf } from './texts.js';
+import { nonReaders, stillToText, topicOf } from './texts.js';
 
 export const REACH_COUNTS = { apartments: whole, readIn: whole };
 
@@ -111,7 +111,10 @@ export async function describeReach(context, id) {
     apartmentsWithApp: await countWithApp(db, post),
     latestReadIn: await countReaders(db, post, hasMarked(post.edition)),
   };
-  const texts = { dueAt: await textsDueAt(db, post), ...(await describeTexts(context, topicOf(post))) };
+  const texts = {
+    dueAt: await textsDueAt(db, post),
+    ...(await describeTexts(context, topicOf(post), nonReaders(db, post).select('userId'))),
+  };
   // SQLite answers without yielding, and the list goes over the whole building again.
   await nextTurn();
   const unread = post.edition ? await unreadApartments(db, post) : [];

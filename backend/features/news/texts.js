@@ -12,7 +12,7 @@ const KIND = 'post';
 
 export const topicOf = (post) => ({ kind: KIND, subject: post.id });
 
-const nonReaders = (db, post) => linksIn(db, post).where((eb) => eb.not(hasSeen(post)(eb)));
+export const nonReaders = (db, post) => linksIn(db, post).where((eb) => eb.not(hasSeen(post)(eb)));
 
 /** Who would get a text if the post went to `audience`. Only those whom it reaches today can have seen it. */
 export const stillToText = (db, post, audience = post) =>

@@ -108,6 +108,24 @@ test('a retry goes out once the gateway is back, but not to someone who has read
   assert.deepEqual([texted(), sent, failed], [[silent.phone], 1, 0]);
 });
 
+test('the phones to call leave out whoever has read the post or moved out since their text failed', async (t) => {
+  const { manager, inEntrance, unlink, reachOf, wait, inbox } = await start(t);
+  const [reader, leaver, silent] = [await inEntrance(1), await inEntrance(1), await inEntrance(1)];
+  const post = await postAs(manager, 'Авария', URGENT);
+  inbox.failure = failure({ code: 'refused' });
+  await wait(15);
+  const toCall = async () => {
+    const { failed, failedPhones, retryAt } = (await reachOf(post)).texts;
+    return [failed, failedPhones, retryAt !== null];
+  };
+
+  await reader.post(`/news/${post.id}/read`);
+  await unlink(leaver.apartment, leaver);
+  assert.deepEqual(await toCall(), [1, [silent.phone], true]);
+  await silent.post(`/news/${post.id}/read`);
+  assert.deepEqual(await toCall(), [0, [], false]);
+});
+
 test('with the log sender, staff are told that texts are not set up, and none counts as sent', async (t) => {
   const { manager, inEntrance, reachOf, wait, restart, env } = await start(t);
   await inEntrance(1);

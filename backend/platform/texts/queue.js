@@ -44,18 +44,21 @@ export const TEXTS_FIELDS = {
 };
 export const textsAnswer = object(TEXTS_FIELDS);
 
-/** What staff are shown. A text counts as failed from its first try, and what only reached the log is not sent. */
-export async function describeTexts({ db, config }, topic) {
+/**
+ * What staff are shown. A text counts as failed from its first try, for as long as the query `stillToReach` selects
+ * its person. What only reached the log is not sent.
+ */
+export async function describeTexts({ db, config }, topic, stillToReach = textedAbout(db, topic)) {
   const outcomes = await onTopic(db.selectFrom('texts'), topic)
-    .select(({ fn }) => ['outcome', fn.countAll().as('count'), fn.min('dueAt').as('dueAt')])
+    .select(({ fn }) => ['outcome', fn.countAll().as('count')])
     .groupBy('outcome')
     .execute();
   const countOf = (wanted) => Number(outcomes.find(({ outcome }) => outcome === wanted)?.count ?? 0);
-  const retries = outcomes.filter(({ outcome, dueAt }) => dueAt && FAILED.includes(outcome));
   const failed = await onTopic(db.selectFrom('texts'), topic)
     .innerJoin('users', 'users.id', 'texts.userId')
-    .select('phone')
+    .select(['phone', 'dueAt'])
     .where('outcome', 'in', FAILED)
+    .where('texts.userId', 'in', stillToReach)
     .where('phone', 'is not', null)
     .orderBy('phone')
     .execute();
@@ -65,6 +68,6 @@ export async function describeTexts({ db, config }, topic) {
     sent: countOf('sent'),
     failed: failed.length,
     failedPhones: failed.map(({ phone }) => phone),
-    retryAt: retries.map(({ dueAt }) => dueAt).sort()[0] ?? null,
+    retryAt: failed.flatMap(({ dueAt }) => dueAt ?? []).sort()[0] ?? null,
   };
 }

@@ -110,6 +110,7 @@ test('a double tap whose answer is lost stores once, and the retry tells what wa
   });
   await doubleTap(button(page, 'Issue 1 bill'));
   await expect(page.getByText('The import was not confirmed')).toBeVisible();
+  expect(await page.getByText(/can’t be reached/).count(), 'no toast over the notice').toBe(1);
   expect(await billsOf(building, home)).toHaveLength(1);
   await press(page, 'Issue 1 bill');
   await expect(page.getByText('The bills are issued')).toBeVisible();

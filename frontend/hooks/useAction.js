@@ -7,12 +7,23 @@ import i18n from '@/services/i18n';
 import { confirm, dismiss, showToast, useFeedback } from '@/stores/feedback';
 import { useTurn } from './forms/useTurn';
 
+function toastFailure(error, namespace) {
+  // The screen may have moved on, so that the same tap would now hit another row, or undo this one.
+  const text = error.mayBeDone ? i18n.t('failures.unconfirmed') : errorText(error, namespace);
+  showToast(text, { tone: 'danger' });
+}
+
 /**
  * A one-tap call to the server, as `start(subject)`. `question(subject)` may give what to `confirm` first.
- * `run(subject, { clientId })` may give the text of a toast, and a failure is shown in the words of `namespace`.
- * After a lost answer, the same subject gets the same `clientId`.
+ * `run(subject, { clientId })` may give the text of a toast, and a failure is one in the words of `namespace`, unless
+ * `showFailure(error)` shows it elsewhere. After a lost answer, the same subject gets the same `clientId`.
  */
-export function useAction({ question, run, namespace }) {
+export function useAction({
+  question,
+  run,
+  namespace,
+  showFailure = (error) => toastFailure(error, namespace),
+}) {
   const turn = useTurn();
   const unanswered = useRef(new Map());
 
@@ -27,9 +38,7 @@ export function useAction({ question, run, namespace }) {
     } catch (error) {
       if (isTemporary(error)) unanswered.current.set(key, clientId);
       if (error.status === 409) refresh([]);
-      // The screen may have moved on, so that the same tap would now hit another row, or undo this one.
-      const text = error.mayBeDone ? i18n.t('failures.unconfirmed') : errorText(error, namespace);
-      showToast(text, { tone: 'danger' });
+      showFailure(error);
     }
   }
 

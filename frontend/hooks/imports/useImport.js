@@ -39,18 +39,16 @@ export function useImport(kind) {
   }
 
   const confirming = useAction({
-    namespace: 'imports',
+    showFailure: (error) => setState({ ...state, failure: { step: 'confirm', error } }),
     async run(query, { clientId }) {
       try {
         const stored = await sendImport(kind, picked, { ...query, clientId });
         hapticSuccess();
         setState({ picked, answers, report: stored, isDone: true });
       } catch (error) {
-        if (error.code === 'moved_on') return preview({ picked, answers, wasStale: true }, state);
-        setState({ ...state, failure: { step: 'confirm', error } });
-        throw error;
+        if (error.code !== 'moved_on') throw error;
+        await preview({ picked, answers, wasStale: true }, state);
       }
-      return undefined;
     },
   });
 

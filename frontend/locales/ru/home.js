@@ -23,7 +23,7 @@ export default {
     ratings: { title: 'Оценки', text: 'Звёзды и отзывы' },
     'import-bills': { title: 'Загрузка счетов', text: 'Начисления за месяц из CSV или Excel' },
     'import-payments': { title: 'Загрузка оплат', text: 'Реестр платежей из банка' },
-    'import-readings': { title: 'Загрузка показаний', text: 'Из таблицы или обходного листа' },
+    'import-readings': { title: 'Загрузка показаний', text: 'Из таблицы или листа обхода' },
     'unmatched-payments': { title: 'Платежи без квартиры', text: 'Указать, чьи они' },
     'loaded-files': { title: 'Загруженные файлы', text: 'Отменить ошибочную загрузку' },
     debts: { title: 'Задолженность', text: 'Кто и сколько должен' },

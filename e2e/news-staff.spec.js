@@ -1,6 +1,6 @@
 import { OUTAGE, URGENT, feedTitles, pdfOf, postAs, updateAs } from '../backend/testing/news.js';
 import { uploadPhoto } from '../backend/testing/photos.js';
-import { expect, expectAccessible, signInThroughScreens, test } from './support/index.js';
+import { expect, expectAccessible, hearsEvents, signInThroughScreens, test } from './support/index.js';
 import { button, heading, press } from './support/locators.js';
 import { chooseFile, downloaded, inStep, restartOffline, shownText } from './support/news.js';
 
@@ -155,6 +155,26 @@ test('a stale editor neither undoes an extension nor claims to postpone a post t
   await expect(shownText(page, /has gone out and can’t be postponed/)).toBeVisible();
   await press(page, 'Save anyway');
   await expect(shownText(page, /^Not saved/)).toBeVisible();
+});
+
+test('an editor whose post is withdrawn says so, offers no saving, and keeps the typed text', async ({
+  building: { manager },
+  openApp,
+}) => {
+  const { id } = await postAs(manager, 'Valve');
+  const page = await openApp(manager, { path: `/staff/news/edit?id=${id}` });
+  await field(page, 'Text').fill('Words worth keeping');
+  await press(page, 'Preview');
+  await expect(button(page, 'Save')).toBeVisible();
+  await hearsEvents(page);
+  await manager.delete(`/news/${id}`);
+  await expect(shownText(page, /withdrawn/)).toBeVisible();
+  await expect(button(page, 'Save')).toBeHidden();
+
+  await press(page, 'Back');
+  await expect(field(page, 'Text')).toHaveValue('Words worth keeping');
+  await expect(shownText(page, /withdrawn/)).toBeVisible();
+  await expect(button(page, 'Preview')).toBeHidden();
 });
 
 test('after a lost answer, a new announcement in the same draft goes out apart, even if the first was withdrawn', async ({

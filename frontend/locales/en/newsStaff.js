@@ -81,6 +81,7 @@ export default {
     no_apartment: 'Type the apartments’ numbers.',
     over: 'This time has passed. Check the date and the year.',
     over_by_then: 'The outage would be over before the post goes out.',
+    withdrawn: 'The post was withdrawn, so edits can’t be saved.',
     already_out: 'This post has gone out and can’t be postponed. Switch off “Publish later”.',
   },
   actions: {

@@ -5,6 +5,7 @@ import Delivery from '@/components/news-staff/PostForm/Delivery';
 import Documents from '@/components/news-staff/PostForm/Documents';
 import Templates from '@/components/news-staff/PostForm/Templates';
 import Button from '@/components/ui/Button';
+import Notice from '@/components/ui/Notice';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { useDocumentPicker } from '@/hooks/news-staff/useDocumentPicker';
@@ -14,7 +15,7 @@ import { hapticError } from '@/services/device/haptics';
 import { usePreparingPhoto } from '@/stores/photos';
 
 /** Nothing is sent from here: the manager first sees the post, and whom it reaches, in the preview. */
-export default function PostEditor({ post }) {
+export default function PostEditor({ post, isWithdrawn }) {
   const { t } = useTranslation('newsStaff');
   const editor = usePostEditor(post);
   const { form, draftKey, audience } = editor;
@@ -52,7 +53,7 @@ export default function PostEditor({ post }) {
     <Screen
       title={t(post ? 'editPost' : 'newPost')}
       subtitle={form.isEdited && t('draftSaved')}
-      footer={footer}
+      footer={isWithdrawn ? <Notice tone="danger" text={t('problems.withdrawn')} /> : footer}
     >
       {!post && <Templates form={form} />}
       <Content editor={editor} />

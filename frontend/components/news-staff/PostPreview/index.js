@@ -10,7 +10,7 @@ import { formProblems } from '@/services/news/draft';
 import { showToast } from '@/stores/feedback';
 import Plan from './Plan';
 
-export default function PostPreview({ post }) {
+export default function PostPreview({ post, isWithdrawn }) {
   const { t } = useTranslation('newsStaff');
   const toEditor = () => router.dismissTo(`/staff/news/edit${post ? `?id=${post.id}` : ''}`);
   const editor = usePostEditor(post, (saved) => {
@@ -30,6 +30,13 @@ export default function PostPreview({ post }) {
   const labels = post ? undefined : { amend: t('amend'), anew: t('anew') };
   const isDrawable = !problems.startsAt && !problems.endsAt;
 
+  if (isWithdrawn) {
+    return (
+      <Screen title={t('preview')} onBack={toEditor}>
+        <Notice tone="danger" text={t('problems.withdrawn')} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('preview')} onBack={toEditor} footer={<FormActions {...{ form, label, labels }} />}>
       {faults.length > 0 && (

@@ -4,5 +4,5 @@ import WithPost from '@/components/news-staff/WithPost';
 
 export default function EditPost() {
   const { t } = useTranslation('newsStaff');
-  return <WithPost title={t('editPost')}>{(post) => <PostEditor post={post} />}</WithPost>;
+  return <WithPost title={t('editPost')}>{(props) => <PostEditor {...props} />}</WithPost>;
 }

@@ -4,5 +4,5 @@ import WithPost from '@/components/news-staff/WithPost';
 
 export default function PreviewPost() {
   const { t } = useTranslation('newsStaff');
-  return <WithPost title={t('preview')}>{(post) => <PostPreview post={post} />}</WithPost>;
+  return <WithPost title={t('preview')}>{(props) => <PostPreview {...props} />}</WithPost>;
 }
